@@ -1,0 +1,10 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    projects: [
+      { test: { name: 'unit', include: ['src/**/*.spec.ts'], setupFiles: 'vitest.setup.ts' } },
+      { test: { name: 'samples', include: ['e2e/samples/*.check.ts'] } },
+    ],
+  },
+});
