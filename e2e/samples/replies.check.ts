@@ -1,0 +1,87 @@
+import { readdirSync } from 'node:fs';
+import { expect, it } from 'vitest';
+import { crossref } from '../../src/app/models/crossref';
+import { openLibrary, readEditionDetails } from '../../src/app/models/open-library';
+import { sample, SAMPLES } from './replies';
+
+const ISBN = '9780306406157';
+
+function read(name) {
+  const reply = sample(name);
+  if (name.startsWith('ol-edition')) return readEditionDetails(reply);
+  const source = name.startsWith('ol-') ? openLibrary : crossref;
+  const list = name.startsWith('crossref-work') ? { message: { items: [reply.message] } } : reply;
+  return source.readEditions(list, ISBN).map(({ fields, ...rest }) => ({ ...fields, ...rest }));
+}
+
+const EXPECTED = {
+  'crossref-isbn-book': [
+    {
+      title: 'Computer Vision',
+      subtitle: 'Algorithms and Applications',
+      authors: ['Richard Szeliski'],
+      publisher: 'Springer International Publishing',
+      publishedYear: 2022,
+      language: 'en',
+      sourceRef: '10.1007/978-3-030-34372-9',
+      isbn13: ISBN,
+      cover: null,
+    },
+  ],
+  'crossref-list-books-markup': Object.assign(
+    Array(20).fill({ title: expect.stringMatching(/^[^<>&/]+$/) }),
+    {
+      6: { description: expect.stringMatching(/^This landmark[^<]+\.\n\nFee's[^<]+$/) },
+      8: { authors: [] },
+      10: { publisher: 'A. and C. Black' },
+      11: { authors: ['Gibb', 'Kramers'] },
+      13: { authors: ['Homer'] },
+      16: { subtitle: 'Compiled from The Encyclopaedia of Islam' },
+      17: {
+        title: expect.stringMatching(/annual edition$/),
+        publisher: 'D. Landreth Seed Company',
+        authors: { length: 3 },
+      },
+    },
+  ),
+  'crossref-list-empty': [],
+  'crossref-work-chapter-same-isbn': [],
+  'crossref-work-edited-book': [
+    { subtitle: null, publishedYear: 2001, authors: { 0: 'Aneta Pavlenko', length: 4 } },
+  ],
+  'crossref-work-german': [
+    {
+      title: expect.stringMatching(/^Die Gattungen.*Beschreibungen$/),
+      language: null,
+      publishedYear: 1852,
+    },
+  ],
+  'crossref-work-null-date': [{ publishedYear: null, authors: { length: 11 } }],
+  'ol-edition-de-no-authors': { pageCount: 272 },
+  'ol-edition-fr': { pageCount: 120, description: null },
+  'ol-edition-markdown-description': {
+    pageCount: 36,
+    description: expect.stringMatching(/^"She [^*[\r>]+\n\npublisher$/),
+  },
+  'ol-edition-no-language': { pageCount: 792, description: null },
+  'ol-edition-sparse': { pageCount: null, description: null },
+  'ol-search-empty': [],
+  'ol-search-isbn-fr': [
+    {
+      title: "L'Ecume Des Jours",
+      authors: ['Boris Vian'],
+      publishedYear: 1999,
+      language: 'fr',
+      detailsUrl: 'https://openlibrary.org/books/OL8888101M.json',
+      cover: { fullUrl: 'https://covers.openlibrary.org/b/id/7395866-L.jpg?default=false' },
+    },
+  ],
+  'ol-search-several-works': [
+    { title: 'Shadows Linger', publisher: 'Tor Fantasy', publishedYear: 1990, language: 'en' },
+    { publisher: 'MidWorld Press', publishedYear: 2024, cover: null },
+  ],
+};
+
+const names = readdirSync(SAMPLES).flatMap((file) => file.match(/^(.+)\.json$/)?.[1] ?? []);
+
+it.each(names)('reads %s', (name) => expect(read(name)).toMatchObject(EXPECTED[name]));

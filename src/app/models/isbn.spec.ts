@@ -1,0 +1,34 @@
+import fc from 'fast-check';
+import { expect, it } from 'vitest';
+import { parseIsbn } from './isbn';
+
+it.each([
+  ['978-0-306-40615-7', '9780306406157'],
+  ['ISBN-13: \u200e978-0-306-40615-7', '9780306406157'],
+  ['ISBN-10 \u200f : \u200e 0306406152', '9780306406157'],
+  ['isbn 0 306 40615 2\n', '9780306406157'],
+  ['978‑0–306‐40615−7', '9780306406157'],
+  ['９７８０３０６４０６１５７', '9780306406157'],
+  ['0-7434-1926-x', '9780743419260'],
+  ['9791032305690', '9791032305690'],
+])('reads %j', (typed, isbn13) => expect(parseIsbn(typed)).toBe(isbn13));
+
+it.each([
+  '',
+  '9780306406158',
+  '0306406153',
+  '030640615',
+  'X306406152',
+  '97803064061570',
+  'Sea Glass',
+])('refuses %j', (typed) => expect(parseIsbn(typed)).toBeNull());
+
+it('accepts exactly one check character for any nine digits, and gives a valid ISBN-13', () => {
+  fc.assert(
+    fc.property(fc.stringMatching(/^\d{9}$/), (stem) => {
+      const valid = [...'0123456789X'].flatMap((check) => parseIsbn(`ISBN ${stem}${check}`) ?? []);
+      expect(valid).toEqual([expect.stringMatching(`^978${stem}\\d$`)]);
+      expect(parseIsbn(valid[0])).toBe(valid[0]);
+    }),
+  );
+});

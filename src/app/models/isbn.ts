@@ -1,0 +1,29 @@
+const LABEL = /^isbn(?:[\s\p{Pd}]?1[03](?=[\s:]))?\s*:?/u;
+const SEPARATORS = /[\s\p{Pd}\u2212.]/gu;
+
+function eanCheckDigit(digits: string): number {
+  let sum = 0;
+  for (let i = 0; i < 12; i++) sum += Number(digits[i]) * (i % 2 === 0 ? 1 : 3);
+  return (10 - (sum % 10)) % 10;
+}
+
+function passesMod11(isbn10: string): boolean {
+  let sum = 0;
+  for (let i = 0; i < 10; i++) sum += (isbn10[i] === 'x' ? 10 : Number(isbn10[i])) * (10 - i);
+  return sum % 11 === 0;
+}
+
+/** Reads an ISBN-10 or ISBN-13 as typed or pasted. Gives the ISBN-13, or null if it is invalid. */
+export function parseIsbn(input: string): string | null {
+  const code = input
+    .normalize('NFKC')
+    .replace(/\p{Cf}/gu, '')
+    .trim()
+    .toLowerCase()
+    .replace(LABEL, '')
+    .replace(SEPARATORS, '');
+  if (/^\d{13}$/.test(code)) return eanCheckDigit(code) === Number(code[12]) ? code : null;
+  if (!/^\d{9}[\dx]$/.test(code) || !passesMod11(code)) return null;
+  const stem = `978${code.slice(0, 9)}`;
+  return `${stem}${eanCheckDigit(stem)}`;
+}

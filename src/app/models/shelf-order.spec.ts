@@ -1,0 +1,101 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { anyBooks } from '../../../e2e/support/arbitraries';
+import { book } from '../../../e2e/support/records';
+import { SORT_DIRECTIONS, SORT_KEYS } from './settings';
+import { toShelfEntry } from './shelf-entry';
+import { ShelfOrder } from './shelf-order';
+
+function sorted(books, sortKey, sortDir = 'asc', language = 'en') {
+  const entries = books.map((fields, index) => toShelfEntry(book(index, fields), [], 0));
+  return new ShelfOrder(entries, language).sorted({ sortKey, sortDir });
+}
+const titles = (...args) => sorted(...args).map(({ title }) => title);
+
+describe('by title', () => {
+  it.each([
+    [['Saga #2', 'Saga #10']],
+    [['Déchets', 'Dent']],
+    [['Pan', '¿Quién eres?', 'Rojo']],
+    [['9 Tales', '1984', 'apple', 'Banana']],
+    [['A', 'A-Z of Birds', 'Bees', 'The']],
+  ])('%j', (order) => {
+    expect(
+      titles(
+        order.toReversed().map((title) => ({ title })),
+        'title',
+      ),
+    ).toEqual(order);
+  });
+
+  it('skips an article by the language of the book', () => {
+    const books = [
+      { title: 'The Zebra', language: 'en' },
+      { title: "L'arbre", language: 'fr' },
+      { title: 'Die Welle', language: 'de' },
+      { title: 'Die Trying', language: 'en' },
+      { title: 'Early', language: 'en' },
+    ];
+    expect(titles(books, 'title', 'asc', 'de')).toEqual([
+      "L'arbre",
+      'Die Trying',
+      'Early',
+      'Die Welle',
+      'The Zebra',
+    ]);
+  });
+
+  it('else by the language of the interface', () => {
+    const books = [{ title: 'Die Welle' }, { title: 'The Apple' }, { title: 'Mond' }];
+    expect(titles(books, 'title', 'asc', 'de')).toEqual(['Mond', 'The Apple', 'Die Welle']);
+    expect(titles(books, 'title', 'asc', 'en')).toEqual(['The Apple', 'Die Welle', 'Mond']);
+  });
+});
+
+it('sorts authors by surname, and books without one last', () => {
+  const order = [
+    'Zoe García',
+    'García Márquez, Gabriel',
+    'Vincent van Gogh',
+    'Homer',
+    'Martin Luther King, Jr.',
+    'Ursula K. Le Guin',
+    'J.R.R.Tolkien',
+    'Kurt Vonnegut Jr.',
+    'Ann Zorn',
+    '',
+  ];
+  const books = order.toReversed().map((name) => ({ authors: name ? [name] : [] }));
+  expect(sorted(books, 'author').map(({ authors }) => authors)).toEqual(order);
+  expect(sorted(books, 'author', 'desc').at(-1).authors).toBe('');
+});
+
+it.each([
+  ['rating', 'rating'],
+  ['year', 'publishedYear'],
+])('by %s, ties go by title and blanks come last in both directions', (sortKey, field) => {
+  const books = Object.entries({ F: null, D: 1, C: 5, E: null, B: 1, A: 5 }).map(
+    ([title, value]) => ({ title, [field]: value }),
+  );
+  expect(titles(books, sortKey, 'asc').join('')).toBe('BDACEF');
+  expect(titles(books, sortKey, 'desc').join('')).toBe('ACBDEF');
+});
+
+it('gives the same order after changes as sorting anew', () => {
+  const sorts = SORT_KEYS.flatMap((sortKey) =>
+    SORT_DIRECTIONS.map((sortDir) => ({ sortKey, sortDir })),
+  );
+  fc.assert(
+    fc.property(anyBooks, fc.nat(12), fc.nat(12), (books, kept, stored) => {
+      const entries = books.map((value) => toShelfEntry(value, [], 0));
+      const before = new ShelfOrder(entries.slice(0, stored), 'de');
+      sorts.slice(kept).forEach((sort) => before.sorted(sort));
+      const after = before.withChanges(entries.slice(kept, stored), entries.slice(stored));
+      const fresh = new ShelfOrder(
+        entries.filter((_, i) => i < kept || i >= stored).reverse(),
+        'de',
+      );
+      for (const sort of sorts) expect(after.sorted(sort)).toEqual(fresh.sorted(sort));
+    }),
+  );
+});
