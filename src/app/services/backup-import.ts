@@ -1,0 +1,74 @@
+import { inject, Injectable } from '@angular/core';
+import type { BackupLedger } from '../models/backup-ledger';
+import { BackupParser } from '../models/backup-parser';
+import { BACKUP_LIMITS } from '../models/backup-schema';
+import { Problem } from '../models/problem';
+import { Database } from './database';
+import { emptyHead } from './library-db';
+import { LibraryStage, type OnProgress } from './library-stage';
+
+const PIECE_BYTES = 2 * 2 ** 20;
+
+export type Counts = BackupLedger['counts'];
+
+export interface ImportSteps {
+  onChecking: OnProgress;
+  confirm: (current: Counts, incoming: Counts) => Promise<boolean>;
+  onWriting: OnProgress;
+}
+
+async function readPiece(file: Blob, start: number): Promise<Uint8Array> {
+  try {
+    return new Uint8Array(await file.slice(start, start + PIECE_BYTES).arrayBuffer());
+  } catch {
+    throw new Problem('backup.unreadable');
+  }
+}
+
+async function check(file: Blob, stage: LibraryStage, onProgress: OnProgress): Promise<void> {
+  const parser = new BackupParser();
+  let problem: Problem | undefined;
+  for (let start = 0; start < file.size; start += PIECE_BYTES) {
+    onProgress(start / file.size);
+    const items = parser.write(await readPiece(file, start));
+    if (!problem) {
+      try {
+        await stage.add(items);
+        [problem] = stage.damagedCovers.values();
+      } catch (error) {
+        if (!(error instanceof Problem)) throw error;
+        problem = error;
+      }
+    }
+    // Until the format is known, a bad record may only mean another app's file or a newer version.
+    if (problem && parser.isRecognized) throw problem;
+  }
+  parser.end();
+  stage.ledger.checkReferences();
+}
+
+@Injectable({ providedIn: 'root' })
+export class BackupImport {
+  private readonly database = inject(Database);
+
+  /** Answers whether the library was replaced. If it throws, the library is unchanged. */
+  async run(file: Blob, steps: ImportSteps): Promise<boolean> {
+    if (file.size > BACKUP_LIMITS.bytes) {
+      throw new Problem('backup.fileTooLarge', { limit: BACKUP_LIMITS.gigabytes });
+    }
+    return this.database.replace(async (db, id) => {
+      const stage = new LibraryStage(db);
+      await check(file, stage, steps.onChecking);
+      const { lastExportAt, ...current } = await this.database.read(async (old, head) => ({
+        lastExportAt: head.lastExportAt,
+        books: head.bookCount,
+        collections: await old.collections.count(),
+        covers: await old.covers.count(),
+      }));
+      if (!(await steps.confirm(current, stage.ledger.counts))) return false;
+      steps.onWriting(0);
+      await stage.finish({ ...emptyHead(id), lastExportAt }, steps.onWriting);
+      return true;
+    });
+  }
+}

@@ -1,0 +1,60 @@
+import { computed, inject, Injectable, signal } from '@angular/core';
+import { toSignal } from '@angular/core/rxjs-interop';
+import { debounce, of, Subject, timer } from 'rxjs';
+import { type Filter, filterTest } from '../models/filter';
+import { searchTest } from '../models/search';
+import { LibraryState } from './library-state';
+import { Shelf } from './shelf';
+
+const SEARCH_DEBOUNCE_MS = 200;
+
+/** What the reader is looking at in the Library. It lives in memory only. */
+@Injectable({ providedIn: 'root' })
+export class Browsing {
+  private readonly shelf = inject(Shelf);
+  private readonly collections = inject(LibraryState).collections;
+  private readonly typing = new Subject<string>();
+  private readonly chosenFilter = signal<Filter>('all');
+
+  readonly typed = toSignal(this.typing, { initialValue: '' });
+  readonly query = toSignal(
+    this.typing.pipe(debounce((text) => (text ? timer(SEARCH_DEBOUNCE_MS) : of(0)))),
+    { initialValue: '' },
+  );
+  readonly filter = computed(() => {
+    const filter = this.chosenFilter();
+    const isGone =
+      typeof filter === 'object' &&
+      !this.collections().some(({ id }) => id === filter.collectionId);
+    return isGone ? 'all' : filter;
+  });
+
+  private readonly tests = computed(() =>
+    [filterTest(this.filter()), searchTest(this.query(), this.collections())].filter(
+      (test) => test !== null,
+    ),
+  );
+
+  /** False while books are still loading, when `results` may lack some. */
+  readonly isComplete = computed(() => this.shelf.entries() !== null);
+  readonly results = computed(() =>
+    this.tests().reduce(
+      (entries, test) => entries.filter(test),
+      this.shelf.entries() ?? this.shelf.firstScreen(),
+    ),
+  );
+
+  search(text: string): void {
+    this.typing.next(text);
+  }
+
+  filterBy(filter: Filter): void {
+    this.chosenFilter.set(filter);
+  }
+
+  /** Ends the search, so that all of the filter's books show. */
+  showOnly(filter: Filter): void {
+    this.search('');
+    this.filterBy(filter);
+  }
+}

@@ -1,0 +1,56 @@
+import { inject, Injectable } from '@angular/core';
+import { checkCollectionName, type Collection, collectionNameKey } from '../models/collection';
+import { Database } from './database';
+import { LibraryState } from './library-state';
+
+function checkAgainst(others: Collection[], input: string): string {
+  return checkCollectionName(input, (key) =>
+    others.some(({ name }) => collectionNameKey(name) === key),
+  );
+}
+
+@Injectable({ providedIn: 'root' })
+export class Collections {
+  private readonly database = inject(Database);
+
+  /** In the reader's order. */
+  readonly all = inject(LibraryState).collections;
+
+  /** Gives the id of the new collection. */
+  create(name: string): Promise<string> {
+    return this.database.write(async (db) => {
+      const others = await db.collections.toArray();
+      return db.collections.add({
+        id: crypto.randomUUID(),
+        name: checkAgainst(others, name),
+        sortIndex: others.reduce((next, { sortIndex }) => Math.max(next, sortIndex + 1), 0),
+        createdAt: new Date().toISOString(),
+      });
+    });
+  }
+
+  rename(id: string, name: string): Promise<void> {
+    return this.database.write(async (db) => {
+      const others = (await db.collections.toArray()).filter((other) => other.id !== id);
+      await db.collections.update(id, { name: checkAgainst(others, name) });
+    });
+  }
+
+  move(id: string, position: number): Promise<void> {
+    return this.database.write(async (db) => {
+      const all = await db.collections.toCollection().sortBy('sortIndex');
+      const order = all.filter((other) => other.id !== id);
+      order.splice(position, 0, ...all.filter((other) => other.id === id));
+      await db.collections.bulkPut(order.map((other, sortIndex) => ({ ...other, sortIndex })));
+    });
+  }
+
+  /** Its books stay. */
+  delete(id: string): Promise<void> {
+    return this.database.write(async (db) => {
+      const links = await db.bookCollections.toCollection().primaryKeys();
+      await db.bookCollections.bulkDelete(links.filter(([, collectionId]) => collectionId === id));
+      await db.collections.delete(id);
+    });
+  }
+}

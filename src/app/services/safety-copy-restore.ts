@@ -1,0 +1,97 @@
+import type { BackupItem } from '../models/backup-schema';
+import { batches } from '../models/batches';
+import { emptyHead } from './library-db';
+import { buildLibrary } from './library-registry';
+import { LibraryStage } from './library-stage';
+import {
+  COPY_ROOT,
+  copyFiles,
+  type CopyHead,
+  type CopyPack,
+  folderOf,
+  HEAD_FOLDER,
+  imageName,
+  readRecords,
+} from './safety-copy-files';
+
+const COVERS_AT_ONCE = 8;
+
+export interface Restored {
+  books: number;
+  /** False if a file of the copy was damaged, and what it held is missing. */
+  isWhole: boolean;
+}
+
+interface Copy {
+  copyId: string;
+  head?: CopyHead | null;
+  parts: string[];
+}
+
+/** The newest finished copy. Failing that, an unfinished one is better than none. */
+async function chooseCopy(): Promise<Copy | undefined> {
+  const copies = await Promise.all(
+    (await copyFiles.list(COPY_ROOT)).map(async (copyId) => ({
+      copyId,
+      head: await readRecords<CopyHead>(folderOf(copyId, HEAD_FOLDER)),
+      parts: (await copyFiles.list(`${COPY_ROOT}/${copyId}`)).filter(
+        (part) => part !== HEAD_FOLDER,
+      ),
+    })),
+  );
+  return copies
+    .filter(({ head, parts }) => head ?? parts.length > 0)
+    .sort((a, b) => (b.head?.savedAt ?? '').localeCompare(a.head?.savedAt ?? ''))[0];
+}
+
+async function stagePack(stage: LibraryStage, folder: string, records: CopyPack): Promise<void> {
+  await stage.add(
+    records.flatMap(({ book, collectionIds }): BackupItem[] => [
+      { key: 'books', value: book },
+      ...collectionIds.map((collectionId): BackupItem => ({
+        key: 'bookCollections',
+        value: { bookId: book.id, collectionId },
+      })),
+    ]),
+  );
+  const present = new Set(await copyFiles.list(folder));
+  for (const covers of batches(
+    records.flatMap((record) => record.covers),
+    COVERS_AT_ONCE,
+  )) {
+    const items = covers.map(async (cover): Promise<BackupItem> => {
+      const name = imageName(cover.id);
+      const jpeg = present.has(name) ? await copyFiles.read(`${folder}/${name}`) : '';
+      return { key: 'covers', value: { ...cover, jpeg } };
+    });
+    await stage.add(await Promise.all(items));
+  }
+}
+
+/** Makes the safety copy the reader's library. Null if there is no copy. */
+export async function restoreSafetyCopy(): Promise<Restored | null> {
+  const copy = await chooseCopy();
+  if (!copy) return null;
+  const { copyId, head, parts } = copy;
+  const restored = { books: 0, isWhole: Boolean(head) };
+  await buildLibrary(async (db, id) => {
+    const stage = new LibraryStage(db);
+    if (head) {
+      await stage.add([
+        { key: 'settings', value: head.settings },
+        ...head.collections.map((value): BackupItem => ({ key: 'collections', value })),
+      ]);
+    }
+    for (const part of parts) {
+      const records = await readRecords<CopyPack>(folderOf(copyId, part));
+      if (records) await stagePack(stage, folderOf(copyId, part), records);
+      if (records === null) restored.isWhole = false;
+    }
+    const { revision, lastExportAt } = head ?? emptyHead(id);
+    await stage.finish({ ...emptyHead(id), copyId, revision, lastExportAt });
+    restored.books = stage.ledger.counts.books;
+    restored.isWhole &&= stage.damagedCovers.size === 0;
+    return true;
+  });
+  return restored;
+}

@@ -1,0 +1,36 @@
+import { inject, Injectable, Injector, isDevMode } from '@angular/core';
+import type { PreloadingStrategy } from '@angular/router';
+import { Capacitor } from '@capacitor/core';
+import { type Observable, switchMap, timer } from 'rxjs';
+import { Language } from './language';
+import { deleteUnusedLibraries } from './library-registry';
+import { LibraryState } from './library-state';
+
+/** What is not needed at once waits until the first screen has had the device to itself. */
+const SETTLE_MS = 1500;
+
+@Injectable({ providedIn: 'root' })
+export class Startup implements PreloadingStrategy {
+  private readonly injector = inject(Injector);
+  private readonly state = inject(LibraryState);
+  private readonly language = inject(Language);
+
+  /** Resolves when the first screen can be drawn in the reader's language. */
+  async run(): Promise<void> {
+    await this.state.refresh();
+    await this.language.apply();
+    if (Capacitor.isNativePlatform()) {
+      void import('./phone').then(({ Phone }) => this.injector.get(Phone).start());
+    } else if (!isDevMode()) {
+      navigator.serviceWorker?.register('offline-worker.js').catch(console.warn);
+    }
+    setTimeout(() => {
+      navigator.storage.persist().catch(console.warn);
+      deleteUnusedLibraries().catch(console.warn);
+    }, SETTLE_MS);
+  }
+
+  preload(_: unknown, load: () => Observable<unknown>): Observable<unknown> {
+    return timer(SETTLE_MS).pipe(switchMap(load));
+  }
+}
