@@ -1,0 +1,34 @@
+import { provideHttpClient, withNoXsrfProtection } from '@angular/common/http';
+import { type ApplicationConfig, inject, provideAppInitializer } from '@angular/core';
+import {
+  provideRouter,
+  RouteReuseStrategy,
+  withPreloading,
+  withRouterConfig,
+} from '@angular/router';
+import { IonicRouteStrategy } from '@ionic/angular/ionic-route-strategy';
+import { provideTranslateCompiler, provideTranslateService } from '@ngx-translate/core';
+import { provideTranslateHttpLoader } from '@ngx-translate/http-loader';
+import { routes } from './app.routes';
+import { provideIonic } from './services/provide-ionic';
+import { Startup } from './services/startup';
+import { TranslationCompiler } from './services/translation-compiler';
+
+export const appConfig: ApplicationConfig = {
+  providers: [
+    provideIonic({ animated: !matchMedia('(prefers-reduced-motion: reduce)').matches }),
+    { provide: RouteReuseStrategy, useClass: IonicRouteStrategy },
+    provideRouter(
+      routes,
+      withPreloading(Startup),
+      // Keeps the history whole when the reader presses back and then decides to stay.
+      withRouterConfig({ canceledNavigationResolution: 'computed' }),
+    ),
+    provideHttpClient(withNoXsrfProtection()),
+    provideTranslateService({
+      loader: provideTranslateHttpLoader({ prefix: 'i18n/', suffix: '.json' }),
+      compiler: provideTranslateCompiler(TranslationCompiler),
+    }),
+    provideAppInitializer(() => inject(Startup).run()),
+  ],
+};

@@ -1,0 +1,41 @@
+<ion-app>
+  <div class="screens">
+    <ion-split-pane contentId="screen" when="(min-width: 900px)">
+      <ion-menu
+        #menu
+        contentId="screen"
+        type="overlay"
+        [swipeGesture]="false"
+        [attr.aria-label]="'app.menu' | translate"
+      >
+        <div class="menu">
+          <p class="brand"><img src="icon.svg" alt="" />{{ 'app.name' | translate }}</p>
+          @for (link of links; track link.path) {
+            <a
+              [routerLink]="link.path"
+              [routerDirection]="link.direction"
+              routerLinkActive="current"
+              ariaCurrentWhenActive="page"
+              (click)="menu.close()"
+            >
+              <ion-icon [icon]="link.icon" aria-hidden="true" />
+              {{ link.label | translate }}
+            </a>
+          }
+        </div>
+      </ion-menu>
+      <ion-router-outlet id="screen" appPageFocus />
+    </ion-split-pane>
+  </div>
+  @if (failure(); as message) {
+    <div class="banner" role="alert">
+      <p>{{ 'errors.cannotRead' | translate }} {{ message | message }}</p>
+      <button type="button" (click)="database.recheck()">{{ 'actions.retry' | translate }}</button>
+    </div>
+  } @else if (notice(); as message) {
+    <div class="banner" role="alert">
+      <p>{{ message | message }}</p>
+      <button type="button" (click)="notice.set(null)">{{ 'actions.ok' | translate }}</button>
+    </div>
+  }
+</ion-app>

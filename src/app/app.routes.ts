@@ -1,0 +1,20 @@
+import type { Routes } from '@angular/router';
+import { bookExists } from './guards/book-exists';
+
+const editBook = (): Promise<Routes> =>
+  import('./pages/edit-book/edit-book.routes').then((module) => module.routes);
+
+export const routes: Routes = [
+  { path: 'library', loadComponent: () => import('./pages/library/library-page') },
+  { path: 'add', loadComponent: () => import('./pages/add-book/add-book-page') },
+  { path: 'books/new', loadChildren: editBook },
+  { path: 'books/:id/edit', canActivate: [bookExists], loadChildren: editBook },
+  {
+    path: 'books/:id',
+    canActivate: [bookExists],
+    loadComponent: () => import('./pages/book-detail/book-detail-page'),
+  },
+  { path: 'collections', loadComponent: () => import('./pages/collections/collections-page') },
+  { path: 'settings', loadComponent: () => import('./pages/settings/settings-page') },
+  { path: '**', redirectTo: 'library' },
+];

@@ -1,0 +1,87 @@
+.screens {
+  position: relative;
+  flex: 1;
+}
+
+ion-split-pane {
+  --side-min-width: 240px;
+  --side-max-width: 240px;
+  --border: 1px solid var(--rule);
+}
+
+ion-menu {
+  --background: var(--wash);
+}
+
+.menu {
+  height: 100%;
+  overflow-y: auto;
+  padding: calc(var(--ion-safe-area-top, 0px) + 12px) 12px 12px
+    calc(var(--ion-safe-area-left, 0px) + 12px);
+  background: var(--wash);
+  overflow-wrap: anywhere;
+
+  > * {
+    display: flex;
+    align-items: center;
+    gap: 12px;
+  }
+
+  a {
+    min-height: 48px;
+    padding: 4px 12px;
+    border-radius: var(--radius);
+    color: var(--ink);
+    font-size: min(1rem, 26px);
+    text-decoration: none;
+  }
+
+  a:active,
+  .current {
+    background: var(--leaf);
+    color: var(--accent);
+    font-weight: 600;
+  }
+
+  ion-icon {
+    flex: none;
+    font-size: 22px;
+  }
+}
+
+.brand {
+  margin: 4px 8px 24px;
+  font: 600 min(1.125rem, 22px) / 1.2 var(--serif);
+
+  img {
+    width: 36px;
+    border-radius: var(--radius);
+  }
+}
+
+.banner {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  justify-content: end;
+  gap: 8px 16px;
+  max-height: 50%;
+  overflow-y: auto;
+  padding: 12px var(--gutter-right) calc(var(--ion-safe-area-bottom, 0px) + 12px) var(--gutter-left);
+  background: var(--ink);
+  color: var(--paper);
+
+  p {
+    flex: 1 1 14rem;
+    margin: 0;
+  }
+
+  button {
+    min-height: 44px;
+    padding: 0 20px;
+    border-radius: var(--radius);
+    background: var(--paper);
+    color: var(--ink);
+    font-weight: 600;
+  }
+}

@@ -1,0 +1,44 @@
+import { Component, inject } from '@angular/core';
+import { RouterLink, RouterLinkActive } from '@angular/router';
+import { IonApp } from '@ionic/angular/ion-app';
+import { IonIcon } from '@ionic/angular/ion-icon';
+import { IonMenu } from '@ionic/angular/ion-menu';
+import { IonRouterLinkWithHref } from '@ionic/angular/ion-router-link';
+import { IonRouterOutlet } from '@ionic/angular/ion-router-outlet';
+import { IonSplitPane } from '@ionic/angular/ion-split-pane';
+import { TranslatePipe } from '@ngx-translate/core';
+import { albumsOutline, libraryOutline, optionsOutline } from 'ionicons/icons';
+import { Database } from './services/database';
+import { LibraryState } from './services/library-state';
+import { Notices } from './services/notices';
+import { MessagePipe } from './shared/message-pipe';
+import { PageFocus } from './shared/page-focus';
+
+@Component({
+  selector: 'app-root',
+  imports: [
+    IonApp,
+    IonIcon,
+    IonMenu,
+    IonRouterLinkWithHref,
+    IonRouterOutlet,
+    IonSplitPane,
+    MessagePipe,
+    PageFocus,
+    RouterLink,
+    RouterLinkActive,
+    TranslatePipe,
+  ],
+  templateUrl: './app.html',
+  styleUrl: './app.scss',
+})
+export class App {
+  protected readonly database = inject(Database);
+  protected readonly failure = inject(LibraryState).failure;
+  protected readonly notice = inject(Notices).current;
+  protected readonly links = [
+    { path: '/library', label: 'library.title', icon: libraryOutline, direction: 'back' },
+    { path: '/collections', label: 'collections.title', icon: albumsOutline, direction: 'root' },
+    { path: '/settings', label: 'settings.title', icon: optionsOutline, direction: 'root' },
+  ] as const;
+}

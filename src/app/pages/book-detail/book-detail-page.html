@@ -1,0 +1,93 @@
+<ion-header class="ion-no-border">
+  <app-title-bar exit="back" (leave)="leave()">
+    <ion-button class="bar-action" fill="clear" [routerLink]="['/books', id, 'edit']">{{
+      'actions.edit' | translate
+    }}</ion-button>
+  </app-title-bar>
+</ion-header>
+
+<ion-content>
+  @if (book(); as book) {
+    <article class="sheet">
+      <div class="display">
+        <app-book-cover
+          size="full"
+          [style.--shape]="coverShape()"
+          [bookTitle]="book.title"
+          [authors]="authors()"
+          [image]="book.mainCoverId"
+        />
+        <div class="board"></div>
+        <p class="shelf">
+          <span class="caption">{{ 'book.shelfLocation' | translate }}</span>
+          @if (book.shelfLocation) {
+            <strong>{{ book.shelfLocation }}</strong>
+          } @else {
+            <span class="hint">{{ 'detail.noShelf' | translate }}</span>
+          }
+        </p>
+      </div>
+
+      <div class="stack">
+        <div class="names">
+          <h1 tabindex="-1">{{ book.title }}</h1>
+          @if (book.subtitle) {
+            <p class="subtitle">{{ book.subtitle }}</p>
+          }
+          <p class="authors">{{ authors() }}</p>
+        </div>
+
+        <div>
+          <app-status-picker [status]="book.readingStatus" (picked)="setStatus($event)" />
+          <p class="dates hint">
+            @if (book.startedAt) {
+              <span>{{ 'detail.started' | translate: { day: language.day(book.startedAt) } }}</span>
+            }
+            @if (book.finishedAt) {
+              <span>{{
+                'detail.finished' | translate: { day: language.day(book.finishedAt) }
+              }}</span>
+            }
+          </p>
+        </div>
+        <app-rating-input [rating]="book.rating" (rated)="set({ rating: $event })" />
+        <app-ownership-toggles
+          [owned]="book.owned"
+          [wishlist]="book.wishlist"
+          (changed)="set($event)"
+        />
+
+        @if (book.notes) {
+          <section class="stack ruled">
+            <h2>{{ 'book.notes' | translate }}</h2>
+            <p class="prose">{{ book.notes }}</p>
+          </section>
+        }
+        @if (collections().length > 0) {
+          <section class="stack ruled">
+            <h2>{{ 'collections.title' | translate }}</h2>
+            <div class="chips">
+              @for (collection of collections(); track collection.id) {
+                <button type="button" class="chip" (click)="openCollection(collection.id)">
+                  {{ collection.name }}
+                </button>
+              }
+            </div>
+          </section>
+        }
+        @if (book.description) {
+          <section class="stack ruled">
+            <h2>{{ 'book.description' | translate }}</h2>
+            <p class="prose">{{ book.description }}</p>
+          </section>
+        }
+        <app-edition-details class="stack ruled" [book]="book" />
+        <div class="actions ruled">
+          <ion-button fill="outline" color="danger" (click)="delete(book)">{{
+            'actions.delete' | translate
+          }}</ion-button>
+        </div>
+      </div>
+    </article>
+  }
+</ion-content>

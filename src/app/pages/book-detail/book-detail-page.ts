@@ -1,0 +1,119 @@
+import {
+  ChangeDetectorRef,
+  Component,
+  computed,
+  effect,
+  inject,
+  linkedSignal,
+} from '@angular/core';
+import { toSignal } from '@angular/core/rxjs-interop';
+import { ActivatedRoute, Router, RouterLink } from '@angular/router';
+import { IonButton } from '@ionic/angular/ion-button';
+import { IonContent } from '@ionic/angular/ion-content';
+import { IonHeader } from '@ionic/angular/ion-header';
+import { NavController } from '@ionic/angular/nav-controller';
+import { TranslatePipe } from '@ngx-translate/core';
+import type { Book, BookFields, ReadingStatus } from '../../models/book';
+import { withStatus } from '../../models/reading-dates';
+import { authorLine } from '../../models/shelf-entry';
+import { clip } from '../../models/text';
+import { Books } from '../../services/books';
+import { Browsing } from '../../services/browsing';
+import { Language } from '../../services/language';
+import { LibraryState } from '../../services/library-state';
+import { BookCover } from '../../shared/book-cover';
+import { Dialogs } from '../../shared/dialogs';
+import { OwnershipToggles } from '../../shared/ownership-toggles';
+import { RatingInput } from '../../shared/rating-input';
+import { StatusPicker } from '../../shared/status-picker';
+import { TitleBar } from '../../shared/title-bar';
+import { EditionDetails } from './edition-details';
+
+type Edit = (book: Book) => Partial<BookFields>;
+
+@Component({
+  selector: 'app-book-detail-page',
+  imports: [
+    BookCover,
+    EditionDetails,
+    IonButton,
+    IonContent,
+    IonHeader,
+    OwnershipToggles,
+    RatingInput,
+    RouterLink,
+    StatusPicker,
+    TitleBar,
+    TranslatePipe,
+  ],
+  templateUrl: './book-detail-page.html',
+  styleUrl: './book-detail-page.scss',
+})
+export default class BookDetailPage {
+  private readonly books = inject(Books);
+  private readonly browsing = inject(Browsing);
+  private readonly changeDetector = inject(ChangeDetectorRef);
+  private readonly dialogs = inject(Dialogs);
+  private readonly navigation = inject(NavController);
+  private readonly allCollections = inject(LibraryState).collections;
+  protected readonly language = inject(Language);
+  protected readonly id = inject(ActivatedRoute).snapshot.paramMap.get('id') ?? '';
+
+  private readonly record = toSignal(this.books.watch(this.id));
+
+  /** Inline changes show at once. One that cannot be saved is taken back. */
+  protected readonly book = linkedSignal(() => this.record()?.book);
+  protected readonly authors = computed(() => authorLine(this.book()?.authors ?? []));
+  protected readonly collections = computed(() =>
+    this.allCollections().filter(({ id }) => this.record()?.collectionIds.includes(id)),
+  );
+  /** The whole image is shown here, unless it is very far from the shape of a book. */
+  protected readonly coverShape = computed(() => {
+    const cover = this.record()?.covers.find(({ id }) => id === this.book()?.mainCoverId);
+    return cover ? Math.min(1.4, Math.max(0.5, cover.width / cover.height)) : 2 / 3;
+  });
+
+  constructor() {
+    const router = inject(Router);
+    // Also when another window deletes the book, but not from beneath an open form.
+    effect(() => {
+      if (this.record() === null && router.url === `/books/${this.id}`) this.leave();
+    });
+  }
+
+  protected leave(): void {
+    void this.navigation.navigateBack('/library');
+  }
+
+  protected setStatus(status: ReadingStatus): void {
+    const now = new Date().toISOString();
+    void this.save((book) => withStatus(book, status, now));
+  }
+
+  protected set(fields: Partial<BookFields>): void {
+    void this.save(() => fields);
+  }
+
+  protected openCollection(collectionId: string): void {
+    this.browsing.showOnly({ collectionId });
+    this.leave();
+  }
+
+  protected async delete({ title }: Book): Promise<void> {
+    const isSure = await this.dialogs.confirm({
+      title: 'detail.deleteTitle',
+      message: { key: 'detail.deleteMessage', params: { title: clip(title, 80) } },
+      yes: 'actions.delete',
+      isDestructive: true,
+    });
+    if (isSure) await this.dialogs.attempt(this.books.delete(this.id));
+  }
+
+  private async save(edit: Edit): Promise<void> {
+    this.book.update((book) => book && { ...book, ...edit(book) });
+    if (await this.dialogs.attempt(this.books.update(this.id, { fields: edit }))) return;
+    // The controls have moved by themselves, and move back only if they see two changes.
+    this.changeDetector.detectChanges();
+    this.book.set(this.record()?.book);
+  }
+}

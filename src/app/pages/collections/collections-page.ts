@@ -1,0 +1,116 @@
+import {
+  afterNextRender,
+  Component,
+  computed,
+  inject,
+  Injector,
+  linkedSignal,
+  signal,
+} from '@angular/core';
+import { IonContent } from '@ionic/angular/ion-content';
+import { IonHeader } from '@ionic/angular/ion-header';
+import { IonIcon } from '@ionic/angular/ion-icon';
+import { NavController } from '@ionic/angular/nav-controller';
+import { TranslatePipe } from '@ngx-translate/core';
+import { arrowDownOutline, arrowUpOutline, createOutline, trashOutline } from 'ionicons/icons';
+import type { Collection } from '../../models/collection';
+import type { Message } from '../../models/problem';
+import type { ShelfEntry } from '../../models/shelf-entry';
+import { Browsing } from '../../services/browsing';
+import { Collections } from '../../services/collections';
+import { Shelf } from '../../services/shelf';
+import { BookCover } from '../../shared/book-cover';
+import { Dialogs } from '../../shared/dialogs';
+import { EmptyState } from '../../shared/empty-state';
+import { MessagePipe } from '../../shared/message-pipe';
+import { TitleBar } from '../../shared/title-bar';
+import { NameForm } from './name-form';
+
+@Component({
+  selector: 'app-collections-page',
+  imports: [
+    BookCover,
+    EmptyState,
+    IonContent,
+    IonHeader,
+    IonIcon,
+    MessagePipe,
+    NameForm,
+    TitleBar,
+    TranslatePipe,
+  ],
+  templateUrl: './collections-page.html',
+  styleUrl: './collections-page.scss',
+})
+export default class CollectionsPage {
+  private readonly collections = inject(Collections);
+  private readonly browsing = inject(Browsing);
+  private readonly dialogs = inject(Dialogs);
+  private readonly injector = inject(Injector);
+  private readonly navigation = inject(NavController);
+  private readonly entries = inject(Shelf).entries;
+
+  protected readonly icons = {
+    up: arrowUpOutline,
+    down: arrowDownOutline,
+    rename: createOutline,
+    delete: trashOutline,
+  };
+  /** A move shows at once, so that quick taps each move one step further. */
+  protected readonly list = linkedSignal(() => this.collections.all());
+  protected readonly renamingId = signal<string | null>(null);
+  protected readonly announcement = signal<Message | null>(null);
+  /** Each collection's count and first book. Null until the books have loaded. */
+  protected readonly contents = computed(() => {
+    const contents = new Map<string, { count: number; first: ShelfEntry }>();
+    for (const entry of this.entries() ?? []) {
+      for (const id of entry.collectionIds) {
+        const known = contents.get(id);
+        if (known) known.count++;
+        else contents.set(id, { count: 1, first: entry });
+      }
+    }
+    return this.entries() && contents;
+  });
+
+  protected readonly create = (name: string): Promise<unknown> => this.collections.create(name);
+
+  protected readonly rename = async (name: string): Promise<void> => {
+    await this.collections.rename(this.renamingId() ?? '', name);
+    this.renamingId.set(null);
+  };
+
+  protected open({ id }: Collection): void {
+    this.browsing.showOnly({ collectionId: id });
+    void this.navigation.navigateBack('/library');
+  }
+
+  protected async move(
+    collection: Collection,
+    position: number,
+    { currentTarget }: Event,
+  ): Promise<void> {
+    if (position < 0 || position >= this.list().length) return;
+    this.list.update((list) =>
+      list.filter((other) => other !== collection).toSpliced(position, 0, collection),
+    );
+    // A row that is moved in the page loses the focus.
+    afterNextRender(() => (currentTarget as HTMLElement).focus(), { injector: this.injector });
+    if (await this.dialogs.attempt(this.collections.move(collection.id, position))) {
+      const params = { name: collection.name, position: position + 1 };
+      this.announcement.set({ key: 'collections.moved', params });
+    } else {
+      this.list.set(this.collections.all());
+    }
+  }
+
+  protected async delete({ id, name }: Collection): Promise<void> {
+    const isSure = await this.dialogs.confirm({
+      title: { key: 'collections.deleteTitle', params: { name } },
+      message: 'collections.deleteMessage',
+      yes: 'actions.delete',
+      isDestructive: true,
+    });
+    if (isSure) await this.dialogs.attempt(this.collections.delete(id));
+  }
+}

@@ -1,0 +1,91 @@
+import { Component, inject, input } from '@angular/core';
+import { type FormControl, ReactiveFormsModule } from '@angular/forms';
+import { IonButton } from '@ionic/angular/ion-button';
+import { IonIcon } from '@ionic/angular/ion-icon';
+import { TranslatePipe } from '@ngx-translate/core';
+import { add } from 'ionicons/icons';
+import { without } from '../../models/book-change';
+import { collectionNameKey } from '../../models/collection';
+import { describeFailure } from '../../models/problem';
+import { tidyLine } from '../../models/text';
+import { Collections } from '../../services/collections';
+import { Field } from '../../shared/field';
+import { controlState } from './control-state';
+
+@Component({
+  selector: 'app-collection-picker',
+  imports: [Field, IonButton, IonIcon, ReactiveFormsModule, TranslatePipe],
+  template: `
+    @if (collections.all().length > 0) {
+      <div class="chips" role="group" [attr.aria-label]="'collections.title' | translate">
+        @for (collection of collections.all(); track collection.id) {
+          <label class="chip">
+            <input
+              #box
+              class="overlay-input"
+              type="checkbox"
+              [checked]="chosenState().value.includes(collection.id)"
+              (change)="choose(collection.id, box.checked)"
+            />
+            {{ collection.name }}
+          </label>
+        }
+      </div>
+    }
+    <app-field [label]="'collections.new' | translate" [error]="draftState().error">
+      <div class="with-button">
+        <input
+          #control
+          class="control"
+          type="text"
+          autocomplete="off"
+          [formControl]="draft()"
+          (keydown.enter)="$event.preventDefault(); addDraft()"
+        />
+        <ion-button
+          fill="clear"
+          [attr.aria-label]="'collections.create' | translate"
+          (click)="addDraft()"
+        >
+          <ion-icon slot="icon-only" [icon]="addIcon" aria-hidden="true" />
+        </ion-button>
+      </div>
+    </app-field>
+  `,
+  host: { class: 'stack' },
+})
+export class CollectionPicker {
+  protected readonly collections = inject(Collections);
+
+  readonly chosen = input.required<FormControl<string[]>>();
+  readonly draft = input.required<FormControl<string>>();
+
+  protected readonly chosenState = controlState(this.chosen);
+  protected readonly draftState = controlState(this.draft);
+  protected readonly addIcon = add;
+  private adding?: Promise<void>;
+
+  /** Ticks the collection whose name is typed, and creates it first if it is new. */
+  addDraft(): Promise<void> {
+    return (this.adding ??= this.findOrCreate().finally(() => (this.adding = undefined)));
+  }
+
+  protected choose(id: string, isChosen: boolean): void {
+    const others = without(this.chosen().value, [id]);
+    this.chosen().setValue(isChosen ? [...others, id] : others);
+  }
+
+  private async findOrCreate(): Promise<void> {
+    const draft = this.draft();
+    const key = collectionNameKey(tidyLine(draft.value));
+    if (!key) return;
+    try {
+      const known = this.collections.all().find(({ name }) => collectionNameKey(name) === key);
+      this.choose(known?.id ?? (await this.collections.create(draft.value)), true);
+      draft.setValue('');
+    } catch (error) {
+      draft.markAsTouched();
+      draft.setErrors({ message: describeFailure(error) });
+    }
+  }
+}

@@ -1,0 +1,76 @@
+import { computed, signal } from '@angular/core';
+import { type BookChange, without } from '../../models/book-change';
+import { type Cover, COVER_LIMITS, mainCoverOf, type NewCover } from '../../models/cover';
+import type { Message } from '../../models/problem';
+
+/** The covers of the book in the form. Nothing stored changes until the book is saved. */
+export class CoverDraft {
+  private readonly stored = signal<Cover[]>([]);
+  private readonly added = signal<NewCover[]>([]);
+  private readonly removedIds = signal<string[]>([]);
+
+  readonly chosenId = signal<string | null>(null);
+  readonly error = signal<Message | null>(null);
+  readonly isFetching = signal(false);
+  /** Photos that the reader has picked and that are still being resized. */
+  readonly preparing = signal<Promise<NewCover>[]>([]);
+
+  readonly covers = computed(() =>
+    [
+      ...this.stored().map(({ id }) => ({ id, image: id })),
+      ...this.added().map(({ id, thumbnail }) => ({ id, image: thumbnail })),
+    ].filter(({ id }) => !this.removedIds().includes(id)),
+  );
+  readonly mainId = computed(() =>
+    mainCoverOf(
+      this.chosenId(),
+      this.covers().map(({ id }) => id),
+    ),
+  );
+  /** The cover that comes with a lookup is not the reader's own work. */
+  readonly hasChanges = computed(
+    () =>
+      this.removedIds().length + this.preparing().length > 0 ||
+      this.added().some(({ kind }) => kind === 'user_photo'),
+  );
+
+  start(stored: Cover[], mainCoverId: string | null): void {
+    this.stored.set(stored);
+    this.chosenId.set(mainCoverId);
+  }
+
+  /** Says why if there is none. */
+  hasRoom(): boolean {
+    const isFull = this.covers().length >= COVER_LIMITS.perBook;
+    this.error.set(
+      isFull ? { key: 'covers.tooMany', params: { limit: COVER_LIMITS.perBook } } : null,
+    );
+    return !isFull;
+  }
+
+  add(cover: NewCover): void {
+    if (this.hasRoom()) this.added.update((covers) => [...covers, cover]);
+  }
+
+  async prepare(photo: Promise<NewCover>): Promise<void> {
+    this.preparing.update((photos) => [...photos, photo]);
+    try {
+      this.add(await photo);
+    } finally {
+      this.preparing.update((photos) => without(photos, [photo]));
+    }
+  }
+
+  remove(id: string): void {
+    this.error.set(null);
+    if (this.added().some((cover) => cover.id === id)) {
+      this.added.update((covers) => covers.filter((cover) => cover.id !== id));
+    } else {
+      this.removedIds.update((ids) => [...ids, id]);
+    }
+  }
+
+  change(): BookChange {
+    return { addCovers: this.added(), removeCoverIds: this.removedIds() };
+  }
+}

@@ -1,0 +1,45 @@
+@let covers = draft().covers();
+@if (covers.length > 0) {
+  <div class="covers">
+    @for (cover of covers; track cover.id) {
+      @let isMain = cover.id === draft().mainId();
+      <div
+        class="cover"
+        role="group"
+        [attr.aria-label]="'covers.numbered' | translate: { number: $index + 1 }"
+      >
+        <app-book-cover [image]="cover.image" />
+        <button
+          type="button"
+          class="chip"
+          [attr.aria-pressed]="isMain"
+          (click)="draft().chosenId.set(cover.id)"
+        >
+          {{ (isMain ? 'covers.main' : 'covers.setMain') | translate }}
+        </button>
+        <button
+          type="button"
+          class="remove"
+          [attr.aria-label]="'covers.remove' | translate: { number: $index + 1 }"
+          (click)="draft().remove(cover.id)"
+        >
+          <ion-icon [icon]="icons.remove" aria-hidden="true" />
+        </button>
+      </div>
+    }
+  </div>
+}
+@if (draft().isFetching() || draft().preparing().length > 0) {
+  <p class="busy" role="status">
+    <ion-spinner aria-hidden="true" />{{ 'covers.loading' | translate }}
+  </p>
+}
+@if (draft().error(); as error) {
+  <p class="error" role="alert">{{ error | message }}</p>
+}
+<div class="actions">
+  <ion-button fill="outline" (click)="addPhoto()">
+    <ion-icon slot="start" [icon]="icons.add" aria-hidden="true" />
+    {{ 'covers.add' | translate }}
+  </ion-button>
+</div>

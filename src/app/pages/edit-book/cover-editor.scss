@@ -1,0 +1,34 @@
+.covers {
+  display: grid;
+  grid-template-columns: repeat(auto-fill, minmax(min(6.5rem, 45%), 1fr));
+  gap: 16px 12px;
+}
+
+.cover {
+  position: relative;
+  display: grid;
+  grid-template: auto 1fr / minmax(0, 1fr);
+  gap: 8px;
+}
+
+.chip {
+  padding-inline: 4px;
+  font-size: 0.8125rem;
+}
+
+.remove {
+  position: absolute;
+  top: 0;
+  right: 0;
+  display: grid;
+  place-items: center;
+  width: 44px;
+  height: 44px;
+  background: radial-gradient(circle, var(--ink) 14px, transparent 15px);
+  color: var(--paper);
+  font-size: 20px;
+
+  &:active {
+    opacity: 0.7;
+  }
+}

@@ -1,0 +1,37 @@
+ion-content {
+  container-type: inline-size;
+}
+
+form {
+  display: grid;
+  grid-template-columns: minmax(0, 1fr);
+  gap: 24px 48px;
+}
+
+section {
+  margin-top: 8px;
+}
+
+.pair {
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(min(var(--narrowest, 7rem), 100%), 1fr));
+  gap: 16px 12px;
+}
+
+.dates {
+  --narrowest: 13rem;
+}
+
+@container (min-width: 46rem) {
+  form {
+    grid-template-columns: repeat(2, minmax(0, 1fr));
+    max-width: 62rem;
+    padding-inline: max(32px, var(--gutter-left)) max(32px, var(--gutter-right));
+  }
+
+  .second > :first-child {
+    margin: 0;
+    padding: 0;
+    border: 0;
+  }
+}

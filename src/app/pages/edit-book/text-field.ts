@@ -1,0 +1,35 @@
+import { Component, input } from '@angular/core';
+import { type FormControl, ReactiveFormsModule } from '@angular/forms';
+import { TranslatePipe } from '@ngx-translate/core';
+import { Field } from '../../shared/field';
+import { controlState } from './control-state';
+
+@Component({
+  selector: 'app-text-field',
+  imports: [Field, ReactiveFormsModule, TranslatePipe],
+  template: `
+    <app-field [label]="label() | translate" [error]="state().error">
+      @if (kind() === 'paragraphs') {
+        <textarea #control class="control" rows="4" [formControl]="field()"></textarea>
+      } @else {
+        <input
+          #control
+          class="control"
+          type="text"
+          autocomplete="off"
+          [attr.inputmode]="kind() === 'number' ? 'numeric' : null"
+          [attr.spellcheck]="kind() === 'line'"
+          [formControl]="field()"
+        />
+      }
+    </app-field>
+  `,
+})
+export class TextField {
+  /** A translation key. */
+  readonly label = input.required<string>();
+  readonly field = input.required<FormControl<string | null>>();
+  readonly kind = input<'line' | 'paragraphs' | 'number' | 'code'>('line');
+
+  protected readonly state = controlState(this.field);
+}

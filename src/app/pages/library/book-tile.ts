@@ -1,0 +1,42 @@
+import { Component, input } from '@angular/core';
+import { RouterLink } from '@angular/router';
+import type { ShelfEntry } from '../../models/shelf-entry';
+import { BookCover } from '../../shared/book-cover';
+
+@Component({
+  selector: 'app-book-tile',
+  imports: [BookCover, RouterLink],
+  template: `
+    @let book = entry();
+    <a [routerLink]="'/books/' + book.id">
+      <app-book-cover [bookTitle]="book.title" [authors]="book.authors" [image]="book.coverId" />
+      <span class="title">{{ book.title }}</span>
+    </a>
+  `,
+  styles: `
+    a {
+      display: block;
+      color: inherit;
+      text-decoration: none;
+    }
+    a:active {
+      opacity: 0.7;
+    }
+    app-book-cover {
+      width: 100%;
+      height: var(--cover-height);
+    }
+    .title {
+      display: -webkit-box;
+      margin-top: 15px;
+      overflow: hidden;
+      font: 500 0.875rem / 1.3 var(--serif);
+      overflow-wrap: anywhere;
+      -webkit-box-orient: vertical;
+      -webkit-line-clamp: 2;
+    }
+  `,
+})
+export class BookTile {
+  readonly entry = input.required<ShelfEntry>();
+}

@@ -1,0 +1,99 @@
+<ion-header class="ion-no-border">
+  <app-title-bar [heading]="'library.title' | translate">
+    @if (hasBooks()) {
+      <span class="count" role="status">
+        @if (browsing.isComplete()) {
+          {{ 'library.count' | translate: { count: browsing.results().length } }}
+        }
+      </span>
+      <ion-button
+        fill="clear"
+        [attr.aria-label]="'library.show.' + otherView() | translate"
+        (click)="prefer({ viewMode: otherView() })"
+      >
+        <ion-icon slot="icon-only" [icon]="icons[otherView()]" aria-hidden="true" />
+      </ion-button>
+    }
+  </app-title-bar>
+  @if (hasBooks()) {
+    <div class="tools">
+      <div class="search" role="search">
+        <ion-icon [icon]="icons.search" aria-hidden="true" />
+        <input
+          #search
+          class="control"
+          type="search"
+          autocomplete="off"
+          autocorrect="off"
+          autocapitalize="off"
+          spellcheck="false"
+          enterkeyhint="search"
+          [attr.aria-label]="'library.search' | translate"
+          [placeholder]="'library.searchHint' | translate"
+          [value]="browsing.typed()"
+          (input)="browsing.search(search.value)"
+        />
+        @if (browsing.typed()) {
+          <ion-button
+            fill="clear"
+            [attr.aria-label]="'library.clearSearch' | translate"
+            (click)="browsing.search(''); search.focus()"
+          >
+            <ion-icon slot="icon-only" [icon]="icons.clear" aria-hidden="true" />
+          </ion-button>
+        }
+      </div>
+      <div class="sort">
+        <ion-icon [icon]="icons.sort" aria-hidden="true" />
+        <select
+          class="control"
+          [attr.aria-label]="'library.sort' | translate"
+          [appSort]="preferences.sort()"
+          (sorted)="prefer($event)"
+        ></select>
+      </div>
+      <app-filter-chips />
+    </div>
+  }
+</ion-header>
+
+<ion-content [scrollY]="false">
+  @switch (content()) {
+    @case ('books') {
+      <app-bookcase
+        [entries]="browsing.results()"
+        [viewMode]="preferences.viewMode()"
+        [selection]="selection()"
+      />
+    }
+    @case ('empty') {
+      <app-empty-state
+        [heading]="'library.empty' | translate"
+        [hint]="'library.emptyHint' | translate"
+      >
+        <ion-button routerLink="/add">{{ 'add.byIsbn' | translate }}</ion-button>
+        <ion-button routerLink="/books/new" fill="outline">{{
+          'add.manually' | translate
+        }}</ion-button>
+      </app-empty-state>
+    }
+    @case ('noMatch') {
+      <app-empty-state
+        [heading]="'library.noMatch' | translate"
+        [hint]="'library.noMatchHint' | translate"
+      >
+        <ion-button fill="outline" (click)="browsing.showOnly('all')">{{
+          'library.showAll' | translate
+        }}</ion-button>
+      </app-empty-state>
+    }
+    @case ('loading') {
+      <p class="loading" role="status">{{ 'library.loading' | translate }}</p>
+    }
+  }
+  @if (hasBooks()) {
+    <a class="add" slot="fixed" routerLink="/add" [attr.aria-label]="'add.title' | translate">
+      <ion-icon [icon]="icons.add" aria-hidden="true" />
+    </a>
+  }
+</ion-content>

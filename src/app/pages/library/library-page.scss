@@ -1,0 +1,108 @@
+.count {
+  color: var(--ink-soft);
+  font-size: min(0.875rem, 17px);
+  white-space: nowrap;
+}
+
+.tools {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 8px;
+  padding: 0 var(--gutter-right) 10px var(--gutter-left);
+}
+
+.search,
+.sort {
+  position: relative;
+
+  > ion-icon {
+    position: absolute;
+    top: calc(50% - 10px);
+    left: 12px;
+    color: var(--ink-soft);
+    font-size: 20px;
+    pointer-events: none;
+  }
+
+  .control {
+    height: 100%;
+    min-height: 44px;
+    padding-block: 4px;
+    padding-left: 40px;
+    text-overflow: ellipsis;
+  }
+}
+
+.search {
+  flex: 1;
+  min-width: 0;
+
+  .control:not(:placeholder-shown) {
+    padding-right: 44px;
+  }
+
+  ::-webkit-search-cancel-button {
+    display: none;
+  }
+
+  ion-button {
+    position: absolute;
+    top: calc(50% - 22px);
+    right: 0;
+  }
+}
+
+// A phone has room only for the icon of the sort menu.
+@media (max-width: 40em) {
+  .sort .control {
+    width: 44px;
+    padding: 0;
+    background-image: none;
+    -webkit-text-fill-color: transparent;
+  }
+}
+
+app-filter-chips {
+  flex: 1 0 100%;
+}
+
+// A phone on its side has height to spare for one row of tools only.
+@media (max-height: 480px) and (min-width: 560px) {
+  app-filter-chips {
+    flex: 1.4 1 0;
+    margin-left: 0;
+    padding-left: 4px;
+  }
+}
+
+app-empty-state {
+  height: 100%;
+  overflow-y: auto;
+  padding-bottom: 96px;
+}
+
+.loading {
+  padding: 48px 16px;
+  color: var(--ink-soft);
+  text-align: center;
+}
+
+.add {
+  right: calc(var(--gutter-right) + 4px);
+  bottom: calc(var(--ion-safe-area-bottom, 0px) + 20px);
+  display: grid;
+  place-items: center;
+  width: 56px;
+  height: 56px;
+  border-radius: 50%;
+  background: var(--accent);
+  box-shadow:
+    0 0 0 3px var(--paper),
+    0 4px 12px 2px var(--shadow);
+  color: var(--on-accent);
+  font-size: 28px;
+
+  &:active {
+    scale: 0.94;
+  }
+}

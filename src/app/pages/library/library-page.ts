@@ -1,0 +1,87 @@
+import { Component, computed, inject, viewChild } from '@angular/core';
+import { RouterLink } from '@angular/router';
+import { IonButton } from '@ionic/angular/ion-button';
+import { IonContent } from '@ionic/angular/ion-content';
+import { IonHeader } from '@ionic/angular/ion-header';
+import { IonIcon } from '@ionic/angular/ion-icon';
+import { TranslatePipe } from '@ngx-translate/core';
+import {
+  add,
+  closeOutline,
+  gridOutline,
+  listOutline,
+  searchOutline,
+  swapVerticalOutline,
+} from 'ionicons/icons';
+import { describeFailure } from '../../models/problem';
+import type { Settings } from '../../models/settings';
+import { Browsing } from '../../services/browsing';
+import { LibraryState } from '../../services/library-state';
+import { Notices } from '../../services/notices';
+import { Preferences } from '../../services/preferences';
+import { EmptyState } from '../../shared/empty-state';
+import { SortSelect } from '../../shared/sort-select';
+import { TitleBar } from '../../shared/title-bar';
+import { Bookcase } from './bookcase';
+import { FilterChips } from './filter-chips';
+
+@Component({
+  selector: 'app-library-page',
+  imports: [
+    Bookcase,
+    EmptyState,
+    FilterChips,
+    IonButton,
+    IonContent,
+    IonHeader,
+    IonIcon,
+    RouterLink,
+    SortSelect,
+    TitleBar,
+    TranslatePipe,
+  ],
+  templateUrl: './library-page.html',
+  styleUrl: './library-page.scss',
+})
+export default class LibraryPage {
+  private readonly state = inject(LibraryState);
+  private readonly notices = inject(Notices);
+  private readonly chips = viewChild(FilterChips);
+  protected readonly browsing = inject(Browsing);
+  protected readonly preferences = inject(Preferences);
+
+  protected readonly icons = {
+    add,
+    clear: closeOutline,
+    grid: gridOutline,
+    list: listOutline,
+    search: searchOutline,
+    sort: swapVerticalOutline,
+  };
+  protected readonly otherView = computed(() =>
+    this.preferences.viewMode() === 'grid' ? 'list' : 'grid',
+  );
+  protected readonly content = computed(() => {
+    if (!this.state.head()) return 'unreadable';
+    if (this.state.bookCount() === 0) return 'empty';
+    if (this.browsing.results().length > 0) return 'books';
+    return this.browsing.isComplete() ? 'noMatch' : 'loading';
+  });
+  protected readonly hasBooks = computed(() => this.state.bookCount() > 0);
+  /** A new value means that the reader asked for another selection, which starts at the top. */
+  protected readonly selection = computed(() => [
+    this.browsing.query(),
+    this.browsing.filter(),
+    this.preferences.sort(),
+  ]);
+
+  ionViewDidEnter(): void {
+    this.chips()?.revealChosen();
+  }
+
+  protected prefer(change: Partial<Settings>): void {
+    this.preferences
+      .change(change)
+      .catch((error) => this.notices.current.set(describeFailure(error)));
+  }
+}

@@ -1,0 +1,104 @@
+import { Component, inject, signal } from '@angular/core';
+import { IonButton } from '@ionic/angular/ion-button';
+import { TranslatePipe } from '@ngx-translate/core';
+import { describeFailure, type Message } from '../../models/problem';
+import { BackupExport } from '../../services/backup-export';
+import { BackupImport, type Counts } from '../../services/backup-import';
+import { Language } from '../../services/language';
+import { LibraryState } from '../../services/library-state';
+import { Dialogs } from '../../shared/dialogs';
+import { MessagePipe } from '../../shared/message-pipe';
+import { type Progress, ProgressDialog } from '../../shared/progress-dialog';
+
+function summary({ books, collections, covers }: Counts): Message {
+  return {
+    key: 'backup.summary',
+    params: {
+      books: { key: 'library.count', params: { count: books } },
+      collections: { key: 'collections.count', params: { count: collections } },
+      covers: { key: 'covers.count', params: { count: covers } },
+    },
+  };
+}
+
+@Component({
+  selector: 'app-backup-section',
+  imports: [IonButton, MessagePipe, ProgressDialog, TranslatePipe],
+  templateUrl: './backup-section.html',
+  styles: `
+    .actions > * {
+      flex: 1 1 auto;
+    }
+    .import {
+      border-color: var(--accent);
+      background: none;
+      color: var(--accent);
+      font-size: 1rem;
+      font-weight: 600;
+      text-align: center;
+    }
+  `,
+})
+export class BackupSection {
+  private readonly backupExport = inject(BackupExport);
+  private readonly backupImport = inject(BackupImport);
+  private readonly dialogs = inject(Dialogs);
+  private isBusy = false;
+  protected readonly head = inject(LibraryState).head;
+  protected readonly language = inject(Language);
+
+  protected readonly progress = signal<Progress | null>(null);
+  protected readonly outcome = signal<{ message: Message; isFailure: boolean } | null>(null);
+
+  protected export(): Promise<void> {
+    return this.run('backup.exported', () => {
+      const onProgress = this.showing('backup.exporting');
+      onProgress(0);
+      return this.backupExport.run(onProgress);
+    });
+  }
+
+  protected async import(input: HTMLInputElement): Promise<void> {
+    const file = input.files?.[0];
+    // Otherwise choosing the same file again would go unnoticed.
+    input.value = '';
+    if (!file) return;
+    await this.run('backup.imported', () =>
+      this.backupImport.run(file, {
+        onChecking: this.showing('backup.checking'),
+        confirm: (current, incoming) => this.confirmReplacing(current, incoming),
+        onWriting: this.showing('backup.importing'),
+      }),
+    );
+  }
+
+  private showing(label: string): (fraction: number) => void {
+    return (fraction) => this.progress.set({ label, fraction });
+  }
+
+  private confirmReplacing(current: Counts, incoming: Counts): Promise<boolean> {
+    this.progress.set(null);
+    return this.dialogs.confirm({
+      title: 'backup.replaceTitle',
+      message: {
+        key: 'backup.replaceMessage',
+        params: { current: summary(current), incoming: summary(incoming) },
+      },
+      yes: 'backup.replace',
+      isDestructive: true,
+    });
+  }
+
+  private async run(success: string, work: () => Promise<boolean>): Promise<void> {
+    if (this.isBusy) return;
+    this.isBusy = true;
+    this.outcome.set(null);
+    try {
+      if (await work()) this.outcome.set({ message: { key: success }, isFailure: false });
+    } catch (error) {
+      this.outcome.set({ message: describeFailure(error), isFailure: true });
+    }
+    this.progress.set(null);
+    this.isBusy = false;
+  }
+}

@@ -1,0 +1,60 @@
+import { Component, inject, signal } from '@angular/core';
+import { IonButton } from '@ionic/angular/ion-button';
+import { IonContent } from '@ionic/angular/ion-content';
+import { IonHeader } from '@ionic/angular/ion-header';
+import { TranslatePipe } from '@ngx-translate/core';
+import { languageName, UI_LANGUAGES } from '../../models/language';
+import { type Settings, VIEW_MODES } from '../../models/settings';
+import { Cache } from '../../services/cache';
+import { Preferences } from '../../services/preferences';
+import { Dialogs } from '../../shared/dialogs';
+import { Field } from '../../shared/field';
+import { SortSelect } from '../../shared/sort-select';
+import { TitleBar } from '../../shared/title-bar';
+import { BackupSection } from './backup-section';
+
+@Component({
+  selector: 'app-settings-page',
+  imports: [
+    BackupSection,
+    Field,
+    IonButton,
+    IonContent,
+    IonHeader,
+    SortSelect,
+    TitleBar,
+    TranslatePipe,
+  ],
+  templateUrl: './settings-page.html',
+  styles: `
+    .sheet {
+      --gap: 24px;
+    }
+  `,
+})
+export default class SettingsPage {
+  private readonly cache = inject(Cache);
+  private readonly dialogs = inject(Dialogs);
+  protected readonly preferences = inject(Preferences);
+
+  /** Each in its own words, so that a reader can find theirs in a foreign interface. */
+  protected readonly languages = UI_LANGUAGES.map((code) => ({
+    code,
+    name: languageName(code, code),
+  }));
+  protected readonly viewModes = VIEW_MODES;
+  protected readonly isCacheCleared = signal(false);
+
+  protected change(change: Partial<Settings>): void {
+    void this.dialogs.attempt(this.preferences.change(change));
+  }
+
+  protected select(setting: 'language' | 'viewMode', { target }: Event): void {
+    this.change({ [setting]: (target as HTMLSelectElement).value });
+  }
+
+  protected async clearCache(): Promise<void> {
+    this.isCacheCleared.set(false);
+    this.isCacheCleared.set(await this.dialogs.attempt(this.cache.clear()));
+  }
+}

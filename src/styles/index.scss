@@ -1,0 +1,9 @@
+@use '@ionic/angular/css/core.css';
+@use '@ionic/angular/css/normalize.css';
+@use '@ionic/angular/css/structure.css';
+@use '@ionic/angular/css/typography.css';
+@use '@fontsource-variable/literata/wght.css';
+@use 'theme';
+@use 'ionic';
+@use 'base';
+@use 'controls';

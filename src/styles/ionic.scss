@@ -1,0 +1,106 @@
+// Dresses Ionic's components in the theme.
+
+:root {
+  --ion-background-color: var(--paper);
+  --ion-text-color: var(--ink);
+  --ion-border-color: var(--rule);
+  --ion-toolbar-background: var(--paper);
+  --ion-overlay-background-color: var(--leaf);
+  --ion-color-primary: var(--accent);
+  --ion-color-primary-shade: color-mix(in srgb, var(--accent) 85%, var(--ink));
+  --ion-color-primary-tint: color-mix(in srgb, var(--accent) 85%, var(--ink));
+  --ion-color-primary-contrast: var(--on-accent);
+  --ion-color-danger: var(--danger);
+}
+
+ion-header {
+  border-bottom: 1px solid var(--rule);
+  background: var(--paper);
+}
+
+ion-toolbar {
+  --min-height: 56px;
+  --padding-top: 0;
+  --padding-bottom: 0;
+}
+
+ion-button {
+  --border-radius: var(--radius);
+  --box-shadow: none;
+  min-height: 44px;
+  margin: 0;
+  font-size: 1rem;
+  font-weight: 600;
+  letter-spacing: 0;
+  text-transform: none;
+  white-space: normal;
+
+  &.button-outline {
+    --border-width: 1px;
+  }
+
+  &.button {
+    --padding-top: 8px;
+    --padding-bottom: 8px;
+  }
+
+  &.button.button-has-icon-only {
+    --padding-start: 0;
+    --padding-end: 0;
+    flex: none;
+    width: 44px;
+    min-width: 44px;
+    height: 44px;
+    min-height: 44px;
+
+    ion-icon {
+      font-size: 22px;
+    }
+  }
+}
+
+ion-toggle {
+  --track-background: var(--outline);
+  --handle-background: #fffbf2;
+  min-height: 48px;
+
+  &::part(label) {
+    white-space: normal;
+  }
+}
+
+ion-alert.ios,
+ion-alert.md {
+  --background: var(--leaf);
+  --max-width: min(92vw, 22rem);
+
+  .alert-wrapper {
+    overflow-y: auto;
+    outline: none;
+  }
+
+  .alert-head .alert-title {
+    font-family: var(--serif);
+    overflow-wrap: anywhere;
+  }
+
+  .alert-wrapper .alert-message {
+    flex: none;
+    max-height: none;
+    color: var(--ink);
+    white-space: pre-line;
+    overflow-wrap: anywhere;
+  }
+
+  .alert-button-group .alert-button {
+    height: auto;
+    min-height: 44px;
+    text-transform: none;
+  }
+}
+
+// The title bar keeps its height, so its text grows only so far.
+ion-button.bar-action {
+  flex: none;
+  font-size: min(1rem, 19px);
+}

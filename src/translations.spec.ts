@@ -1,0 +1,54 @@
+import { globSync, readFileSync } from 'node:fs';
+import { expect, it } from 'vitest';
+import { BACKUP_LISTS } from './app/models/backup-schema';
+import { READING_STATUSES } from './app/models/book';
+import { FIXED_FILTERS } from './app/models/filter';
+import { UI_LANGUAGES } from './app/models/language';
+import { SORT_DIRECTIONS, SORT_KEYS, VIEW_MODES } from './app/models/settings';
+
+/** Each key with the values that its texts ask for. */
+function holesByKey(node, key = '') {
+  if (typeof node !== 'string' && !('other' in node)) {
+    return Object.assign(
+      {},
+      ...Object.entries(node).map(([name, child]) =>
+        holesByKey(child, key ? `${key}.${name}` : name),
+      ),
+    );
+  }
+  return { [key]: [...new Set(JSON.stringify(node).match(/\{\{\w+\}\}/g))].sort() };
+}
+const read = (language) =>
+  holesByKey(JSON.parse(readFileSync(`public/i18n/${language}.json`, 'utf8')));
+
+const english = read('en');
+const source = globSync('src/app/**/*.{ts,html}')
+  .filter((file) => !file.endsWith('.spec.ts'))
+  .map((file) => readFileSync(file, 'utf8'))
+  .join('\n');
+const sections = [...new Set(Object.keys(english).map((key) => key.split('.')[0]))].join('|');
+const literalKey = new RegExp(
+  `(?:'|\\s(?:label|clearLabel|action)=")((?:${sections})(?:\\.\\w+)+)['"]`,
+  'g',
+);
+const computedKeys = Object.entries({
+  status: READING_STATUSES,
+  filter: FIXED_FILTERS,
+  view: VIEW_MODES,
+  'library.show': VIEW_MODES,
+  sort: SORT_KEYS.flatMap((key) => SORT_DIRECTIONS.map((direction) => `${key}.${direction}`)),
+  actions: ['back', 'cancel'],
+  'backup.parts': [...BACKUP_LISTS, 'settings'],
+}).flatMap(([prefix, names]) => names.map((name) => `${prefix}.${name}`));
+
+it.each(UI_LANGUAGES)('%s has the same keys and values as English', (language) => {
+  expect(read(language)).toEqual(english);
+});
+
+it('has a text for every key in use, and uses every text', () => {
+  const used = new Set([
+    ...[...source.matchAll(literalKey)].map((match) => match[1]),
+    ...computedKeys,
+  ]);
+  expect([...used].sort()).toEqual(Object.keys(english).sort());
+});
