@@ -3,6 +3,7 @@ import { type ApplicationConfig, inject, provideAppInitializer } from '@angular/
 import {
   provideRouter,
   RouteReuseStrategy,
+  withNavigationErrorHandler,
   withPreloading,
   withRouterConfig,
 } from '@angular/router';
@@ -10,6 +11,7 @@ import { IonicRouteStrategy } from '@ionic/angular/ionic-route-strategy';
 import { provideTranslateCompiler, provideTranslateService } from '@ngx-translate/core';
 import { provideTranslateHttpLoader } from '@ngx-translate/http-loader';
 import { routes } from './app.routes';
+import { Notices } from './services/notices';
 import { provideIonic } from './services/provide-ionic';
 import { Startup } from './services/startup';
 import { TranslationCompiler } from './services/translation-compiler';
@@ -21,6 +23,7 @@ export const appConfig: ApplicationConfig = {
     provideRouter(
       routes,
       withPreloading(Startup),
+      withNavigationErrorHandler(() => inject(Notices).current.set({ key: 'errors.screen' })),
       // Keeps the history whole when the reader presses back and then decides to stay.
       withRouterConfig({ canceledNavigationResolution: 'computed' }),
     ),

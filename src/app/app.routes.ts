@@ -8,10 +8,10 @@ export const routes: Routes = [
   { path: 'library', loadComponent: () => import('./pages/library/library-page') },
   { path: 'add', loadComponent: () => import('./pages/add-book/add-book-page') },
   { path: 'books/new', loadChildren: editBook },
-  { path: 'books/:id/edit', canActivate: [bookExists], loadChildren: editBook },
+  { path: 'books/:id/edit', resolve: { record: bookExists }, loadChildren: editBook },
   {
     path: 'books/:id',
-    canActivate: [bookExists],
+    resolve: { record: bookExists },
     loadComponent: () => import('./pages/book-detail/book-detail-page'),
   },
   { path: 'collections', loadComponent: () => import('./pages/collections/collections-page') },

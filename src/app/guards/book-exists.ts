@@ -1,11 +1,13 @@
 import { inject } from '@angular/core';
-import { type CanActivateFn, Router } from '@angular/router';
+import { RedirectCommand, type ResolveFn, Router } from '@angular/router';
+import type { BookRecord } from '../models/book';
 import { Books } from '../services/books';
 
-export const bookExists: CanActivateFn = async (route) => {
-  const library = inject(Router).parseUrl('/library');
+/** Sends an unknown id to the Library. It hands the book on, so a screen never opens blank. */
+export const bookExists: ResolveFn<BookRecord> = async (route) => {
+  const toLibrary = new RedirectCommand(inject(Router).parseUrl('/library'));
   const record = await inject(Books)
     .find(route.paramMap.get('id') ?? '')
     .catch(() => null);
-  return record ? true : library;
+  return record ?? toLibrary;
 };

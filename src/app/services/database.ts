@@ -2,7 +2,14 @@ import { inject, Injectable } from '@angular/core';
 import { Capacitor } from '@capacitor/core';
 import { BehaviorSubject, fromEvent, merge } from 'rxjs';
 import { Problem } from '../models/problem';
-import { emptyHead, type Head, type LibraryDb, ONLY_ROW, openLibraryDb } from './library-db';
+import {
+  databaseName,
+  emptyHead,
+  type Head,
+  type LibraryDb,
+  ONLY_ROW,
+  openLibraryDb,
+} from './library-db';
 import { activeLibraryId, buildLibrary, deleteUnusedLibraries } from './library-registry';
 import { Notices } from './notices';
 
@@ -24,7 +31,7 @@ export class Database {
     merge(
       fromEvent(this.otherWindows, 'message'),
       fromEvent(document, 'visibilitychange'),
-    ).subscribe(() => this.recheck());
+    ).subscribe(() => void this.followRegistry().finally(() => this.recheck()));
   }
 
   /** Makes everything that shows stored data read it again. */
@@ -58,7 +65,7 @@ export class Database {
     try {
       const isReplaced = await buildLibrary(fill);
       if (isReplaced) {
-        await this.disconnect();
+        await this.followRegistry();
         this.announce();
       }
       return isReplaced;
@@ -98,8 +105,11 @@ export class Database {
     return this.connection;
   }
 
-  private async disconnect(): Promise<void> {
-    (await this.connection?.catch(() => undefined))?.close();
+  /** Lets go of a library that has been replaced. */
+  private async followRegistry(): Promise<void> {
+    const db = await this.connection?.catch(() => undefined);
+    const id = await activeLibraryId().catch(() => undefined);
+    if (db?.name !== databaseName(id ?? '')) db?.close();
   }
 
   private async open(): Promise<LibraryDb> {

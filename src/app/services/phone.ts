@@ -32,7 +32,8 @@ export class Phone {
       .pipe(concatMap(() => this.updateCopy()))
       .subscribe();
 
-    this.platform.backButton.subscribeWithPriority(BACK_PRIORITY, () => this.goBack());
+    // Ionic ignores further presses while a handler's promise is open, as it is under a dialog.
+    this.platform.backButton.subscribeWithPriority(BACK_PRIORITY, () => void this.goBack());
 
     const dark = matchMedia('(prefers-color-scheme: dark)');
     fromEvent(dark, 'change')

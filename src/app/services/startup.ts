@@ -1,7 +1,17 @@
 import { inject, Injectable, Injector, isDevMode } from '@angular/core';
-import type { PreloadingStrategy } from '@angular/router';
+import { type PreloadingStrategy, Router } from '@angular/router';
 import { Capacitor } from '@capacitor/core';
-import { type Observable, switchMap, timer } from 'rxjs';
+import {
+  catchError,
+  EMPTY,
+  filter,
+  merge,
+  type Observable,
+  startWith,
+  switchMap,
+  take,
+  timer,
+} from 'rxjs';
 import { Language } from './language';
 import { deleteUnusedLibraries } from './library-registry';
 import { LibraryState } from './library-state';
@@ -30,7 +40,17 @@ export class Startup implements PreloadingStrategy {
     }, SETTLE_MS);
   }
 
+  /** Loads the other screens once the Library has settled or is left, so that they open at once. */
   preload(_: unknown, load: () => Observable<unknown>): Observable<unknown> {
-    return timer(SETTLE_MS).pipe(switchMap(load));
+    const router = this.injector.get(Router);
+    const leftLibrary = router.events.pipe(
+      startWith(null),
+      filter(() => router.url !== '/library'),
+    );
+    return merge(timer(SETTLE_MS), leftLibrary).pipe(
+      take(1),
+      switchMap(load),
+      catchError(() => EMPTY),
+    );
   }
 }

@@ -13,7 +13,7 @@ import { IonContent } from '@ionic/angular/ion-content';
 import { IonHeader } from '@ionic/angular/ion-header';
 import { NavController } from '@ionic/angular/nav-controller';
 import { TranslatePipe } from '@ngx-translate/core';
-import type { Book, BookFields, ReadingStatus } from '../../models/book';
+import type { Book, BookFields, BookRecord, ReadingStatus } from '../../models/book';
 import { withStatus } from '../../models/reading-dates';
 import { authorLine } from '../../models/shelf-entry';
 import { clip } from '../../models/text';
@@ -57,9 +57,9 @@ export default class BookDetailPage {
   private readonly navigation = inject(NavController);
   private readonly allCollections = inject(LibraryState).collections;
   protected readonly language = inject(Language);
-  protected readonly id = inject(ActivatedRoute).snapshot.paramMap.get('id') ?? '';
-
-  private readonly record = toSignal(this.books.watch(this.id));
+  private readonly opened = inject(ActivatedRoute).snapshot.data['record'] as BookRecord;
+  protected readonly id = this.opened.book.id;
+  private readonly record = toSignal(this.books.watch(this.id), { initialValue: this.opened });
 
   /** Inline changes show at once. One that cannot be saved is taken back. */
   protected readonly book = linkedSignal(() => this.record()?.book);

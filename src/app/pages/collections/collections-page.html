@@ -23,7 +23,7 @@
                 action="actions.save"
                 [currentName]="name"
                 [save]="rename"
-                (cancelled)="renamingId.set(null)"
+                (cancelled)="endRenaming()"
               />
             } @else {
               <button type="button" class="open" (click)="open(collection)">
@@ -57,6 +57,7 @@
                 </button>
                 <button
                   type="button"
+                  [id]="'rename-' + collection.id"
                   [attr.aria-label]="'collections.rename' | translate: { name }"
                   (click)="renamingId.set(collection.id)"
                 >

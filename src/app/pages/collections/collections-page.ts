@@ -77,8 +77,14 @@ export default class CollectionsPage {
 
   protected readonly rename = async (name: string): Promise<void> => {
     await this.collections.rename(this.renamingId() ?? '', name);
-    this.renamingId.set(null);
+    this.endRenaming();
   };
+
+  protected endRenaming(): void {
+    const id = this.renamingId();
+    this.renamingId.set(null);
+    this.focusSoon(() => document.getElementById(`rename-${id}`));
+  }
 
   protected open({ id }: Collection): void {
     this.browsing.showOnly({ collectionId: id });
@@ -94,8 +100,7 @@ export default class CollectionsPage {
     this.list.update((list) =>
       list.filter((other) => other !== collection).toSpliced(position, 0, collection),
     );
-    // A row that is moved in the page loses the focus.
-    afterNextRender(() => (currentTarget as HTMLElement).focus(), { injector: this.injector });
+    this.focusSoon(() => currentTarget as HTMLElement);
     if (await this.dialogs.attempt(this.collections.move(collection.id, position))) {
       const params = { name: collection.name, position: position + 1 };
       this.announcement.set({ key: 'collections.moved', params });
@@ -112,5 +117,10 @@ export default class CollectionsPage {
       isDestructive: true,
     });
     if (isSure) await this.dialogs.attempt(this.collections.delete(id));
+  }
+
+  /** A row that is moved or drawn anew loses the focus. */
+  private focusSoon(find: () => HTMLElement | null): void {
+    afterNextRender(() => find()?.focus(), { injector: this.injector });
   }
 }

@@ -1,4 +1,4 @@
-import { inject, Injectable, signal } from '@angular/core';
+import { inject, Injectable } from '@angular/core';
 import { toSignal } from '@angular/core/rxjs-interop';
 import { map } from 'rxjs';
 import { BLANK_BOOK, type BookRecord, type ReadingStatus } from '../../models/book';
@@ -39,7 +39,6 @@ export class BookEditor {
 
   readonly form = createBookForm();
   readonly covers = new CoverDraft();
-  readonly isReady = signal(false);
   readonly value = toSignal(this.form.valueChanges.pipe(map(() => this.form.getRawValue())), {
     initialValue: this.untouched,
   });
@@ -90,7 +89,6 @@ export class BookEditor {
   private begin(value: FormValue): void {
     this.form.setValue(value);
     this.untouched = this.form.getRawValue();
-    this.isReady.set(true);
   }
 
   private async write(): Promise<string | null> {

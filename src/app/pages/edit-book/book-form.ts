@@ -69,9 +69,10 @@ function ruleOf(field: keyof BookFields): ValidatorFn {
 const finishedAfterStart: ValidatorFn = (control) => {
   const { readingStatus, startedAt, finishedAt } = valueAround(control) ?? BLANK_BOOK;
   const isEdited = control.dirty || control.parent?.get('startedAt')?.dirty;
-  const isTooEarly = startedAt && finishedAt && localDay(finishedAt) < localDay(startedAt);
-  const isWrong =
-    readingStatus === 'read' && isEdited && isTooEarly && !Number.isNaN(Date.parse(startedAt));
+  const isTooEarly =
+    Date.parse(finishedAt ?? '') < Date.parse(startedAt ?? '') &&
+    localDay(finishedAt ?? '') !== localDay(startedAt ?? '');
+  const isWrong = readingStatus === 'read' && isEdited && isTooEarly;
   return isWrong ? { message: { key: 'invalid.finishedBeforeStart' } satisfies Message } : null;
 };
 

@@ -17,9 +17,9 @@ import { IonRouterOutlet } from '@ionic/angular/ion-router-outlet';
 import { NavController } from '@ionic/angular/nav-controller';
 import { TranslatePipe } from '@ngx-translate/core';
 import type { HasUnsavedChanges } from '../../guards/unsaved-changes';
+import type { BookRecord } from '../../models/book';
 import { bookLanguages } from '../../models/language';
 import { describeFailure, type Message } from '../../models/problem';
-import { Books } from '../../services/books';
 import { Language } from '../../services/language';
 import { Prefill } from '../../services/prefill';
 import { Field } from '../../shared/field';
@@ -67,17 +67,19 @@ export class EditBookPage implements HasUnsavedChanges {
   private readonly outlet = inject(IonRouterOutlet);
   private readonly locale = inject(Language).locale;
   private readonly collectionPicker = viewChild(CollectionPicker);
+  private readonly record = inject(ActivatedRoute).snapshot.data['record'] as
+    BookRecord | undefined;
   private isSaving = false;
 
   protected readonly editor = inject(BookEditor);
-  protected readonly id = inject(ActivatedRoute).snapshot.paramMap.get('id');
+  protected readonly id = this.record?.book.id;
   protected readonly fields = this.editor.form.controls;
   protected readonly failure = signal<Message | null>(null);
   protected readonly languages = computed(() => bookLanguages(this.locale()));
 
   constructor() {
-    if (this.id === null) this.editor.create(inject(Prefill).take());
-    else void this.load(inject(Books), this.id);
+    if (this.record) this.editor.edit(this.record);
+    else this.editor.create(inject(Prefill).take());
   }
 
   /** The swipe would slide the form away before the guard could ask. */
@@ -103,7 +105,7 @@ export class EditBookPage implements HasUnsavedChanges {
   }
 
   protected async save(): Promise<void> {
-    if (this.isSaving || !this.editor.isReady()) return;
+    if (this.isSaving) return;
     this.isSaving = true;
     this.failure.set(null);
     try {
@@ -114,12 +116,6 @@ export class EditBookPage implements HasUnsavedChanges {
       this.failure.set(describeFailure(error));
     }
     this.isSaving = false;
-  }
-
-  private async load(books: Books, id: string): Promise<void> {
-    const record = await books.find(id).catch(() => null);
-    if (record) this.editor.edit(record);
-    else await this.navigation.navigateBack('/library');
   }
 
   private async validate(): Promise<boolean> {
