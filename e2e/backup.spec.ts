@@ -1,0 +1,239 @@
+import { readFileSync, truncateSync, writeFileSync } from 'node:fs';
+import fc from 'fast-check';
+import { App, contentOf, expect, test } from './support/app';
+import { anyBooks } from './support/arbitraries';
+import { paint, picture } from './support/images';
+import { backup, book, collection, cover, link, manyBooks, uuid } from './support/records';
+import { evict, fillStorage, stallWrite, storedRows } from './support/storage';
+
+const FROZEN = { path: 'e2e/fixtures/backup-version-1.json' };
+const OLD = backup({
+  books: [book(1, { title: 'Old' })],
+  collections: [collection(2, 'Old')],
+  bookCollections: [link(1, 2)],
+});
+
+test('export, wipe and import offline gives back every field and image byte', async ({
+  app,
+  page,
+  context,
+}) => {
+  await page.goto('/books/new');
+  await app.fill({ Title: 'Été', Notes: 'a\n"b"', 'New collection': 'A' });
+  await app.addPhoto(await paint(page, { width: 900, height: 1300 }));
+  await expect(app.button('Main cover')).toBeVisible();
+  await app.save();
+  const exported = await app.exportBackup();
+  expect(exported).toMatchObject({
+    format: 'personal-book-library',
+    version: 1,
+    covers: { length: 1 },
+    bookCollections: { length: 1 },
+  });
+  await expect(app.text(/Last export: \w+ \d+, \d{4}/)).toBeVisible();
+
+  await evict(page);
+  await page.goto('/settings');
+  await expect(app.text('No export yet')).toBeVisible();
+  await context.setOffline(true);
+  await app.chooseBackup(exported);
+  await expect(app.dialog).toContainText(
+    /0 books, 0 collections, 0 covers[^]*1 book, 1 collection, 1 cover/,
+  );
+  await app.answer('Replace library');
+  await expect(app.text('Backup imported')).toBeVisible();
+  expect(contentOf(await app.exportBackup())).toEqual(contentOf(exported));
+});
+
+test('any library comes through export, wipe and import unchanged', async ({ app, page }) => {
+  const pictures = [await picture(page), await picture(page, 'lime', 700, 1000)];
+  await fc.assert(
+    fc.asyncProperty(
+      anyBooks,
+      fc.array(fc.nat(2), { minLength: 12, maxLength: 12 }),
+      async (books, counts) => {
+        const covers = books.flatMap(({ id }, at) =>
+          pictures
+            .slice(0, counts[at])
+            .map((image, index) => ({ ...cover(at * 2 + index, 0, image), bookId: id })),
+        );
+        const library = backup({
+          books: books.map((record) => ({
+            ...record,
+            mainCoverId: covers.findLast(({ bookId }) => bookId === record.id)?.id ?? null,
+          })),
+          collections: [collection(0, 'A'), collection(1, 'B'), collection(2, 'C')],
+          bookCollections: books.map(({ id }, at) => ({
+            bookId: id,
+            collectionId: uuid(counts[at]),
+          })),
+          covers,
+        });
+        await app.importBackup(library);
+        const exported = await app.exportBackup();
+        await evict(page);
+        await app.importBackup(exported);
+        expect(contentOf(await app.exportBackup())).toEqual(contentOf(library));
+      },
+    ),
+    { seed: 1455, numRuns: 6, endOnFailure: true },
+  );
+});
+
+test('a library of many pieces is exported whole', async ({ app, page }) => {
+  const [books, red] = [manyBooks(2100), await picture(page)];
+  const covers = books.slice(0, 40).map((record, index) => cover(index, index + 1, red));
+  covers.forEach(({ id }, index) => (books[index].mainCoverId = id));
+  const bookCollections = books.flatMap((_, index) =>
+    [1, 2, 3].map((number) => link(index + 1, number)),
+  );
+  const library = backup({
+    books,
+    covers,
+    bookCollections,
+    collections: [1, 2, 3].map((number) => collection(number, `C${number}`)),
+  });
+  await app.importBackup(library);
+  expect(contentOf(await app.exportBackup())).toEqual(contentOf(library));
+});
+
+test('the frozen version 1 file opens whole', async ({ app }) => {
+  await app.importBackup(FROZEN);
+  expect(contentOf(await app.exportBackup())).toMatchObject(
+    contentOf(JSON.parse(readFileSync(FROZEN.path, 'utf8'))),
+  );
+});
+
+test('a bad file gets one error that names the cause, and changes nothing', async ({
+  app,
+  page,
+}, testInfo) => {
+  await app.importBackup(OLD);
+  const good = JSON.stringify(backup({ books: manyBooks(50) }));
+  const red = await picture(page, 'red', 300, 400);
+  const huge = { path: testInfo.outputPath('huge.json') };
+  writeFileSync(huge.path, good);
+  truncateSync(huge.path, 4 * 2 ** 30 + 1);
+  for (const [content, message] of [
+    ['{}', 'Backup file not recognized'],
+    [backup({ version: 2 }), 'format version 2'],
+    [good.slice(0, good.length / 2), 'Backup file not recognized'],
+    [
+      backup({ books: [book(1), book(2, { rating: 7 })] }),
+      /book “Book 2”, field “rating”. Must be at most 5/,
+    ],
+    [{ books: [{ name: 'Of another app' }] }, 'Backup file not recognized'],
+    [
+      backup({
+        books: [book(1)],
+        covers: [cover(5, 1, { ...red, jpeg: red.jpeg.slice(0, 1600) })],
+      }),
+      /field “jpeg”. This image is damaged/,
+    ],
+    ['['.repeat(100_000), 'Backup file not recognized'],
+    [backup({ bookCollections: [link(1, 2)] }), 'not in the file'],
+    [huge, 'larger than 4 GB'],
+  ]) {
+    await app.chooseBackup(content);
+    await expect(app.screen.getByRole('alert')).toContainText(message);
+    await expect(app.text('Backup imported')).toHaveCount(0);
+  }
+  truncateSync(huge.path, 0);
+  expect(contentOf(await app.exportBackup())).toEqual(contentOf(OLD));
+});
+
+test('more than 200,000 books are refused', async ({ app }, testInfo) => {
+  const path = testInfo.outputPath('many.json');
+  const books = manyBooks(200_001).map((record) =>
+    Object.fromEntries(Object.entries(record).filter(([, value]) => value !== null)),
+  );
+  writeFileSync(path, JSON.stringify(backup({ books })));
+  await app.chooseBackup({ path });
+  await expect(app.screen.getByRole('alert')).toContainText('more than 200,000 books', {
+    timeout: 60_000,
+  });
+});
+
+test('Cancel at the question keeps the library, and nothing of the file', async ({ app, page }) => {
+  await app.importBackup(OLD);
+  await app.chooseBackup(FROZEN);
+  await app.answer('Cancel');
+  await expect.poll(() => page.evaluate(async () => (await indexedDB.databases()).length)).toBe(2);
+  expect(contentOf(await app.exportBackup())).toEqual(contentOf(OLD));
+});
+
+test.describe('an import that breaks off', () => {
+  const POINTS = [
+    ['images', 1],
+    ['books', 25],
+    ['packs', 10],
+    ['head', 0],
+    ['libraries', 1],
+  ];
+  let incoming;
+
+  test.beforeEach(async ({ app, page }) => {
+    const red = await picture(page);
+    const books = manyBooks(50).map((record, index) => ({
+      ...record,
+      mainCoverId: index < 3 ? uuid(index) : null,
+    }));
+    incoming = backup({ books, covers: [0, 1, 2].map((index) => cover(index, index + 1, red)) });
+    await app.importBackup(OLD);
+  });
+
+  async function startImport(app, table) {
+    await app.chooseBackup(incoming);
+    if (table !== 'images')
+      await app.dialog.getByRole('button', { name: 'Replace library' }).click();
+  }
+
+  async function restart(page, context) {
+    await page.close();
+    return new App(await context.newPage());
+  }
+
+  for (const [table, after] of POINTS) {
+    test(`with the page closed while writing ${table} leaves the old library`, async ({
+      app,
+      page,
+      context,
+    }) => {
+      await stallWrite(page, table, after);
+      const stalled = page.waitForEvent('console', (message) => message.text() === 'stalled');
+      await startImport(app, table);
+      await stalled;
+      const next = await restart(page, context);
+      expect(contentOf(await next.exportBackup())).toEqual(contentOf(OLD));
+      await expect
+        .poll(() => next.page.evaluate(async () => (await indexedDB.databases()).length))
+        .toBe(2);
+    });
+
+    test(`with the storage full while writing ${table} leaves the old library`, async ({
+      app,
+      page,
+    }) => {
+      await fillStorage(page, table, after);
+      await startImport(app, table);
+      await expect(app.screen.getByRole('alert')).toContainText('storage is full');
+      await page.reload();
+      expect(contentOf(await app.exportBackup())).toEqual(contentOf(OLD));
+    });
+  }
+
+  test('just after the switch leaves the new library', async ({ app, page, context }) => {
+    await page.evaluate(
+      () => (IDBFactory.prototype.deleteDatabase = () => (console.log('stalled'), {})),
+    );
+    const stalled = page.waitForEvent('console', (message) => message.text() === 'stalled');
+    await startImport(app);
+    await stalled;
+    const next = await restart(page, context);
+    expect(contentOf(await next.exportBackup())).toEqual(contentOf(incoming));
+    await expect
+      .poll(() => next.page.evaluate(async () => (await indexedDB.databases()).length))
+      .toBe(2);
+    expect((await storedRows(next.page)).books).toHaveLength(50);
+  });
+});

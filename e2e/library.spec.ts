@@ -1,0 +1,157 @@
+import { expect, test } from './support/app';
+import { book, manyBooks, uuid } from './support/records';
+import { storedRows } from './support/storage';
+
+test('check 1: a fresh install shows the empty state and asks no other host', async ({
+  app,
+  page,
+  baseURL,
+}) => {
+  const urls = [];
+  page.on('request', (request) => urls.push(request.url()));
+  await page.goto('/');
+  await expect(app.heading('Your library is empty')).toBeVisible();
+  await expect(page.getByRole('link', { name: 'Add by ISBN' })).toBeVisible();
+  await expect(page.getByRole('link', { name: 'Add manually' })).toBeVisible();
+  expect(urls.filter((url) => !url.startsWith(baseURL))).toEqual([]);
+});
+
+test('check 2: a wished book that is being read is under both filters', async ({ app, page }) => {
+  await page.goto('/');
+  await page.getByRole('link', { name: 'Add manually' }).click();
+  await app.fill({ Title: 'Sea Glass' });
+  await app.field('Reading').check();
+  await app.toggle('Owned').click();
+  await app.toggle('Wishlist').click();
+  await app.save();
+  await expect(app.text(/^\s*Started \w+ \d+, \d{4}/)).toBeVisible();
+  await app.back();
+  for (const [filter, count] of Object.entries({
+    Wishlist: 1,
+    Owned: 0,
+    Reading: 1,
+    Read: 0,
+    All: 1,
+    Unread: 0,
+  })) {
+    await app.button(filter).click();
+    await expect(app.books).toHaveCount(count);
+  }
+  await expect(app.heading('Nothing matches')).toBeVisible();
+  await app.button('Show all books').click();
+  await expect(app.titles).toHaveText(['Sea Glass']);
+});
+
+test('check 7: view and sort are right, and survive a restart', async ({ app, page }) => {
+  await app.seed({ books: [book(1), book(2, { rating: 2.5 }), book(3, { rating: 5 })] });
+  await app.button('List view').click();
+  await app.field('Sort').selectOption({ label: 'Rating, highest first' });
+  await expect(app.titles).toHaveText(['Book 3', 'Book 2', 'Book 1']);
+  await page.reload();
+  await expect(app.titles).toHaveText(['Book 3', 'Book 2', 'Book 1']);
+  await expect(app.screen.getByRole('img', { name: '2.5 of 5 stars' })).toBeVisible();
+  await app.button('Grid view').click();
+  await expect(app.screen.locator('app-book-tile')).toHaveCount(3);
+});
+
+test('search waits 200 ms after the last key', async ({ app, page }) => {
+  await page.clock.install();
+  await app.seed({ books: manyBooks(3) });
+  await expect(app.books).toHaveCount(3);
+  await page.clock.pauseAt(Date.now() + 60_000);
+  await app.field('Search').fill('2');
+  await page.clock.runFor(190);
+  await expect(app.books).toHaveCount(3);
+  await page.clock.runFor(50);
+  await expect(app.titles).toHaveText(['Book 2']);
+});
+
+test('start-up, search and editing send and store no search text', async ({
+  app,
+  page,
+  context,
+  baseURL,
+}) => {
+  const urls = [];
+  context.on('request', (request) => urls.push(request.url()));
+  page.on('framenavigated', (frame) => urls.push(frame.url()));
+  await app.seed({ books: [book(1, { notes: 'Quökka' }), book(2)] });
+  await app.field('Search').fill('QUOKK');
+  await expect(app.books).toHaveCount(1);
+  await app.books.click();
+  await app.edit();
+  await app.fill({ 'Shelf location': 'Hall' });
+  await app.save();
+  await app.back();
+  await expect(app.field('Search')).toHaveValue('QUOKK');
+  const elsewhere = await page.evaluate(() => [
+    { ...localStorage },
+    { ...sessionStorage },
+    document.cookie,
+    history.state,
+  ]);
+  expect(JSON.stringify([urls, elsewhere, await storedRows(page)])).not.toMatch(/QUOKK|quokk(?!a)/);
+  expect(urls.filter((url) => !url.startsWith(baseURL))).toEqual([]);
+});
+
+for (const url of ['/nowhere', '/books/nothing', `/books/${uuid(9)}/edit`]) {
+  test(`${url} leads to the Library`, async ({ app, page }) => {
+    await page.goto(url);
+    await expect(app.heading('Library')).toBeVisible();
+    await expect(page).toHaveURL('/library');
+  });
+}
+
+test('the 800th of 7,000 books is edited, and the Library is as it was left', async ({
+  app,
+  page,
+}) => {
+  await app.seed({ books: manyBooks(7000) });
+  await app.button('Owned').click();
+  await app.field('Search').fill('book');
+  await expect(app.text('7,000 books')).toBeVisible();
+  await page.waitForTimeout(400);
+  const viewport = app.screen.locator('cdk-virtual-scroll-viewport');
+  await viewport.evaluate((element) => (element.scrollTop = (element.scrollHeight * 795) / 7000));
+  const tile = app.screen.getByRole('link', { name: 'Book 800', exact: true });
+  await expect(tile).toBeInViewport({ ratio: 1 });
+  const place = await tile.boundingBox();
+  expect(await app.books.count()).toBeLessThan(40);
+
+  await tile.click();
+  await app.edit();
+  // A keyboard opens and closes.
+  await page.setViewportSize({ width: 390, height: 500 });
+  await app.fill({ Notes: 'Signed' });
+  await page.setViewportSize({ width: 390, height: 844 });
+  await app.save();
+  await app.back();
+  await expect.poll(() => tile.boundingBox()).toEqual(place);
+  await expect(app.field('Search')).toHaveValue('book');
+  await expect(app.button('Owned')).toHaveAttribute('aria-pressed', 'true');
+
+  await app.button('List view').click();
+  await expect(app.titles.getByText('Book 800', { exact: true })).toBeInViewport();
+});
+
+test('a search typed while books load never shows "Nothing matches"', async ({ app, page }) => {
+  await app.seed({ books: [...manyBooks(3000), book(9000, { title: 'Zebra' })] });
+  await page.addInitScript(() => {
+    new MutationObserver(() => {
+      window.sawNoMatch ||= document.body?.textContent.includes('Nothing matches');
+    }).observe(document, { childList: true, subtree: true });
+    // Keeps each read of a pack busy until the test lets go.
+    const { get } = IDBObjectStore.prototype;
+    IDBObjectStore.prototype.get = function (key) {
+      const hold = () => window.isReleased || (this.count().onsuccess = hold);
+      if (this.name === 'packs') hold();
+      return get.call(this, key);
+    };
+  });
+  await page.reload();
+  await app.field('Search').fill('zebra');
+  await expect(app.text('Loading your books')).toBeVisible();
+  await page.evaluate(() => (window.isReleased = true));
+  await expect(app.titles).toHaveText(['Zebra']);
+  expect(await page.evaluate(() => window.sawNoMatch)).toBe(false);
+});

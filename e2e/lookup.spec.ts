@@ -1,0 +1,182 @@
+import { expect, test } from './support/app';
+import { colourAt, paint } from './support/images';
+import {
+  crossrefReply,
+  fakeSources,
+  ISBN,
+  never,
+  openLibraryReply,
+  SEA_GLASS,
+} from './support/sources';
+
+const WITH_COVER = { key: '/books/OL1M', title: 'Tide', cover_i: 7, language: ['ger'] };
+const card = (app, title) => app.screen.getByRole('button', { name: title });
+
+function gate() {
+  let open;
+  return { opened: new Promise((resolve) => (open = resolve)), open };
+}
+
+test.beforeEach(({ app }) => app.page.goto('/add'));
+
+test('check 3: an ISBN-10 is looked up as ISBN-13, and a card prefills the form', async ({
+  app,
+  page,
+}) => {
+  const requests = await fakeSources(page, { crossref: crossrefReply(SEA_GLASS, SEA_GLASS) });
+  await app.lookUp('0-306-40615-2');
+  await expect(card(app, 'Sea Glass')).toContainText('From Crossref');
+  await card(app, 'Sea Glass').click();
+  for (const [label, value] of Object.entries({
+    Title: 'Sea Glass',
+    ISBN,
+    Publisher: 'Acme',
+    Year: '2004',
+  })) {
+    await expect(app.field(label)).toHaveValue(value);
+  }
+  await expect(app.button('Remove Ana Ruiz')).toBeVisible();
+  expect(requests.map((request) => request.url())).toEqual([
+    expect.stringContaining(`isbn:${ISBN},`),
+    expect.stringContaining(`isbn=${ISBN}&`),
+  ]);
+  for (const request of requests) expect(request.headers().referer ?? '').toBe('');
+  await app.save();
+  await app.back();
+  await expect(app.titles).toHaveText(['Sea Glass']);
+});
+
+test('check 4: an invalid ISBN is refused without a request', async ({ app, page }) => {
+  const requests = await fakeSources(page);
+  await app.lookUp('9780306406158');
+  await expect(app.field('ISBN')).toHaveAccessibleDescription(/Invalid ISBN/);
+  await expect(app.field('ISBN')).not.toHaveAttribute('inputmode');
+  expect(requests).toEqual([]);
+});
+
+async function expectManualKeepsIsbn(app) {
+  await app.button('Manual').click();
+  await expect(app.heading('New book')).toBeVisible();
+  await expect(app.field('ISBN')).toHaveValue(ISBN);
+}
+
+test('check 11: a lookup ends after 10 s', async ({ app, page }) => {
+  await page.clock.install();
+  await fakeSources(page, { crossref: never });
+  await app.lookUp(ISBN);
+  await page.clock.fastForward(7000);
+  await expect(app.text('Looking for editions')).toBeVisible();
+  await page.clock.fastForward(3000);
+  await expect(app.screen.getByRole('alert')).toContainText('Crossref did not answer in time');
+  await expectManualKeepsIsbn(app);
+});
+
+for (const [message, replies] of Object.entries({
+  'No match found; add it manually?': {},
+  'Crossref is busy': { crossref: { status: 429 } },
+  'Open Library is not available': { openLibrary: { status: 500 } },
+  'Crossref sent a reply that could not be read': { crossref: { body: '<html>' } },
+  'Open Library sent a reply that could not be read': { openLibrary: { json: { docs: 'none' } } },
+})) {
+  test(`no cards: ${message}`, async ({ app, page }) => {
+    await fakeSources(page, replies);
+    await app.lookUp(ISBN);
+    await expect(app.screen.locator('.callout')).toContainText(message);
+    await expectManualKeepsIsbn(app);
+  });
+}
+
+test('offline, a lookup says that it needs a connection', async ({ app, context }) => {
+  await app.page.waitForLoadState('networkidle');
+  await context.setOffline(true);
+  await app.lookUp(ISBN);
+  await expect(app.text('Lookup needs a connection')).toBeVisible();
+  await context.setOffline(false);
+  await expectManualKeepsIsbn(app);
+});
+
+test('cards show as they arrive, and stay when the other source fails', async ({ app, page }) => {
+  const { opened, open } = gate();
+  await fakeSources(page, { crossref: () => opened, openLibrary: openLibraryReply(WITH_COVER) });
+  await app.lookUp(ISBN);
+  await expect(card(app, 'Tide')).toContainText('From Open Library');
+  open({ status: 503 });
+  await expect(app.text('Crossref is not available')).toBeVisible();
+  await expect(card(app, 'Tide')).toBeVisible();
+});
+
+test('a late reply to an earlier lookup is ignored', async ({ app, page }) => {
+  const { opened, open } = gate();
+  await fakeSources(page, {
+    crossref: (url) => (url.includes(ISBN) ? opened : crossrefReply({ title: ['Second'] })),
+  });
+  await app.lookUp(ISBN);
+  await app.lookUp('9791032305690');
+  await expect(card(app, 'Second')).toBeVisible();
+  open(crossrefReply(SEA_GLASS));
+  await page.waitForTimeout(300);
+  await expect(app.screen.locator('app-edition-card')).toHaveText([/Second/]);
+});
+
+test('a reply with 25 authors, a 400-character title and markup can be saved', async ({
+  app,
+  page,
+}) => {
+  const title = `<img src=x onerror=alert(1)>${'long '.repeat(75)}`;
+  const author_name = Array.from({ length: 25 }, (_, index) => `Author ${index}`);
+  await fakeSources(page, {
+    openLibrary: { json: { docs: [{ author_name, editions: { docs: [{ title }] } }] } },
+  });
+  await app.lookUp(ISBN);
+  await card(app, '<img src=x').click();
+  await app.save();
+  await expect(app.heading(`${title.slice(0, 299)}…`)).toBeVisible();
+});
+
+test('an edition without a cover does not inherit one', async ({ app, page }) => {
+  const replies = { crossref: crossrefReply(SEA_GLASS), openLibrary: openLibraryReply(WITH_COVER) };
+  await fakeSources(page, {
+    ...replies,
+    cover: { body: await paint(page) },
+    details: { json: { number_of_pages: 212 } },
+  });
+  await app.lookUp(ISBN);
+  await card(app, 'Tide').click();
+  await expect(app.button('Main cover')).toBeVisible();
+  await expect(app.field('Pages')).toHaveValue('212');
+  await expect(app.field('Language')).toHaveValue('de');
+  await app.button('Cancel').click();
+  await card(app, 'Sea Glass').click();
+  await expect(app.field('Pages')).toHaveValue('');
+  await app.save();
+  expect((await app.exportBackup()).covers).toEqual([]);
+});
+
+for (const [name, cover] of Object.entries({ fails: { status: 404 }, 'times out': never })) {
+  test(`a cover that ${name} leaves the book saveable`, async ({ app, page }) => {
+    await page.clock.install();
+    await fakeSources(page, { openLibrary: openLibraryReply(WITH_COVER), cover });
+    await app.lookUp(ISBN);
+    await card(app, 'Tide').click();
+    await expect(app.field('Title')).toBeVisible();
+    await page.clock.fastForward(10_000);
+    await expect(app.text('The cover could not be downloaded')).toBeVisible();
+    await app.save();
+  });
+}
+
+test('a cover and details that arrive after Save still reach the book', async ({ app, page }) => {
+  const { opened, open } = gate();
+  const body = await paint(page);
+  await fakeSources(page, {
+    openLibrary: openLibraryReply(WITH_COVER),
+    cover: () => opened.then(() => ({ body })),
+    details: () => opened.then(() => ({ json: { number_of_pages: 212 } })),
+  });
+  await app.lookUp(ISBN);
+  await card(app, 'Tide').click();
+  await app.save();
+  open();
+  await expect(app.screen.getByText('212', { exact: true })).toBeVisible();
+  await expect.poll(() => colourAt(app.screen.locator('img'))).toBe('red');
+});

@@ -1,0 +1,193 @@
+import { test as base, contentOf, expect } from './support/app';
+import { picture } from './support/images';
+import { FakePhone, pause, pressBack } from './support/phone';
+import { backup, book, collection, cover, link, uuid } from './support/records';
+import { deleteDatabases, evict } from './support/storage';
+
+const test = base.extend({
+  phone: [({ context }, use) => new FakePhone().install(context).then(use), { auto: true }],
+  library: async ({ app, page, phone }, use) => {
+    const library = backup({
+      settings: { language: 'en', viewMode: 'list', sortKey: 'year', sortDir: 'desc' },
+      books: [book(1, { mainCoverId: uuid(5), notes: 'Été' }), book(2)],
+      collections: [collection(3, 'A')],
+      bookCollections: [link(1, 3)],
+      covers: [cover(5, 1, await picture(page)), cover(6, 1, await picture(page, 'lime'))],
+    });
+    await app.importBackup(library);
+    await expect.poll(phone.text).toContain('"bookCount":2');
+    await use(library);
+  },
+});
+
+async function share(app, phone) {
+  await app.page.goto('/settings');
+  await app.button('Export backup').click();
+  await expect(app.text('Backup exported')).toBeVisible();
+  const [uri] = phone.callsTo('share').at(-1).files;
+  expect(uri).toMatch(/^file:\/\/\/CACHE\/.*\.json$/);
+  return JSON.parse(phone.files.get(uri.replace('file:///', '')));
+}
+
+test('export goes to the share sheet, and Clear cache removes its file', async ({
+  app,
+  phone,
+  library,
+}) => {
+  expect(contentOf(await share(app, phone))).toEqual(contentOf(library));
+  await app.button('Clear cache').click();
+  await expect(app.text('Cache cleared')).toBeVisible();
+  expect(phone.paths(/^CACHE/)).toEqual([]);
+  expect(phone.paths(/\.jpg$/)).toHaveLength(2);
+});
+
+test('a cancelled share does not count as an export', async ({ app, page, phone }) => {
+  phone.refuse('share', undefined, 'Share canceled');
+  await page.goto('/settings');
+  await app.button('Export backup').click();
+  await expect.poll(() => phone.callsTo('share')).toHaveLength(1);
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await expect(app.text('No export yet')).toBeVisible();
+  await expect(app.screen.locator('.callout')).toHaveCount(0);
+});
+
+test('an evicted database is restored from the safety copy, again and again', async ({
+  app,
+  page,
+  phone,
+  library,
+}) => {
+  await evict(page);
+  await page.goto('/');
+  await expect(page.getByRole('alert')).toContainText('restored from its safety copy: 2 books');
+  expect(contentOf(await share(app, phone))).toEqual(contentOf(library));
+
+  await app.addBook({ Title: 'Later' });
+  await expect.poll(phone.text).toContain('"bookCount":3');
+  await evict(page);
+  await page.goto('/');
+  await expect(app.books).toHaveCount(3);
+  expect(phone.callsTo('writeFile').filter(({ path }) => path.includes('.jpg'))).toHaveLength(2);
+});
+
+test('an eviction while the app runs does not overwrite the copy', async ({
+  app,
+  page,
+  phone,
+  library,
+}) => {
+  await page.goto('/books/new');
+  await app.fill({ Title: 'Typed meanwhile' });
+  await deleteDatabases(page);
+  await pause(page);
+  await app.save();
+  await expect.poll(phone.text).toContain('"bookCount":3');
+  expect((await share(app, phone)).books).toEqual(expect.arrayContaining(library.books));
+});
+
+test('a copy that cannot be read is left alone until it can', async ({
+  app,
+  page,
+  phone,
+  library,
+}) => {
+  await evict(page);
+  const before = phone.text();
+  phone.refuse('readdir', 'OS-PLUG-FILE-0013');
+  await page.goto('/');
+  await expect(page.getByRole('alert')).toContainText('could not be opened');
+  await expect(app.heading('Your library is empty')).toHaveCount(0);
+  expect(phone.text()).toBe(before);
+  phone.overrides = {};
+  await page.getByRole('button', { name: 'Try again' }).click();
+  await expect(app.books).toHaveCount(library.books.length);
+});
+
+test('a damaged image in the copy costs only that image', async ({ app, page, phone, library }) => {
+  await evict(page);
+  phone.files.set(phone.paths(new RegExp(uuid(5)))[0], Buffer.alloc(0));
+  await page.goto('/');
+  await expect(page.getByRole('alert')).toContainText('incomplete');
+  expect(await share(app, phone)).toMatchObject({
+    books: [{ mainCoverId: uuid(6) }, {}],
+    covers: [library.covers[1]],
+  });
+});
+
+test('what the reader deletes leaves the copy', async ({ app, page, phone, library }) => {
+  await page.goto(`/books/${library.books[0].id}/edit`);
+  await app.button('Remove cover 1').click();
+  await app.save();
+  await expect.poll(() => phone.paths(/\.jpg$/)).toEqual([expect.stringContaining(uuid(6))]);
+  await app.button('Delete').click();
+  await app.answer('Delete');
+  await expect.poll(() => phone.paths(/\.jpg$/)).toEqual([]);
+  expect(phone.text()).not.toContain('Book 1');
+
+  await app.importBackup(backup({ books: [book(9)] }));
+  await expect.poll(phone.text).not.toContain('Book 2');
+  expect(phone.text()).toContain('Book 9');
+});
+
+test('a pause updates the copy at once', async ({ app, page, phone }) => {
+  await page.clock.install();
+  await app.addBook({ Title: 'First' });
+  await expect.poll(phone.text).toContain('"bookCount":1');
+  await page.clock.pauseAt(Date.now() + 60_000);
+  await app.field('Reading').dispatchEvent('change');
+  await pause(page);
+  await expect.poll(phone.text).toContain('"readingStatus":"reading"');
+});
+
+test('a copy that cannot be written is reported', async ({ app, page, phone }) => {
+  phone.refuse('writeFile', 'OS-PLUG-FILE-0013');
+  await app.addBook({ Title: 'Saved anyway' });
+  await expect(page.getByRole('alert')).toContainText('safety copy could not be updated');
+});
+
+test('the back button closes a dialog, asks the guard, and leaves from the Library', async ({
+  app,
+  page,
+  phone,
+}) => {
+  await app.seed({ books: [book(1)] });
+  await app.books.click();
+  await app.edit();
+  await app.fill({ Title: 'Changed' });
+  await pressBack(page);
+  await expect(app.dialog).toBeVisible();
+  await pressBack(page);
+  await expect(app.dialog).toHaveCount(0);
+  await expect(app.field('Title')).toHaveValue('Changed');
+  await pressBack(page);
+  await app.answer('Discard');
+  await expect(app.heading('Book 1')).toBeVisible();
+  await pressBack(page);
+  await expect(app.heading('Library')).toBeVisible();
+  expect(phone.callsTo('exitApp')).toEqual([]);
+  await pressBack(page);
+  await expect.poll(() => phone.callsTo('exitApp')).toHaveLength(1);
+});
+
+test('the photo picker is silent when cancelled, and explains a refusal', async ({
+  app,
+  page,
+  phone,
+}) => {
+  await page.goto('/books/new');
+  await app.button('Add photo').click();
+  await expect.poll(() => phone.callsTo('chooseFromGallery')).toHaveLength(1);
+  await expect(app.screen.getByRole('alert')).toHaveCount(0);
+  phone.refuse('chooseFromGallery', 'OS-PLUG-CAMR-0005');
+  await app.button('Add photo').click();
+  await expect(app.screen.getByRole('alert')).toContainText('may not open your photos');
+});
+
+test('the status bar follows the paper', async ({ app, phone }) => {
+  await app.page.goto('/');
+  await expect.poll(() => phone.callsTo('setBackgroundColor')).toEqual([{ color: '#f6efe2' }]);
+  await app.page.emulateMedia({ colorScheme: 'dark' });
+  await expect
+    .poll(() => phone.callsTo('setStyle'))
+    .toEqual([{ style: 'LIGHT' }, { style: 'DARK' }]);
+});

@@ -1,0 +1,144 @@
+import { readFileSync } from 'node:fs';
+import { test as base, expect } from '@playwright/test';
+import { backup } from './records';
+
+export { expect };
+
+/** The app as a reader uses it. */
+export class App {
+  constructor(readonly page) {}
+
+  /** Ionic keeps earlier screens in the page, hidden. */
+  get screen() {
+    return this.page
+      .locator('ion-router-outlet > .ion-page:not(.ion-page-hidden):not(.ion-page-invisible)')
+      .last();
+  }
+
+  get dialog() {
+    return this.page.getByRole('alertdialog');
+  }
+
+  get books() {
+    return this.screen.locator('a[href^="/books/"]');
+  }
+
+  get titles() {
+    return this.books.locator('.title');
+  }
+
+  button = (name) => this.screen.getByRole('button', { name, exact: true });
+  field = (label) => this.screen.getByLabel(label, { exact: true });
+  text = (text) => this.screen.getByText(text);
+  toggle = (name) => this.screen.getByRole('switch', { name });
+  heading = (name) => this.screen.getByRole('heading', { name, exact: true });
+
+  async answer(name) {
+    await this.dialog.getByRole('button', { name, exact: true }).click();
+    await expect(this.page.locator('ion-alert')).toHaveCount(0);
+  }
+
+  async fill(fields) {
+    for (const [label, value] of Object.entries(fields)) await this.field(label).fill(value);
+  }
+
+  async save() {
+    await this.button('Save').click();
+    await expect(this.button('Delete')).toBeVisible();
+  }
+
+  async addBook(fields) {
+    await this.page.goto('/books/new');
+    await this.fill(fields);
+    await this.save();
+  }
+
+  async edit() {
+    await this.screen.getByRole('link', { name: 'Edit' }).click();
+    await expect(this.field('Title')).toBeVisible();
+  }
+
+  async back() {
+    await this.button('Back').click();
+    await expect(this.heading('Library')).toBeVisible();
+  }
+
+  async menu(name) {
+    await this.button('Menu').click();
+    await this.page.locator('ion-menu').getByRole('link', { name }).click();
+    await expect(this.heading(name)).toBeVisible();
+  }
+
+  async lookUp(isbn) {
+    await this.field('ISBN').fill(isbn);
+    await this.button('Look up').click();
+  }
+
+  async addPhoto(buffer, mimeType = 'image/jpeg') {
+    const chooser = this.page.waitForEvent('filechooser');
+    await this.button('Add photo').click();
+    await (await chooser).setFiles({ name: 'photo', mimeType, buffer });
+  }
+
+  /** Takes a backup as an object, as text, or as `{ path }`. */
+  async chooseBackup(content) {
+    if (!this.page.url().endsWith('/settings')) await this.page.goto('/settings');
+    const text = typeof content === 'string' ? content : JSON.stringify(content);
+    const file = content.path ?? {
+      name: 'backup.json',
+      mimeType: 'application/json',
+      buffer: Buffer.from(text),
+    };
+    await this.screen.locator('input[type=file]').setInputFiles(file);
+  }
+
+  async importBackup(content) {
+    await this.chooseBackup(content);
+    await this.page.locator('.alert-button-role-destructive').click();
+    await expect(this.screen.locator('app-backup-section [role=status]')).toBeVisible({
+      timeout: 60_000,
+    });
+  }
+
+  async seed(parts, url = '/library') {
+    await this.importBackup(backup(parts));
+    await this.page.goto(url);
+  }
+
+  async exportBackup() {
+    if (!this.page.url().endsWith('/settings')) await this.page.goto('/settings');
+    const download = this.page.waitForEvent('download');
+    await this.button('Export backup').click();
+    return JSON.parse(readFileSync(await (await download).path(), 'utf8'));
+  }
+}
+
+export const test = base.extend({
+  app: async ({ page, context, baseURL }, use) => {
+    const errors = [];
+    context.on('weberror', (error) => errors.push(error.error()));
+    // A test's own fakes come first. Nothing else may leave the machine.
+    await context.route(
+      (url) => url.protocol.startsWith('http') && url.origin !== baseURL,
+      (route) => route.abort(),
+    );
+    await use(new App(page));
+    expect(errors).toEqual([]);
+  },
+});
+
+/** What a backup holds, apart from when it was made and the order of its records. */
+export function contentOf(file) {
+  const sorted = (records) =>
+    records.toSorted((a, b) =>
+      (a.id ?? a.bookId + a.collectionId).localeCompare(b.id ?? b.bookId + b.collectionId),
+    );
+  const { settings, books, collections, bookCollections, covers } = file;
+  return {
+    settings,
+    books: sorted(books),
+    collections: sorted(collections),
+    bookCollections: sorted(bookCollections),
+    covers: sorted(covers),
+  };
+}

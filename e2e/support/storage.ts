@@ -1,0 +1,59 @@
+/** Leaves the app, and deletes its databases as a system that is short of space does. */
+export async function evict(page) {
+  await page.goto('/icon.svg');
+  await deleteDatabases(page);
+}
+
+export function deleteDatabases(page) {
+  return page.evaluate(async () => {
+    for (const { name } of await indexedDB.databases()) {
+      await new Promise((resolve) => (indexedDB.deleteDatabase(name).onsuccess = resolve));
+    }
+  });
+}
+
+/** The rows of every table, by the table's name. */
+export function storedRows(page) {
+  return page.evaluate(async () => {
+    const result = (request) =>
+      new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+    const rows = {};
+    for (const { name } of await indexedDB.databases()) {
+      const db = await result(indexedDB.open(name));
+      for (const table of db.objectStoreNames) {
+        rows[table] = [
+          ...(rows[table] ?? []),
+          ...(await result(db.transaction(table).objectStore(table).getAll())),
+        ];
+      }
+      db.close();
+    }
+    return JSON.parse(JSON.stringify(rows));
+  });
+}
+
+/** Makes the writes to a table fail or hang, once `after` of them have passed. */
+function interceptWrites(page, table, after, fault) {
+  return page.evaluate(
+    ({ table, after, fault }) => {
+      for (const method of ['add', 'put']) {
+        const write = IDBObjectStore.prototype[method];
+        IDBObjectStore.prototype[method] = function (...args) {
+          if (this.name !== table || after-- > 0 || window.isMended) return write.apply(this, args);
+          if (fault === 'full') throw new DOMException('No room', 'QuotaExceededError');
+          console.log('stalled');
+          // A chain of reads keeps the transaction open until the page is closed.
+          const stall = () => (this.count().onsuccess = stall);
+          stall();
+          this.transaction.commit = () => undefined;
+          return write.apply(this, args);
+        };
+      }
+    },
+    { table, after, fault },
+  );
+}
+
+export const fillStorage = (page, table, after = 0) => interceptWrites(page, table, after, 'full');
+export const stallWrite = (page, table, after = 0) => interceptWrites(page, table, after, 'stall');
+export const freeStorage = (page) => page.evaluate(() => (window.isMended = true));

@@ -1,0 +1,30 @@
+import { defineConfig } from '@playwright/test';
+import { installedBrowser } from './scripts/browser.ts';
+
+const PORT = 4210;
+
+export default defineConfig({
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env['CI']),
+  workers: '75%',
+  timeout: 90_000,
+  expect: { timeout: 10_000 },
+  reporter: 'list',
+  use: {
+    baseURL: `http://localhost:${PORT}`,
+    viewport: { width: 390, height: 844 },
+    locale: 'en-US',
+    reducedMotion: 'reduce',
+    serviceWorkers: 'block',
+    launchOptions: { executablePath: installedBrowser() },
+  },
+  projects: [
+    { name: 'app', testDir: 'e2e', testIgnore: 'samples/**' },
+    { name: 'samples', testDir: 'e2e/samples' },
+  ],
+  // Without --bypass-lock, Vite would refuse to run beside `npm start`.
+  webServer: {
+    command: `vite preview --outDir www --port ${PORT} --strictPort --bypass-lock`,
+    port: PORT,
+  },
+});
