@@ -5,6 +5,15 @@ import { fold } from './text';
 
 export type EntryTest = (entry: ShelfEntry) => boolean;
 
+/** Null stands for a test that every entry passes. */
+export function allOf(tests: (EntryTest | null)[]): EntryTest | null {
+  return tests.reduce<EntryTest | null>(
+    (first, second) =>
+      first && second ? (entry): boolean => first(entry) && second(entry) : (first ?? second),
+    null,
+  );
+}
+
 /** The digits to look for, if the word could be a whole ISBN or a hyphenated part of one. */
 function isbnDigits(word: string, folded: string): string | null {
   return (
@@ -28,6 +37,5 @@ function wordTest(word: string, collections: readonly Collection[]): EntryTest {
 /** Every word must match, in any field and order. Null when the query holds no word. */
 export function searchTest(query: string, collections: readonly Collection[]): EntryTest | null {
   const words = parseIsbn(query) ? [query] : [...new Set(query.split(/[\s,;]+/))];
-  const tests = words.filter(fold).map((word) => wordTest(word, collections));
-  return tests.length > 0 ? (entry) => tests.every((test) => test(entry)) : null;
+  return allOf(words.filter(fold).map((word) => wordTest(word, collections)));
 }

@@ -11,17 +11,30 @@ const PLAIN_LETTERS: Record<string, string> = {
   ı: 'i',
   ς: 'σ',
 };
-const SPECIAL_LETTER = new RegExp(`[${Object.keys(PLAIN_LETTERS).join('')}]`, 'g');
+const INVISIBLE = /^[\p{Cf} ]*$/u;
+const foldedCharacters = new Map<string, string>();
+
+function foldCharacter(character: string): string {
+  let folded = foldedCharacters.get(character);
+  if (folded === undefined) {
+    folded = character
+      .replace(/['’‘ʼ´`]/, '')
+      .normalize('NFKD')
+      .toLowerCase()
+      .replace(/[\u0300-\u036f\p{Cf}]/gu, '')
+      .replace(/[\s\p{P}]/gu, ' ')
+      .replace(/./gu, (letter) => PLAIN_LETTERS[letter] ?? letter);
+    foldedCharacters.set(character, folded);
+  }
+  return folded;
+}
 
 /** Reduces text to what search and sort compare: no case, accents or punctuation. */
 export function fold(text: string): string {
   return text
-    .replace(/['’‘ʼ´`]/g, '')
-    .normalize('NFKD')
     .toLowerCase()
-    .replace(/[\u0300-\u036f\p{Cf}]/gu, '')
-    .replace(SPECIAL_LETTER, (letter) => PLAIN_LETTERS[letter] ?? letter)
-    .replace(/[\s\p{P}]{2,}|[^\S ]|\p{P}/gu, ' ')
+    .replace(/[^a-z0-9 ]/gu, foldCharacter)
+    .replace(/ {2,}/g, ' ')
     .trim();
 }
 
@@ -31,7 +44,7 @@ export function tidyLine(text: string): string {
     .normalize('NFC')
     .replace(/\s{2,}|[^\S ]/g, ' ')
     .trim();
-  return /^[\p{Cf} ]*$/u.test(line) ? '' : line;
+  return INVISIBLE.test(line) ? '' : line;
 }
 
 /** Several lines as they are stored. A pasted byte-order mark would not survive a backup. */

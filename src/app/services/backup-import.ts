@@ -34,6 +34,7 @@ async function check(file: Blob, stage: LibraryStage, onProgress: OnProgress): P
     if (!problem) {
       try {
         await stage.add(items);
+        if (start + PIECE_BYTES >= file.size) await stage.imagesStored;
         [problem] = stage.damagedCovers.values();
       } catch (error) {
         if (!(error instanceof Problem)) throw error;

@@ -2,8 +2,9 @@ import { computed, inject, Injectable, signal } from '@angular/core';
 import { toSignal } from '@angular/core/rxjs-interop';
 import { debounce, of, Subject, timer } from 'rxjs';
 import { type Filter, filterTest } from '../models/filter';
-import { searchTest } from '../models/search';
+import { allOf, searchTest } from '../models/search';
 import { LibraryState } from './library-state';
+import { Preferences } from './preferences';
 import { Shelf } from './shelf';
 
 const SEARCH_DEBOUNCE_MS = 200;
@@ -13,6 +14,7 @@ const SEARCH_DEBOUNCE_MS = 200;
 export class Browsing {
   private readonly shelf = inject(Shelf);
   private readonly collections = inject(LibraryState).collections;
+  private readonly sort = inject(Preferences).sort;
   private readonly typing = new Subject<string>();
   private readonly chosenFilter = signal<Filter>('all');
 
@@ -29,20 +31,24 @@ export class Browsing {
     return isGone ? 'all' : filter;
   });
 
-  private readonly tests = computed(() =>
-    [filterTest(this.filter()), searchTest(this.query(), this.collections())].filter(
-      (test) => test !== null,
-    ),
+  private readonly test = computed(() =>
+    allOf([filterTest(this.filter()), searchTest(this.query(), this.collections())]),
   );
+  private readonly matches = computed(() => {
+    const test = this.test();
+    return test && this.shelf.index()?.matches(test);
+  });
 
   /** False while books are still loading, when `results` may lack some. */
-  readonly isComplete = computed(() => this.shelf.entries() !== null);
-  readonly results = computed(() =>
-    this.tests().reduce(
-      (entries, test) => entries.filter(test),
-      this.shelf.entries() ?? this.shelf.firstScreen(),
-    ),
-  );
+  readonly isComplete = computed(() => this.shelf.index() !== null);
+  readonly results = computed(() => {
+    const [index, matches] = [this.shelf.index(), this.matches()];
+    if (index && matches) return index.list(this.sort(), matches);
+    return (
+      this.shelf.entries() ??
+      this.shelf.firstScreen().filter((entry) => this.test()?.(entry) ?? true)
+    );
+  });
 
   search(text: string): void {
     this.typing.next(text);

@@ -17,7 +17,7 @@ async function encode(image: ImageBitmap, { width, height }: Size): Promise<Arra
   const context = canvas.getContext('2d') as OffscreenCanvasRenderingContext2D;
   context.fillStyle = BACKDROP;
   context.fillRect(0, 0, width, height);
-  context.imageSmoothingQuality = 'high';
+  context.imageSmoothingQuality = 'medium';
   context.drawImage(image, 0, 0, width, height);
   const jpeg = await canvas.convertToBlob({
     type: 'image/jpeg',

@@ -11,7 +11,7 @@ import { type Head, type LibraryDb, ONLY_ROW } from './library-db';
 
 export type OnProgress = (fraction: number) => void;
 
-const IMAGES_AT_ONCE = 8;
+const IMAGES_AT_ONCE = 16;
 const PACKS_PER_WRITE = 16;
 
 /** Builds a library from the records of a backup or safety copy, in a database not yet in use. */
@@ -19,6 +19,8 @@ export class LibraryStage {
   readonly ledger = new BackupLedger();
   /** The covers whose image could not be read, by id. They are left out. */
   readonly damagedCovers = new Map<string, Problem>();
+  /** The last images are stored while the next records are read. */
+  imagesStored = Promise.resolve();
   /** Checked books wait in blobs, outside the JavaScript heap, until their links are known. */
   private readonly checkedBooks: Blob[] = [];
 
@@ -36,13 +38,19 @@ export class LibraryStage {
       else if (key === 'settings') this.ledger.addSettings(value);
     }
     if (books.length > 0) this.checkedBooks.push(new Blob([JSON.stringify(books)]));
-    for (const batch of batches(images, IMAGES_AT_ONCE)) await this.storeImages(batch);
+    for (const batch of batches(images, IMAGES_AT_ONCE)) {
+      await this.imagesStored;
+      this.imagesStored = this.storeImages(batch);
+      // Whoever awaits it next gets the error.
+      this.imagesStored.catch(() => undefined);
+    }
   }
 
   /** Writes all that was added. The head comes last, since it marks a library as whole. */
   async finish(head: Head, onProgress?: OnProgress): Promise<void> {
     const { db, ledger } = this;
     const { revision } = head;
+    await this.imagesStored;
     const entriesByPack: string[][] = [];
     for (const [index, blob] of this.checkedBooks.entries()) {
       const books = JSON.parse(await blob.text()) as Book[];

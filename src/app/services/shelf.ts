@@ -2,11 +2,12 @@ import { computed, effect, inject, Injectable, signal } from '@angular/core';
 import { concatMap } from 'rxjs';
 import { batches } from '../models/batches';
 import { describeFailure } from '../models/problem';
+import { SORT_KEYS } from '../models/settings';
 import type { ShelfEntry } from '../models/shelf-entry';
-import { ShelfOrder } from '../models/shelf-order';
+import { ShelfIndex } from '../models/shelf-index';
 import { Database } from './database';
 import { Language } from './language';
-import { entriesIn, type Head, ONLY_ROW, packsChangedSince } from './library-db';
+import { entriesIn, type Head, ONLY_ROW, type Pack, packsChangedSince } from './library-db';
 import { LibraryState } from './library-state';
 import { Preferences } from './preferences';
 
@@ -14,12 +15,7 @@ import { Preferences } from './preferences';
 const FIRST_SCREEN_BOOKS = 60;
 /** Few enough that the screen keeps answering while 100,000 books load. */
 const PACKS_PER_READ = 16;
-
-interface Loaded {
-  head: Head;
-  order: ShelfOrder;
-  packs: Map<number, ShelfEntry[]>;
-}
+const PAUSE_BETWEEN_SORTS_MS = 300;
 
 /** Every book's shelf entry, in memory. After the first load, only changed packs are read. */
 @Injectable({ providedIn: 'root' })
@@ -28,12 +24,21 @@ export class Shelf {
   private readonly state = inject(LibraryState);
   private readonly language = inject(Language).current;
   private readonly sort = inject(Preferences).sort;
-  private readonly loaded = signal<Loaded | null>(null);
-  private readonly unsorted = computed(() => this.loaded()?.order);
-  private readonly order = computed(() => this.unsorted()?.inLanguage(this.language()));
+  private readonly entriesByPack = new Map<number, ShelfEntry[]>();
+  private readonly loadedHead = signal<Head | null>(null);
+  /** The index changes in place, so the same object may be news. */
+  private readonly loadedIndex = signal<ShelfIndex | null>(null, { equal: () => false });
 
-  /** All books in the saved order. Null until they have loaded. */
-  readonly entries = computed(() => this.order()?.sorted(this.sort()) ?? null);
+  /** Null until every book has loaded. */
+  readonly index = computed(
+    () => {
+      this.loadedIndex()?.setLanguage(this.language());
+      return this.loadedIndex();
+    },
+    { equal: () => false },
+  );
+  /** All books in the saved order. */
+  readonly entries = computed(() => this.index()?.list(this.sort()) ?? null);
   /** How `entries` will begin, if that is known. */
   readonly firstScreen = signal<readonly ShelfEntry[]>([]);
 
@@ -42,8 +47,15 @@ export class Shelf {
       .catch(console.warn)
       .then(() => this.database.changes$.pipe(concatMap(() => this.catchUp())).subscribe());
     effect(() => {
-      const [loaded, entries] = [this.loaded(), this.entries()];
-      if (loaded && entries) this.saveFirstScreen(loaded.head, entries).catch(console.warn);
+      const [head, entries] = [this.loadedHead(), this.entries()];
+      if (head && entries) this.saveFirstScreen(head, entries).catch(console.warn);
+    });
+    effect((onCleanup) => {
+      const index = this.index();
+      const timers = SORT_KEYS.map((key, turn) =>
+        setTimeout(() => index?.prepare(key), (turn + 1) * PAUSE_BETWEEN_SORTS_MS),
+      );
+      onCleanup(() => timers.forEach(clearTimeout));
     });
   }
 
@@ -60,48 +72,62 @@ export class Shelf {
 
   private async saveFirstScreen(head: Head, all: readonly ShelfEntry[]): Promise<void> {
     const firstScreen = { stamp: this.stampOf(head), entries: all.slice(0, FIRST_SCREEN_BOOKS) };
-    await this.database.writeDerived((db) => db.firstScreen.put(firstScreen, ONLY_ROW));
+    await this.database.writeDerived(async (db, { id, revision }) => {
+      if (id === head.id && revision === head.revision)
+        await db.firstScreen.put(firstScreen, ONLY_ROW);
+    });
   }
 
   private async catchUp(): Promise<void> {
     try {
       await this.readChangedPacks();
     } catch (error) {
+      this.forget();
       this.state.failure.set(describeFailure(error));
     }
   }
 
-  private async readChangedPacks(): Promise<void> {
-    const head = await this.database.read((_, current) => current);
-    if (this.loaded()?.head.id !== head.id) this.loaded.set(null);
-    const known = this.loaded();
-    if (known?.head.revision === head.revision) return;
+  private forget(): void {
+    this.entriesByPack.clear();
+    this.loadedHead.set(null);
+    this.loadedIndex.set(null);
+  }
 
-    const ids = await this.database.read((db) => packsChangedSince(db, known?.head.revision ?? -1));
-    const packs = new Map(known?.packs);
+  private async readChangedPacks(): Promise<void> {
+    const known = this.loadedHead();
+    const [head, ids] = await this.database.read(async (db, current) => {
+      const since = known?.id === current.id ? known.revision : -1;
+      return [current, await packsChangedSince(db, since)] as const;
+    });
+    if (known?.id !== head.id) this.forget();
+    else if (known.revision === head.revision) return;
+
     const removed: ShelfEntry[] = [];
     const added: ShelfEntry[] = [];
     for (const batch of batches(ids, PACKS_PER_READ)) {
       for (const pack of await this.database.read((db) => db.packs.bulkGet(batch))) {
-        if (!pack) continue;
-        const before = new Map(packs.get(pack.id)?.map((entry) => [entry.id, entry]));
-        const after = entriesIn(pack).map((entry) => {
-          const old = before.get(entry.id);
-          if (old?.revision === entry.revision && before.delete(entry.id)) return old;
-          added.push(entry);
-          return entry;
-        });
-        removed.push(...before.values());
-        packs.set(pack.id, after);
+        if (pack) this.takeIn(pack, removed, added);
       }
     }
-    const order = this.order() ?? new ShelfOrder([], this.language());
-    const isUnchanged = removed.length + added.length === 0;
-    this.loaded.set({
-      head,
-      packs,
-      order: isUnchanged ? order : order.withChanges(removed, added),
-    });
+    if (!this.loadedIndex() || ids.length > 0) {
+      const index = this.loadedIndex() ?? new ShelfIndex(this.language());
+      index.change(removed, added);
+      this.loadedIndex.set(index);
+    }
+    this.loadedHead.set(head);
     this.firstScreen.set([]);
+  }
+
+  /** Notes how a pack differs from what is in memory. */
+  private takeIn(pack: Pack, removed: ShelfEntry[], added: ShelfEntry[]): void {
+    const before = new Map(this.entriesByPack.get(pack.id)?.map((entry) => [entry.id, entry]));
+    const after = entriesIn(pack).map((entry) => {
+      const old = before.size > 0 ? before.get(entry.id) : undefined;
+      if (old?.revision === entry.revision && before.delete(entry.id)) return old;
+      added.push(entry);
+      return entry;
+    });
+    removed.push(...before.values());
+    this.entriesByPack.set(pack.id, after);
   }
 }

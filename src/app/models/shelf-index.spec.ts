@@ -1,14 +1,20 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { anyBooks } from '../../../e2e/support/arbitraries';
-import { book } from '../../../e2e/support/records';
+import { book, manyBooks } from '../../../e2e/support/records';
 import { SORT_DIRECTIONS, SORT_KEYS } from './settings';
 import { toShelfEntry } from './shelf-entry';
-import { ShelfOrder } from './shelf-order';
+import { ShelfIndex } from './shelf-index';
+
+function indexOf(entries, language) {
+  const index = new ShelfIndex(language);
+  index.change([], entries);
+  return index;
+}
 
 function sorted(books, sortKey, sortDir = 'asc', language = 'en') {
   const entries = books.map((fields, index) => toShelfEntry(book(index, fields), [], 0));
-  return new ShelfOrder(entries, language).sorted({ sortKey, sortDir });
+  return indexOf(entries, language).list({ sortKey, sortDir });
 }
 const titles = (...args) => sorted(...args).map(({ title }) => title);
 
@@ -81,21 +87,38 @@ it.each([
   expect(titles(books, sortKey, 'desc').join('')).toBe('ACBDEF');
 });
 
-it('gives the same order after changes as sorting anew', () => {
+it('gives the same lists after changes as an index made anew', () => {
   const sorts = SORT_KEYS.flatMap((sortKey) =>
     SORT_DIRECTIONS.map((sortDir) => ({ sortKey, sortDir })),
   );
+  const crowd = manyBooks(40).map((value) => toShelfEntry(value, [], 0));
+  const isOwned = ({ owned }) => owned;
   fc.assert(
-    fc.property(anyBooks, fc.nat(12), fc.nat(12), (books, kept, stored) => {
-      const entries = books.map((value) => toShelfEntry(value, [], 0));
-      const before = new ShelfOrder(entries.slice(0, stored), 'de');
-      sorts.slice(kept).forEach((sort) => before.sorted(sort));
-      const after = before.withChanges(entries.slice(kept, stored), entries.slice(stored));
-      const fresh = new ShelfOrder(
-        entries.filter((_, i) => i < kept || i >= stored).reverse(),
-        'de',
-      );
-      for (const sort of sorts) expect(after.sorted(sort)).toEqual(fresh.sorted(sort));
-    }),
+    fc.property(
+      anyBooks,
+      fc.nat(12),
+      fc.nat(12),
+      fc.boolean(),
+      fc.constantFrom('de', 'en'),
+      (books, kept, stored, isCrowded, language) => {
+        const entries = books.map((value) => toShelfEntry(value, [], 0));
+        const more = isCrowded ? crowd : [];
+        const index = indexOf(entries.slice(0, stored), 'de');
+        SORT_KEYS.slice(kept).forEach((key) => index.prepare(key));
+        index.change(entries.slice(kept, stored), entries.slice(stored));
+        index.change([], more);
+        index.setLanguage(language);
+        const fresh = indexOf(
+          [...more, ...entries.filter((_, i) => i < kept || i >= stored)].reverse(),
+          language,
+        );
+        for (const sort of sorts) {
+          expect(index.list(sort)).toEqual(fresh.list(sort));
+          expect(index.list(sort, index.matches(isOwned))).toEqual(
+            fresh.list(sort).filter(isOwned),
+          );
+        }
+      },
+    ),
   );
 });
