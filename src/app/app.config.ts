@@ -23,7 +23,7 @@ export const appConfig: ApplicationConfig = {
     provideRouter(
       routes,
       withPreloading(Startup),
-      withNavigationErrorHandler(() => inject(Notices).current.set({ key: 'errors.screen' })),
+      withNavigationErrorHandler(() => inject(Notices).current.set({ key: 'errors.notLoaded' })),
       // Keeps the history whole when the reader presses back and then decides to stay.
       withRouterConfig({ canceledNavigationResolution: 'computed' }),
     ),

@@ -4,6 +4,7 @@ import { BackupParser } from '../models/backup-parser';
 import { BACKUP_LIMITS } from '../models/backup-schema';
 import { Problem } from '../models/problem';
 import { Database } from './database';
+import { ImageWork } from './image-work';
 import { emptyHead } from './library-db';
 import { LibraryStage, type OnProgress } from './library-stage';
 
@@ -51,6 +52,7 @@ async function check(file: Blob, stage: LibraryStage, onProgress: OnProgress): P
 @Injectable({ providedIn: 'root' })
 export class BackupImport {
   private readonly database = inject(Database);
+  private readonly images = inject(ImageWork);
 
   /** Answers whether the library was replaced. If it throws, the library is unchanged. */
   async run(file: Blob, steps: ImportSteps): Promise<boolean> {
@@ -58,7 +60,7 @@ export class BackupImport {
       throw new Problem('backup.fileTooLarge', { limit: BACKUP_LIMITS.gigabytes });
     }
     return this.database.replace(async (db, id) => {
-      const stage = new LibraryStage(db);
+      const stage = new LibraryStage(db, this.images);
       await check(file, stage, steps.onChecking);
       const { lastExportAt, ...current } = await this.database.read(async (old, head) => ({
         lastExportAt: head.lastExportAt,

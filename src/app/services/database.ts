@@ -1,4 +1,4 @@
-import { inject, Injectable } from '@angular/core';
+import { inject, Injectable, Injector } from '@angular/core';
 import { Capacitor } from '@capacitor/core';
 import { BehaviorSubject, fromEvent, merge } from 'rxjs';
 import { Problem } from '../models/problem';
@@ -19,6 +19,7 @@ type Work<T> = (db: LibraryDb, head: Head) => T | Promise<T>;
 /** The connection to the reader's library. */
 @Injectable({ providedIn: 'root' })
 export class Database {
+  private readonly injector = inject(Injector);
   private readonly notices = inject(Notices);
   private readonly otherWindows = new BroadcastChannel('personal-book-library');
   private readonly changes = new BehaviorSubject<void>(undefined);
@@ -128,7 +129,7 @@ export class Database {
   /** Answers false if there is no safety copy to restore. */
   private async restore(): Promise<boolean> {
     if (!Capacitor.isNativePlatform()) return false;
-    const restored = await (await import('./safety-copy-restore')).restoreSafetyCopy();
+    const restored = await (await import('./safety-copy-restore')).restoreSafetyCopy(this.injector);
     if (!restored) return false;
     const key = restored.isWhole ? 'safetyCopy.restored' : 'safetyCopy.restoredInPart';
     this.notices.current.set({ key, params: { count: restored.books } });

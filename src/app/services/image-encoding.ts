@@ -17,7 +17,7 @@ async function encode(image: ImageBitmap, { width, height }: Size): Promise<Arra
   const context = canvas.getContext('2d') as OffscreenCanvasRenderingContext2D;
   context.fillStyle = BACKDROP;
   context.fillRect(0, 0, width, height);
-  context.imageSmoothingQuality = 'medium';
+  context.imageSmoothingQuality = 'high';
   context.drawImage(image, 0, 0, width, height);
   const jpeg = await canvas.convertToBlob({
     type: 'image/jpeg',
@@ -28,9 +28,7 @@ async function encode(image: ImageBitmap, { width, height }: Size): Promise<Arra
 
 /** Decodes the image upright, and frees its pixels afterwards. */
 async function withPixels<T>(file: Blob, work: (image: ImageBitmap) => Promise<T>): Promise<T> {
-  const image = await createImageBitmap(file).catch(() => {
-    throw new Problem('covers.unreadable');
-  });
+  const image = await createImageBitmap(file);
   try {
     return await work(image);
   } finally {
@@ -38,7 +36,7 @@ async function withPixels<T>(file: Blob, work: (image: ImageBitmap) => Promise<T
   }
 }
 
-export async function makeCover(file: Blob, kind: CoverKind): Promise<NewCover> {
+export async function encodeCover(file: Blob, kind: CoverKind): Promise<NewCover> {
   if (file.size > COVER_LIMITS.sourceMegabytes * 1e6) {
     throw new Problem('covers.tooLarge', { limit: COVER_LIMITS.sourceMegabytes });
   }
@@ -53,8 +51,7 @@ export async function makeCover(file: Blob, kind: CoverKind): Promise<NewCover> 
   });
 }
 
-/** For a cover from a backup. Throws unless it is a whole JPEG within the size limit. */
-export async function makeThumbnail(jpeg: ArrayBuffer): Promise<ArrayBuffer> {
+export async function encodeThumbnail(jpeg: ArrayBuffer): Promise<ArrayBuffer> {
   const [first, second] = new Uint8Array(jpeg);
   if (first !== 0xff || second !== 0xd8) throw new Problem('covers.unreadable');
   return withPixels(new Blob([jpeg]), async (image) => {

@@ -6,7 +6,7 @@ import { type Cover, mainCoverOf } from '../models/cover';
 import { Problem } from '../models/problem';
 import { packOf, toShelfEntry } from '../models/shelf-entry';
 import { fromBase64 } from './base64';
-import { makeThumbnail } from './image-encoding';
+import type { ImageWork } from './image-work';
 import { type Head, type LibraryDb, ONLY_ROW } from './library-db';
 
 export type OnProgress = (fraction: number) => void;
@@ -24,7 +24,10 @@ export class LibraryStage {
   /** Checked books wait in blobs, outside the JavaScript heap, until their links are known. */
   private readonly checkedBooks: Blob[] = [];
 
-  constructor(private readonly db: LibraryDb) {}
+  constructor(
+    private readonly db: LibraryDb,
+    private readonly images: ImageWork,
+  ) {}
 
   /** Throws at the first bad record. */
   async add(items: BackupItem[]): Promise<void> {
@@ -108,9 +111,11 @@ export class LibraryStage {
       images.map(async ({ cover, base64 }) => {
         try {
           const jpeg = fromBase64(base64);
-          return [{ id: cover.id, jpeg, thumbnail: await makeThumbnail(jpeg) }];
+          return [{ id: cover.id, jpeg, thumbnail: await this.images.makeThumbnail(jpeg) }];
         } catch (error) {
           const reason = error instanceof Problem ? error : { key: 'covers.unreadable' };
+          // A worker that did not start says nothing about the image.
+          if (reason.key === 'errors.notLoaded') throw error;
           this.damagedCovers.set(cover.id, badRecord('covers', cover, 'jpeg', reason));
           return [];
         }

@@ -4,7 +4,7 @@ import type { BookFields } from '../models/book';
 import type { NewCover } from '../models/cover';
 import type { Edition } from '../models/edition';
 import { readEditionDetails } from '../models/open-library';
-import { makeCover } from './image-encoding';
+import { ImageWork } from './image-work';
 import { Remote } from './remote';
 
 /** How a new book starts. The promises are still on their way, and give null if they fail. */
@@ -18,6 +18,7 @@ export interface Draft {
 @Injectable({ providedIn: 'root' })
 export class Prefill {
   private readonly remote = inject(Remote);
+  private readonly images = inject(ImageWork);
   private draft: Draft | null = null;
 
   offerIsbn(isbn13: string): void {
@@ -33,7 +34,7 @@ export class Prefill {
     }
     if (cover) {
       this.draft.cover = firstValueFrom(this.remote.file(cover.fullUrl))
-        .then((file) => makeCover(file, 'fetched'))
+        .then((file) => this.images.makeCover(file, 'fetched'))
         .catch(() => null);
     }
   }

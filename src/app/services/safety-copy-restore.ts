@@ -1,5 +1,7 @@
+import type { Injector } from '@angular/core';
 import type { BackupItem } from '../models/backup-schema';
 import { batches } from '../models/batches';
+import { ImageWork } from './image-work';
 import { emptyHead } from './library-db';
 import { buildLibrary } from './library-registry';
 import { LibraryStage } from './library-stage';
@@ -69,13 +71,13 @@ async function stagePack(stage: LibraryStage, folder: string, records: CopyPack)
 }
 
 /** Makes the safety copy the reader's library. Null if there is no copy. */
-export async function restoreSafetyCopy(): Promise<Restored | null> {
+export async function restoreSafetyCopy(injector: Injector): Promise<Restored | null> {
   const copy = await chooseCopy();
   if (!copy) return null;
   const { copyId, head, parts } = copy;
   const restored = { books: 0, isWhole: Boolean(head) };
   await buildLibrary(async (db, id) => {
-    const stage = new LibraryStage(db);
+    const stage = new LibraryStage(db, injector.get(ImageWork));
     if (head) {
       await stage.add([
         { key: 'settings', value: head.settings },

@@ -5,7 +5,7 @@ import { IonSpinner } from '@ionic/angular/ion-spinner';
 import { TranslatePipe } from '@ngx-translate/core';
 import { closeOutline, imageOutline } from 'ionicons/icons';
 import { describeFailure } from '../../models/problem';
-import { makeCover } from '../../services/image-encoding';
+import { ImageWork } from '../../services/image-work';
 import { PhotoPicker } from '../../services/photo-picker';
 import { BookCover } from '../../shared/book-cover';
 import { MessagePipe } from '../../shared/message-pipe';
@@ -19,6 +19,7 @@ import type { CoverDraft } from './cover-draft';
   host: { class: 'stack' },
 })
 export class CoverEditor {
+  private readonly images = inject(ImageWork);
   private readonly picker = inject(PhotoPicker);
 
   readonly draft = input.required<CoverDraft>();
@@ -30,7 +31,7 @@ export class CoverEditor {
     if (!draft.hasRoom()) return;
     try {
       const photo = await this.picker.pick();
-      if (photo) await draft.prepare(makeCover(photo, 'user_photo'));
+      if (photo) await draft.prepare(this.images.makeCover(photo, 'user_photo'));
     } catch (error) {
       draft.error.set(describeFailure(error));
     }
