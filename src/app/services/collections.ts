@@ -2,6 +2,7 @@ import { inject, Injectable } from '@angular/core';
 import { checkCollectionName, type Collection, collectionNameKey } from '../models/collection';
 import { Database } from './database';
 import { LibraryState } from './library-state';
+import { Optimistic } from './optimistic';
 
 function checkAgainst(others: Collection[], input: string): string {
   return checkCollectionName(input, (key) =>
@@ -12,9 +13,11 @@ function checkAgainst(others: Collection[], input: string): string {
 @Injectable({ providedIn: 'root' })
 export class Collections {
   private readonly database = inject(Database);
+  private readonly state = inject(LibraryState);
+  private readonly shown = new Optimistic(this.state.collections);
 
   /** In the reader's order. */
-  readonly all = inject(LibraryState).collections;
+  readonly all = this.shown.value;
 
   /** Gives the id of the new collection. */
   create(name: string): Promise<string> {
@@ -37,12 +40,18 @@ export class Collections {
   }
 
   move(id: string, position: number): Promise<void> {
-    return this.database.write(async (db) => {
-      const all = await db.collections.toCollection().sortBy('sortIndex');
-      const order = all.filter((other) => other.id !== id);
-      order.splice(position, 0, ...all.filter((other) => other.id === id));
+    const moved = (all: Collection[]): Collection[] =>
+      all
+        .filter((other) => other.id !== id)
+        .toSpliced(position, 0, ...all.filter((other) => other.id === id));
+    const saving = this.database.write(async (db) => {
+      const order = moved(await db.collections.toCollection().sortBy('sortIndex'));
       await db.collections.bulkPut(order.map((other, sortIndex) => ({ ...other, sortIndex })));
     });
+    return this.shown.change(
+      moved,
+      saving.then(() => this.state.refresh()),
+    );
   }
 
   /** Its books stay. */

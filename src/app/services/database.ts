@@ -71,8 +71,8 @@ export class Database {
       }
       return isReplaced;
     } finally {
-      // What fails to be deleted now is deleted at the next start.
-      await deleteUnusedLibraries().catch(console.warn);
+      // Not awaited: a sleeping tab can hold this up. What is left is deleted at the next start.
+      deleteUnusedLibraries().catch(console.warn);
     }
   }
 

@@ -18,7 +18,7 @@ export interface Head {
   lastExportAt: string | null;
 }
 
-/** The shelf entries of some of the books. JSON text loads faster than cloned objects. */
+/** The shelf entries of some of the books, as one JSON array. */
 export interface Pack {
   id: number;
   revision: number;

@@ -1,11 +1,4 @@
-import {
-  ChangeDetectorRef,
-  Component,
-  computed,
-  effect,
-  inject,
-  linkedSignal,
-} from '@angular/core';
+import { Component, computed, effect, inject, linkedSignal } from '@angular/core';
 import { toSignal } from '@angular/core/rxjs-interop';
 import { ActivatedRoute, Router, RouterLink } from '@angular/router';
 import { IonButton } from '@ionic/angular/ion-button';
@@ -21,6 +14,7 @@ import { Books } from '../../services/books';
 import { Browsing } from '../../services/browsing';
 import { Language } from '../../services/language';
 import { LibraryState } from '../../services/library-state';
+import { Optimistic } from '../../services/optimistic';
 import { BookCover } from '../../shared/book-cover';
 import { Dialogs } from '../../shared/dialogs';
 import { OwnershipToggles } from '../../shared/ownership-toggles';
@@ -52,17 +46,18 @@ type Edit = (book: Book) => Partial<BookFields>;
 export default class BookDetailPage {
   private readonly books = inject(Books);
   private readonly browsing = inject(Browsing);
-  private readonly changeDetector = inject(ChangeDetectorRef);
   private readonly dialogs = inject(Dialogs);
   private readonly navigation = inject(NavController);
   private readonly allCollections = inject(LibraryState).collections;
   protected readonly language = inject(Language);
   private readonly opened = inject(ActivatedRoute).snapshot.data['record'] as BookRecord;
   protected readonly id = this.opened.book.id;
-  private readonly record = toSignal(this.books.watch(this.id), { initialValue: this.opened });
+  private readonly record = linkedSignal(
+    toSignal(this.books.watch(this.id), { initialValue: this.opened }),
+  );
+  private readonly shown = new Optimistic(computed(() => this.record()?.book));
 
-  /** Inline changes show at once. One that cannot be saved is taken back. */
-  protected readonly book = linkedSignal(() => this.record()?.book);
+  protected readonly book = this.shown.value;
   protected readonly authors = computed(() => authorLine(this.book()?.authors ?? []));
   protected readonly collections = computed(() =>
     this.allCollections().filter(({ id }) => this.record()?.collectionIds.includes(id)),
@@ -110,10 +105,11 @@ export default class BookDetailPage {
   }
 
   private async save(edit: Edit): Promise<void> {
-    this.book.update((book) => book && { ...book, ...edit(book) });
-    if (await this.dialogs.attempt(this.books.update(this.id, { fields: edit }))) return;
-    // The controls have moved by themselves, and move back only if they see two changes.
-    this.changeDetector.detectChanges();
-    this.book.set(this.record()?.book);
+    const saving = this.books
+      .update(this.id, { fields: edit })
+      .then(async () => this.record.set(await this.books.find(this.id)));
+    await this.dialogs.attempt(
+      this.shown.change((book) => book && { ...book, ...edit(book) }, saving),
+    );
   }
 }

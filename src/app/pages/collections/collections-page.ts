@@ -1,12 +1,4 @@
-import {
-  afterNextRender,
-  Component,
-  computed,
-  inject,
-  Injector,
-  linkedSignal,
-  signal,
-} from '@angular/core';
+import { afterNextRender, Component, computed, inject, Injector, signal } from '@angular/core';
 import { IonContent } from '@ionic/angular/ion-content';
 import { IonHeader } from '@ionic/angular/ion-header';
 import { IonIcon } from '@ionic/angular/ion-icon';
@@ -56,8 +48,7 @@ export default class CollectionsPage {
     rename: createOutline,
     delete: trashOutline,
   };
-  /** A move shows at once, so that quick taps each move one step further. */
-  protected readonly list = linkedSignal(() => this.collections.all());
+  protected readonly list = this.collections.all;
   protected readonly renamingId = signal<string | null>(null);
   protected readonly announcement = signal<Message | null>(null);
   /** Each collection's count and first book. Null until the books have loaded. */
@@ -97,15 +88,10 @@ export default class CollectionsPage {
     { currentTarget }: Event,
   ): Promise<void> {
     if (position < 0 || position >= this.list().length) return;
-    this.list.update((list) =>
-      list.filter((other) => other !== collection).toSpliced(position, 0, collection),
-    );
     this.focusSoon(() => currentTarget as HTMLElement);
     if (await this.dialogs.attempt(this.collections.move(collection.id, position))) {
       const params = { name: collection.name, position: position + 1 };
       this.announcement.set({ key: 'collections.moved', params });
-    } else {
-      this.list.set(this.collections.all());
     }
   }
 

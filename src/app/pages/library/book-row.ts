@@ -23,7 +23,9 @@ import { StatusBadge } from '../../shared/status-badge';
           [rating]="book.rating"
           [attr.aria-label]="'book.stars' | translate: { count: book.rating }"
         />
-        <span class="shelf line">{{ book.shelfLocation }}</span>
+        <span class="shelf line">{{
+          book.shelfLocation ?? (book.wishlist ? ('book.wishlist' | translate) : '')
+        }}</span>
       </span>
     </a>
   `,

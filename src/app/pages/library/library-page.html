@@ -91,9 +91,7 @@
       <p class="loading" role="status">{{ 'library.loading' | translate }}</p>
     }
   }
-  @if (hasBooks()) {
-    <a class="add" slot="fixed" routerLink="/add" [attr.aria-label]="'add.title' | translate">
-      <ion-icon [icon]="icons.add" aria-hidden="true" />
-    </a>
-  }
+  <a class="add" slot="fixed" routerLink="/add" [attr.aria-label]="'add.title' | translate">
+    <ion-icon [icon]="icons.add" aria-hidden="true" />
+  </a>
 </ion-content>
