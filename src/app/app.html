@@ -1,6 +1,9 @@
 <ion-app>
   <div class="screens">
-    <ion-split-pane contentId="screen" when="(min-width: 900px)">
+    <ion-split-pane
+      contentId="screen"
+      when="(min-width: 960px), (min-width: 768px) and (min-height: 500px)"
+    >
       <ion-menu
         #menu
         contentId="screen"

@@ -73,8 +73,10 @@ ion-alert.ios,
 ion-alert.md {
   --background: var(--leaf);
   --max-width: min(92vw, 22rem);
+  --max-height: 94%;
 
   .alert-wrapper {
+    max-height: var(--max-height);
     overflow-y: auto;
     outline: none;
   }
@@ -85,7 +87,7 @@ ion-alert.md {
   }
 
   .alert-wrapper .alert-message {
-    flex: none;
+    min-height: 4em;
     max-height: none;
     color: var(--ink);
     white-space: pre-line;

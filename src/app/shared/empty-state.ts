@@ -46,8 +46,13 @@ import { Component, input } from '@angular/core';
       color: var(--ink-soft);
     }
     .actions {
-      justify-content: center;
+      display: grid;
       margin-top: 8px;
+    }
+    @media (max-height: 30em) {
+      svg {
+        display: none;
+      }
     }
   `,
 })

@@ -67,6 +67,6 @@ export class EditionCard {
   protected readonly authors = computed(() => authorLine(this.edition().fields.authors));
   protected readonly imprint = computed(() => {
     const { publisher, publishedYear } = this.edition().fields;
-    return [publisher, publishedYear].filter(Boolean).join(' · ');
+    return [publisher, publishedYear].filter(Boolean).join(', ');
   });
 }

@@ -6,7 +6,7 @@ article {
   display: grid;
   grid-template-columns: minmax(0, 1fr);
   align-items: start;
-  gap: 18px 48px;
+  gap: 18px 5cqw;
   max-width: 62rem;
 }
 
@@ -91,10 +91,10 @@ h1 {
   overflow-wrap: anywhere;
 }
 
-@container (min-width: 620px) {
+@container (min-width: 520px) {
   article {
-    grid-template-columns: minmax(0, 2fr) minmax(0, 3fr);
-    padding: 32px max(32px, var(--gutter-right)) 48px max(32px, var(--gutter-left));
+    grid-template-columns: minmax(0, 2fr) minmax(276px, 3fr);
+    padding: 32px max(4cqw, var(--gutter-right)) 48px max(4cqw, var(--gutter-left));
   }
 
   .display {

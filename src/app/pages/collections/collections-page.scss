@@ -31,7 +31,7 @@ button {
 
 .open {
   display: grid;
-  flex: 1 1 10.5rem;
+  flex: 1 1 9.5rem;
   grid-template-columns: 40px minmax(0, 1fr);
   align-items: center;
   column-gap: 12px;

@@ -1,6 +1,6 @@
 .covers {
   display: grid;
-  grid-template-columns: repeat(auto-fill, minmax(min(6.5rem, 45%), 1fr));
+  grid-template-columns: repeat(auto-fill, minmax(min(6rem, 45%), 1fr));
   gap: 16px 12px;
 }
 
