@@ -47,6 +47,12 @@ it('stores typed input like clean input', () => {
   });
 });
 
+it('reads a time as other programs write it', () => {
+  expect(check({ startedAt: '2026-03-01 23:30:00-0500' }).output.startedAt).toBe(
+    '2026-03-01T23:30:00-05:00',
+  );
+});
+
 it('leaves a stored book as it is', () => {
   fc.assert(fc.property(anyBook, (book) => void expect(book).toMatchObject(check(book).output)));
 });

@@ -10,6 +10,8 @@ export const idSchema = v.pipe(v.string(), v.uuid());
 
 export const timeSchema = v.pipe(
   v.string(),
+  // Other programs write a space for the T, or an offset without its colon.
+  v.transform((time) => time.replace(' ', 'T').replace(/(T.+[+-]\d\d)(\d\d)$/, '$1:$2')),
   v.regex(/^\d{4}-\d\d-\d\d(T\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d:\d\d)?)?$/, 'invalid.date'),
   v.check((time) => !Number.isNaN(Date.parse(time)), 'invalid.date'),
 );
