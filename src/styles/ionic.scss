@@ -43,20 +43,6 @@ ion-button {
     --padding-top: 8px;
     --padding-bottom: 8px;
   }
-
-  &.button.button-has-icon-only {
-    --padding-start: 0;
-    --padding-end: 0;
-    flex: none;
-    width: 44px;
-    min-width: 44px;
-    height: 44px;
-    min-height: 44px;
-
-    ion-icon {
-      font-size: 22px;
-    }
-  }
 }
 
 ion-toggle {

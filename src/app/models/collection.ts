@@ -1,7 +1,7 @@
 import { Problem } from './problem';
 import { tidyLine } from './text';
 
-export const COLLECTION_NAME_LIMIT = 60;
+const COLLECTION_NAME_LIMIT = 60;
 
 export interface Collection {
   id: string;

@@ -12,7 +12,7 @@ const PIECE_BYTES = 2 * 2 ** 20;
 
 export type Counts = BackupLedger['counts'];
 
-export interface ImportSteps {
+interface ImportSteps {
   onChecking: OnProgress;
   confirm: (current: Counts, incoming: Counts) => Promise<boolean>;
   onWriting: OnProgress;

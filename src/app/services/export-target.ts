@@ -5,7 +5,7 @@ import { Problem } from '../models/problem';
 import { PrivateFiles } from './private-files';
 
 /** Where a backup is written, piece by piece. */
-export interface ExportTarget {
+interface ExportTarget {
   /** Gives the number of bytes that were added. */
   append(text: string): Promise<number>;
   /** Hands the file to the reader. False if they did not take it. */

@@ -26,12 +26,12 @@ export interface Pack {
 }
 
 /** The first books in the saved order, to show while the rest load. */
-export interface FirstScreen {
+interface FirstScreen {
   stamp: string;
   entries: ShelfEntry[];
 }
 
-export interface StoredImage {
+interface StoredImage {
   id: string;
   jpeg: ArrayBuffer;
 }

@@ -10,7 +10,7 @@ import { Remote } from './remote';
 
 const SOURCES = [crossref, openLibrary];
 
-export interface LookupState {
+interface LookupState {
   isbn13: string;
   editions: Edition[];
   failures: Message[];

@@ -18,7 +18,7 @@ import {
 
 const COVERS_AT_ONCE = 8;
 
-export interface Restored {
+interface Restored {
   books: number;
   /** False if a file of the copy was damaged, and what it held is missing. */
   isWhole: boolean;

@@ -3,7 +3,7 @@ import { AlertController } from '@ionic/angular/alert-controller';
 import { describeFailure, type Message } from '../models/problem';
 import { Language } from '../services/language';
 
-export interface Question {
+interface Question {
   title: Message | string;
   message: Message | string;
   yes: string;

@@ -1,15 +1,14 @@
 import { Component, input, output } from '@angular/core';
-import { IonButton } from '@ionic/angular/ion-button';
-import { IonIcon } from '@ionic/angular/ion-icon';
 import { TranslatePipe } from '@ngx-translate/core';
 import { closeOutline } from 'ionicons/icons';
 import { BOOK_LIMITS } from '../models/book';
+import { IconButton } from './icon-button';
 import { Stars } from './stars';
 
 /** A finger taps half stars; keyboards and screen readers get a native slider. */
 @Component({
   selector: 'app-rating-input',
-  imports: [IonButton, IonIcon, Stars, TranslatePipe],
+  imports: [IconButton, Stars, TranslatePipe],
   template: `
     <span class="label" aria-hidden="true">{{ 'book.rating' | translate }}</span>
     <div class="row">
@@ -31,13 +30,11 @@ import { Stars } from './stars';
         <app-stars aria-hidden="true" [rating]="rating()" (click)="tap($event)" />
       </div>
       @if (rating() !== null) {
-        <ion-button
-          fill="clear"
-          [attr.aria-label]="'book.clearRating' | translate"
+        <button
+          [appIcon]="clearIcon"
+          [label]="'book.clearRating' | translate"
           (click)="rated.emit(null); slider.focus()"
-        >
-          <ion-icon slot="icon-only" [icon]="clearIcon" aria-hidden="true" />
-        </ion-button>
+        ></button>
       }
     </div>
   `,

@@ -1,32 +1,27 @@
 import { Component, input, output } from '@angular/core';
-import { IonButton } from '@ionic/angular/ion-button';
-import { IonIcon } from '@ionic/angular/ion-icon';
 import { IonMenuToggle } from '@ionic/angular/ion-menu-toggle';
 import { IonToolbar } from '@ionic/angular/ion-toolbar';
 import { TranslatePipe } from '@ngx-translate/core';
 import { arrowBack, chevronBack, closeOutline, menuOutline } from 'ionicons/icons';
+import { IconButton } from './icon-button';
 
 /** The top of every screen: a way out, the title, and the screen's own actions. */
 @Component({
   selector: 'app-title-bar',
-  imports: [IonButton, IonIcon, IonMenuToggle, IonToolbar, TranslatePipe],
+  imports: [IconButton, IonMenuToggle, IonToolbar, TranslatePipe],
   template: `
     <ion-toolbar>
       <div class="bar">
         @if (exit() === 'menu') {
           <ion-menu-toggle>
-            <ion-button fill="clear" [attr.aria-label]="'app.menu' | translate">
-              <ion-icon slot="icon-only" [icon]="icons.menu" aria-hidden="true" />
-            </ion-button>
+            <button [appIcon]="icons.menu" [label]="'app.menu' | translate"></button>
           </ion-menu-toggle>
         } @else {
-          <ion-button
-            fill="clear"
-            [attr.aria-label]="'actions.' + exit() | translate"
+          <button
+            [appIcon]="icons[exit()]"
+            [label]="'actions.' + exit() | translate"
             (click)="leave.emit()"
-          >
-            <ion-icon slot="icon-only" [icon]="icons[exit()]" aria-hidden="true" />
-          </ion-button>
+          ></button>
         }
         <div class="heading">
           @if (heading()) {

@@ -40,36 +40,28 @@
               </button>
               <div class="tools">
                 <button
-                  type="button"
+                  [appIcon]="icons.up"
                   [attr.aria-disabled]="$first"
-                  [attr.aria-label]="'collections.moveUp' | translate: { name }"
+                  [label]="'collections.moveUp' | translate: { name }"
                   (click)="move(collection, $index - 1, $event)"
-                >
-                  <ion-icon [icon]="icons.up" aria-hidden="true" />
-                </button>
+                ></button>
                 <button
-                  type="button"
+                  [appIcon]="icons.down"
                   [attr.aria-disabled]="$last"
-                  [attr.aria-label]="'collections.moveDown' | translate: { name }"
+                  [label]="'collections.moveDown' | translate: { name }"
                   (click)="move(collection, $index + 1, $event)"
-                >
-                  <ion-icon [icon]="icons.down" aria-hidden="true" />
-                </button>
+                ></button>
                 <button
-                  type="button"
+                  [appIcon]="icons.rename"
                   [id]="'rename-' + collection.id"
-                  [attr.aria-label]="'collections.rename' | translate: { name }"
+                  [label]="'collections.rename' | translate: { name }"
                   (click)="renamingId.set(collection.id)"
-                >
-                  <ion-icon [icon]="icons.rename" aria-hidden="true" />
-                </button>
+                ></button>
                 <button
-                  type="button"
-                  [attr.aria-label]="'collections.delete' | translate: { name }"
+                  [appIcon]="icons.delete"
+                  [label]="'collections.delete' | translate: { name }"
                   (click)="delete(collection)"
-                >
-                  <ion-icon [icon]="icons.delete" aria-hidden="true" />
-                </button>
+                ></button>
               </div>
             }
           </li>

@@ -18,25 +18,21 @@ app-name-form {
   min-width: 0;
 }
 
-button {
-  padding: 0;
-  border-radius: var(--radius);
-  background: none;
-  color: inherit;
-
-  &:active {
-    background: var(--wash);
-  }
-}
-
 .open {
   display: grid;
   flex: 1 1 9.5rem;
   grid-template-columns: 40px minmax(0, 1fr);
   align-items: center;
   column-gap: 12px;
+  padding: 0;
+  background: none;
+  color: inherit;
   line-height: 1.3;
   text-align: start;
+
+  &:active {
+    background: var(--wash);
+  }
 
   app-book-cover {
     grid-row: span 2;
@@ -57,15 +53,4 @@ button {
 .tools {
   display: flex;
   margin-right: -8px;
-
-  button {
-    width: 44px;
-    height: 44px;
-    color: var(--ink-soft);
-    font-size: 20px;
-  }
-
-  [aria-disabled='true'] {
-    opacity: 0.35;
-  }
 }

@@ -1,7 +1,6 @@
 import { afterNextRender, Component, computed, inject, Injector, signal } from '@angular/core';
 import { IonContent } from '@ionic/angular/ion-content';
 import { IonHeader } from '@ionic/angular/ion-header';
-import { IonIcon } from '@ionic/angular/ion-icon';
 import { NavController } from '@ionic/angular/nav-controller';
 import { TranslatePipe } from '@ngx-translate/core';
 import { arrowDownOutline, arrowUpOutline, createOutline, trashOutline } from 'ionicons/icons';
@@ -14,6 +13,7 @@ import { Shelf } from '../../services/shelf';
 import { BookCover } from '../../shared/book-cover';
 import { Dialogs } from '../../shared/dialogs';
 import { EmptyState } from '../../shared/empty-state';
+import { IconButton } from '../../shared/icon-button';
 import { MessagePipe } from '../../shared/message-pipe';
 import { TitleBar } from '../../shared/title-bar';
 import { NameForm } from './name-form';
@@ -23,9 +23,9 @@ import { NameForm } from './name-form';
   imports: [
     BookCover,
     EmptyState,
+    IconButton,
     IonContent,
     IonHeader,
-    IonIcon,
     MessagePipe,
     NameForm,
     TitleBar,

@@ -1,16 +1,16 @@
 import { Component, input } from '@angular/core';
 import { type FormControl, ReactiveFormsModule } from '@angular/forms';
-import { IonButton } from '@ionic/angular/ion-button';
 import { IonIcon } from '@ionic/angular/ion-icon';
 import { TranslatePipe } from '@ngx-translate/core';
 import { add, closeOutline } from 'ionicons/icons';
 import { Field } from '../../shared/field';
+import { IconButton } from '../../shared/icon-button';
 import { withAuthor } from './book-form';
 import { controlState } from './control-state';
 
 @Component({
   selector: 'app-author-field',
-  imports: [Field, IonButton, IonIcon, ReactiveFormsModule, TranslatePipe],
+  imports: [Field, IconButton, IonIcon, ReactiveFormsModule, TranslatePipe],
   template: `
     <app-field [label]="'book.authors' | translate" [error]="draftState().error">
       <div class="chips">
@@ -35,13 +35,11 @@ import { controlState } from './control-state';
           [formControl]="draft()"
           (keydown.enter)="$event.preventDefault(); add()"
         />
-        <ion-button
-          fill="clear"
-          [attr.aria-label]="'edit.addAuthor' | translate"
+        <button
+          [appIcon]="icons.add"
+          [label]="'edit.addAuthor' | translate"
           (click)="add(); control.focus()"
-        >
-          <ion-icon slot="icon-only" [icon]="icons.add" aria-hidden="true" />
-        </ion-button>
+        ></button>
       </div>
     </app-field>
   `,

@@ -20,7 +20,7 @@ export interface FormValue extends Omit<BookFields, 'publishedYear' | 'pageCount
   collectionDraft: string;
 }
 
-export type BookForm = FormGroup<{ [Key in keyof FormValue]: FormControl<FormValue[Key]> }>;
+type BookForm = FormGroup<{ [Key in keyof FormValue]: FormControl<FormValue[Key]> }>;
 
 export function toFormValue(book: BookFields, collectionIds: string[]): FormValue {
   const fields = Object.keys(BLANK_BOOK).map((key) => [key, book[key as keyof BookFields]]);

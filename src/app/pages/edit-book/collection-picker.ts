@@ -1,7 +1,5 @@
 import { Component, inject, input } from '@angular/core';
 import { type FormControl, ReactiveFormsModule } from '@angular/forms';
-import { IonButton } from '@ionic/angular/ion-button';
-import { IonIcon } from '@ionic/angular/ion-icon';
 import { TranslatePipe } from '@ngx-translate/core';
 import { add } from 'ionicons/icons';
 import { without } from '../../models/book-change';
@@ -10,11 +8,12 @@ import { describeFailure } from '../../models/problem';
 import { tidyLine } from '../../models/text';
 import { Collections } from '../../services/collections';
 import { Field } from '../../shared/field';
+import { IconButton } from '../../shared/icon-button';
 import { controlState } from './control-state';
 
 @Component({
   selector: 'app-collection-picker',
-  imports: [Field, IonButton, IonIcon, ReactiveFormsModule, TranslatePipe],
+  imports: [Field, IconButton, ReactiveFormsModule, TranslatePipe],
   template: `
     @if (collections.all().length > 0) {
       <div class="chips" role="group" [attr.aria-label]="'collections.title' | translate">
@@ -42,13 +41,11 @@ import { controlState } from './control-state';
           [formControl]="draft()"
           (keydown.enter)="$event.preventDefault(); addDraft()"
         />
-        <ion-button
-          fill="clear"
-          [attr.aria-label]="'collections.create' | translate"
+        <button
+          [appIcon]="addIcon"
+          [label]="'collections.create' | translate"
           (click)="addDraft()"
-        >
-          <ion-icon slot="icon-only" [icon]="addIcon" aria-hidden="true" />
-        </ion-button>
+        ></button>
       </div>
     </app-field>
   `,

@@ -4,7 +4,7 @@ import type { FormControl } from '@angular/forms';
 import { switchMap } from 'rxjs';
 import type { Message } from '../../models/problem';
 
-export interface ControlState<T> {
+interface ControlState<T> {
   value: T;
   error: Message | null;
 }

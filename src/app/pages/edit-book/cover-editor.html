@@ -18,13 +18,11 @@
           {{ (isMain ? 'covers.main' : 'covers.setMain') | translate }}
         </button>
         <button
-          type="button"
+          [appIcon]="icons.remove"
           class="remove"
-          [attr.aria-label]="'covers.remove' | translate: { number: $index + 1 }"
+          [label]="'covers.remove' | translate: { number: $index + 1 }"
           (click)="draft().remove(cover.id)"
-        >
-          <ion-icon [icon]="icons.remove" aria-hidden="true" />
-        </button>
+        ></button>
       </div>
     }
   </div>

@@ -16,19 +16,10 @@
   font-size: 0.8125rem;
 }
 
-.remove {
+.cover .remove {
   position: absolute;
   top: 0;
   right: 0;
-  display: grid;
-  place-items: center;
-  width: 44px;
-  height: 44px;
   background: radial-gradient(circle, var(--ink) 14px, transparent 15px);
   color: var(--paper);
-  font-size: 20px;
-
-  &:active {
-    opacity: 0.7;
-  }
 }

@@ -8,12 +8,13 @@ import { describeFailure } from '../../models/problem';
 import { ImageWork } from '../../services/image-work';
 import { PhotoPicker } from '../../services/photo-picker';
 import { BookCover } from '../../shared/book-cover';
+import { IconButton } from '../../shared/icon-button';
 import { MessagePipe } from '../../shared/message-pipe';
 import type { CoverDraft } from './cover-draft';
 
 @Component({
   selector: 'app-cover-editor',
-  imports: [BookCover, IonButton, IonIcon, IonSpinner, MessagePipe, TranslatePipe],
+  imports: [BookCover, IconButton, IonButton, IonIcon, IonSpinner, MessagePipe, TranslatePipe],
   templateUrl: './cover-editor.html',
   styleUrl: './cover-editor.scss',
   host: { class: 'stack' },

@@ -1,11 +1,10 @@
 import { Component, effect, type ElementRef, input, viewChild } from '@angular/core';
 import type { FormControl } from '@angular/forms';
-import { IonButton } from '@ionic/angular/ion-button';
-import { IonIcon } from '@ionic/angular/ion-icon';
 import { TranslatePipe } from '@ngx-translate/core';
 import { closeOutline } from 'ionicons/icons';
 import { localDay, timeOnDay } from '../../models/reading-dates';
 import { Field } from '../../shared/field';
+import { IconButton } from '../../shared/icon-button';
 import { controlState } from './control-state';
 
 /** Stands in for a date that is only half typed, so that the form refuses it. */
@@ -14,7 +13,7 @@ const UNFINISHED = 'unfinished';
 /** Shows a stored time as a day. The time changes only if the reader changes the day. */
 @Component({
   selector: 'app-day-field',
-  imports: [Field, IonButton, IonIcon, TranslatePipe],
+  imports: [Field, IconButton, TranslatePipe],
   template: `
     <app-field [label]="label() | translate" [error]="state().error">
       <div class="with-button">
@@ -27,14 +26,12 @@ const UNFINISHED = 'unfinished';
           (keyup)="read()"
           (blur)="field().markAsTouched()"
         />
-        <ion-button
-          fill="clear"
+        <button
+          [appIcon]="clearIcon"
           [disabled]="!state().value"
-          [attr.aria-label]="clearLabel() | translate"
+          [label]="clearLabel() | translate"
           (click)="set(null)"
-        >
-          <ion-icon slot="icon-only" [icon]="clearIcon" aria-hidden="true" />
-        </ion-button>
+        ></button>
       </div>
     </app-field>
   `,

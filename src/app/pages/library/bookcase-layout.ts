@@ -1,6 +1,6 @@
 import type { ViewMode } from '../../models/settings';
 
-export interface BookcaseLayout {
+interface BookcaseLayout {
   columns: number;
   gap: number;
   coverHeight: number;

@@ -6,13 +6,11 @@
           {{ 'library.count' | translate: { count: browsing.results().length } }}
         }
       </span>
-      <ion-button
-        fill="clear"
-        [attr.aria-label]="'library.show.' + otherView() | translate"
+      <button
+        [appIcon]="icons[otherView()]"
+        [label]="'library.show.' + otherView() | translate"
         (click)="prefer({ viewMode: otherView() })"
-      >
-        <ion-icon slot="icon-only" [icon]="icons[otherView()]" aria-hidden="true" />
-      </ion-button>
+      ></button>
     }
   </app-title-bar>
   @if (hasBooks()) {
@@ -34,13 +32,11 @@
           (input)="browsing.search(search.value)"
         />
         @if (browsing.typed()) {
-          <ion-button
-            fill="clear"
-            [attr.aria-label]="'library.clearSearch' | translate"
+          <button
+            [appIcon]="icons.clear"
+            [label]="'library.clearSearch' | translate"
             (click)="browsing.search(''); search.focus()"
-          >
-            <ion-icon slot="icon-only" [icon]="icons.clear" aria-hidden="true" />
-          </ion-button>
+          ></button>
         }
       </div>
       <div class="sort">

@@ -45,7 +45,7 @@
     display: none;
   }
 
-  ion-button {
+  button {
     position: absolute;
     top: calc(50% - 22px);
     right: 0;

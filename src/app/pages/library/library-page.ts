@@ -20,6 +20,7 @@ import { LibraryState } from '../../services/library-state';
 import { Notices } from '../../services/notices';
 import { Preferences } from '../../services/preferences';
 import { EmptyState } from '../../shared/empty-state';
+import { IconButton } from '../../shared/icon-button';
 import { SortSelect } from '../../shared/sort-select';
 import { TitleBar } from '../../shared/title-bar';
 import { Bookcase } from './bookcase';
@@ -31,6 +32,7 @@ import { FilterChips } from './filter-chips';
     Bookcase,
     EmptyState,
     FilterChips,
+    IconButton,
     IonButton,
     IonContent,
     IonHeader,
