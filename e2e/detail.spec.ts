@@ -7,10 +7,12 @@ const DETAIL = `/books/${uuid(1)}`;
 
 test('status, rating and ownership change inline', async ({ app, page }) => {
   await app.seed({ books: [book(1, { owned: false, wishlist: true })] }, DETAIL);
+  const storedBooks = async () => (await storedRows(page)).books;
   await app.field('Reading').check();
   for (let step = 0; step < 3; step++) await app.field('Rating').press('ArrowRight');
   await app.toggle('Owned').click();
   await app.answer('Keep');
+  await expect.poll(storedBooks).toMatchObject([{ owned: true, rating: 1.5 }]);
   await page.reload();
   await expect(app.field('Reading')).toBeChecked();
   await expect(app.field('Rating')).toHaveAttribute('aria-valuetext', '1.5 of 5 stars');
@@ -22,9 +24,9 @@ test('status, rating and ownership change inline', async ({ app, page }) => {
   await app.toggle('Owned').click();
   await app.answer('Remove');
   await expect(app.toggle('Wishlist')).not.toBeChecked();
-  expect((await app.exportBackup()).books).toMatchObject([
-    { owned: true, wishlist: false, rating: null, startedAt: null },
-  ]);
+  await expect
+    .poll(storedBooks)
+    .toMatchObject([{ owned: true, wishlist: false, rating: null, startedAt: null }]);
 });
 
 test('an inline change that cannot be saved is reported and taken back', async ({ app, page }) => {

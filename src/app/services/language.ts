@@ -12,7 +12,7 @@ export class Language {
   private readonly deviceTags = signal(navigator.languages);
 
   readonly current = computed(() => {
-    const { language } = this.preferences.settings();
+    const language = this.preferences.language();
     return language === 'system' ? matchUiLanguage(this.deviceTags()) : language;
   });
   /** With the device's region where it fits, so that en-GB gets British dates. */

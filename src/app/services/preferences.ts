@@ -8,13 +8,14 @@ import { Optimistic } from './optimistic';
 export class Preferences {
   private readonly database = inject(Database);
   private readonly state = inject(LibraryState);
-  private readonly shown = new Optimistic(
-    computed(() => this.state.head()?.settings ?? DEFAULT_SETTINGS),
-  );
+  private readonly stored = computed(() => this.state.head()?.settings ?? DEFAULT_SETTINGS);
+  private readonly shown = new Optimistic(this.stored);
 
-  readonly settings = this.shown.value;
-  readonly viewMode = computed(() => this.settings().viewMode);
-  readonly sort = computed<Sort>(() => this.settings(), {
+  /** For the controls. The rest follows the stored settings, so what takes effect also lasts. */
+  readonly chosen = this.shown.value;
+  readonly language = computed(() => this.stored().language);
+  readonly viewMode = computed(() => this.stored().viewMode);
+  readonly sort = computed<Sort>(() => this.stored(), {
     equal: (a, b) => a.sortKey === b.sortKey && a.sortDir === b.sortDir,
   });
 

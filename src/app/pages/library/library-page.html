@@ -44,7 +44,7 @@
         <select
           class="control"
           [attr.aria-label]="'library.sort' | translate"
-          [appSort]="preferences.sort()"
+          [appSort]="preferences.chosen()"
           (sorted)="prefer($event)"
         ></select>
       </div>

@@ -3,7 +3,7 @@
 </ion-header>
 
 <ion-content>
-  @let settings = preferences.settings();
+  @let settings = preferences.chosen();
   <div class="sheet stack">
     <div class="stack">
       <app-field [label]="'settings.language' | translate">
