@@ -1,5 +1,5 @@
 import { expect, test } from './support/app';
-import { book, collection, link, uuid } from './support/records';
+import { book, collection, link, manyBooks, uuid } from './support/records';
 
 const LIBRARY = {
   books: [book(1), book(2)],
@@ -75,4 +75,18 @@ test('Edit ticks collections, makes one on the spot, and guards the change', asy
   await app.fill({ 'New collection': 'c' });
   await app.save();
   await expect(app.screen.locator('button.chip')).toHaveText(['B', 'C', 'Fresh']);
+});
+
+test('a collection opened from a book starts at its top', async ({ app }) => {
+  const books = manyBooks(300);
+  const bookCollections = books.slice(1).map((_, index) => link(index + 2, 11));
+  await app.seed({ books, collections: [collection(11, 'A')], bookCollections });
+  await expect(app.text('300 books')).toBeVisible();
+  await app.screen
+    .locator('cdk-virtual-scroll-viewport')
+    .evaluate((element) => (element.scrollTop = (element.scrollHeight * 147) / 300));
+  await app.screen.getByRole('link', { name: 'Book 150' }).click();
+  await expect(app.heading('Book 150')).toBeVisible();
+  await app.button('A').click();
+  await expect(app.screen.getByRole('link', { name: 'Book 2', exact: true })).toBeInViewport();
 });

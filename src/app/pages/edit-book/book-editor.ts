@@ -66,9 +66,10 @@ export class BookEditor {
     return isFormChanged || this.covers.hasChanges() || Boolean(isMainCoverChanged);
   }
 
-  /** Saves a valid form. Gives the book's id, or null if the reader decided against it. */
+  /** Saves a valid form. Gives the book's id, or null if the reader has something to settle first. */
   async save(): Promise<string | null> {
-    await Promise.allSettled(this.covers.preparing());
+    const photos = await Promise.allSettled(this.covers.preparing());
+    if (photos.some(({ status }) => status === 'rejected')) return null;
     const { isbn13 } = toFields(this.value());
     const isSecondCopy =
       isbn13 && isbn13 !== this.stored?.book.isbn13 && (await this.books.hasIsbn(isbn13));

@@ -47,6 +47,8 @@ export class Bookcase {
   private readonly width = signal(0);
   private readonly em = signal(0);
   private topBook = 0;
+  private isRewindDue = false;
+  private isCovered = false;
 
   protected readonly layout = computed(() =>
     this.width() > 0 ? bookcaseLayout(this.viewMode(), this.width(), this.em()) : null,
@@ -64,7 +66,8 @@ export class Bookcase {
     afterRenderEffect(() => {
       this.selection();
       this.topBook = 0;
-      untracked(this.viewport)?.scrollToOffset(0);
+      this.isRewindDue = true;
+      untracked(() => this.rewind());
     });
     // Keeps the reader's place when the view changes or the device turns.
     effect(() => {
@@ -91,9 +94,18 @@ export class Bookcase {
   private measure(): void {
     const { clientWidth, clientHeight } = this.ruler().nativeElement;
     // The Library has no size while another screen covers it.
-    if (clientWidth === 0) return;
+    this.isCovered = clientWidth === 0;
+    if (this.isCovered) return;
     this.width.set(clientWidth);
     this.em.set(clientHeight);
+    this.rewind();
     this.viewport()?.checkViewportSize();
+  }
+
+  /** A covered screen cannot scroll, so this waits until the Library shows again. */
+  private rewind(): void {
+    if (!this.isRewindDue || this.isCovered) return;
+    this.isRewindDue = false;
+    this.viewport()?.scrollToOffset(0);
   }
 }
