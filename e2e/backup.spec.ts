@@ -97,6 +97,28 @@ test('a library of many pieces is exported whole', async ({ app, page }) => {
   expect(contentOf(await app.exportBackup())).toEqual(contentOf(library));
 });
 
+test('a backup too large for memory is exported whole, and Clear cache removes its file', async ({
+  app,
+  page,
+}, testInfo) => {
+  test.slow();
+  // Bytes after the end of a JPEG make it heavy without making it slow to decode.
+  const jpeg = Buffer.concat([await paint(page), Buffer.alloc(2_000_000)]).toString('base64');
+  const covers = manyBooks(80).map((_, index) =>
+    cover(index, index + 1, { width: 60, height: 90, jpeg }),
+  );
+  const path = testInfo.outputPath('large.json');
+  writeFileSync(path, JSON.stringify(backup({ books: manyBooks(80), covers })));
+  await app.importBackup({ path });
+  const exported = await app.exportBackup();
+  expect(exported.covers.filter((record) => record.jpeg === jpeg).length).toBe(80);
+  const folders = () =>
+    page.evaluate(async () => Array.fromAsync((await navigator.storage.getDirectory()).keys()));
+  expect(await folders()).toEqual(['exports']);
+  await app.button('Clear cache').click();
+  await expect.poll(folders).toEqual([]);
+});
+
 test('the frozen version 1 file opens whole', async ({ app }) => {
   await app.importBackup(FROZEN);
   expect(contentOf(await app.exportBackup())).toMatchObject(

@@ -16,6 +16,8 @@ export class Problem extends Error implements Message {
 
 function isStorageFull(error: unknown): boolean {
   if (!(error instanceof Error)) return false;
+  // A blob that found no room fails only when it is read.
+  if (error.name === 'NotReadableError') return true;
   // An aborted transaction carries the reason one level down.
   return error.name === 'QuotaExceededError' || ('inner' in error && isStorageFull(error.inner));
 }

@@ -1,5 +1,5 @@
 import { Injectable } from '@angular/core';
-import { deleteSharedExports } from './export-target';
+import { deleteOldExports } from './export-target';
 import { deleteUnusedLibraries } from './library-registry';
 
 @Injectable({ providedIn: 'root' })
@@ -7,6 +7,6 @@ export class Cache {
   /** Deletes what imports and exports left behind. It has no way to reach a book or a cover. */
   async clear(): Promise<void> {
     await deleteUnusedLibraries();
-    await deleteSharedExports();
+    await deleteOldExports();
   }
 }
