@@ -3,7 +3,7 @@ import { type BackupList, backupSchemas } from './backup-schema';
 import { type Book, MAX_BOOKS } from './book';
 import { describeIssue } from './book-schema';
 import { checkCollectionName, type Collection, collectionNameKey } from './collection';
-import { type Cover, COVER_LIMITS } from './cover';
+import { type Cover, coverCountProblem } from './cover';
 import { type Message, Problem } from './problem';
 import { DEFAULT_SETTINGS, type Settings } from './settings';
 import { clip } from './text';
@@ -85,10 +85,8 @@ export class BackupLedger {
     const { jpeg, ...cover } = parse('covers', record);
     if (this.coverIds.has(cover.id)) throw badRecord('covers', cover, 'id', TWICE);
     const covers = this.coversByBook.get(cover.bookId) ?? [];
-    if (covers.length >= COVER_LIMITS.perBook) {
-      const reason = { key: 'covers.tooMany', params: { limit: COVER_LIMITS.perBook } };
-      throw badRecord('covers', cover, 'bookId', reason);
-    }
+    const problem = coverCountProblem(covers.length + 1);
+    if (problem) throw badRecord('covers', cover, 'bookId', problem);
     this.coverIds.add(cover.id);
     this.coversByBook.set(cover.bookId, [...covers, cover]);
     return { cover, base64: jpeg };

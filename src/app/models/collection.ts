@@ -20,6 +20,13 @@ export function collectionNameKey(name: string): string {
   return name.toLowerCase().toUpperCase();
 }
 
+export function collectionWithKey(
+  all: readonly Collection[],
+  nameKey: string,
+): Collection | undefined {
+  return all.find(({ name }) => collectionNameKey(name) === nameKey);
+}
+
 /** The name as it is stored. Throws if it is empty, too long or taken. */
 export function checkCollectionName(input: string, isTaken: (nameKey: string) => boolean): string {
   const name = tidyLine(input);

@@ -1,3 +1,5 @@
+import { Problem } from './problem';
+
 export const COVER_KINDS = ['user_photo', 'fetched'] as const;
 export type CoverKind = (typeof COVER_KINDS)[number];
 
@@ -41,6 +43,12 @@ export function storedSize(source: Size): Size {
 /** Tiles crop to 2:3, so the thumbnail must fill a tile in both directions. */
 export function thumbnailSize(source: Size): Size {
   return shrunk(source, Math.max(TILE.width / source.width, TILE.height / source.height));
+}
+
+/** Null if a book may have that many covers. */
+export function coverCountProblem(count: number): Problem | null {
+  const limit = COVER_LIMITS.perBook;
+  return count > limit ? new Problem('covers.tooMany', { limit }) : null;
 }
 
 /** The chosen cover while the book still has it, else the first that is left. */

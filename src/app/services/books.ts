@@ -2,7 +2,7 @@ import { inject, Injectable } from '@angular/core';
 import { catchError, EMPTY, from, type Observable, switchMap } from 'rxjs';
 import { BLANK_BOOK, type Book, type BookRecord, MAX_BOOKS } from '../models/book';
 import { type BookChange, without } from '../models/book-change';
-import { COVER_LIMITS, mainCoverOf } from '../models/cover';
+import { coverCountProblem, mainCoverOf } from '../models/cover';
 import { Problem } from '../models/problem';
 import { packOf, type ShelfEntry, toShelfEntry } from '../models/shelf-entry';
 import { Database } from './database';
@@ -44,9 +44,8 @@ async function changeCovers(
     [...record.covers, ...addCovers].map(({ id }) => id),
     removeCoverIds,
   );
-  if (ids.length > COVER_LIMITS.perBook) {
-    throw new Problem('covers.tooMany', { limit: COVER_LIMITS.perBook });
-  }
+  const problem = coverCountProblem(ids.length);
+  if (problem) throw problem;
   await deleteCovers(db, removeCoverIds);
   for (const { jpeg, thumbnail, ...cover } of addCovers) {
     await db.covers.add({ ...cover, bookId: record.book.id });

@@ -1,13 +1,12 @@
 import { inject, Injectable } from '@angular/core';
-import { checkCollectionName, type Collection, collectionNameKey } from '../models/collection';
+import { checkCollectionName, type Collection, collectionWithKey } from '../models/collection';
 import { Database } from './database';
+import { collectionsInOrder } from './library-db';
 import { LibraryState } from './library-state';
 import { Optimistic } from './optimistic';
 
 function checkAgainst(others: Collection[], input: string): string {
-  return checkCollectionName(input, (key) =>
-    others.some(({ name }) => collectionNameKey(name) === key),
-  );
+  return checkCollectionName(input, (key) => collectionWithKey(others, key) !== undefined);
 }
 
 @Injectable({ providedIn: 'root' })
@@ -45,7 +44,7 @@ export class Collections {
         .filter((other) => other.id !== id)
         .toSpliced(position, 0, ...all.filter((other) => other.id === id));
     const saving = this.database.write(async (db) => {
-      const order = moved(await db.collections.toCollection().sortBy('sortIndex'));
+      const order = moved(await collectionsInOrder(db));
       await db.collections.bulkPut(order.map((other, sortIndex) => ({ ...other, sortIndex })));
     });
     return this.shown.change(

@@ -98,6 +98,10 @@ export function packsChangedSince(db: LibraryDb, revision: number): Promise<numb
   return db.packs.where('revision').above(revision).primaryKeys();
 }
 
+export function collectionsInOrder(db: LibraryDb): Promise<Collection[]> {
+  return db.collections.toCollection().sortBy('sortIndex');
+}
+
 export async function coversOf(db: LibraryDb, bookId: string): Promise<Cover[]> {
   const covers = await db.covers.where('bookId').equals(bookId).toArray();
   return covers.sort((a, b) => Date.parse(a.addedAt) - Date.parse(b.addedAt));

@@ -2,7 +2,7 @@ import { computed, inject, Injectable, signal } from '@angular/core';
 import type { Collection } from '../models/collection';
 import { describeFailure, type Message } from '../models/problem';
 import { Database } from './database';
-import type { Head } from './library-db';
+import { collectionsInOrder, type Head } from './library-db';
 
 /** The small part of the stored library that every screen needs, kept up to date. */
 @Injectable({ providedIn: 'root' })
@@ -27,7 +27,7 @@ export class LibraryState {
       this.stored.set(
         await this.database.read(async (db, head) => ({
           head,
-          collections: (await db.collections.toArray()).sort((a, b) => a.sortIndex - b.sortIndex),
+          collections: await collectionsInOrder(db),
         })),
       );
       this.failure.set(null);

@@ -3,7 +3,7 @@ import { type FormControl, ReactiveFormsModule } from '@angular/forms';
 import { TranslatePipe } from '@ngx-translate/core';
 import { add } from 'ionicons/icons';
 import { without } from '../../models/book-change';
-import { collectionNameKey } from '../../models/collection';
+import { collectionNameKey, collectionWithKey } from '../../models/collection';
 import { describeFailure } from '../../models/problem';
 import { tidyLine } from '../../models/text';
 import { Collections } from '../../services/collections';
@@ -77,7 +77,7 @@ export class CollectionPicker {
     const key = collectionNameKey(tidyLine(draft.value));
     if (!key) return;
     try {
-      const known = this.collections.all().find(({ name }) => collectionNameKey(name) === key);
+      const known = collectionWithKey(this.collections.all(), key);
       this.choose(known?.id ?? (await this.collections.create(draft.value)), true);
       draft.setValue('');
     } catch (error) {

@@ -1,6 +1,6 @@
 import { computed, signal } from '@angular/core';
 import { type BookChange, without } from '../../models/book-change';
-import { type Cover, COVER_LIMITS, mainCoverOf, type NewCover } from '../../models/cover';
+import { type Cover, coverCountProblem, mainCoverOf, type NewCover } from '../../models/cover';
 import type { Message } from '../../models/problem';
 
 /** The covers of the book in the form. Nothing stored changes until the book is saved. */
@@ -41,11 +41,8 @@ export class CoverDraft {
 
   /** Says why if there is none. */
   hasRoom(): boolean {
-    const isFull = this.covers().length >= COVER_LIMITS.perBook;
-    this.error.set(
-      isFull ? { key: 'covers.tooMany', params: { limit: COVER_LIMITS.perBook } } : null,
-    );
-    return !isFull;
+    this.error.set(coverCountProblem(this.covers().length + 1));
+    return this.error() === null;
   }
 
   add(cover: NewCover): void {
