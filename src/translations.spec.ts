@@ -1,10 +1,10 @@
 import { globSync, readFileSync } from 'node:fs';
 import { expect, it } from 'vitest';
-import { BACKUP_LISTS } from './app/models/backup-schema';
-import { READING_STATUSES } from './app/models/book';
-import { FIXED_FILTERS } from './app/models/filter';
-import { UI_LANGUAGES } from './app/models/language';
-import { SORT_DIRECTIONS, SORT_KEYS, VIEW_MODES } from './app/models/settings';
+import { BACKUP_LISTS } from './app/models/backup/backup-schema';
+import { READING_STATUSES } from './app/models/book/book';
+import { FIXED_FILTERS } from './app/models/catalog/filter';
+import { UI_LANGUAGES } from './app/models/settings/language';
+import { SORT_DIRECTIONS, SORT_KEYS, VIEW_MODES } from './app/models/settings/settings';
 
 /** Each key with the values that its texts ask for. */
 function holesByKey(node, key = '') {

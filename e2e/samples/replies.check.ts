@@ -1,7 +1,7 @@
 import { readdirSync } from 'node:fs';
 import { expect, it } from 'vitest';
-import { crossref } from '../../src/app/models/crossref';
-import { openLibrary, readEditionDetails } from '../../src/app/models/open-library';
+import { crossref } from '../../src/app/models/lookup/crossref';
+import { openLibrary, readEditionDetails } from '../../src/app/models/lookup/open-library';
 import { sample, SAMPLES } from './replies';
 
 const ISBN = '9780306406157';

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import * as v from 'valibot';
-import { backupSchemas } from '../../src/app/models/backup-schema';
+import { backupSchemas } from '../../src/app/models/backup/backup-schema';
 
 const awkward = fc.constantFrom(
   '"',

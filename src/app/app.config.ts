@@ -11,10 +11,10 @@ import { IonicRouteStrategy } from '@ionic/angular/ionic-route-strategy';
 import { provideTranslateCompiler, provideTranslateService } from '@ngx-translate/core';
 import { provideTranslateHttpLoader } from '@ngx-translate/http-loader';
 import { routes } from './app.routes';
-import { Notices } from './services/notices';
-import { provideIonic } from './services/provide-ionic';
-import { Startup } from './services/startup';
-import { TranslationCompiler } from './services/translation-compiler';
+import { Notices } from './services/text/notices';
+import { provideIonic } from './services/platform/provide-ionic';
+import { Startup } from './services/platform/startup';
+import { TranslationCompiler } from './services/text/translation-compiler';
 
 export const appConfig: ApplicationConfig = {
   providers: [

@@ -8,9 +8,9 @@ import { IonRouterOutlet } from '@ionic/angular/ion-router-outlet';
 import { IonSplitPane } from '@ionic/angular/ion-split-pane';
 import { TranslatePipe } from '@ngx-translate/core';
 import { albumsOutline, libraryOutline, optionsOutline } from 'ionicons/icons';
-import { Database } from './services/database';
-import { LibraryState } from './services/library-state';
-import { Notices } from './services/notices';
+import { Database } from './services/storage/database';
+import { LibrarySummary } from './services/storage/library-summary';
+import { Notices } from './services/text/notices';
 import { MessagePipe } from './shared/message-pipe';
 import { PageFocus } from './shared/page-focus';
 
@@ -34,7 +34,7 @@ import { PageFocus } from './shared/page-focus';
 })
 export class App {
   protected readonly database = inject(Database);
-  protected readonly failure = inject(LibraryState).failure;
+  protected readonly failure = inject(LibrarySummary).failure;
   protected readonly notice = inject(Notices).current;
   protected readonly links = [
     { path: '/library', label: 'library.title', icon: libraryOutline, direction: 'back' },

@@ -1,7 +1,7 @@
 import { inject } from '@angular/core';
 import { RedirectCommand, type ResolveFn, Router } from '@angular/router';
-import type { BookRecord } from '../models/book';
-import { Books } from '../services/books';
+import type { BookRecord } from '../models/book/book';
+import { Books } from '../services/book/books';
 
 /** Sends an unknown id to the Library. It hands the book on, so a screen never opens blank. */
 export const bookExists: ResolveFn<BookRecord> = async (route) => {

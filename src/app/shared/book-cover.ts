@@ -1,6 +1,6 @@
 import { Component, computed, effect, inject, input, signal } from '@angular/core';
-import { hash } from '../models/text';
-import { CoverImages } from '../services/cover-images';
+import { hash } from '../models/text/text';
+import { CoverImages } from '../services/covers/cover-images';
 
 const CLOTH_TONES = 10;
 const TOOLINGS = ['frame', 'bands', 'plate'];

@@ -1,7 +1,7 @@
 import { inject, Injectable } from '@angular/core';
 import { AlertController } from '@ionic/angular/alert-controller';
-import { describeFailure, type Message } from '../models/problem';
-import { Language } from '../services/language';
+import { describeFailure, type Message } from '../models/text/problem';
+import { Language } from '../services/settings/language';
 
 interface Question {
   title: Message | string;

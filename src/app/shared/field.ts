@@ -1,5 +1,5 @@
 import { Component, contentChild, effect, ElementRef, input } from '@angular/core';
-import type { Message } from '../models/problem';
+import type { Message } from '../models/text/problem';
 import { MessagePipe } from './message-pipe';
 
 let fieldCount = 0;

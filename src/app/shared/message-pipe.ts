@@ -1,6 +1,6 @@
 import { inject, Pipe, type PipeTransform } from '@angular/core';
-import type { Message } from '../models/problem';
-import { Language } from '../services/language';
+import type { Message } from '../models/text/problem';
+import { Language } from '../services/settings/language';
 
 /** Impure, so that a message on screen follows a change of language. */
 @Pipe({ name: 'message', pure: false })

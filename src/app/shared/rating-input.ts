@@ -1,7 +1,7 @@
 import { Component, input, output } from '@angular/core';
 import { TranslatePipe } from '@ngx-translate/core';
 import { closeOutline } from 'ionicons/icons';
-import { BOOK_LIMITS } from '../models/book';
+import { BOOK_LIMITS } from '../models/book/book';
 import { IconButton } from './icon-button';
 import { Stars } from './stars';
 

@@ -1,6 +1,6 @@
 import { Component, computed, input, output } from '@angular/core';
 import { TranslatePipe } from '@ngx-translate/core';
-import { type Sort, SORT_DIRECTIONS, SORT_KEYS } from '../models/settings';
+import { type Sort, SORT_DIRECTIONS, SORT_KEYS } from '../models/settings/settings';
 
 const SORTS = SORT_KEYS.flatMap((sortKey) =>
   SORT_DIRECTIONS.map((sortDir) => ({ sortKey, sortDir })),

@@ -1,6 +1,6 @@
 import { Component, input } from '@angular/core';
 import { TranslatePipe } from '@ngx-translate/core';
-import type { ReadingStatus } from '../models/book';
+import type { ReadingStatus } from '../models/book/book';
 
 @Component({
   selector: 'app-status-badge',

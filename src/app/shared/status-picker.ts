@@ -1,6 +1,6 @@
 import { Component, input, output } from '@angular/core';
 import { TranslatePipe } from '@ngx-translate/core';
-import { READING_STATUSES, type ReadingStatus } from '../models/book';
+import { READING_STATUSES, type ReadingStatus } from '../models/book/book';
 
 @Component({
   selector: 'app-status-picker',

@@ -1,7 +1,7 @@
 import { Component, computed, input, output } from '@angular/core';
 import { TranslatePipe } from '@ngx-translate/core';
-import type { Edition } from '../../models/edition';
-import { authorLine } from '../../models/shelf-entry';
+import type { Edition } from '../../models/lookup/edition';
+import { authorLine } from '../../models/catalog/catalog-entry';
 import { BookCover } from '../../shared/book-cover';
 
 @Component({

@@ -6,15 +6,15 @@ import { IonContent } from '@ionic/angular/ion-content';
 import { IonHeader } from '@ionic/angular/ion-header';
 import { NavController } from '@ionic/angular/nav-controller';
 import { TranslatePipe } from '@ngx-translate/core';
-import type { Book, BookFields, BookRecord, ReadingStatus } from '../../models/book';
-import { withStatus } from '../../models/reading-dates';
-import { authorLine } from '../../models/shelf-entry';
-import { clip } from '../../models/text';
-import { Books } from '../../services/books';
-import { Browsing } from '../../services/browsing';
-import { Language } from '../../services/language';
-import { LibraryState } from '../../services/library-state';
-import { Optimistic } from '../../services/optimistic';
+import type { Book, BookFields, BookRecord, ReadingStatus } from '../../models/book/book';
+import { withStatus } from '../../models/book/reading-dates';
+import { authorLine } from '../../models/catalog/catalog-entry';
+import { clip } from '../../models/text/text';
+import { Books } from '../../services/book/books';
+import { CatalogQuery } from '../../services/catalog/catalog-query';
+import { Language } from '../../services/settings/language';
+import { LibrarySummary } from '../../services/storage/library-summary';
+import { Optimistic } from '../../services/storage/optimistic';
 import { BookCover } from '../../shared/book-cover';
 import { Dialogs } from '../../shared/dialogs';
 import { OwnershipToggles } from '../../shared/ownership-toggles';
@@ -45,10 +45,10 @@ type Edit = (book: Book) => Partial<BookFields>;
 })
 export default class BookDetailPage {
   private readonly books = inject(Books);
-  private readonly browsing = inject(Browsing);
+  private readonly catalogQuery = inject(CatalogQuery);
   private readonly dialogs = inject(Dialogs);
   private readonly navigation = inject(NavController);
-  private readonly allCollections = inject(LibraryState).collections;
+  private readonly allCollections = inject(LibrarySummary).collections;
   protected readonly language = inject(Language);
   private readonly opened = inject(ActivatedRoute).snapshot.data['record'] as BookRecord;
   protected readonly id = this.opened.book.id;
@@ -90,7 +90,7 @@ export default class BookDetailPage {
   }
 
   protected openCollection(collectionId: string): void {
-    this.browsing.showOnly({ collectionId });
+    this.catalogQuery.showOnly({ collectionId });
     this.leave();
   }
 

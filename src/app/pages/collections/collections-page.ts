@@ -4,12 +4,12 @@ import { IonHeader } from '@ionic/angular/ion-header';
 import { NavController } from '@ionic/angular/nav-controller';
 import { TranslatePipe } from '@ngx-translate/core';
 import { arrowDownOutline, arrowUpOutline, createOutline, trashOutline } from 'ionicons/icons';
-import type { Collection } from '../../models/collection';
-import type { Message } from '../../models/problem';
-import type { ShelfEntry } from '../../models/shelf-entry';
-import { Browsing } from '../../services/browsing';
-import { Collections } from '../../services/collections';
-import { Shelf } from '../../services/shelf';
+import type { Collection } from '../../models/book/collection';
+import type { Message } from '../../models/text/problem';
+import type { CatalogEntry } from '../../models/catalog/catalog-entry';
+import { CatalogQuery } from '../../services/catalog/catalog-query';
+import { Collections } from '../../services/book/collections';
+import { Catalog } from '../../services/catalog/catalog';
 import { BookCover } from '../../shared/book-cover';
 import { Dialogs } from '../../shared/dialogs';
 import { EmptyState } from '../../shared/empty-state';
@@ -36,11 +36,11 @@ import { NameForm } from './name-form';
 })
 export default class CollectionsPage {
   private readonly collections = inject(Collections);
-  private readonly browsing = inject(Browsing);
+  private readonly catalogQuery = inject(CatalogQuery);
   private readonly dialogs = inject(Dialogs);
   private readonly injector = inject(Injector);
   private readonly navigation = inject(NavController);
-  private readonly entries = inject(Shelf).entries;
+  private readonly entries = inject(Catalog).entries;
 
   protected readonly icons = {
     up: arrowUpOutline,
@@ -53,7 +53,7 @@ export default class CollectionsPage {
   protected readonly announcement = signal<Message | null>(null);
   /** Each collection's count and first book. Null until the books have loaded. */
   protected readonly contents = computed(() => {
-    const contents = new Map<string, { count: number; first: ShelfEntry }>();
+    const contents = new Map<string, { count: number; first: CatalogEntry }>();
     for (const entry of this.entries() ?? []) {
       for (const id of entry.collectionIds) {
         const known = contents.get(id);
@@ -78,7 +78,7 @@ export default class CollectionsPage {
   }
 
   protected open({ id }: Collection): void {
-    this.browsing.showOnly({ collectionId: id });
+    this.catalogQuery.showOnly({ collectionId: id });
     void this.navigation.navigateBack('/library');
   }
 

@@ -9,7 +9,7 @@ import {
 } from '@angular/core';
 import { IonButton } from '@ionic/angular/ion-button';
 import { TranslatePipe } from '@ngx-translate/core';
-import { describeFailure, type Message } from '../../models/problem';
+import { describeFailure, type Message } from '../../models/text/problem';
 import { Field } from '../../shared/field';
 
 /** Names a new collection or renames one. A name that is refused stays in the field. */

@@ -1,19 +1,19 @@
 import { inject, Injectable } from '@angular/core';
 import { toSignal } from '@angular/core/rxjs-interop';
 import { map } from 'rxjs';
-import { BLANK_BOOK, type BookRecord, type ReadingStatus } from '../../models/book';
+import { BLANK_BOOK, type BookRecord, type ReadingStatus } from '../../models/book/book';
 import {
   type BookChange,
   changedFields,
   conflicts,
   fieldsToFill,
   without,
-} from '../../models/book-change';
-import { Problem } from '../../models/problem';
-import { withStatus } from '../../models/reading-dates';
-import { Books } from '../../services/books';
-import { Notices } from '../../services/notices';
-import type { Draft } from '../../services/prefill';
+} from '../../models/book/book-change';
+import { Problem } from '../../models/text/problem';
+import { withStatus } from '../../models/book/reading-dates';
+import { Books } from '../../services/book/books';
+import { Notices } from '../../services/text/notices';
+import type { Draft } from '../../services/lookup/prefill';
 import { Dialogs } from '../../shared/dialogs';
 import { createBookForm, type FormValue, toFields, toFormValue } from './book-form';
 import { CoverDraft } from './cover-draft';

@@ -1,7 +1,12 @@
 import { computed, signal } from '@angular/core';
-import { type BookChange, without } from '../../models/book-change';
-import { type Cover, coverCountProblem, mainCoverOf, type NewCover } from '../../models/cover';
-import type { Message } from '../../models/problem';
+import { type BookChange, without } from '../../models/book/book-change';
+import {
+  type Cover,
+  coverCountProblem,
+  mainCoverOf,
+  type NewCover,
+} from '../../models/covers/cover';
+import type { Message } from '../../models/text/problem';
 
 /** The covers of the book in the form. Nothing stored changes until the book is saved. */
 export class CoverDraft {

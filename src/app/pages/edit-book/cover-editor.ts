@@ -4,9 +4,9 @@ import { IonIcon } from '@ionic/angular/ion-icon';
 import { IonSpinner } from '@ionic/angular/ion-spinner';
 import { TranslatePipe } from '@ngx-translate/core';
 import { closeOutline, imageOutline } from 'ionicons/icons';
-import { describeFailure } from '../../models/problem';
-import { ImageWork } from '../../services/image-work';
-import { PhotoPicker } from '../../services/photo-picker';
+import { describeFailure } from '../../models/text/problem';
+import { ImageResizer } from '../../services/covers/image-resizer';
+import { PhotoPicker } from '../../services/covers/photo-picker';
 import { BookCover } from '../../shared/book-cover';
 import { IconButton } from '../../shared/icon-button';
 import { MessagePipe } from '../../shared/message-pipe';
@@ -20,7 +20,7 @@ import type { CoverDraft } from './cover-draft';
   host: { class: 'stack' },
 })
 export class CoverEditor {
-  private readonly images = inject(ImageWork);
+  private readonly images = inject(ImageResizer);
   private readonly picker = inject(PhotoPicker);
 
   readonly draft = input.required<CoverDraft>();

@@ -2,7 +2,7 @@ import { Component, effect, type ElementRef, input, viewChild } from '@angular/c
 import type { FormControl } from '@angular/forms';
 import { TranslatePipe } from '@ngx-translate/core';
 import { closeOutline } from 'ionicons/icons';
-import { localDay, timeOnDay } from '../../models/reading-dates';
+import { localDay, timeOnDay } from '../../models/book/reading-dates';
 import { Field } from '../../shared/field';
 import { IconButton } from '../../shared/icon-button';
 import { controlState } from './control-state';

@@ -1,7 +1,7 @@
 import { Component, input } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { TranslatePipe } from '@ngx-translate/core';
-import type { ShelfEntry } from '../../models/shelf-entry';
+import type { CatalogEntry } from '../../models/catalog/catalog-entry';
 import { BookCover } from '../../shared/book-cover';
 import { Stars } from '../../shared/stars';
 import { StatusBadge } from '../../shared/status-badge';
@@ -32,5 +32,5 @@ import { StatusBadge } from '../../shared/status-badge';
   styleUrl: './book-row.scss',
 })
 export class BookRow {
-  readonly entry = input.required<ShelfEntry>();
+  readonly entry = input.required<CatalogEntry>();
 }

@@ -1,6 +1,6 @@
 import { Component, input } from '@angular/core';
 import { RouterLink } from '@angular/router';
-import type { ShelfEntry } from '../../models/shelf-entry';
+import type { CatalogEntry } from '../../models/catalog/catalog-entry';
 import { BookCover } from '../../shared/book-cover';
 
 @Component({
@@ -38,5 +38,5 @@ import { BookCover } from '../../shared/book-cover';
   `,
 })
 export class BookTile {
-  readonly entry = input.required<ShelfEntry>();
+  readonly entry = input.required<CatalogEntry>();
 }

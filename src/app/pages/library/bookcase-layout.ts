@@ -1,4 +1,4 @@
-import type { ViewMode } from '../../models/settings';
+import type { ViewMode } from '../../models/settings/settings';
 
 interface BookcaseLayout {
   columns: number;

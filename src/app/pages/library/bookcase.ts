@@ -17,8 +17,8 @@ import {
   untracked,
   viewChild,
 } from '@angular/core';
-import type { ViewMode } from '../../models/settings';
-import type { ShelfEntry } from '../../models/shelf-entry';
+import type { ViewMode } from '../../models/settings/settings';
+import type { CatalogEntry } from '../../models/catalog/catalog-entry';
 import { BookRow } from './book-row';
 import { BookTile } from './book-tile';
 import { bookcaseLayout } from './bookcase-layout';
@@ -37,7 +37,7 @@ import { bookcaseLayout } from './bookcase-layout';
   styleUrl: './bookcase.scss',
 })
 export class Bookcase {
-  readonly entries = input.required<readonly ShelfEntry[]>();
+  readonly entries = input.required<readonly CatalogEntry[]>();
   readonly viewMode = input.required<ViewMode>();
   /** When this changes, the bookcase scrolls to the top. */
   readonly selection = input.required<unknown>();
@@ -79,7 +79,7 @@ export class Bookcase {
     });
   }
 
-  protected entriesIn(row: number, columns: number): readonly ShelfEntry[] {
+  protected entriesIn(row: number, columns: number): readonly CatalogEntry[] {
     return this.entries().slice(row * columns, (row + 1) * columns);
   }
 

@@ -1,8 +1,8 @@
 import { Component, computed, effect, ElementRef, inject } from '@angular/core';
 import { translate, TranslatePipe } from '@ngx-translate/core';
-import { FIXED_FILTERS } from '../../models/filter';
-import { Browsing } from '../../services/browsing';
-import { LibraryState } from '../../services/library-state';
+import { FIXED_FILTERS } from '../../models/catalog/filter';
+import { CatalogQuery } from '../../services/catalog/catalog-query';
+import { LibrarySummary } from '../../services/storage/library-summary';
 
 @Component({
   selector: 'app-filter-chips',
@@ -13,7 +13,7 @@ import { LibraryState } from '../../services/library-state';
         type="button"
         class="chip"
         [attr.aria-pressed]="filter === chosen()"
-        (click)="browsing.filterBy(filter)"
+        (click)="catalogQuery.filterBy(filter)"
       >
         {{ 'filter.' + filter | translate }}
       </button>
@@ -23,7 +23,7 @@ import { LibraryState } from '../../services/library-state';
         type="button"
         class="chip collection"
         [attr.aria-pressed]="collection.id === chosen()"
-        (click)="browsing.filterBy({ collectionId: collection.id })"
+        (click)="catalogQuery.filterBy({ collectionId: collection.id })"
       >
         {{ collection.name }}
       </button>
@@ -53,12 +53,12 @@ import { LibraryState } from '../../services/library-state';
   host: { role: 'group', '[attr.aria-label]': 'label()' },
 })
 export class FilterChips {
-  protected readonly browsing = inject(Browsing);
-  protected readonly collections = inject(LibraryState).collections;
+  protected readonly catalogQuery = inject(CatalogQuery);
+  protected readonly collections = inject(LibrarySummary).collections;
   protected readonly fixed = FIXED_FILTERS;
   protected readonly label = translate('library.filter');
   protected readonly chosen = computed(() => {
-    const filter = this.browsing.filter();
+    const filter = this.catalogQuery.filter();
     return typeof filter === 'object' ? filter.collectionId : filter;
   });
 

@@ -2,8 +2,8 @@
   <app-title-bar [heading]="'library.title' | translate">
     @if (hasBooks()) {
       <span class="count" role="status">
-        @if (browsing.isComplete()) {
-          {{ 'library.count' | translate: { count: browsing.results().length } }}
+        @if (catalogQuery.isComplete()) {
+          {{ 'library.count' | translate: { count: catalogQuery.results().length } }}
         }
       </span>
       <button
@@ -28,14 +28,14 @@
           enterkeyhint="search"
           [attr.aria-label]="'library.search' | translate"
           [placeholder]="'library.searchHint' | translate"
-          [value]="browsing.typed()"
-          (input)="browsing.search(search.value)"
+          [value]="catalogQuery.typed()"
+          (input)="catalogQuery.search(search.value)"
         />
-        @if (browsing.typed()) {
+        @if (catalogQuery.typed()) {
           <button
             [appIcon]="icons.clear"
             [label]="'library.clearSearch' | translate"
-            (click)="browsing.search(''); search.focus()"
+            (click)="catalogQuery.search(''); search.focus()"
           ></button>
         }
       </div>
@@ -57,7 +57,7 @@
   @switch (content()) {
     @case ('books') {
       <app-bookcase
-        [entries]="browsing.results()"
+        [entries]="catalogQuery.results()"
         [viewMode]="preferences.viewMode()"
         [selection]="selection()"
       />
@@ -78,7 +78,7 @@
         [heading]="'library.noMatch' | translate"
         [hint]="'library.noMatchHint' | translate"
       >
-        <ion-button fill="outline" (click)="browsing.showOnly('all')">{{
+        <ion-button fill="outline" (click)="catalogQuery.showOnly('all')">{{
           'library.showAll' | translate
         }}</ion-button>
       </app-empty-state>

@@ -13,12 +13,12 @@ import {
   searchOutline,
   swapVerticalOutline,
 } from 'ionicons/icons';
-import { describeFailure } from '../../models/problem';
-import type { Settings } from '../../models/settings';
-import { Browsing } from '../../services/browsing';
-import { LibraryState } from '../../services/library-state';
-import { Notices } from '../../services/notices';
-import { Preferences } from '../../services/preferences';
+import { describeFailure } from '../../models/text/problem';
+import type { Settings } from '../../models/settings/settings';
+import { CatalogQuery } from '../../services/catalog/catalog-query';
+import { LibrarySummary } from '../../services/storage/library-summary';
+import { Notices } from '../../services/text/notices';
+import { Preferences } from '../../services/settings/preferences';
 import { EmptyState } from '../../shared/empty-state';
 import { IconButton } from '../../shared/icon-button';
 import { SortSelect } from '../../shared/sort-select';
@@ -46,10 +46,10 @@ import { FilterChips } from './filter-chips';
   styleUrl: './library-page.scss',
 })
 export default class LibraryPage {
-  private readonly state = inject(LibraryState);
+  private readonly summary = inject(LibrarySummary);
   private readonly notices = inject(Notices);
   private readonly chips = viewChild(FilterChips);
-  protected readonly browsing = inject(Browsing);
+  protected readonly catalogQuery = inject(CatalogQuery);
   protected readonly preferences = inject(Preferences);
 
   protected readonly icons = {
@@ -64,16 +64,16 @@ export default class LibraryPage {
     this.preferences.viewMode() === 'grid' ? 'list' : 'grid',
   );
   protected readonly content = computed(() => {
-    if (!this.state.head()) return 'unreadable';
-    if (this.state.bookCount() === 0) return 'empty';
-    if (this.browsing.results().length > 0) return 'books';
-    return this.browsing.isComplete() ? 'noMatch' : 'loading';
+    if (!this.summary.head()) return 'unreadable';
+    if (this.summary.bookCount() === 0) return 'empty';
+    if (this.catalogQuery.results().length > 0) return 'books';
+    return this.catalogQuery.isComplete() ? 'noMatch' : 'loading';
   });
-  protected readonly hasBooks = computed(() => this.state.bookCount() > 0);
+  protected readonly hasBooks = computed(() => this.summary.bookCount() > 0);
   /** A new value means that the reader asked for another selection, which starts at the top. */
   protected readonly selection = computed(() => [
-    this.browsing.query(),
-    this.browsing.filter(),
+    this.catalogQuery.query(),
+    this.catalogQuery.filter(),
     this.preferences.sort(),
   ]);
 

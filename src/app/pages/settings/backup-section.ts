@@ -1,11 +1,11 @@
 import { Component, inject, signal } from '@angular/core';
 import { IonButton } from '@ionic/angular/ion-button';
 import { TranslatePipe } from '@ngx-translate/core';
-import { describeFailure, type Message } from '../../models/problem';
-import { BackupExport } from '../../services/backup-export';
-import { BackupImport, type Counts } from '../../services/backup-import';
-import { Language } from '../../services/language';
-import { LibraryState } from '../../services/library-state';
+import { describeFailure, type Message } from '../../models/text/problem';
+import { BackupExport } from '../../services/backup/backup-export';
+import { BackupImport, type Counts } from '../../services/backup/backup-import';
+import { Language } from '../../services/settings/language';
+import { LibrarySummary } from '../../services/storage/library-summary';
 import { Dialogs } from '../../shared/dialogs';
 import { MessagePipe } from '../../shared/message-pipe';
 import { type Progress, ProgressDialog } from '../../shared/progress-dialog';
@@ -44,7 +44,7 @@ export class BackupSection {
   private readonly backupImport = inject(BackupImport);
   private readonly dialogs = inject(Dialogs);
   private isBusy = false;
-  protected readonly head = inject(LibraryState).head;
+  protected readonly head = inject(LibrarySummary).head;
   protected readonly language = inject(Language);
 
   protected readonly progress = signal<Progress | null>(null);

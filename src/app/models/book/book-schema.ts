@@ -1,0 +1,90 @@
+import * as v from 'valibot';
+import { BOOK_LIMITS, READING_STATUSES } from './book';
+import { parseIsbn } from './isbn';
+import type { Message } from '../text/problem';
+import { tidyLine, tidyParagraphs } from '../text/text';
+
+// The rules of a book, for the form and for backups. Each message is a translation key.
+
+export const idSchema = v.pipe(v.string(), v.uuid());
+
+export const timeSchema = v.pipe(
+  v.string(),
+  // Other programs write a space for the T, or an offset without its colon.
+  v.transform((time) => time.replace(' ', 'T').replace(/(T.+[+-]\d\d)(\d\d)$/, '$1:$2')),
+  v.regex(/^\d{4}-\d\d-\d\d(T\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d:\d\d)?)?$/, 'invalid.date'),
+  v.check((time) => !Number.isNaN(Date.parse(time)), 'invalid.date'),
+);
+
+type Rule<Output> = v.GenericSchema<unknown, Output>;
+
+function line(max: number): v.GenericSchema<string> {
+  return v.pipe(v.string(), v.transform(tidyLine), v.maxCodePoints(max, 'invalid.tooLong'));
+}
+
+function paragraphs(max: number): v.GenericSchema<string> {
+  return v.pipe(v.string(), v.transform(tidyParagraphs), v.maxCodePoints(max, 'invalid.tooLong'));
+}
+
+function wholeNumber(max: number): v.GenericSchema<number> {
+  return v.pipe(
+    v.number('invalid.wholeNumber'),
+    v.integer('invalid.wholeNumber'),
+    v.minValue(1, 'invalid.tooSmall'),
+    v.maxValue(max, 'invalid.tooLarge'),
+  );
+}
+
+/** Missing, null and blank all mean "not given". */
+function optional<Output>(rule: Rule<Output>): v.OptionalSchema<Rule<Output | null>, null> {
+  const blankAsNull = (value: unknown): unknown =>
+    typeof value === 'string' && !value.trim() ? null : value;
+  return v.optional(v.pipe(v.unknown(), v.transform(blankAsNull), v.nullable(rule)), null);
+}
+
+export const bookFieldRules = {
+  title: v.pipe(line(BOOK_LIMITS.title), v.nonEmpty('invalid.titleRequired')),
+  subtitle: optional(line(BOOK_LIMITS.subtitle)),
+  authors: v.pipe(
+    v.array(line(BOOK_LIMITS.author)),
+    v.filterItems((name) => name !== ''),
+    v.maxLength(BOOK_LIMITS.authors, 'invalid.tooManyAuthors'),
+  ),
+  isbn13: optional(v.pipe(v.string(), v.transform(parseIsbn), v.string('invalid.isbn'))),
+  publisher: optional(line(BOOK_LIMITS.publisher)),
+  publishedYear: optional(wholeNumber(BOOK_LIMITS.publishedYear)),
+  language: optional(v.pipe(v.string(), v.toLowerCase(), v.regex(/^[a-z]{2}$/))),
+  pageCount: optional(wholeNumber(BOOK_LIMITS.pageCount)),
+  description: optional(paragraphs(BOOK_LIMITS.description)),
+  owned: v.boolean(),
+  wishlist: v.boolean(),
+  readingStatus: v.picklist(READING_STATUSES),
+  rating: optional(
+    v.pipe(
+      v.number(),
+      v.minValue(0, 'invalid.tooSmall'),
+      v.maxValue(BOOK_LIMITS.rating, 'invalid.tooLarge'),
+      v.multipleOf(0.5),
+    ),
+  ),
+  shelfLocation: optional(line(BOOK_LIMITS.shelfLocation)),
+  notes: optional(paragraphs(BOOK_LIMITS.notes)),
+  mainCoverId: optional(idSchema),
+  sourceRef: optional(line(BOOK_LIMITS.sourceRef)),
+  startedAt: optional(timeSchema),
+  finishedAt: optional(timeSchema),
+};
+
+export const bookFieldsSchema = v.object(bookFieldRules);
+
+export function describeIssue({ message, requirement }: v.BaseIssue<unknown>): Message {
+  if (!message.startsWith('invalid.')) return { key: 'invalid.value' };
+  return { key: message, params: typeof requirement === 'number' ? { limit: requirement } : {} };
+}
+
+/** Reads a whole number as people type it, "1.200" and "1 200" included. NaN if it is none. */
+export function parseWholeNumber(typed: string): number | null {
+  const text = typed.normalize('NFKC').trim();
+  if (!text) return null;
+  return /^(\d+|\d{1,3}([., ]\d{3})+)$/.test(text) ? Number(text.replace(/\D/g, '')) : NaN;
+}

@@ -1,0 +1,79 @@
+import type { Cover } from '../covers/cover';
+
+export const READING_STATUSES = ['unread', 'reading', 'read'] as const;
+export type ReadingStatus = (typeof READING_STATUSES)[number];
+
+export const BOOK_LIMITS = {
+  title: 300,
+  subtitle: 300,
+  authors: 20,
+  author: 150,
+  publisher: 300,
+  publishedYear: 9999,
+  pageCount: 99_999,
+  description: 20_000,
+  rating: 5,
+  shelfLocation: 100,
+  notes: 20_000,
+  sourceRef: 500,
+} as const;
+
+export const MAX_BOOKS = 200_000;
+
+/** What a reader can set. Times are ISO 8601. */
+export interface BookFields {
+  title: string;
+  subtitle: string | null;
+  authors: string[];
+  isbn13: string | null;
+  publisher: string | null;
+  publishedYear: number | null;
+  language: string | null;
+  pageCount: number | null;
+  description: string | null;
+  owned: boolean;
+  wishlist: boolean;
+  readingStatus: ReadingStatus;
+  rating: number | null;
+  shelfLocation: string | null;
+  notes: string | null;
+  mainCoverId: string | null;
+  sourceRef: string | null;
+  startedAt: string | null;
+  finishedAt: string | null;
+}
+
+export interface Book extends BookFields {
+  id: string;
+  createdAt: string;
+  updatedAt: string;
+}
+
+/** A book with everything that is saved and deleted together with it. */
+export interface BookRecord {
+  book: Book;
+  covers: Cover[];
+  collectionIds: string[];
+}
+
+export const BLANK_BOOK: BookFields = {
+  title: '',
+  subtitle: null,
+  authors: [],
+  isbn13: null,
+  publisher: null,
+  publishedYear: null,
+  language: null,
+  pageCount: null,
+  description: null,
+  owned: true,
+  wishlist: false,
+  readingStatus: 'unread',
+  rating: null,
+  shelfLocation: null,
+  notes: null,
+  mainCoverId: null,
+  sourceRef: null,
+  startedAt: null,
+  finishedAt: null,
+};

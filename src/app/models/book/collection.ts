@@ -1,0 +1,39 @@
+import { Problem } from '../text/problem';
+import { tidyLine } from '../text/text';
+
+const COLLECTION_NAME_LIMIT = 60;
+
+export interface Collection {
+  id: string;
+  name: string;
+  sortIndex: number;
+  createdAt: string;
+}
+
+export interface BookCollection {
+  bookId: string;
+  collectionId: string;
+}
+
+/** Equal for names that differ only in case. Upper case also makes "ß" equal "SS". */
+export function collectionNameKey(name: string): string {
+  return name.toLowerCase().toUpperCase();
+}
+
+export function collectionWithKey(
+  all: readonly Collection[],
+  nameKey: string,
+): Collection | undefined {
+  return all.find(({ name }) => collectionNameKey(name) === nameKey);
+}
+
+/** The name as it is stored. Throws if it is empty, too long or taken. */
+export function checkCollectionName(input: string, isTaken: (nameKey: string) => boolean): string {
+  const name = tidyLine(input);
+  if (!name) throw new Problem('invalid.nameRequired');
+  if ([...name].length > COLLECTION_NAME_LIMIT) {
+    throw new Problem('invalid.tooLong', { limit: COLLECTION_NAME_LIMIT });
+  }
+  if (isTaken(collectionNameKey(name))) throw new Problem('invalid.nameTaken', { name });
+  return name;
+}

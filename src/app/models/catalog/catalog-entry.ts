@@ -1,0 +1,77 @@
+import type { Book, ReadingStatus } from '../book/book';
+import { UI_LANGUAGES, type UiLanguage } from '../settings/language';
+import { authorSortKey, titleSortKey, withoutArticle } from './sort-keys';
+import { fold, hash } from '../text/text';
+
+/** What the Library needs to show, sort, filter and search one book. Computed on save. */
+export interface CatalogEntry {
+  id: string;
+  /** The library's revision when this entry was computed. */
+  revision: number;
+  title: string;
+  authors: string;
+  shelfLocation: string | null;
+  coverId: string | null;
+  owned: boolean;
+  wishlist: boolean;
+  status: ReadingStatus;
+  rating: number | null;
+  year: number | null;
+  added: number;
+  /** May still name a deleted collection, which then matches nothing. */
+  collectionIds: string[];
+  titleKey: string;
+  /** For a book of unknown language: its key in each interface language that sees an article. */
+  titleKeyIn: Partial<Record<UiLanguage, string>> | null;
+  authorKey: string | null;
+  searchText: string;
+}
+
+/**
+ * Entries are stored in this many packs. Reading them all is then a few large reads, not one a
+ * book, while a save still rewrites only a small part of the library.
+ */
+const PACK_COUNT = 256;
+
+export function packOf(bookId: string): number {
+  return hash(bookId) % PACK_COUNT;
+}
+
+export function authorLine(authors: readonly string[]): string {
+  return authors.join(authors.some((name) => name.includes(',')) ? '; ' : ', ');
+}
+
+function titleKeysByUiLanguage(title: string): CatalogEntry['titleKeyIn'] {
+  const keys = UI_LANGUAGES.filter((language) => withoutArticle(title, language) !== title).map(
+    (language) => [language, titleSortKey(title, language)] as const,
+  );
+  return keys.length > 0 ? Object.fromEntries(keys) : null;
+}
+
+export function toCatalogEntry(
+  book: Book,
+  collectionIds: string[],
+  revision: number,
+): CatalogEntry {
+  const { title, subtitle, authors, isbn13, publisher, notes, shelfLocation } = book;
+  const searched = [title, subtitle, ...authors, isbn13, publisher, shelfLocation, notes];
+  return {
+    id: book.id,
+    revision,
+    title,
+    authors: authorLine(authors),
+    shelfLocation,
+    coverId: book.mainCoverId,
+    owned: book.owned,
+    wishlist: book.wishlist,
+    status: book.readingStatus,
+    rating: book.rating,
+    year: book.publishedYear,
+    added: Date.parse(book.createdAt),
+    collectionIds,
+    titleKey: titleSortKey(title, book.language ?? ''),
+    titleKeyIn: book.language ? null : titleKeysByUiLanguage(title),
+    authorKey: authors[0] ? authorSortKey(authors[0]) : null,
+    searchText: fold(searched.join(' ')),
+  };
+}

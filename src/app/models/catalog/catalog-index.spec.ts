@@ -1,0 +1,124 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { anyBooks } from '../../../../e2e/support/arbitraries';
+import { book, manyBooks } from '../../../../e2e/support/records';
+import { SORT_DIRECTIONS, SORT_KEYS } from '../settings/settings';
+import { toCatalogEntry } from './catalog-entry';
+import { CatalogIndex } from './catalog-index';
+
+function indexOf(entries, language) {
+  const index = new CatalogIndex(language);
+  index.change([], entries);
+  return index;
+}
+
+function sorted(books, sortKey, sortDir = 'asc', language = 'en') {
+  const entries = books.map((fields, index) => toCatalogEntry(book(index, fields), [], 0));
+  return indexOf(entries, language).list({ sortKey, sortDir });
+}
+const titles = (...args) => sorted(...args).map(({ title }) => title);
+
+describe('by title', () => {
+  it.each([
+    [['Saga #2', 'Saga #10']],
+    [['Déchets', 'Dent']],
+    [['Pan', '¿Quién eres?', 'Rojo']],
+    [['9 Tales', '1984', 'apple', 'Banana']],
+    [['A', 'A-Z of Birds', 'Bees', 'The']],
+  ])('%j', (order) => {
+    expect(
+      titles(
+        order.toReversed().map((title) => ({ title })),
+        'title',
+      ),
+    ).toEqual(order);
+  });
+
+  it('skips an article by the language of the book', () => {
+    const books = [
+      { title: 'The Zebra', language: 'en' },
+      { title: "L'arbre", language: 'fr' },
+      { title: 'Die Welle', language: 'de' },
+      { title: 'Die Trying', language: 'en' },
+      { title: 'Early', language: 'en' },
+    ];
+    expect(titles(books, 'title', 'asc', 'de')).toEqual([
+      "L'arbre",
+      'Die Trying',
+      'Early',
+      'Die Welle',
+      'The Zebra',
+    ]);
+  });
+
+  it('else by the language of the interface', () => {
+    const books = [{ title: 'Die Welle' }, { title: 'The Apple' }, { title: 'Mond' }];
+    expect(titles(books, 'title', 'asc', 'de')).toEqual(['Mond', 'The Apple', 'Die Welle']);
+    expect(titles(books, 'title', 'asc', 'en')).toEqual(['The Apple', 'Die Welle', 'Mond']);
+  });
+});
+
+it('sorts authors by surname, and books without one last', () => {
+  const order = [
+    'Zoe García',
+    'García Márquez, Gabriel',
+    'Vincent van Gogh',
+    'Homer',
+    'Martin Luther King, Jr.',
+    'Ursula K. Le Guin',
+    'J.R.R.Tolkien',
+    'Kurt Vonnegut Jr.',
+    'Ann Zorn',
+    '',
+  ];
+  const books = order.toReversed().map((name) => ({ authors: name ? [name] : [] }));
+  expect(sorted(books, 'author').map(({ authors }) => authors)).toEqual(order);
+  expect(sorted(books, 'author', 'desc').at(-1).authors).toBe('');
+});
+
+it.each([
+  ['rating', 'rating'],
+  ['year', 'publishedYear'],
+])('by %s, ties go by title and blanks come last in both directions', (sortKey, field) => {
+  const books = Object.entries({ F: null, D: 1, C: 5, E: null, B: 1, A: 5 }).map(
+    ([title, value]) => ({ title, [field]: value }),
+  );
+  expect(titles(books, sortKey, 'asc').join('')).toBe('BDACEF');
+  expect(titles(books, sortKey, 'desc').join('')).toBe('ACBDEF');
+});
+
+it('gives the same lists after changes as an index made anew', () => {
+  const sorts = SORT_KEYS.flatMap((sortKey) =>
+    SORT_DIRECTIONS.map((sortDir) => ({ sortKey, sortDir })),
+  );
+  const crowd = manyBooks(40).map((value) => toCatalogEntry(value, [], 0));
+  const isOwned = ({ owned }) => owned;
+  fc.assert(
+    fc.property(
+      anyBooks,
+      fc.nat(12),
+      fc.nat(12),
+      fc.boolean(),
+      fc.constantFrom('de', 'en'),
+      (books, kept, stored, isCrowded, language) => {
+        const entries = books.map((value) => toCatalogEntry(value, [], 0));
+        const more = isCrowded ? crowd : [];
+        const index = indexOf(entries.slice(0, stored), 'de');
+        SORT_KEYS.slice(kept).forEach((key) => index.prepare(key));
+        index.change(entries.slice(kept, stored), entries.slice(stored));
+        index.change([], more);
+        index.setLanguage(language);
+        const fresh = indexOf(
+          [...more, ...entries.filter((_, i) => i < kept || i >= stored)].reverse(),
+          language,
+        );
+        for (const sort of sorts) {
+          expect(index.list(sort)).toEqual(fresh.list(sort));
+          expect(index.list(sort, index.matches(isOwned))).toEqual(
+            fresh.list(sort).filter(isOwned),
+          );
+        }
+      },
+    ),
+  );
+});

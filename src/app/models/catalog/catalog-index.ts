@@ -1,0 +1,137 @@
+import type { UiLanguage } from '../settings/language';
+import type { EntryTest } from './search';
+import type { Sort, SortKey } from '../settings/settings';
+import type { CatalogEntry } from './catalog-entry';
+
+type Value = string | number | null | undefined;
+
+/** A slot is a position in the index's list of entries. */
+interface Order {
+  valueBySlot: Value[];
+  slots: number[];
+}
+
+/** Up to this many changed books are moved one by one; past it, sorting anew is quicker. */
+const MOVE_LIMIT = 32;
+
+function compareValues(a: Value, b: Value): number {
+  if (a === b) return 0;
+  if (a == null || b == null) return a == null ? 1 : -1;
+  return a < b ? -1 : 1;
+}
+
+/** Turns an ascending order round, except that ties stay in title order and blanks stay last. */
+function descending({ valueBySlot, slots }: Order): number[] {
+  const valueAt = (position: number): Value => valueBySlot[slots[position] as number];
+  const turned = slots.slice();
+  let end = slots.length;
+  while (end > 0 && valueAt(end - 1) === null) end--;
+  for (let start = end - 1, next = 0; start >= 0; start--) {
+    if (start > 0 && valueAt(start - 1) === valueAt(start)) continue;
+    for (let tie = start; tie < end; tie++) turned[next++] = slots[tie] as number;
+    end = start;
+  }
+  return turned;
+}
+
+/**
+ * The library, ready to search and sort. Entries stay where they were loaded, and orders are lists
+ * of slots: visiting 100,000 entries in sorted order would mostly be waiting for memory.
+ */
+export class CatalogIndex {
+  private entries: CatalogEntry[] = [];
+  private readonly orders = new Map<SortKey, Order>();
+
+  constructor(private language: UiLanguage) {}
+
+  /** A removed entry keeps its slot, but is in no order. */
+  change(removed: readonly CatalogEntry[], added: readonly CatalogEntry[]): void {
+    if (removed.length + added.length > MOVE_LIMIT) return this.reset(removed, added);
+    this.orderBy('title');
+    for (const entry of removed) {
+      const slot = this.entries.lastIndexOf(entry);
+      for (const { slots } of this.orders.values()) slots.splice(slots.indexOf(slot), 1);
+    }
+    for (const entry of added) this.insert(entry);
+  }
+
+  setLanguage(language: UiLanguage): void {
+    if (language === this.language) return;
+    this.reset([], []);
+    this.language = language;
+  }
+
+  /** Sorts by a key ahead of its first use. */
+  prepare(sortKey: SortKey): void {
+    this.orderBy(sortKey);
+  }
+
+  /** For each slot, whether its entry passes. */
+  matches(test: EntryTest): Uint8Array {
+    const { entries } = this;
+    const matches = new Uint8Array(entries.length);
+    for (let slot = 0; slot < entries.length; slot++) {
+      if (test(entries[slot] as CatalogEntry)) matches[slot] = 1;
+    }
+    return matches;
+  }
+
+  list({ sortKey, sortDir }: Sort, matches?: Uint8Array | null): CatalogEntry[] {
+    const order = this.orderBy(sortKey);
+    const slots = sortDir === 'asc' ? order.slots : descending(order);
+    const shown = matches ? slots.filter((slot) => matches[slot]) : slots;
+    return shown.map((slot) => this.entries[slot] as CatalogEntry);
+  }
+
+  private reset(removed: readonly CatalogEntry[], added: readonly CatalogEntry[]): void {
+    const gone = new Set(removed);
+    const isLive = this.orders.has('title') ? new Set(this.orderBy('title').slots) : null;
+    this.entries = this.entries
+      .filter((entry, slot) => (isLive?.has(slot) ?? true) && !gone.has(entry))
+      .concat(added);
+    this.orders.clear();
+  }
+
+  private insert(entry: CatalogEntry): void {
+    const slot = this.entries.push(entry) - 1;
+    for (const [sortKey, order] of this.orders)
+      order.valueBySlot.push(this.valueOf(entry, sortKey));
+    const byTitle = this.byTitle(this.orderBy('title').valueBySlot);
+    for (const { valueBySlot, slots } of this.orders.values()) {
+      let [low, high] = [0, slots.length];
+      while (low < high) {
+        const middle = (low + high) >>> 1;
+        const other = slots[middle] as number;
+        const sign = compareValues(valueBySlot[other], valueBySlot[slot]) || byTitle(other, slot);
+        [low, high] = sign < 0 ? [middle + 1, high] : [low, middle];
+      }
+      slots.splice(low, 0, slot);
+    }
+  }
+
+  private orderBy(sortKey: SortKey): Order {
+    const known = this.orders.get(sortKey);
+    if (known) return known;
+    const valueBySlot = this.entries.map((entry) => this.valueOf(entry, sortKey));
+    // Sorting is stable, so starting from the title order breaks ties by title.
+    const slots =
+      sortKey === 'title'
+        ? this.entries.map((_, slot) => slot).sort(this.byTitle(valueBySlot))
+        : this.orderBy('title').slots.toSorted((a, b) =>
+            compareValues(valueBySlot[a], valueBySlot[b]),
+          );
+    this.orders.set(sortKey, { valueBySlot, slots });
+    return { valueBySlot, slots };
+  }
+
+  private byTitle(titles: Value[]): (a: number, b: number) => number {
+    return (a, b) =>
+      compareValues(titles[a], titles[b]) ||
+      compareValues(this.entries[a]?.id, this.entries[b]?.id);
+  }
+
+  private valueOf(entry: CatalogEntry, sortKey: SortKey): Value {
+    if (sortKey === 'title') return entry.titleKeyIn?.[this.language] ?? entry.titleKey;
+    return sortKey === 'author' ? entry.authorKey : entry[sortKey];
+  }
+}

@@ -1,0 +1,98 @@
+import fc from 'fast-check';
+import * as v from 'valibot';
+import { expect, it } from 'vitest';
+import { BLANK_BOOK } from '../book/book';
+import { bookFieldsSchema } from '../book/book-schema';
+import { crossref } from './crossref';
+import { addEditions } from './edition';
+import { plainText } from '../text/markup';
+import { openLibrary, readEditionDetails } from './open-library';
+
+const ISBN = '9780306406157';
+const fromCrossref = (...items) => crossref.readEditions({ message: { items } }, ISBN);
+const fromOpenLibrary = (edition, work = {}) =>
+  openLibrary.readEditions({ docs: [{ ...work, editions: { docs: [edition] } }] }, ISBN);
+
+it.each([
+  ['On <i>Being</i>\n   Blue', 'On Being Blue'],
+  ['From &lt;i&gt;Islam&lt;/i&gt; &amp;amp; more', 'From Islam & more'],
+  ['<jats:p>One.</jats:p> <jats:p>Two.</jats:p>', 'One.\n\nTwo.'],
+  ['a < b and vector&lt;T&gt;', 'a < b and vector<T>'],
+])('reduces %j to plain text', (markup, text) => expect(plainText(markup)).toBe(text));
+
+it('keeps the typed ISBN when the reply lists another first', () => {
+  expect(fromCrossref({ title: ['A'], ISBN: ['9791032305690', ISBN] })[0].fields.isbn13).toBe(ISBN);
+  expect(fromOpenLibrary({ title: 'A', isbn: ['9791032305690'] })[0].fields.isbn13).toBe(ISBN);
+});
+
+it('drops chapters and works without a title', () => {
+  expect(fromCrossref({ type: 'book-chapter', title: ['A'] }, { title: [] }, null)).toEqual([]);
+});
+
+it.each([null, {}, [], 'text', { message: [] }, { docs: 3 }])('throws on the reply %j', (reply) => {
+  expect(() => crossref.readEditions(reply, ISBN)).toThrow();
+  expect(() => openLibrary.readEditions(reply, ISBN)).toThrow();
+});
+
+it('lets nothing but a real key or cover id into a URL', () => {
+  expect(
+    fromOpenLibrary({ title: 'A', key: '.example.com/books/OL1M', cover_i: -1 }),
+  ).toMatchObject([{ detailsUrl: null, cover: null }]);
+});
+
+it('reads details, with Markdown as plain text', () => {
+  const reply = {
+    number_of_pages: 12,
+    description: { value: '*Good* [book](https://example.com)' },
+  };
+  expect(readEditionDetails(reply)).toEqual({ pageCount: 12, description: 'Good book' });
+});
+
+it('merges doubles, and keeps records that disagree apart', () => {
+  const work = {
+    title: ['Sea Glass'],
+    author: [{ given: 'Ana', family: 'Ruiz' }],
+    publisher: 'Acme Books',
+    issued: { 'date-parts': [[2004]] },
+  };
+  const shown = addEditions(
+    [],
+    fromCrossref(work, work, { ...work, issued: { 'date-parts': [[2011]] } }),
+  );
+  const arrived = fromOpenLibrary(
+    { title: 'Sea glass', publisher: ['Acme'], cover_i: 7, language: ['eng'] },
+    { author_name: ['Ana Ruiz'] },
+  );
+  expect(addEditions(shown, arrived)).toMatchObject([
+    {
+      sources: ['Crossref', 'Open Library'],
+      fields: { publishedYear: 2004, language: 'en' },
+      cover: { cardUrl: expect.stringContaining('/7-M.jpg') },
+    },
+    { sources: ['Crossref'], fields: { publishedYear: 2011 } },
+  ]);
+});
+
+it('makes a book that can be saved of whatever a source sends', () => {
+  const text = fc.oneof(
+    fc.string({ unit: 'binary' }),
+    fc.string({ minLength: 400, maxLength: 600 }),
+  );
+  const any = (likely) =>
+    fc.oneof({ arbitrary: likely, weight: 4 }, { arbitrary: fc.jsonValue(), weight: 1 });
+  const work = fc.record({
+    title: text.map((title) => [`T${title}`]),
+    subtitle: any(fc.array(text)),
+    author: any(fc.array(fc.record({ family: text }), { maxLength: 30, size: 'max' })),
+    publisher: any(text),
+    language: any(text),
+    DOI: any(text),
+    issued: any(fc.integer().map((year) => ({ 'date-parts': [[year]] }))),
+  });
+  fc.assert(
+    fc.property(work, (item) => {
+      const [{ fields }] = fromCrossref(item);
+      expect(v.safeParse(bookFieldsSchema, { ...BLANK_BOOK, ...fields }).issues).toBeUndefined();
+    }),
+  );
+});

@@ -1,0 +1,100 @@
+import * as v from 'valibot';
+import { BOOK_LIMITS, type BookFields } from '../book/book';
+import { bookFieldRules } from '../book/book-schema';
+import { toIso6391 } from '../settings/language';
+import { clip, fold, tidyLine, tidyParagraphs } from '../text/text';
+
+type EditionFields = Pick<
+  BookFields,
+  | 'title'
+  | 'subtitle'
+  | 'authors'
+  | 'isbn13'
+  | 'publisher'
+  | 'publishedYear'
+  | 'language'
+  | 'description'
+  | 'sourceRef'
+>;
+
+/** One card of a lookup. Its fields are always within a book's limits. */
+export interface Edition {
+  fields: EditionFields;
+  sources: string[];
+  cover: { cardUrl: string; fullUrl: string } | null;
+  detailsUrl: string | null;
+}
+
+/** A source may leave out any field, or send it in another shape. */
+export function loose<Schema extends v.GenericSchema>(
+  schema: Schema,
+): v.OptionalSchema<v.SchemaWithFallback<v.NullableSchema<Schema, undefined>, null>, null> {
+  return v.optional(v.fallback(v.nullable(schema), null), null);
+}
+
+export function withinRule<T>(rule: v.GenericSchema<unknown, T>, value: unknown): T | null {
+  const result = v.safeParse(rule, value);
+  return result.success ? result.output : null;
+}
+
+/** Library catalogues end a field with the mark that leads to the next one. */
+function catalogueLine(text: string | null, max: number): string | null {
+  const line = tidyLine(text ?? '').replace(/(?: [/:;=]|,)$/, '');
+  return clip(/^[^[]*\]$/.test(line) ? line.slice(0, -1) : line, max) || null;
+}
+
+export function fitDescription(text: string | null): string | null {
+  return clip(tidyParagraphs(text ?? '').trim(), BOOK_LIMITS.description) || null;
+}
+
+/** Fits what a source said to the limits of a book. Null if it gave no title. */
+export function toEditionFields(raw: EditionFields): EditionFields | null {
+  const title = catalogueLine(raw.title, BOOK_LIMITS.title);
+  if (!title) return null;
+  const authors = raw.authors.flatMap((name) => catalogueLine(name, BOOK_LIMITS.author) ?? []);
+  return {
+    title,
+    subtitle: catalogueLine(raw.subtitle, BOOK_LIMITS.subtitle),
+    authors: [...new Set(authors)].slice(0, BOOK_LIMITS.authors),
+    isbn13: raw.isbn13,
+    publisher: catalogueLine(raw.publisher, BOOK_LIMITS.publisher),
+    publishedYear: withinRule(bookFieldRules.publishedYear, raw.publishedYear),
+    language: toIso6391(raw.language ?? ''),
+    description: fitDescription(raw.description),
+    sourceRef: withinRule(bookFieldRules.sourceRef, raw.sourceRef),
+  };
+}
+
+/** Records are doubles when they have one title and contradict each other in nothing. */
+function areDoubles({ fields: a }: Edition, { fields: b }: Edition): boolean {
+  const words = (value: unknown[]): string[] => fold(value.join(' ')).split(' ').filter(Boolean);
+  const agree = (key: keyof EditionFields): boolean => {
+    const [ofA, ofB] = [words([a[key]].flat()), words([b[key]].flat())];
+    return ofA.every((word) => ofB.includes(word)) || ofB.every((word) => ofA.includes(word));
+  };
+  return (
+    fold(a.title) === fold(b.title) &&
+    (['subtitle', 'authors', 'publisher', 'publishedYear', 'language'] as const).every(agree)
+  );
+}
+
+function merged(first: Edition, second: Edition): Edition {
+  const known = Object.entries(first.fields).filter(([, value]) => String(value ?? '') !== '');
+  return {
+    fields: { ...second.fields, ...Object.fromEntries(known) },
+    sources: [...new Set([...first.sources, ...second.sources])],
+    cover: first.cover ?? second.cover,
+    detailsUrl: first.detailsUrl ?? second.detailsUrl,
+  };
+}
+
+/** Cards that are already shown keep their place; a double only fills their gaps. */
+export function addEditions(shown: readonly Edition[], arrived: readonly Edition[]): Edition[] {
+  const editions = [...shown];
+  for (const edition of arrived) {
+    const double = editions.find((other) => areDoubles(other, edition));
+    if (double) editions[editions.indexOf(double)] = merged(double, edition);
+    else editions.push(edition);
+  }
+  return editions;
+}

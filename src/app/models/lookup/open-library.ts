@@ -1,0 +1,92 @@
+import removeMarkdown from 'remove-markdown';
+import * as v from 'valibot';
+import type { BookFields } from '../book/book';
+import { bookFieldRules } from '../book/book-schema';
+import type { BookSource } from './book-source';
+import { type Edition, fitDescription, loose, toEditionFields, withinRule } from './edition';
+
+const NAME = 'Open Library';
+const HOST = 'https://openlibrary.org';
+const LIMIT = 5;
+const FIELDS =
+  'key,title,subtitle,author_name,description,editions,editions.key,editions.title,' +
+  'editions.subtitle,editions.publisher,editions.publish_date,editions.language,' +
+  'editions.isbn,editions.cover_i';
+
+const text = loose(v.string());
+const texts = loose(v.array(v.string()));
+const markdown = loose(v.union([v.string(), v.object({ value: v.string() })]));
+
+const editionSchema = v.object({
+  // These two go into URLs, so nothing but their documented form is accepted.
+  key: loose(v.pipe(v.string(), v.regex(/^\/books\/OL\d+M$/))),
+  cover_i: loose(v.pipe(v.number(), v.safeInteger(), v.minValue(1))),
+  title: text,
+  subtitle: text,
+  publisher: texts,
+  publish_date: texts,
+  language: texts,
+});
+const workSchema = v.object({
+  title: text,
+  author_name: texts,
+  description: markdown,
+  editions: loose(v.object({ docs: v.array(editionSchema) })),
+});
+const replySchema = v.object({ docs: v.array(loose(workSchema)) });
+const detailsSchema = v.object({ number_of_pages: loose(v.number()), description: markdown });
+
+function readDescription(value: v.InferOutput<typeof markdown>): string | null {
+  const source = fitDescription(typeof value === 'string' ? value : (value?.value ?? null));
+  return source && fitDescription(removeMarkdown(source));
+}
+
+function coverUrl(id: number, size: 'M' | 'L'): string {
+  return `https://covers.openlibrary.org/b/id/${id}-${size}.jpg?default=false`;
+}
+
+function toEdition(work: v.InferOutput<typeof workSchema>, isbn13: string): Edition[] {
+  // Without an edition, the work still gives a title and authors. Its cover may be another's.
+  const edition = work.editions?.docs[0] ?? v.parse(editionSchema, {});
+  const { key, cover_i: coverId } = edition;
+  const year = edition.publish_date?.[0]?.match(/(?<!\d)\d{4}/)?.[0];
+  const fields = toEditionFields({
+    title: edition.title ?? work.title ?? '',
+    subtitle: edition.subtitle,
+    authors: work.author_name ?? [],
+    isbn13,
+    publisher: edition.publisher?.[0] ?? null,
+    publishedYear: year ? Number(year) : null,
+    language: edition.language?.[0] ?? null,
+    description: readDescription(work.description),
+    sourceRef: key,
+  });
+  if (!fields) return [];
+  const cover = coverId
+    ? { cardUrl: coverUrl(coverId, 'M'), fullUrl: coverUrl(coverId, 'L') }
+    : null;
+  return [{ fields, sources: [NAME], cover, detailsUrl: key && `${HOST}${key}.json` }];
+}
+
+export const openLibrary: BookSource = {
+  name: NAME,
+  searchUrl: (isbn13) => `${HOST}/search.json?isbn=${isbn13}&limit=${LIMIT}&fields=${FIELDS}`,
+  readEditions(reply, isbn13) {
+    const works = v.parse(replySchema, reply).docs.filter((work) => work !== null);
+    const withEdition = works.filter((work) => work.editions?.docs.length);
+    return (withEdition.length > 0 ? withEdition : works)
+      .slice(0, LIMIT)
+      .flatMap((work) => toEdition(work, isbn13));
+  },
+};
+
+export type EditionDetails = Pick<BookFields, 'pageCount' | 'description'>;
+
+/** Reads the reply to an edition's `detailsUrl`. */
+export function readEditionDetails(reply: unknown): EditionDetails {
+  const details = v.parse(detailsSchema, reply);
+  return {
+    pageCount: withinRule(bookFieldRules.pageCount, details.number_of_pages),
+    description: readDescription(details.description),
+  };
+}

@@ -1,0 +1,42 @@
+import { Capacitor } from '@capacitor/core';
+import { Directory, Encoding } from '@capacitor/filesystem';
+import { Share } from '@capacitor/share';
+import type { ExportTarget } from '../../models/backup/export-target';
+import { Problem } from '../../models/text/problem';
+import { deleteSpillFiles, downloadTarget } from './download-target';
+import { PrivateFiles } from '../platform/private-files';
+
+/** Android shares files from the cache folder only. */
+const cache = new PrivateFiles(Directory.Cache);
+const FOLDER = 'exports';
+
+function shareSheet(fileName: string): ExportTarget {
+  const path = `${FOLDER}/${fileName}`;
+  let isCreated = false;
+  return {
+    async append(text) {
+      await (isCreated ? cache.appendText(path, text) : cache.create(path, text, Encoding.UTF8));
+      isCreated = true;
+      return new Blob([text]).size;
+    },
+    async deliver() {
+      try {
+        await Share.share({ files: [await cache.uriOf(path)] });
+        return true;
+      } catch (error) {
+        if ((error as Error).message === 'Share canceled') return false;
+        throw new Problem('backup.shareFailed');
+      }
+    },
+  };
+}
+
+export async function openExportTarget(fileName: string): Promise<ExportTarget> {
+  await deleteOldExports();
+  return Capacitor.isNativePlatform() ? shareSheet(fileName) : downloadTarget(fileName);
+}
+
+/** A file must outlive its export, since the browser or another app may read it later. */
+export function deleteOldExports(): Promise<void> {
+  return Capacitor.isNativePlatform() ? cache.prune(FOLDER) : deleteSpillFiles();
+}

@@ -1,0 +1,66 @@
+import { computed, inject, Injectable, signal } from '@angular/core';
+import { toSignal } from '@angular/core/rxjs-interop';
+import { debounce, of, Subject, timer } from 'rxjs';
+import { type Filter, filterTest } from '../../models/catalog/filter';
+import { allOf, searchTest } from '../../models/catalog/search';
+import { LibrarySummary } from '../storage/library-summary';
+import { Preferences } from '../settings/preferences';
+import { Catalog } from './catalog';
+
+const SEARCH_DEBOUNCE_MS = 200;
+
+/** What the reader is looking at in the Library. It lives in memory only. */
+@Injectable({ providedIn: 'root' })
+export class CatalogQuery {
+  private readonly catalog = inject(Catalog);
+  private readonly collections = inject(LibrarySummary).collections;
+  private readonly sort = inject(Preferences).sort;
+  private readonly typing = new Subject<string>();
+  private readonly chosenFilter = signal<Filter>('all');
+
+  readonly typed = toSignal(this.typing, { initialValue: '' });
+  readonly query = toSignal(
+    this.typing.pipe(debounce((text) => (text ? timer(SEARCH_DEBOUNCE_MS) : of(0)))),
+    { initialValue: '' },
+  );
+  readonly filter = computed(() => {
+    const filter = this.chosenFilter();
+    const isGone =
+      typeof filter === 'object' &&
+      !this.collections().some(({ id }) => id === filter.collectionId);
+    return isGone ? 'all' : filter;
+  });
+
+  private readonly test = computed(() =>
+    allOf([filterTest(this.filter()), searchTest(this.query(), this.collections())]),
+  );
+  private readonly matches = computed(() => {
+    const test = this.test();
+    return test && this.catalog.index()?.matches(test);
+  });
+
+  /** False while books are still loading, when `results` may lack some. */
+  readonly isComplete = computed(() => this.catalog.index() !== null);
+  readonly results = computed(() => {
+    const [index, matches] = [this.catalog.index(), this.matches()];
+    if (index && matches) return index.list(this.sort(), matches);
+    return (
+      this.catalog.entries() ??
+      this.catalog.firstScreen().filter((entry) => this.test()?.(entry) ?? true)
+    );
+  });
+
+  search(text: string): void {
+    this.typing.next(text);
+  }
+
+  filterBy(filter: Filter): void {
+    this.chosenFilter.set(filter);
+  }
+
+  /** Ends the search, so that all of the filter's books show. */
+  showOnly(filter: Filter): void {
+    this.search('');
+    this.filterBy(filter);
+  }
+}

@@ -1,0 +1,133 @@
+import { computed, effect, inject, Injectable, signal } from '@angular/core';
+import { concatMap } from 'rxjs';
+import { batches } from '../../models/storage/batches';
+import { describeFailure } from '../../models/text/problem';
+import { SORT_KEYS } from '../../models/settings/settings';
+import type { CatalogEntry } from '../../models/catalog/catalog-entry';
+import { CatalogIndex } from '../../models/catalog/catalog-index';
+import { Database } from '../storage/database';
+import { Language } from '../settings/language';
+import { entriesIn, type Head, ONLY_ROW, type Pack, packsChangedSince } from '../storage/tables';
+import { LibrarySummary } from '../storage/library-summary';
+import { Preferences } from '../settings/preferences';
+
+/** Enough to fill a large tablet. */
+const FIRST_SCREEN_BOOKS = 60;
+/** Few enough that the screen keeps answering while 100,000 books load. */
+const PACKS_PER_READ = 16;
+const PAUSE_BETWEEN_SORTS_MS = 300;
+
+/** Every book's catalog entry, in memory. After the first load, only changed packs are read. */
+@Injectable({ providedIn: 'root' })
+export class Catalog {
+  private readonly database = inject(Database);
+  private readonly summary = inject(LibrarySummary);
+  private readonly language = inject(Language).current;
+  private readonly sort = inject(Preferences).sort;
+  private readonly entriesByPack = new Map<number, CatalogEntry[]>();
+  private readonly loadedHead = signal<Head | null>(null);
+  /** The index changes in place, so the same object may be news. */
+  private readonly loadedIndex = signal<CatalogIndex | null>(null, { equal: () => false });
+
+  /** Null until every book has loaded. */
+  readonly index = computed(
+    () => {
+      this.loadedIndex()?.setLanguage(this.language());
+      return this.loadedIndex();
+    },
+    { equal: () => false },
+  );
+  /** All books in the saved order. */
+  readonly entries = computed(() => this.index()?.list(this.sort()) ?? null);
+  /** How `entries` will begin, if that is known. */
+  readonly firstScreen = signal<readonly CatalogEntry[]>([]);
+
+  constructor() {
+    void this.readFirstScreen()
+      .catch(console.warn)
+      .then(() => this.database.changes$.pipe(concatMap(() => this.catchUp())).subscribe());
+    effect(() => {
+      const [head, entries] = [this.loadedHead(), this.entries()];
+      if (head && entries) this.saveFirstScreen(head, entries).catch(console.warn);
+    });
+    effect((onCleanup) => {
+      const index = this.index();
+      const timers = SORT_KEYS.map((key, turn) =>
+        setTimeout(() => index?.prepare(key), (turn + 1) * PAUSE_BETWEEN_SORTS_MS),
+      );
+      onCleanup(() => timers.forEach(clearTimeout));
+    });
+  }
+
+  private stampOf({ id, revision }: Head): string {
+    return [id, revision, this.sort().sortKey, this.sort().sortDir, this.language()].join();
+  }
+
+  private async readFirstScreen(): Promise<void> {
+    await this.database.read(async (db, head) => {
+      const saved = await db.firstScreen.get(ONLY_ROW);
+      if (saved?.stamp === this.stampOf(head)) this.firstScreen.set(saved.entries);
+    });
+  }
+
+  private async saveFirstScreen(head: Head, all: readonly CatalogEntry[]): Promise<void> {
+    const firstScreen = { stamp: this.stampOf(head), entries: all.slice(0, FIRST_SCREEN_BOOKS) };
+    await this.database.writeDerived(async (db, { id, revision }) => {
+      if (id === head.id && revision === head.revision)
+        await db.firstScreen.put(firstScreen, ONLY_ROW);
+    });
+  }
+
+  private async catchUp(): Promise<void> {
+    try {
+      await this.readChangedPacks();
+    } catch (error) {
+      this.forget();
+      this.summary.failure.set(describeFailure(error));
+    }
+  }
+
+  private forget(): void {
+    this.entriesByPack.clear();
+    this.loadedHead.set(null);
+    this.loadedIndex.set(null);
+  }
+
+  private async readChangedPacks(): Promise<void> {
+    const known = this.loadedHead();
+    const [head, ids] = await this.database.read(async (db, current) => {
+      const since = known?.id === current.id ? known.revision : -1;
+      return [current, await packsChangedSince(db, since)] as const;
+    });
+    if (known?.id !== head.id) this.forget();
+    else if (known.revision === head.revision) return;
+
+    const removed: CatalogEntry[] = [];
+    const added: CatalogEntry[] = [];
+    for (const batch of batches(ids, PACKS_PER_READ)) {
+      for (const pack of await this.database.read((db) => db.packs.bulkGet(batch))) {
+        if (pack) this.takeIn(pack, removed, added);
+      }
+    }
+    if (!this.loadedIndex() || ids.length > 0) {
+      const index = this.loadedIndex() ?? new CatalogIndex(this.language());
+      index.change(removed, added);
+      this.loadedIndex.set(index);
+    }
+    this.loadedHead.set(head);
+    this.firstScreen.set([]);
+  }
+
+  /** Notes how a pack differs from what is in memory. */
+  private takeIn(pack: Pack, removed: CatalogEntry[], added: CatalogEntry[]): void {
+    const before = new Map(this.entriesByPack.get(pack.id)?.map((entry) => [entry.id, entry]));
+    const after = entriesIn(pack).map((entry) => {
+      const old = before.size > 0 ? before.get(entry.id) : undefined;
+      if (old?.revision === entry.revision && before.delete(entry.id)) return old;
+      added.push(entry);
+      return entry;
+    });
+    removed.push(...before.values());
+    this.entriesByPack.set(pack.id, after);
+  }
+}

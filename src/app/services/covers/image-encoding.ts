@@ -1,0 +1,64 @@
+import {
+  COVER_LIMITS,
+  type CoverKind,
+  type NewCover,
+  type Size,
+  storedSize,
+  thumbnailSize,
+} from '../../models/covers/cover';
+import { Problem } from '../../models/text/problem';
+
+/** JPEG has no transparency, and would turn it black. */
+const BACKDROP = '#ffffff';
+
+/** Drawing anew is what drops EXIF data, the location included. */
+async function encode(image: ImageBitmap, { width, height }: Size): Promise<ArrayBuffer> {
+  const canvas = new OffscreenCanvas(width, height);
+  const context = canvas.getContext('2d') as OffscreenCanvasRenderingContext2D;
+  context.fillStyle = BACKDROP;
+  context.fillRect(0, 0, width, height);
+  context.imageSmoothingQuality = 'high';
+  context.drawImage(image, 0, 0, width, height);
+  const jpeg = await canvas.convertToBlob({
+    type: 'image/jpeg',
+    quality: COVER_LIMITS.jpegQuality,
+  });
+  return jpeg.arrayBuffer();
+}
+
+/** Decodes the image upright, and frees its pixels afterwards. */
+async function withPixels<T>(file: Blob, work: (image: ImageBitmap) => Promise<T>): Promise<T> {
+  const image = await createImageBitmap(file);
+  try {
+    return await work(image);
+  } finally {
+    image.close();
+  }
+}
+
+export async function encodeCover(file: Blob, kind: CoverKind): Promise<NewCover> {
+  if (file.size > COVER_LIMITS.sourceMegabytes * 1e6) {
+    throw new Problem('covers.tooLarge', { limit: COVER_LIMITS.sourceMegabytes });
+  }
+  return withPixels(file, async (image) => {
+    const size = storedSize(image);
+    const [jpeg, thumbnail] = await Promise.all([
+      encode(image, size),
+      encode(image, thumbnailSize(size)),
+    ]);
+    const addedAt = new Date().toISOString();
+    return { id: crypto.randomUUID(), kind, ...size, addedAt, jpeg, thumbnail };
+  });
+}
+
+export async function encodeThumbnail(jpeg: ArrayBuffer): Promise<ArrayBuffer> {
+  const [first, second] = new Uint8Array(jpeg);
+  if (first !== 0xff || second !== 0xd8) throw new Problem('covers.unreadable');
+  return withPixels(new Blob([jpeg]), async (image) => {
+    if (Math.max(image.width, image.height) > COVER_LIMITS.longSide) {
+      throw new Problem('invalid.tooLarge', { limit: COVER_LIMITS.longSide });
+    }
+    const size = thumbnailSize(image);
+    return size.width === image.width ? jpeg : encode(image, size);
+  });
+}

@@ -1,0 +1,64 @@
+import { HttpErrorResponse } from '@angular/common/http';
+import { inject, Injectable } from '@angular/core';
+import { catchError, map, merge, type Observable, of, scan, startWith, TimeoutError } from 'rxjs';
+import type { BookSource } from '../../models/lookup/book-source';
+import { crossref } from '../../models/lookup/crossref';
+import { addEditions, type Edition } from '../../models/lookup/edition';
+import { openLibrary } from '../../models/lookup/open-library';
+import type { Message } from '../../models/text/problem';
+import { Remote } from './remote';
+
+const SOURCES = [crossref, openLibrary];
+
+interface LookupState {
+  isbn13: string;
+  editions: Edition[];
+  failures: Message[];
+  /** How many sources have yet to answer. */
+  pending: number;
+  isOffline: boolean;
+}
+
+type Answer = Pick<LookupState, 'editions' | 'failures'>;
+
+function failureKey(error: unknown): string {
+  if (error instanceof TimeoutError) return 'lookup.timedOut';
+  if (!(error instanceof HttpErrorResponse) || error.status === 200) return 'lookup.malformed';
+  return error.status === 429 ? 'lookup.busy' : 'lookup.unreachable';
+}
+
+@Injectable({ providedIn: 'root' })
+export class Lookup {
+  private readonly remote = inject(Remote);
+
+  /** Asks every source at once, and emits again as each one answers. */
+  byIsbn(isbn13: string): Observable<LookupState> {
+    const start = { isbn13, editions: [], failures: [], pending: SOURCES.length, isOffline: false };
+    if (!navigator.onLine) return of({ ...start, pending: 0, isOffline: true });
+    return merge(...SOURCES.map((source) => this.ask(source, isbn13))).pipe(
+      scan<Answer, LookupState>(
+        (state, answer) => ({
+          isbn13,
+          editions: addEditions(state.editions, answer.editions),
+          failures: [...state.failures, ...answer.failures],
+          pending: state.pending - 1,
+          isOffline: answer.failures.length > 0 && !navigator.onLine,
+        }),
+        start,
+      ),
+      startWith(start),
+    );
+  }
+
+  private ask(source: BookSource, isbn13: string): Observable<Answer> {
+    return this.remote.json(source.searchUrl(isbn13)).pipe(
+      map((reply) => ({ editions: source.readEditions(reply, isbn13), failures: [] })),
+      catchError((error) =>
+        of({
+          editions: [],
+          failures: [{ key: failureKey(error), params: { source: source.name } }],
+        }),
+      ),
+    );
+  }
+}

@@ -1,0 +1,71 @@
+import { inject, Injectable } from '@angular/core';
+import { Router } from '@angular/router';
+import { App } from '@capacitor/app';
+import { StatusBar, Style } from '@capacitor/status-bar';
+import { NavController } from '@ionic/angular/nav-controller';
+import { Platform } from '@ionic/angular/platform';
+import { auditTime, concatMap, fromEvent, merge, startWith, Subject } from 'rxjs';
+import { Problem } from '../../models/text/problem';
+import { Database } from '../storage/database';
+import { Notices } from '../text/notices';
+import { SafetyCopy } from '../safety-copy/safety-copy';
+
+const COPY_DELAY_MS = 1500;
+/** Above Ionic's own navigation (0), below its menus (99) and dialogs (100). */
+const BACK_PRIORITY = 10;
+
+/** All that the app does only on a phone. The web build never loads it. */
+@Injectable({ providedIn: 'root' })
+export class Phone {
+  private readonly database = inject(Database);
+  private readonly safetyCopy = inject(SafetyCopy);
+  private readonly notices = inject(Notices);
+  private readonly platform = inject(Platform);
+  private readonly navigation = inject(NavController);
+  private readonly router = inject(Router);
+  private hasWarned = false;
+
+  start(): void {
+    const pauses = new Subject<void>();
+    void App.addListener('pause', () => pauses.next());
+    merge(this.database.changes$.pipe(auditTime(COPY_DELAY_MS)), pauses)
+      .pipe(concatMap(() => this.updateCopy()))
+      .subscribe();
+
+    // Ionic ignores further presses while a handler's promise is open, as it is under a dialog.
+    this.platform.backButton.subscribeWithPriority(BACK_PRIORITY, () => void this.goBack());
+
+    const dark = matchMedia('(prefers-color-scheme: dark)');
+    fromEvent(dark, 'change')
+      .pipe(startWith(null))
+      .subscribe(() => void this.tintStatusBar(dark.matches).catch(console.warn));
+  }
+
+  private async updateCopy(): Promise<void> {
+    try {
+      await this.safetyCopy.update();
+      this.hasWarned = false;
+    } catch (error) {
+      // An import or restore that cuts an update short is followed by an update of its own.
+      const isCutShort = error instanceof Problem && error.key === 'backup.changedMeanwhile';
+      if (isCutShort || this.hasWarned) return;
+      this.hasWarned = true;
+      this.notices.current.set({ key: 'safetyCopy.failed' });
+    }
+  }
+
+  private async goBack(): Promise<void> {
+    const { url } = this.router;
+    if (url === '/library') await App.exitApp();
+    else if (url.endsWith('/edit')) await this.navigation.navigateBack(url.replace(/\/edit$/, ''));
+    else if (url === '/books/new') this.navigation.back();
+    else await this.navigation.navigateBack('/library');
+  }
+
+  private async tintStatusBar(isDark: boolean): Promise<void> {
+    await StatusBar.setStyle({ style: isDark ? Style.Dark : Style.Light });
+    // For Android before 15. Elsewhere the page's own paper shows through the bar.
+    const color = getComputedStyle(document.documentElement).getPropertyValue('--paper').trim();
+    await StatusBar.setBackgroundColor({ color });
+  }
+}

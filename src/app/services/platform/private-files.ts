@@ -1,0 +1,71 @@
+import { Directory, Encoding, type FileInfo, Filesystem } from '@capacitor/filesystem';
+import { Problem } from '../../models/text/problem';
+
+const UNFINISHED = '.part';
+
+function fail(cause: unknown): never {
+  console.warn(cause);
+  throw new Problem('errors.files');
+}
+
+/** One of the app's own folders on a phone. */
+export class PrivateFiles {
+  constructor(private readonly directory: Directory) {}
+
+  /** The names in a folder; a missing folder is made. */
+  async list(folder: string): Promise<string[]> {
+    return (await this.entries(folder)).map(({ name }) => name);
+  }
+
+  /** Without an encoding, data is base64. */
+  async read(path: string, encoding?: Encoding): Promise<string> {
+    const { data } = await Filesystem.readFile({ path, directory: this.directory, encoding }).catch(
+      fail,
+    );
+    return data as string;
+  }
+
+  /** Creates a file that gets its name only once it is whole. */
+  async create(path: string, data: string, encoding?: Encoding): Promise<void> {
+    const { directory } = this;
+    const from = path + UNFINISHED;
+    await Filesystem.writeFile({ path: from, data, directory, encoding, recursive: true }).catch(
+      fail,
+    );
+    await Filesystem.rename({ from, to: path, directory, toDirectory: directory }).catch(fail);
+  }
+
+  async appendText(path: string, data: string): Promise<void> {
+    const { directory } = this;
+    await Filesystem.appendFile({ path, data, directory, encoding: Encoding.UTF8 }).catch(fail);
+  }
+
+  async uriOf(path: string): Promise<string> {
+    return (await Filesystem.getUri({ path, directory: this.directory }).catch(fail)).uri;
+  }
+
+  /** Deletes every file and folder in a folder, but for the names to keep. */
+  async prune(folder: string, keep: ReadonlySet<string> = new Set()): Promise<void> {
+    const { directory } = this;
+    for (const { name, type } of await this.entries(folder)) {
+      if (keep.has(name)) continue;
+      const path = `${folder}/${name}`;
+      await (
+        type === 'directory'
+          ? Filesystem.rmdir({ path, directory, recursive: true })
+          : Filesystem.deleteFile({ path, directory })
+      ).catch(fail);
+    }
+  }
+
+  private async entries(path: string): Promise<FileInfo[]> {
+    const { directory } = this;
+    try {
+      return (await Filesystem.readdir({ path, directory })).files;
+    } catch {
+      // Making a folder fails if it exists, so one that cannot be read never passes for empty.
+      await Filesystem.mkdir({ path, directory, recursive: true }).catch(fail);
+      return [];
+    }
+  }
+}

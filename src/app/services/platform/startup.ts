@@ -1,0 +1,56 @@
+import { inject, Injectable, Injector, isDevMode } from '@angular/core';
+import { type PreloadingStrategy, Router } from '@angular/router';
+import { Capacitor } from '@capacitor/core';
+import {
+  catchError,
+  EMPTY,
+  filter,
+  merge,
+  type Observable,
+  startWith,
+  switchMap,
+  take,
+  timer,
+} from 'rxjs';
+import { Language } from '../settings/language';
+import { deleteUnusedLibraries } from '../storage/registry';
+import { LibrarySummary } from '../storage/library-summary';
+
+/** What is not needed at once waits until the first screen has had the device to itself. */
+const SETTLE_MS = 1500;
+
+@Injectable({ providedIn: 'root' })
+export class Startup implements PreloadingStrategy {
+  private readonly injector = inject(Injector);
+  private readonly summary = inject(LibrarySummary);
+  private readonly language = inject(Language);
+
+  /** Resolves when the first screen can be drawn in the reader's language. */
+  async run(): Promise<void> {
+    await this.summary.refresh();
+    await this.language.apply();
+    if (Capacitor.isNativePlatform()) {
+      void import('./phone').then(({ Phone }) => this.injector.get(Phone).start());
+    } else if (!isDevMode()) {
+      navigator.serviceWorker?.register('offline-worker.js').catch(console.warn);
+    }
+    setTimeout(() => {
+      navigator.storage.persist().catch(console.warn);
+      deleteUnusedLibraries().catch(console.warn);
+    }, SETTLE_MS);
+  }
+
+  /** Loads the other screens once the Library has settled or is left, so that they open at once. */
+  preload(_: unknown, load: () => Observable<unknown>): Observable<unknown> {
+    const router = this.injector.get(Router);
+    const leftLibrary = router.events.pipe(
+      startWith(null),
+      filter(() => router.url !== '/library'),
+    );
+    return merge(timer(SETTLE_MS), leftLibrary).pipe(
+      take(1),
+      switchMap(load),
+      catchError(() => EMPTY),
+    );
+  }
+}

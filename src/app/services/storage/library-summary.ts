@@ -1,0 +1,38 @@
+import { computed, inject, Injectable, signal } from '@angular/core';
+import type { Collection } from '../../models/book/collection';
+import { describeFailure, type Message } from '../../models/text/problem';
+import { Database } from './database';
+import { collectionsInOrder, type Head } from './tables';
+
+/** The small part of the stored library that every screen needs, kept up to date. */
+@Injectable({ providedIn: 'root' })
+export class LibrarySummary {
+  private readonly database = inject(Database);
+  private readonly stored = signal<{ head: Head; collections: Collection[] } | null>(null);
+
+  readonly head = computed(() => this.stored()?.head ?? null);
+  readonly bookCount = computed(() => this.head()?.bookCount ?? 0);
+  readonly collections = computed(() => this.stored()?.collections ?? [], {
+    equal: (a, b) => JSON.stringify(a) === JSON.stringify(b),
+  });
+  /** Why the library could not be read, if it could not. */
+  readonly failure = signal<Message | null>(null);
+
+  constructor() {
+    this.database.changes$.subscribe(() => void this.refresh());
+  }
+
+  async refresh(): Promise<void> {
+    try {
+      this.stored.set(
+        await this.database.read(async (db, head) => ({
+          head,
+          collections: await collectionsInOrder(db),
+        })),
+      );
+      this.failure.set(null);
+    } catch (error) {
+      this.failure.set(describeFailure(error));
+    }
+  }
+}
