@@ -14,6 +14,7 @@ import { routes } from './app.routes';
 import { Notices } from './services/text/notices';
 import { provideIonic } from './services/platform/provide-ionic';
 import { Startup } from './services/platform/startup';
+import { Trail } from './services/platform/trail';
 import { TranslationCompiler } from './services/text/translation-compiler';
 
 export const appConfig: ApplicationConfig = {
@@ -32,6 +33,7 @@ export const appConfig: ApplicationConfig = {
       loader: provideTranslateHttpLoader({ prefix: 'i18n/', suffix: '.json' }),
       compiler: provideTranslateCompiler(TranslationCompiler),
     }),
+    provideAppInitializer(() => void inject(Trail)),
     provideAppInitializer(() => inject(Startup).run()),
   ],
 };

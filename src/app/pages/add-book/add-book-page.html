@@ -1,9 +1,5 @@
 <ion-header class="ion-no-border">
-  <app-title-bar
-    exit="back"
-    [heading]="'add.title' | translate"
-    (leave)="navigation.navigateBack('/library')"
-  />
+  <app-title-bar exit="back" [heading]="'add.title' | translate" (leave)="trail.back()" />
 </ion-header>
 
 <ion-content>

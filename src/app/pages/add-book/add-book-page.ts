@@ -12,6 +12,7 @@ import { parseIsbn } from '../../models/book/isbn';
 import type { Message } from '../../models/text/problem';
 import { Lookup } from '../../services/lookup/lookup';
 import { Prefill } from '../../services/lookup/prefill';
+import { Trail } from '../../services/platform/trail';
 import { Field } from '../../shared/field';
 import { MessagePipe } from '../../shared/message-pipe';
 import { TitleBar } from '../../shared/title-bar';
@@ -42,7 +43,8 @@ export default class AddBookPage {
   private readonly prefill = inject(Prefill);
   private readonly requests = new Subject<string | null>();
   private readonly isbnInput = viewChild.required<ElementRef<HTMLInputElement>>('control');
-  protected readonly navigation = inject(NavController);
+  private readonly navigation = inject(NavController);
+  protected readonly trail = inject(Trail);
 
   protected readonly error = signal<Message | null>(null);
   /** A new request drops the earlier one, so a late reply to that is never seen. */

@@ -4,7 +4,6 @@ import { ActivatedRoute, Router, RouterLink } from '@angular/router';
 import { IonButton } from '@ionic/angular/ion-button';
 import { IonContent } from '@ionic/angular/ion-content';
 import { IonHeader } from '@ionic/angular/ion-header';
-import { NavController } from '@ionic/angular/nav-controller';
 import { TranslatePipe } from '@ngx-translate/core';
 import type { Book, BookFields, BookRecord, ReadingStatus } from '../../models/book/book';
 import { withStatus } from '../../models/book/reading-dates';
@@ -12,6 +11,7 @@ import { authorLine } from '../../models/catalog/catalog-entry';
 import { clip } from '../../models/text/text';
 import { Books } from '../../services/book/books';
 import { CatalogQuery } from '../../services/catalog/catalog-query';
+import { Trail } from '../../services/platform/trail';
 import { Language } from '../../services/settings/language';
 import { LibrarySummary } from '../../services/storage/library-summary';
 import { Optimistic } from '../../services/storage/optimistic';
@@ -47,7 +47,7 @@ export default class BookDetailPage {
   private readonly books = inject(Books);
   private readonly catalogQuery = inject(CatalogQuery);
   private readonly dialogs = inject(Dialogs);
-  private readonly navigation = inject(NavController);
+  private readonly trail = inject(Trail);
   private readonly allCollections = inject(LibrarySummary).collections;
   protected readonly language = inject(Language);
   private readonly opened = inject(ActivatedRoute).snapshot.data['record'] as BookRecord;
@@ -77,7 +77,7 @@ export default class BookDetailPage {
   }
 
   protected leave(): void {
-    void this.navigation.navigateBack('/library');
+    void this.trail.back();
   }
 
   protected setStatus(status: ReadingStatus): void {
@@ -91,7 +91,7 @@ export default class BookDetailPage {
 
   protected openCollection(collectionId: string): void {
     this.catalogQuery.showOnly({ collectionId });
-    this.leave();
+    void this.trail.onward('/library');
   }
 
   protected async delete({ title }: Book): Promise<void> {

@@ -1,7 +1,6 @@
 import { afterNextRender, Component, computed, inject, Injector, signal } from '@angular/core';
 import { IonContent } from '@ionic/angular/ion-content';
 import { IonHeader } from '@ionic/angular/ion-header';
-import { NavController } from '@ionic/angular/nav-controller';
 import { TranslatePipe } from '@ngx-translate/core';
 import { arrowDownOutline, arrowUpOutline, createOutline, trashOutline } from 'ionicons/icons';
 import type { Collection } from '../../models/book/collection';
@@ -10,6 +9,7 @@ import type { CatalogEntry } from '../../models/catalog/catalog-entry';
 import { CatalogQuery } from '../../services/catalog/catalog-query';
 import { Collections } from '../../services/book/collections';
 import { Catalog } from '../../services/catalog/catalog';
+import { Trail } from '../../services/platform/trail';
 import { BookCover } from '../../shared/book-cover';
 import { Dialogs } from '../../shared/dialogs';
 import { EmptyState } from '../../shared/empty-state';
@@ -39,7 +39,7 @@ export default class CollectionsPage {
   private readonly catalogQuery = inject(CatalogQuery);
   private readonly dialogs = inject(Dialogs);
   private readonly injector = inject(Injector);
-  private readonly navigation = inject(NavController);
+  private readonly trail = inject(Trail);
   private readonly entries = inject(Catalog).entries;
 
   protected readonly icons = {
@@ -79,7 +79,7 @@ export default class CollectionsPage {
 
   protected open({ id }: Collection): void {
     this.catalogQuery.showOnly({ collectionId: id });
-    void this.navigation.navigateBack('/library');
+    void this.trail.onward('/library');
   }
 
   protected async move(

@@ -22,6 +22,7 @@ import { bookLanguages } from '../../models/settings/language';
 import { describeFailure, type Message } from '../../models/text/problem';
 import { Language } from '../../services/settings/language';
 import { Prefill } from '../../services/lookup/prefill';
+import { Trail } from '../../services/platform/trail';
 import { Field } from '../../shared/field';
 import { MessagePipe } from '../../shared/message-pipe';
 import { OwnershipToggles } from '../../shared/ownership-toggles';
@@ -64,6 +65,7 @@ export class EditBookPage implements HasUnsavedChanges {
   private readonly page = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
   private readonly injector = inject(Injector);
   private readonly navigation = inject(NavController);
+  private readonly trail = inject(Trail);
   private readonly outlet = inject(IonRouterOutlet);
   private readonly locale = inject(Language).locale;
   private readonly collectionPicker = viewChild(CollectionPicker);
@@ -100,8 +102,7 @@ export class EditBookPage implements HasUnsavedChanges {
   }
 
   protected cancel(): void {
-    if (this.outlet.canGoBack()) void this.outlet.pop();
-    else void this.navigation.navigateBack(this.id ? `/books/${this.id}` : '/library');
+    void this.trail.back(this.id && `/books/${this.id}`);
   }
 
   protected async save(): Promise<void> {
@@ -134,6 +135,7 @@ export class EditBookPage implements HasUnsavedChanges {
 
   private async showBook(id: string): Promise<void> {
     const [url, options] = [`/books/${id}`, { replaceUrl: true }];
+    this.trail.forget('/add');
     if (this.id) await this.navigation.navigateBack(url, options);
     else await this.navigation.navigateForward(url, options);
   }

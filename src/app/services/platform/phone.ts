@@ -1,14 +1,13 @@
 import { inject, Injectable } from '@angular/core';
-import { Router } from '@angular/router';
 import { App } from '@capacitor/app';
 import { StatusBar, Style } from '@capacitor/status-bar';
-import { NavController } from '@ionic/angular/nav-controller';
 import { Platform } from '@ionic/angular/platform';
 import { auditTime, concatMap, fromEvent, merge, startWith, Subject } from 'rxjs';
 import { Problem } from '../../models/text/problem';
 import { Database } from '../storage/database';
 import { Notices } from '../text/notices';
 import { SafetyCopy } from '../safety-copy/safety-copy';
+import { Trail } from './trail';
 
 const COPY_DELAY_MS = 1500;
 /** Above Ionic's own navigation (0), below its menus (99) and dialogs (100). */
@@ -21,8 +20,7 @@ export class Phone {
   private readonly safetyCopy = inject(SafetyCopy);
   private readonly notices = inject(Notices);
   private readonly platform = inject(Platform);
-  private readonly navigation = inject(NavController);
-  private readonly router = inject(Router);
+  private readonly trail = inject(Trail);
   private hasWarned = false;
 
   start(): void {
@@ -33,7 +31,9 @@ export class Phone {
       .subscribe();
 
     // Ionic ignores further presses while a handler's promise is open, as it is under a dialog.
-    this.platform.backButton.subscribeWithPriority(BACK_PRIORITY, () => void this.goBack());
+    this.platform.backButton.subscribeWithPriority(BACK_PRIORITY, () => {
+      void (this.trail.isAtStart ? App.exitApp() : this.trail.back());
+    });
 
     const dark = matchMedia('(prefers-color-scheme: dark)');
     fromEvent(dark, 'change')
@@ -52,14 +52,6 @@ export class Phone {
       this.hasWarned = true;
       this.notices.current.set({ key: 'safetyCopy.failed' });
     }
-  }
-
-  private async goBack(): Promise<void> {
-    const { url } = this.router;
-    if (url === '/library') await App.exitApp();
-    else if (url.endsWith('/edit')) await this.navigation.navigateBack(url.replace(/\/edit$/, ''));
-    else if (url === '/books/new') this.navigation.back();
-    else await this.navigation.navigateBack('/library');
   }
 
   private async tintStatusBar(isDark: boolean): Promise<void> {
