@@ -42,3 +42,4 @@
     </div>
   }
 </ion-app>
+<app-double-tap-guard />

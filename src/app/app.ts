@@ -11,12 +11,14 @@ import { albumsOutline, libraryOutline, optionsOutline } from 'ionicons/icons';
 import { Database } from './services/storage/database';
 import { LibrarySummary } from './services/storage/library-summary';
 import { Notices } from './services/text/notices';
+import { DoubleTapGuard } from './shared/double-tap-guard';
 import { MessagePipe } from './shared/message-pipe';
 import { PageFocus } from './shared/page-focus';
 
 @Component({
   selector: 'app-root',
   imports: [
+    DoubleTapGuard,
     IonApp,
     IonIcon,
     IonMenu,

@@ -16,14 +16,11 @@
   </label>
 </div>
 @if (outcome(); as outcome) {
-  @if (outcome.isFailure) {
-    <div class="callout error" role="alert">
-      <p>{{ outcome.message | message }}</p>
+  <app-outcome [message]="outcome.message" [isFailure]="outcome.isFailure">
+    @if (outcome.isFailure) {
       <p class="hint">{{ 'backup.unchanged' | translate }}</p>
-    </div>
-  } @else {
-    <p class="callout" role="status">{{ outcome.message | message }}</p>
-  }
+    }
+  </app-outcome>
 }
 @if (progress(); as progress) {
   <app-progress-dialog [progress]="progress" />

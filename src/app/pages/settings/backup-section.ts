@@ -7,7 +7,7 @@ import { BackupImport, type Counts } from '../../services/backup/backup-import';
 import { Language } from '../../services/settings/language';
 import { LibrarySummary } from '../../services/storage/library-summary';
 import { Dialogs } from '../../shared/dialogs';
-import { MessagePipe } from '../../shared/message-pipe';
+import { Outcome } from '../../shared/outcome';
 import { type Progress, ProgressDialog } from '../../shared/progress-dialog';
 
 function summary({ books, collections, covers }: Counts): Message {
@@ -23,7 +23,7 @@ function summary({ books, collections, covers }: Counts): Message {
 
 @Component({
   selector: 'app-backup-section',
-  imports: [IonButton, MessagePipe, ProgressDialog, TranslatePipe],
+  imports: [IonButton, Outcome, ProgressDialog, TranslatePipe],
   templateUrl: './backup-section.html',
   styles: `
     .actions > * {
