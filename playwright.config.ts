@@ -1,7 +1,7 @@
 import { defineConfig } from '@playwright/test';
 import { installedBrowser } from './scripts/browser.ts';
 
-const PORT = 4210;
+const PORT = Number(process.env['TEST_PORT'] ?? 4210);
 
 export default defineConfig({
   fullyParallel: true,

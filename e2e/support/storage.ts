@@ -12,6 +12,11 @@ export function deleteDatabases(page) {
   });
 }
 
+export async function countLibraries(page) {
+  const databases = await page.evaluate(() => indexedDB.databases());
+  return databases.filter(({ name }) => name.startsWith('personal-book-library-')).length;
+}
+
 /** The rows of every table, by the table's name. */
 export function storedRows(page) {
   return page.evaluate(async () => {
