@@ -6,6 +6,8 @@ const config: CapacitorConfig = {
   webDir: 'www',
   // Capacitor would otherwise write plugin calls, and so the library, to the device's log.
   loggingBehavior: 'none',
+  android: { minWebViewVersion: 119 },
+  server: { errorPath: 'cannot-start.html' },
   plugins: { SystemBars: { initialViewportFitValueHint: 'cover' } },
 };
 

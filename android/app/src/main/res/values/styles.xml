@@ -4,6 +4,7 @@
         <item name="colorPrimary">@color/accent</item>
         <item name="colorPrimaryDark">@color/paper</item>
         <item name="colorAccent">@color/accent</item>
+        <item name="android:navigationBarColor">@color/navigation_bar</item>
         <item name="android:windowBackground">@color/paper</item>
     </style>
 
