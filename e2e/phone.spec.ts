@@ -1,6 +1,6 @@
 import { test as base, contentOf, expect } from './support/app';
-import { picture } from './support/images';
-import { FakePhone, pause, pressBack } from './support/phone';
+import { colourAt, paint, picture } from './support/images';
+import { FakePhone, pause, pressBack, share } from './support/phone';
 import { backup, book, collection, cover, link, uuid } from './support/records';
 import { deleteDatabases, evict } from './support/storage';
 
@@ -15,19 +15,10 @@ const test = base.extend({
       covers: [cover(5, 1, await picture(page)), cover(6, 1, await picture(page, 'lime'))],
     });
     await app.importBackup(library);
-    await expect.poll(phone.text).toContain('"bookCount":2');
+    await phone.hasCopied(2);
     await use(library);
   },
 });
-
-async function share(app, phone) {
-  await app.page.goto('/settings');
-  await app.button('Export backup').click();
-  await expect(app.text('Backup exported')).toBeVisible();
-  const [uri] = phone.callsTo('share').at(-1).files;
-  expect(uri).toMatch(/^file:\/\/\/CACHE\/.*\.json$/);
-  return JSON.parse(phone.files.get(uri.replace('file:///', '')));
-}
 
 test('export goes to the share sheet, and Clear cache removes its file', async ({
   app,
@@ -51,6 +42,14 @@ test('a cancelled share does not count as an export', async ({ app, page, phone 
   await expect(app.screen.locator('.callout')).toHaveCount(0);
 });
 
+test('a share that Android only claims does not count either', async ({ app, page }) => {
+  await page.goto('/settings');
+  await app.button('Export backup').click();
+  await app.answer('No');
+  await page.reload();
+  await expect(app.text('No export yet')).toBeVisible();
+});
+
 test('an evicted database is restored from the safety copy, again and again', async ({
   app,
   page,
@@ -63,7 +62,7 @@ test('an evicted database is restored from the safety copy, again and again', as
   expect(contentOf(await share(app, phone))).toEqual(contentOf(library));
 
   await app.addBook({ Title: 'Later' });
-  await expect.poll(phone.text).toContain('"bookCount":3');
+  await phone.hasCopied(3);
   await evict(page);
   await page.goto('/');
   await expect(app.books).toHaveCount(3);
@@ -81,7 +80,7 @@ test('an eviction while the app runs does not overwrite the copy', async ({
   await deleteDatabases(page);
   await pause(page);
   await app.save();
-  await expect.poll(phone.text).toContain('"bookCount":3');
+  await phone.hasCopied(3);
   expect((await share(app, phone)).books).toEqual(expect.arrayContaining(library.books));
 });
 
@@ -93,19 +92,27 @@ test('a copy that cannot be read is left alone until it can', async ({
 }) => {
   await evict(page);
   const before = phone.text();
-  phone.refuse('readdir', 'OS-PLUG-FILE-0013');
-  await page.goto('/');
-  await expect(page.getByRole('alert')).toContainText('could not be opened');
-  await expect(app.heading('Your library is empty')).toHaveCount(0);
-  expect(phone.text()).toBe(before);
+  for (const method of ['readdir', 'readFile']) {
+    phone.overrides = {};
+    phone.refuse(method, 'OS-PLUG-FILE-0013');
+    await page.goto('/');
+    await expect(page.getByRole('alert')).toContainText('could not be opened');
+    await expect(app.heading('Your library is empty')).toHaveCount(0);
+    expect(phone.text()).toBe(before);
+  }
   phone.overrides = {};
   await page.getByRole('button', { name: 'Try again' }).click();
   await expect(app.books).toHaveCount(library.books.length);
 });
 
-test('a damaged image in the copy costs only that image', async ({ app, page, phone, library }) => {
+test('an unreadable image in the copy costs only that image', async ({
+  app,
+  page,
+  phone,
+  library,
+}) => {
   await evict(page);
-  phone.files.set(phone.paths(new RegExp(uuid(5)))[0], Buffer.alloc(0));
+  phone.unreadable.add(phone.paths(new RegExp(uuid(5)))[0]);
   await page.goto('/');
   await expect(page.getByRole('alert')).toContainText('incomplete');
   expect(await share(app, phone)).toMatchObject({
@@ -132,7 +139,7 @@ test('what the reader deletes leaves the copy', async ({ app, page, phone, libra
 test('a pause updates the copy at once', async ({ app, page, phone }) => {
   await page.clock.install();
   await app.addBook({ Title: 'First' });
-  await expect.poll(phone.text).toContain('"bookCount":1');
+  await phone.hasCopied(1);
   await page.clock.pauseAt(Date.now() + 60_000);
   await app.field('Reading').dispatchEvent('change');
   await pause(page);
@@ -169,6 +176,49 @@ test('the back button closes a dialog, asks the guard, and leaves from the Libra
   await expect.poll(() => phone.callsTo('exitApp')).toHaveLength(1);
 });
 
+test('the back button goes where the reader came from', async ({ app, page, phone }) => {
+  await app.seed({
+    books: [book(1)],
+    collections: [collection(3, 'A')],
+    bookCollections: [link(1, 3)],
+  });
+  await app.menu('Collections');
+  await app.button('A 1 book').click();
+  await app.books.click();
+  await expect(app.heading('Book 1')).toBeVisible();
+  for (const heading of ['Library', 'Collections', 'Library']) {
+    await pressBack(page);
+    await expect(app.heading(heading)).toBeVisible();
+  }
+  expect(phone.callsTo('exitApp')).toEqual([]);
+  await pressBack(page);
+  await expect.poll(() => phone.callsTo('exitApp')).toHaveLength(1);
+});
+
+test('a HEIC photo comes through its thumbnail, and only a cached copy is deleted', async ({
+  app,
+  page,
+  phone,
+}) => {
+  await page.goto('/books/new');
+  const thumbnail = (await paint(page)).toString('base64');
+  await page.route('/photo', (route) => route.fulfill({ body: '\0\0\0\x18ftypheic' }));
+  for (const [index, path] of [
+    'DCIM/own.heic',
+    'CACHE/../DCIM/own.heic',
+    'CACHE/a b.heic',
+  ].entries()) {
+    phone.files.set(path, Buffer.from('photo'));
+    const results = [{ uri: `/${path}`, webPath: '/photo', thumbnail }];
+    phone.overrides.chooseFromGallery = () => ({ results });
+    await app.button('Add photo').click();
+    await expect.poll(() => colourAt(app.screen.locator('img').nth(index))).toBe('red');
+  }
+  await expect
+    .poll(() => phone.paths(/heic$/))
+    .toEqual(['DCIM/own.heic', 'CACHE/../DCIM/own.heic']);
+});
+
 test('the photo picker is silent when cancelled, and explains a refusal', async ({
   app,
   page,
@@ -183,11 +233,15 @@ test('the photo picker is silent when cancelled, and explains a refusal', async 
   await expect(app.screen.getByRole('alert')).toContainText('may not open your photos');
 });
 
-test('the status bar follows the paper', async ({ app, phone }) => {
+test('the system bars follow the paper', async ({ app, phone }) => {
   await app.page.goto('/');
   await expect.poll(() => phone.callsTo('setBackgroundColor')).toEqual([{ color: '#f6efe2' }]);
   await app.page.emulateMedia({ colorScheme: 'dark' });
+  const styles = () =>
+    phone.calls.flatMap(({ plugin, options }) =>
+      options.style ? `${plugin} ${options.style}` : [],
+    );
   await expect
-    .poll(() => phone.callsTo('setStyle'))
-    .toEqual([{ style: 'LIGHT' }, { style: 'DARK' }]);
+    .poll(styles)
+    .toEqual(['SystemBars LIGHT', 'StatusBar LIGHT', 'SystemBars DARK', 'StatusBar DARK']);
 });

@@ -1,6 +1,5 @@
 import { globSync, readFileSync } from 'node:fs';
 import { expect, it } from 'vitest';
-import { BACKUP_LISTS } from './app/models/backup/backup-schema';
 import { READING_STATUSES } from './app/models/book/book';
 import { FIXED_FILTERS } from './app/models/catalog/filter';
 import { UI_LANGUAGES } from './app/models/settings/language';
@@ -38,7 +37,6 @@ const computedKeys = Object.entries({
   'library.show': VIEW_MODES,
   sort: SORT_KEYS.flatMap((key) => SORT_DIRECTIONS.map((direction) => `${key}.${direction}`)),
   actions: ['back', 'cancel'],
-  'backup.parts': [...BACKUP_LISTS, 'settings'],
 }).flatMap(([prefix, names]) => names.map((name) => `${prefix}.${name}`));
 
 it.each(UI_LANGUAGES)('%s has the same keys and values as English', (language) => {

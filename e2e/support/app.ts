@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { test as base, expect } from '@playwright/test';
 import { backup } from './records';
+import { countLibraries } from './storage';
 
 export { expect };
 
@@ -53,6 +54,18 @@ export class App {
     await this.save();
   }
 
+  async deleteBook(id) {
+    await this.page.goto(`/books/${id}`);
+    await this.button('Delete').click();
+    await this.answer('Delete');
+    await expect(this.heading('Library')).toBeVisible();
+  }
+
+  async deleteCollection(name) {
+    await this.button(`Delete ${name}`).click();
+    await this.answer('Delete');
+  }
+
   async edit() {
     await this.screen.getByRole('link', { name: 'Edit' }).click();
     await expect(this.field('Title')).toBeVisible();
@@ -98,6 +111,8 @@ export class App {
     await expect(this.screen.locator('app-backup-section [role=status]')).toBeVisible({
       timeout: 60_000,
     });
+    // The old library is deleted after the outcome shows. A test must not take that for its own doing.
+    await expect.poll(() => countLibraries(this.page)).toBe(1);
   }
 
   async seed(parts, url = '/library') {

@@ -1,6 +1,4 @@
 import fc from 'fast-check';
-import * as v from 'valibot';
-import { backupSchemas } from '../../src/app/models/backup/backup-schema';
 
 const awkward = fc.constantFrom(
   '"',
@@ -20,36 +18,44 @@ const awkward = fc.constantFrom(
 const text = fc
   .array(fc.oneof(fc.string({ maxLength: 6, unit: 'grapheme' }), awkward), { maxLength: 4 })
   .map((parts) => parts.join(''));
-const line = text.map((value) => `a${value}`);
+/** Tidied here, and not by the schema under test, which might lose what it should keep. */
+const line = text.map((value) => `a${value}z`.replace(/\s+/g, ' ').normalize('NFC'));
+const paragraphs = fc.array(line, { minLength: 1, maxLength: 2 }).map((lines) => lines.join('\n'));
 const time = fc
   .date({ min: new Date('1990'), max: new Date('2090'), noInvalidDate: true })
   .map((date) => date.toISOString());
 
-/** Any book that the app could have stored. */
+/** Any book that version 1 could have stored. */
+export const anyStoredBook = fc.record({
+  id: fc.uuid(),
+  title: fc.oneof(line, fc.constantFrom('The End', 'End', 'Die Welle', 'Saga 2', 'Saga 10')),
+  subtitle: fc.option(line),
+  authors: fc.array(fc.oneof(line, fc.constant('Ana Ruiz')), { maxLength: 3 }),
+  isbn13: fc.constantFrom(null, '9780306406157', '9791032305690'),
+  publisher: fc.option(line),
+  publishedYear: fc.option(fc.integer({ min: 1998, max: 2001 })),
+  language: fc.constantFrom(null, 'de', 'en', 'ja'),
+  pageCount: fc.option(fc.integer({ min: 1, max: 99_999 })),
+  description: fc.option(paragraphs),
+  owned: fc.boolean(),
+  wishlist: fc.boolean(),
+  readingStatus: fc.constantFrom('unread', 'reading', 'read'),
+  rating: fc.option(fc.integer({ min: 0, max: 10 }).map((halves) => halves / 2)),
+  shelfLocation: fc.option(line),
+  notes: fc.option(paragraphs),
+  mainCoverId: fc.constant(null),
+  sourceRef: fc.option(line),
+  startedAt: fc.option(time),
+  finishedAt: fc.option(time),
+  createdAt: time,
+  updatedAt: time,
+});
+
 export const anyBook = fc
-  .record({
-    id: fc.uuid(),
-    title: fc.oneof(line, fc.constantFrom('The End', 'End', 'Die Welle', 'Saga 2', 'Saga 10')),
-    subtitle: fc.option(line),
-    authors: fc.array(fc.oneof(line, fc.constant('Ana Ruiz')), { maxLength: 3 }),
-    isbn13: fc.constantFrom(null, '9780306406157', '9791032305690'),
-    publisher: fc.option(line),
-    publishedYear: fc.option(fc.integer({ min: 1998, max: 2001 })),
-    language: fc.constantFrom(null, 'de', 'en', 'ja'),
-    pageCount: fc.option(fc.integer({ min: 1, max: 99_999 })),
-    description: fc.option(line),
-    owned: fc.boolean(),
-    wishlist: fc.boolean(),
-    readingStatus: fc.constantFrom('unread', 'reading', 'read'),
-    rating: fc.option(fc.integer({ min: 0, max: 10 }).map((halves) => halves / 2)),
-    shelfLocation: fc.option(line),
-    notes: fc.option(line),
-    sourceRef: fc.option(line),
-    startedAt: fc.option(time),
-    finishedAt: fc.option(time),
-    createdAt: time,
-    updatedAt: time,
-  })
-  .map((book) => v.parse(backupSchemas.books, book));
+  .tuple(
+    anyStoredBook,
+    fc.array(fc.record({ startedAt: fc.option(time), finishedAt: time }), { maxLength: 2 }),
+  )
+  .map(([book, earlierReadings]) => ({ ...book, earlierReadings }));
 
 export const anyBooks = fc.uniqueArray(anyBook, { selector: (book) => book.id, maxLength: 12 });

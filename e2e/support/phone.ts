@@ -1,4 +1,5 @@
 import { posix } from 'node:path';
+import { expect } from '@playwright/test';
 
 const refuse = (code, message) => ({ error: { code, message } });
 const MISSING = refuse('OS-PLUG-FILE-0008', 'Operation failed because file does not exist.');
@@ -9,7 +10,10 @@ const MISSING = refuse('OS-PLUG-FILE-0008', 'Operation failed because file does 
  */
 export class FakePhone {
   files = new Map();
-  folders = new Set(['LIBRARY_NO_CLOUD', 'CACHE']);
+  folders = new Set(['LIBRARY', 'LIBRARY_NO_CLOUD', 'CACHE']);
+  unreadable = new Set();
+  /** Called after each change to the files. */
+  onChange;
   calls = [];
   /** Answers that replace a method's own, by its name. */
   overrides = {};
@@ -23,7 +27,11 @@ export class FakePhone {
         const inside = (paths, type) =>
           [...paths]
             .filter((path) => posix.dirname(path) === at)
-            .map((path) => ({ name: posix.basename(path), type }));
+            .map((path) => ({
+              name: posix.basename(path),
+              type,
+              size: this.files.get(path)?.length,
+            }));
         return {
           files: [...inside(this.folders, 'directory'), ...inside(this.files.keys(), 'file')],
         };
@@ -40,7 +48,9 @@ export class FakePhone {
           Buffer.concat([this.files.get(at), Buffer.from(data, encoding ?? 'base64')]),
         ),
       readFile: ({ at, encoding }) =>
-        this.files.has(at) ? { data: this.files.get(at).toString(encoding ?? 'base64') } : MISSING,
+        this.files.has(at) && !this.unreadable.has(at)
+          ? { data: this.files.get(at).toString(encoding ?? 'base64') }
+          : MISSING,
       rename: ({ directory, from, toDirectory, to }) => {
         if (!this.files.has(`${directory}/${from}`)) return MISSING;
         this.files.set(`${toDirectory}/${to}`, this.files.get(`${directory}/${from}`));
@@ -56,6 +66,7 @@ export class FakePhone {
     },
     Share: { share: () => ({}) },
     StatusBar: { setStyle: () => undefined, setBackgroundColor: () => undefined },
+    SystemBars: { setStyle: () => undefined },
     App: { exitApp: () => undefined },
     Camera: { chooseFromGallery: () => refuse('OS-PLUG-CAMR-0020', 'The process was canceled.') },
   };
@@ -77,13 +88,29 @@ export class FakePhone {
       .map((path) => this.files.get(path))
       .join();
 
+  /** Waits until the newest safety copy is whole and tidy, and holds that many books. */
+  async hasCopied(count) {
+    const state = () => {
+      const read = (path) => JSON.parse(this.files.get(path));
+      const heads = this.paths(/\/head\/\d+\.json$/).filter((path) => read(path).packs);
+      if (heads.length !== 1) return `${heads.length} heads`;
+      const { bookCount, packs, copyId } = read(heads[0]);
+      const wanted = Object.entries(packs).map(([pack, at]) => `${copyId}/${pack}/${at}.json`);
+      const present = this.paths(/\/\d+\/\d+\.json/).map((path) => path.split('copy/')[1]);
+      return String(wanted.sort()) === String(present.sort()) ? bookCount : 'unfinished';
+    };
+    await expect.poll(state, { timeout: 30_000 }).toBe(count);
+  }
+
   async install(context) {
     await context.exposeFunction('callNative', (plugin, method, options = {}) => {
-      this.calls.push({ method, options });
-      return (this.overrides[method] ?? this.plugins[plugin][method])({
+      this.calls.push({ plugin, method, options });
+      const result = (this.overrides[method] ?? this.plugins[plugin][method])({
         ...options,
         at: `${options.directory}/${options.path}`,
       });
+      if (/^(writeFile|rename|deleteFile|rmdir)$/.test(method)) this.onChange?.();
+      return result;
     });
     const headers = Object.entries(this.plugins).map(([name, methods]) => ({
       name,
@@ -108,6 +135,17 @@ export class FakePhone {
     }, headers);
     return this;
   }
+}
+
+/** Exports a backup through Android's share sheet. */
+export async function share(app, phone) {
+  await app.page.goto('/settings');
+  await app.button('Export backup').click();
+  await app.answer('Yes, saved');
+  await expect(app.text('Backup exported')).toBeVisible();
+  const [uri] = phone.callsTo('share').at(-1).files;
+  expect(uri).toMatch(/^file:\/\/\/CACHE\/.*\.json$/);
+  return JSON.parse(phone.files.get(uri.replace('file:///', '')));
 }
 
 export const pressBack = (page) =>

@@ -12,6 +12,19 @@ export function deleteDatabases(page) {
   });
 }
 
+/** Does to the library what a later release might. Gives its name and new version. */
+export function changeSchema(page, { drop }) {
+  return page.evaluate(async (table) => {
+    const databases = await indexedDB.databases();
+    const { name, version } = databases.find((db) => db.name.startsWith('personal-book-library-'));
+    const opening = indexedDB.open(name, version + 10);
+    opening.onupgradeneeded = () => opening.result.deleteObjectStore(table);
+    await new Promise((resolve) => (opening.onsuccess = resolve));
+    opening.result.close();
+    return { name, version: version + 10 };
+  }, drop);
+}
+
 export async function countLibraries(page) {
   const databases = await page.evaluate(() => indexedDB.databases());
   return databases.filter(({ name }) => name.startsWith('personal-book-library-')).length;
@@ -38,8 +51,8 @@ export function storedRows(page) {
 }
 
 /** Makes the writes to a table fail or hang, once `after` of them have passed. */
-function interceptWrites(page, table, after, fault) {
-  return page.evaluate(
+function interceptWrites(page, fault, table, after = 0, { fromStart = false } = {}) {
+  return page[fromStart ? 'addInitScript' : 'evaluate'](
     ({ table, after, fault }) => {
       for (const method of ['add', 'put']) {
         const write = IDBObjectStore.prototype[method];
@@ -59,6 +72,6 @@ function interceptWrites(page, table, after, fault) {
   );
 }
 
-export const fillStorage = (page, table, after = 0) => interceptWrites(page, table, after, 'full');
-export const stallWrite = (page, table, after = 0) => interceptWrites(page, table, after, 'stall');
+export const fillStorage = (page, ...where) => interceptWrites(page, 'full', ...where);
+export const stallWrite = (page, ...where) => interceptWrites(page, 'stall', ...where);
 export const freeStorage = (page) => page.evaluate(() => (window.isMended = true));

@@ -30,7 +30,12 @@
       <ion-router-outlet id="screen" appPageFocus />
     </ion-split-pane>
   </div>
-  @if (failure(); as message) {
+  @if (database.preparation(); as work) {
+    <label class="preparing">
+      {{ work.label | translate }}
+      <progress [value]="work.fraction"></progress>
+    </label>
+  } @else if (failure(); as message) {
     <div class="banner" role="alert">
       <p>{{ 'errors.cannotRead' | translate }} {{ message | message }}</p>
       <button type="button" (click)="database.recheck()">{{ 'actions.retry' | translate }}</button>

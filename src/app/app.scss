@@ -59,6 +59,24 @@ ion-menu {
   }
 }
 
+.preparing {
+  position: absolute;
+  inset: 0;
+  z-index: 10;
+  display: grid;
+  place-content: center;
+  gap: 16px;
+  padding: 24px;
+  background: var(--paper);
+  font: 600 1.1875rem var(--serif);
+  text-align: center;
+
+  progress {
+    width: 100%;
+    accent-color: var(--accent);
+  }
+}
+
 .banner {
   display: flex;
   flex-wrap: wrap;

@@ -31,7 +31,7 @@ p {
   outline: none;
 }
 
-// Shows only when the start is slow, as it is while a safety copy is restored.
+// Shows only when the start is slow.
 .starting {
   position: absolute;
   inset: 0;

@@ -9,12 +9,7 @@ import {
 } from '@angular/core';
 import { Platform } from '@ionic/angular/platform';
 import { TranslatePipe } from '@ngx-translate/core';
-
-export interface Progress {
-  /** A translation key. */
-  label: string;
-  fraction: number;
-}
+import type { Progress } from '../services/storage/database';
 
 /** Ionic's priority for dialogs. */
 const BACK_PRIORITY = 100;

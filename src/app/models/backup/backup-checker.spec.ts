@@ -8,7 +8,7 @@ function problemWith({ books = [book(1)], collections = [], links = [], covers =
     covers.forEach((record) => checker.addCover(record));
     links.forEach((record) => checker.addLink(record));
     books.forEach((record) => checker.addBook(record));
-    collections.forEach((record) => checker.addCollection(record));
+    collections.forEach((record) => checker.addToList('collections', record));
     checker.checkReferences();
     return null;
   } catch ({ key, params }) {
@@ -28,13 +28,17 @@ it('accepts records that come before the ones they name', () => {
   ).toBeNull();
 });
 
+it('tells Maße from Masse', () => {
+  expect(problemWith({ collections: [collection(1, 'Maße'), collection(2, 'Masse')] })).toBeNull();
+});
+
 it.each([
   ['id invalid.twice', { books: [book(1), book(1)] }],
   ['id invalid.value', { books: [book(1, { id: '../1' })] }],
   ['books invalid.value', { books: [null] }],
   ['owned invalid.value', { books: [book(1, { owned: 'yes' })] }],
   ['title invalid.tooLong', { books: [book(1, { title: 'a'.repeat(301) })] }],
-  ['name invalid.nameTaken', { collections: [collection(1, 'Straße'), collection(2, ' STRASSE')] }],
+  ['name invalid.nameTaken', { collections: [collection(1, 'Straße'), collection(2, ' STRAßE')] }],
   ['name invalid.tooLong', { collections: [collection(1, 'a'.repeat(61))] }],
   ['collectionId invalid.dangling', { links: [link(1, 2)] }],
   ['collectionId invalid.twice', { links: [link(1, 2), link(1, 2)] }],

@@ -1,33 +1,16 @@
 import * as v from 'valibot';
-import { type BackupList, backupSchemas } from './backup-schema';
 import { type Book, MAX_BOOKS } from '../book/book';
-import { describeIssue } from '../book/book-schema';
+import { describeIssue, timeSchema } from '../book/book-schema';
 import { checkCollectionName, type Collection, collectionNameKey } from '../book/collection';
 import { type Cover, coverCountProblem } from '../covers/cover';
-import { type Message, Problem } from '../text/problem';
 import { DEFAULT_SETTINGS, type Settings } from '../settings/settings';
+import { migrated, type StoredRecord } from '../storage/migrations';
+import { type Kind, type ListKind, RECORD_KINDS, type RecordOf } from '../storage/record-kinds';
+import { type Message, Problem } from '../text/problem';
 import { clip } from '../text/text';
+import { settingsSchema } from './backup-schema';
 
-type Part = keyof typeof backupSchemas;
-
-/** Names a record by its title, name or id, so that the reader can find it in the file. */
-export function badRecord(part: Part, record: unknown, field: string, reason: Message): Problem {
-  const { title, name, id, bookId } = Object(record) as Record<string, unknown>;
-  const label = [title, name, id, bookId].find((text) => typeof text === 'string' && text.trim());
-  return new Problem('backup.badRecord', {
-    part: { key: `backup.parts.${part}` },
-    label: typeof label === 'string' ? clip(label, 40) : part,
-    field,
-    reason,
-  });
-}
-
-function parse<P extends Part>(part: P, record: unknown): v.InferOutput<(typeof backupSchemas)[P]> {
-  const result = v.safeParse(backupSchemas[part], record, { abortEarly: true });
-  if (result.success) return result.output;
-  const [issue] = result.issues;
-  throw badRecord(part, record, v.getDotPath(issue) ?? part, describeIssue(issue));
-}
+export type Counts = Record<'books' | 'collections' | 'covers', number>;
 
 const TWICE: Message = { key: 'invalid.twice' };
 const DANGLING: Message = { key: 'invalid.dangling' };
@@ -35,80 +18,125 @@ const DANGLING: Message = { key: 'invalid.dangling' };
 /** Checks the records of a backup one by one, and keeps what is needed to check references. */
 export class BackupChecker {
   settings: Settings = DEFAULT_SETTINGS;
-  readonly collections = new Map<string, Collection>();
+  exportedAt: string | null = null;
+  readonly lists = new Map<ListKind, Map<string, object>>();
   readonly collectionIdsByBook = new Map<string, string[]>();
   readonly coversByBook = new Map<string, Cover[]>();
-  private readonly mainCoverByBook = new Map<string, string | null>();
+  private readonly books = new Map<string, Pick<Book, 'title' | 'mainCoverId'>>();
   private readonly coverIds = new Set<string>();
   private readonly nameKeys = new Set<string>();
 
-  get counts(): Record<Exclude<BackupList, 'bookCollections'>, number> {
-    const { mainCoverByBook, collections, coverIds } = this;
-    return { books: mainCoverByBook.size, collections: collections.size, covers: coverIds.size };
+  get counts(): Counts {
+    return { books: this.books.size, collections: this.nameKeys.size, covers: this.coverIds.size };
+  }
+
+  has(kind: ListKind | 'books', id: string): boolean {
+    return (kind === 'books' ? this.books : this.lists.get(kind))?.has(id) ?? false;
   }
 
   addSettings(record: unknown): void {
-    this.settings = parse('settings', record);
+    this.settings = this.parseWith(settingsSchema, 'settings', record);
+  }
+
+  /** Only shown, so a bad one refuses nothing. */
+  addExportTime(time: unknown): void {
+    this.exportedAt = v.parse(v.fallback(v.nullable(timeSchema), null), time);
   }
 
   addBook(record: unknown): Book {
-    if (this.mainCoverByBook.size >= MAX_BOOKS) {
+    if (this.books.size >= MAX_BOOKS) {
       throw new Problem('backup.tooManyBooks', { limit: MAX_BOOKS });
     }
-    const book = parse('books', record);
-    if (this.mainCoverByBook.has(book.id)) throw badRecord('books', book, 'id', TWICE);
-    this.mainCoverByBook.set(book.id, book.mainCoverId);
+    const book = this.parse('books', record);
+    if (this.books.has(book.id)) throw this.badRecord('books', book, 'id', TWICE);
+    this.books.set(book.id, { title: book.title, mainCoverId: book.mainCoverId });
     return book;
   }
 
-  addCollection(record: unknown): void {
-    const collection = parse('collections', record);
-    if (this.collections.has(collection.id)) throw badRecord('collections', record, 'id', TWICE);
-    try {
-      collection.name = checkCollectionName(collection.name, (key) => this.nameKeys.has(key));
-    } catch (reason) {
-      throw badRecord('collections', record, 'name', reason as Problem);
-    }
-    this.nameKeys.add(collectionNameKey(collection.name));
-    this.collections.set(collection.id, collection);
+  addToList(kind: ListKind, unchecked: unknown): void {
+    const record = this.parse(kind, unchecked);
+    if (this.has(kind, record.id)) throw this.badRecord(kind, record, 'id', TWICE);
+    if (kind === 'collections') this.claimName(record as Collection);
+    this.lists.set(
+      kind,
+      (this.lists.get(kind) ?? new Map<string, object>()).set(record.id, record),
+    );
   }
 
   addLink(record: unknown): void {
-    const { bookId, collectionId } = parse('bookCollections', record);
+    const { bookId, collectionId } = this.parse('bookCollections', record);
     const ids = this.collectionIdsByBook.get(bookId) ?? [];
-    if (ids.includes(collectionId))
-      throw badRecord('bookCollections', record, 'collectionId', TWICE);
+    if (ids.includes(collectionId)) {
+      throw this.badRecord('bookCollections', record, 'collectionId', TWICE);
+    }
     this.collectionIdsByBook.set(bookId, ids.concat(collectionId));
   }
 
   addCover(record: unknown): { cover: Cover; base64: string } {
-    const { jpeg, ...cover } = parse('covers', record);
-    if (this.coverIds.has(cover.id)) throw badRecord('covers', cover, 'id', TWICE);
+    const cover = this.parse('covers', record);
+    if (this.coverIds.has(cover.id)) throw this.badRecord('covers', cover, 'id', TWICE);
     const covers = this.coversByBook.get(cover.bookId) ?? [];
     const problem = coverCountProblem(covers.length + 1);
-    if (problem) throw badRecord('covers', cover, 'bookId', problem);
+    if (problem) throw this.badRecord('covers', cover, 'bookId', problem);
     this.coverIds.add(cover.id);
     this.coversByBook.set(cover.bookId, [...covers, cover]);
-    return { cover, base64: jpeg };
+    return { cover, base64: String((record as StoredRecord)['jpeg']) };
   }
 
   /** Call last: a record may come before the one that it names. */
   checkReferences(): void {
     for (const [bookId, [cover]] of this.coversByBook) {
-      if (!this.mainCoverByBook.has(bookId)) throw badRecord('covers', cover, 'bookId', DANGLING);
+      if (!this.books.has(bookId)) throw this.badRecord('covers', cover, 'bookId', DANGLING);
     }
     for (const [bookId, collectionIds] of this.collectionIdsByBook) {
-      if (!this.mainCoverByBook.has(bookId)) {
-        throw badRecord('bookCollections', { bookId }, 'bookId', DANGLING);
+      if (!this.books.has(bookId)) {
+        throw this.badRecord('bookCollections', { bookId }, 'bookId', DANGLING);
       }
-      if (!collectionIds.every((id) => this.collections.has(id))) {
-        throw badRecord('bookCollections', { bookId }, 'collectionId', DANGLING);
-      }
-    }
-    for (const [id, coverId] of this.mainCoverByBook) {
-      if (coverId && !this.coversByBook.get(id)?.some((cover) => cover.id === coverId)) {
-        throw badRecord('books', { id }, 'mainCoverId', DANGLING);
+      if (!collectionIds.every((id) => this.has('collections', id))) {
+        throw this.badRecord('bookCollections', { bookId }, 'collectionId', DANGLING);
       }
     }
+    for (const [id, { title, mainCoverId }] of this.books) {
+      if (mainCoverId && !this.coversByBook.get(id)?.some((cover) => cover.id === mainCoverId)) {
+        throw this.badRecord('books', { title }, 'mainCoverId', DANGLING);
+      }
+    }
+  }
+
+  /** Names a record by its title or its book's, so that the reader knows it. An id comes last. */
+  badRecord(list: Kind | 'settings', record: unknown, field: string, reason: Message): Problem {
+    const { title, name, id, bookId } = Object(record) as StoredRecord;
+    const labels = [title, name, this.books.get(bookId as string)?.title, id, bookId];
+    const label = labels.find((text) => typeof text === 'string' && text.trim());
+    return new Problem('backup.badRecord', {
+      label: typeof label === 'string' ? clip(label, 40) : list,
+      list,
+      field,
+      reason,
+    });
+  }
+
+  private claimName(collection: Collection): void {
+    try {
+      collection.name = checkCollectionName(collection.name, (key) => this.nameKeys.has(key));
+    } catch (reason) {
+      throw this.badRecord('collections', collection, 'name', reason as Problem);
+    }
+    this.nameKeys.add(collectionNameKey(collection.name));
+  }
+
+  private parse<K extends Kind>(kind: K, record: unknown): RecordOf<K> {
+    return this.parseWith(RECORD_KINDS[kind].schema, kind, record);
+  }
+
+  private parseWith<Schema extends v.GenericSchema>(
+    schema: Schema,
+    list: Kind | 'settings',
+    record: unknown,
+  ): v.InferOutput<Schema> {
+    const result = v.safeParse(schema, migrated(list, record), { abortEarly: true });
+    if (result.success) return result.output;
+    const [issue] = result.issues;
+    throw this.badRecord(list, record, v.getDotPath(issue) ?? list, describeIssue(issue));
   }
 }

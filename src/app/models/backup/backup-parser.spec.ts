@@ -64,7 +64,7 @@ it('refuses an endless value before its end', () => {
 });
 
 it('names a newer version, whatever else it has changed', () => {
-  expect(() => booksIn(JSON.stringify(backup({ version: 2, books: {} })))).toThrow(
+  expect(() => booksIn(JSON.stringify(backup({ version: 99, books: {} })))).toThrow(
     'backup.newerVersion',
   );
 });

@@ -1,16 +1,15 @@
 import { JSONParser, TokenType } from '@streamparser/json';
-import {
-  BACKUP_FORMAT,
-  BACKUP_LIMITS,
-  BACKUP_LISTS,
-  BACKUP_VALUES,
-  BACKUP_VERSION,
-  type BackupItem,
-} from './backup-schema';
+import { FORMAT_VERSION } from '../storage/migrations';
+import { KINDS, RECORD_KINDS } from '../storage/record-kinds';
+import { BACKUP_FORMAT, BACKUP_LIMITS, BACKUP_VALUES, type BackupItem } from './backup-schema';
 import { Problem } from '../text/problem';
 
-const KEYS: readonly unknown[] = [...BACKUP_VALUES, ...BACKUP_LISTS];
-const LISTS: readonly unknown[] = BACKUP_LISTS;
+const KEYS: readonly unknown[] = [...BACKUP_VALUES, ...KINDS];
+const LISTS: readonly unknown[] = KINDS;
+
+function isKnownVersion(version: unknown): boolean {
+  return Number.isInteger(version) && Number(version) >= 1 && Number(version) <= FORMAT_VERSION;
+}
 
 function notRecognized(): Problem {
   return new Problem('backup.notRecognized');
@@ -19,7 +18,7 @@ function notRecognized(): Problem {
 /** Cuts a backup file into its records, piece by piece, and checks the frame around them. */
 export class BackupParser {
   private readonly json = new JSONParser({
-    paths: [...BACKUP_VALUES.map((key) => `$.${key}`), ...BACKUP_LISTS.map((key) => `$.${key}.*`)],
+    paths: [...BACKUP_VALUES.map((key) => `$.${key}`), ...KINDS.map((key) => `$.${key}.*`)],
     keepStack: false,
   });
   private readonly seenKeys = new Set<unknown>();
@@ -39,9 +38,9 @@ export class BackupParser {
     };
   }
 
-  /** Whether the file has shown itself to be a backup of this version. Keys come in any order. */
+  /** Whether the file has shown itself to be a backup that this release reads. Keys come in any order. */
   get isRecognized(): boolean {
-    return this.header.format === BACKUP_FORMAT && this.header.version === BACKUP_VERSION;
+    return this.header.format === BACKUP_FORMAT && isKnownVersion(this.header.version);
   }
 
   /** Gives the records that this piece completes. */
@@ -60,7 +59,9 @@ export class BackupParser {
   }
 
   end(): void {
-    const isWhole = this.json.isEnded && KEYS.every((key) => this.seenKeys.has(key));
+    const lists = KINDS.filter((kind) => RECORD_KINDS[kind].since <= Number(this.header.version));
+    const isWhole =
+      this.json.isEnded && [...BACKUP_VALUES, ...lists].every((key) => this.seenKeys.has(key));
     if (!isWhole || !this.isRecognized) throw notRecognized();
   }
 
@@ -68,7 +69,7 @@ export class BackupParser {
     const { format, version } = this.header;
     if (format === undefined) return;
     if (format !== BACKUP_FORMAT) throw notRecognized();
-    if (typeof version === 'number' && version > BACKUP_VERSION) {
+    if (typeof version === 'number' && version > FORMAT_VERSION) {
       throw new Problem('backup.newerVersion', { version });
     }
   }

@@ -1,7 +1,6 @@
 /** Where a backup is written, piece by piece. */
 export interface ExportTarget {
-  /** Gives the number of bytes that were added. */
-  append(text: string): Promise<number>;
-  /** Hands the file to the reader. False if they did not take it. */
-  deliver(): Promise<boolean>;
+  append(text: string): Promise<void>;
+  /** Hands the file to the reader. Not every system tells whether they took it. */
+  deliver(): Promise<'taken' | 'refused' | 'unknown'>;
 }

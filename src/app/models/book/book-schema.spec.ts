@@ -1,9 +1,10 @@
 import fc from 'fast-check';
 import * as v from 'valibot';
-import { expect, it } from 'vitest';
+import { expect, it, vi } from 'vitest';
 import { anyBook } from '../../../../e2e/support/arbitraries';
 import { BLANK_BOOK } from './book';
 import { bookFieldsSchema, describeIssue, parseWholeNumber } from './book-schema';
+import { localDay } from './reading-dates';
 
 const check = (fields) => v.safeParse(bookFieldsSchema, { ...BLANK_BOOK, title: 'T', ...fields });
 
@@ -28,6 +29,8 @@ it.each([
   [{ publishedYear: 20_004 }, 'invalid.tooLarge'],
   [{ rating: 3.3 }, 'invalid.value'],
   [{ startedAt: '2026-13-01T00:00:00Z' }, 'invalid.date'],
+  [{ startedAt: '2026-02-30' }, 'invalid.date'],
+  [{ startedAt: '2026-02-32' }, 'invalid.date'],
 ])('refuses case %#', (fields, key) =>
   expect(describeIssue(check(fields).issues[0]).key).toBe(key),
 );
@@ -51,6 +54,12 @@ it('reads a time as other programs write it', () => {
   expect(check({ startedAt: '2026-03-01 23:30:00-0500' }).output.startedAt).toBe(
     '2026-03-01T23:30:00-05:00',
   );
+});
+
+it("reads a bare day as the reader's own", ({ onTestFinished }) => {
+  onTestFinished(() => vi.unstubAllEnvs());
+  vi.stubEnv('TZ', 'America/New_York');
+  expect(localDay(check({ startedAt: '2026-03-01' }).output.startedAt)).toBe('2026-03-01');
 });
 
 it('leaves a stored book as it is', () => {

@@ -1,19 +1,28 @@
 import * as v from 'valibot';
-import { BOOK_LIMITS, READING_STATUSES } from './book';
+import { type Book, BOOK_LIMITS, READING_STATUSES } from './book';
 import { parseIsbn } from './isbn';
-import type { Message } from '../text/problem';
+import { type Message, Problem } from '../text/problem';
 import { tidyLine, tidyParagraphs } from '../text/text';
+import { timeOnDay } from './reading-dates';
 
-// The rules of a book, for the form and for backups. Each message is a translation key.
+// The rules of a book, for the form, every write and backups. Each message is a translation key.
 
 export const idSchema = v.pipe(v.string(), v.uuid());
+
+/** `Date` reads 30 February as a day in March. */
+function isRealDay(time: string): boolean {
+  const day = time.slice(0, 10);
+  return day.slice(8) <= '28' || new Date(day).toJSON()?.startsWith(day);
+}
 
 export const timeSchema = v.pipe(
   v.string(),
   // Other programs write a space for the T, or an offset without its colon.
   v.transform((time) => time.replace(' ', 'T').replace(/(T.+[+-]\d\d)(\d\d)$/, '$1:$2')),
   v.regex(/^\d{4}-\d\d-\d\d(T\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d:\d\d)?)?$/, 'invalid.date'),
-  v.check((time) => !Number.isNaN(Date.parse(time)), 'invalid.date'),
+  v.check((time) => !Number.isNaN(Date.parse(time)) && isRealDay(time), 'invalid.date'),
+  // A bare day is the reader's own, and not midnight in Greenwich.
+  v.transform((time) => timeOnDay(time) ?? time),
 );
 
 type Rule<Output> = v.GenericSchema<unknown, Output>;
@@ -41,6 +50,8 @@ function optional<Output>(rule: Rule<Output>): v.OptionalSchema<Rule<Output | nu
     typeof value === 'string' && !value.trim() ? null : value;
   return v.optional(v.pipe(v.unknown(), v.transform(blankAsNull), v.nullable(rule)), null);
 }
+
+const readingDateRules = { startedAt: optional(timeSchema), finishedAt: optional(timeSchema) };
 
 export const bookFieldRules = {
   title: v.pipe(line(BOOK_LIMITS.title), v.nonEmpty('invalid.titleRequired')),
@@ -71,11 +82,29 @@ export const bookFieldRules = {
   notes: optional(paragraphs(BOOK_LIMITS.notes)),
   mainCoverId: optional(idSchema),
   sourceRef: optional(line(BOOK_LIMITS.sourceRef)),
-  startedAt: optional(timeSchema),
-  finishedAt: optional(timeSchema),
+  ...readingDateRules,
+  earlierReadings: v.pipe(
+    v.array(v.object(readingDateRules)),
+    v.maxLength(BOOK_LIMITS.earlierReadings, 'invalid.tooLarge'),
+  ),
 };
 
 export const bookFieldsSchema = v.object(bookFieldRules);
+
+export const bookSchema = v.object({
+  id: idSchema,
+  ...bookFieldRules,
+  createdAt: timeSchema,
+  updatedAt: timeSchema,
+});
+
+/** The book as it is stored. Throws if a restore would refuse it. */
+export function checkBook(book: Book): Book {
+  const { issues, output } = v.safeParse(bookSchema, book, { abortEarly: true });
+  if (!issues) return output;
+  const { key, params } = describeIssue(issues[0]);
+  throw new Problem(key, params);
+}
 
 export function describeIssue({ message, requirement }: v.BaseIssue<unknown>): Message {
   if (!message.startsWith('invalid.')) return { key: 'invalid.value' };

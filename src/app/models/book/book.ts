@@ -16,12 +16,18 @@ export const BOOK_LIMITS = {
   shelfLocation: 100,
   notes: 20_000,
   sourceRef: 500,
+  earlierReadings: 1000,
 } as const;
 
 export const MAX_BOOKS = 200_000;
 
+export interface ReadingDates {
+  startedAt: string | null;
+  finishedAt: string | null;
+}
+
 /** What a reader can set. Times are ISO 8601. */
-export interface BookFields {
+export interface BookFields extends ReadingDates {
   title: string;
   subtitle: string | null;
   authors: string[];
@@ -39,8 +45,8 @@ export interface BookFields {
   notes: string | null;
   mainCoverId: string | null;
   sourceRef: string | null;
-  startedAt: string | null;
-  finishedAt: string | null;
+  /** The readings before the present one, oldest first. */
+  earlierReadings: ReadingDates[];
 }
 
 export interface Book extends BookFields {
@@ -76,4 +82,5 @@ export const BLANK_BOOK: BookFields = {
   sourceRef: null,
   startedAt: null,
   finishedAt: null,
+  earlierReadings: [],
 };

@@ -15,9 +15,9 @@ export interface BookCollection {
   collectionId: string;
 }
 
-/** Equal for names that differ only in case. Upper case also makes "ß" equal "SS". */
+/** Equal for names that differ only in case. */
 export function collectionNameKey(name: string): string {
-  return name.toLowerCase().toUpperCase();
+  return name.toLowerCase();
 }
 
 export function collectionWithKey(

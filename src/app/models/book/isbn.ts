@@ -1,5 +1,8 @@
-const LABEL = /^isbn(?:[\s\p{Pd}]?1[03](?=[\s:]))?\s*:?/u;
+const LABEL = /^i?sbn(?:[\s\p{Pd}]?1[03](?=[\s:]))?\s*:?/u;
 const SEPARATORS = /[\s\p{Pd}\u2212.]/gu;
+const ARABIC_DIGIT = /[\u0660-\u0669\u06f0-\u06f9]/g;
+/** The ISBN's forerunner, printed until the 1970s. */
+const SBN = /^\d{8}[\dx]$/;
 
 function eanCheckDigit(digits: string): number {
   let sum = 0;
@@ -21,7 +24,9 @@ export function parseIsbn(input: string): string | null {
     .trim()
     .toLowerCase()
     .replace(LABEL, '')
-    .replace(SEPARATORS, '');
+    .replace(SEPARATORS, '')
+    .replace(ARABIC_DIGIT, (digit) => String(digit.charCodeAt(0) % 16))
+    .replace(SBN, '0$&');
   if (/^\d{13}$/.test(code)) return eanCheckDigit(code) === Number(code[12]) ? code : null;
   if (!/^\d{9}[\dx]$/.test(code) || !passesMod11(code)) return null;
   const stem = `978${code.slice(0, 9)}`;

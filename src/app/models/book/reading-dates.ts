@@ -24,8 +24,5 @@ export function localDay(time: string): string {
 
 /** Noon, so that the day stays the same when the reader travels. Null for an impossible day. */
 export function timeOnDay(day: string): string | null {
-  const noon = new Date(`${day}T12:00:00`);
-  return /^[1-9]\d{3}-\d\d-\d\d$/.test(day) && !Number.isNaN(noon.getTime())
-    ? noon.toISOString()
-    : null;
+  return /^[1-9]\d{3}-\d\d-\d\d$/.test(day) ? new Date(`${day}T12:00:00`).toJSON() : null;
 }

@@ -1,7 +1,8 @@
 import type { Book, ReadingStatus } from '../book/book';
 import { UI_LANGUAGES, type UiLanguage } from '../settings/language';
 import { authorSortKey, titleSortKey, withoutArticle } from './sort-keys';
-import { fold, hash } from '../text/text';
+import { hash } from '../text/text';
+import { searchableText } from './search-text';
 
 /** What the Library needs to show, sort, filter and search one book. Computed on save. */
 export interface CatalogEntry {
@@ -9,7 +10,10 @@ export interface CatalogEntry {
   /** The library's revision when this entry was computed. */
   revision: number;
   title: string;
-  authors: string;
+  authors: string[];
+  isbn13: string | null;
+  publisher: string | null;
+  language: string | null;
   shelfLocation: string | null;
   coverId: string | null;
   owned: boolean;
@@ -54,12 +58,15 @@ export function toCatalogEntry(
   revision: number,
 ): CatalogEntry {
   const { title, subtitle, authors, isbn13, publisher, notes, shelfLocation } = book;
-  const searched = [title, subtitle, ...authors, isbn13, publisher, shelfLocation, notes];
+  const searched = [title, subtitle, ...authors, publisher, shelfLocation, notes];
   return {
     id: book.id,
     revision,
     title,
-    authors: authorLine(authors),
+    authors,
+    isbn13,
+    publisher,
+    language: book.language,
     shelfLocation,
     coverId: book.mainCoverId,
     owned: book.owned,
@@ -72,6 +79,6 @@ export function toCatalogEntry(
     titleKey: titleSortKey(title, book.language ?? ''),
     titleKeyIn: book.language ? null : titleKeysByUiLanguage(title),
     authorKey: authors[0] ? authorSortKey(authors[0]) : null,
-    searchText: fold(searched.join(' ')),
+    searchText: searchableText(searched.join(' ')),
   };
 }

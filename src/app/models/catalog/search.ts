@@ -1,9 +1,13 @@
 import type { Collection } from '../book/collection';
 import { parseIsbn } from '../book/isbn';
-import type { CatalogEntry } from './catalog-entry';
 import { fold } from '../text/text';
+import type { CatalogEntry } from './catalog-entry';
+import { searchableText, spellingsOf } from './search-text';
 
 export type EntryTest = (entry: CatalogEntry) => boolean;
+
+/** Fewer digits than this would be found in many an ISBN by chance. */
+const TELLING_DIGITS = 6;
 
 /** Null stands for a test that every entry passes. */
 export function allOf(tests: (EntryTest | null)[]): EntryTest | null {
@@ -14,28 +18,31 @@ export function allOf(tests: (EntryTest | null)[]): EntryTest | null {
   );
 }
 
-/** The digits to look for, if the word could be a whole ISBN or a hyphenated part of one. */
-function isbnDigits(word: string, folded: string): string | null {
-  return (
-    parseIsbn(word) ??
-    (/^(?:\d+ )+\d+$/.test(folded) && folded.length > 6 ? folded.replaceAll(' ', '') : null)
-  );
+/** The digits to look for, if the word could be an ISBN, its start, or a long part of it. */
+function isbnDigits(word: string): string | null {
+  const digits = fold(word).replaceAll(' ', '');
+  const isPart =
+    /^\d+$/.test(digits) && (digits.length >= TELLING_DIGITS || /^97[89]/.test(digits));
+  return parseIsbn(word) ?? (isPart ? digits : null);
 }
 
 function wordTest(word: string, collections: readonly Collection[]): EntryTest {
-  const folded = fold(word);
-  const digits = isbnDigits(word, folded);
+  const [plain = '', ...others] = spellingsOf(word);
+  const isIn = (text: string): boolean =>
+    text.includes(plain) || (others.length > 0 && others.some((other) => text.includes(other)));
+  const digits = isbnDigits(word);
   const named = new Set(
-    collections.filter(({ name }) => fold(name).includes(folded)).map(({ id }) => id),
+    collections.filter(({ name }) => isIn(searchableText(name))).map(({ id }) => id),
   );
-  return ({ searchText, collectionIds }) =>
-    searchText.includes(folded) ||
-    (digits !== null && searchText.includes(digits)) ||
+  return ({ searchText, isbn13, collectionIds }) =>
+    isIn(searchText) ||
+    (digits !== null && isbn13 !== null && isbn13.includes(digits)) ||
     (named.size > 0 && collectionIds.some((id) => named.has(id)));
 }
 
 /** Every word must match, in any field and order. Null when the query holds no word. */
 export function searchTest(query: string, collections: readonly Collection[]): EntryTest | null {
-  const words = parseIsbn(query) ? [query] : [...new Set(query.split(/[\s,;]+/))];
+  const isIsbn = parseIsbn(query) !== null;
+  const words = isIsbn ? [query] : [...new Set(query.split(/[\s;]+|,(?!\d{3})/))];
   return allOf(words.filter(fold).map((word) => wordTest(word, collections)));
 }

@@ -1,4 +1,5 @@
 import { fold } from '../text/text';
+import { splitName } from './surname';
 
 const ARTICLES: Record<string, RegExp> = {
   en: /^(?:the|an?)\s/iu,
@@ -10,13 +11,16 @@ const ARTICLES: Record<string, RegExp> = {
   pt: /^(?:os?|as?|uma?)\s/iu,
 };
 const LEADING_SIGNS = /^[^\p{L}\p{N}]+/u;
-const NAME_SUFFIX = /(?:[,\s]+(?:jr|sr|ii|iii|iv|ph\.?d|m\.d)\.?|\s+\([^()]*\))+$/iu;
-/** Capitalised, these open the surname (Le Guin); in lower case they do not (van Gogh). */
-const SURNAME_PARTICLE = /^(?:Le|La|De|Del|Della|Di|Du|Des|Van|Von|Mac|St\.?)$/;
+const GROUPED_NUMBER = /(?<![\d.,])\d{1,3}(?:[.,\s]\d{3})+(?!\d)/g;
+/** Folding takes their mark, but they are letters of their own, after the plain one. */
+const CYRILLIC_WITH_MARK = /[йїўѓќ]/giu;
 
 /** Text that sorts right with `<`: folded, and each number behind its count of digits. */
 function sortable(text: string): string {
-  const key = fold(text)
+  const plain = text
+    .replace(GROUPED_NUMBER, (number) => number.replace(/\D/g, ''))
+    .replace(CYRILLIC_WITH_MARK, '$&\uffff');
+  const key = fold(plain)
     .replace(LEADING_SIGNS, '')
     .replace(/0*(\d+)/g, (_, digits: string) => String(digits.length).padStart(2, '0') + digits);
   return key || text;
@@ -33,18 +37,8 @@ export function titleSortKey(title: string, language: string): string {
   return sortable(withoutArticle(title, language));
 }
 
-/** Surname first, for "Given Surname" as well as "Surname, Given". */
 export function authorSortKey(author: string): string {
-  const name = author.replace(NAME_SUFFIX, '') || author;
-  const comma = name.indexOf(',');
-  if (comma > 0) return surnameFirst(name.slice(0, comma), name.slice(comma + 1));
-  const words = name.split(/\s+|(?<=\.)(?=\p{L})/u);
-  let start = words.length - 1;
-  while (start > 1 && SURNAME_PARTICLE.test(words[start - 1] ?? '')) start--;
-  return surnameFirst(words.slice(start).join(' '), words.slice(0, start).join(' '));
-}
-
-function surnameFirst(surname: string, given: string): string {
+  const { surname, given } = splitName(author);
   // Two spaces put every "García" ahead of "García Márquez".
   return `${sortable(surname)}  ${fold(given)}`;
 }

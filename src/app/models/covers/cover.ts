@@ -8,6 +8,8 @@ export const COVER_LIMITS = {
   longSide: 1600,
   jpegQuality: 0.85,
   sourceMegabytes: 50,
+  /** Above the 200 of any phone camera. Decoding takes four bytes a pixel. */
+  sourceMegapixels: 210,
 } as const;
 
 export interface Size {

@@ -14,7 +14,7 @@ export class Problem extends Error implements Message {
   }
 }
 
-function isStorageFull(error: unknown): boolean {
+export function isStorageFull(error: unknown): boolean {
   if (!(error instanceof Error)) return false;
   // A blob that found no room fails only when it is read.
   if (error.name === 'NotReadableError') return true;
@@ -22,8 +22,14 @@ function isStorageFull(error: unknown): boolean {
   return error.name === 'QuotaExceededError' || ('inner' in error && isStorageFull(error.inner));
 }
 
-/** For work on stored data, where any failure that is not a Problem comes from the storage. */
+/** What IndexedDB and Dexie throw when a connection has broken. */
+const CONNECTION_ERRORS = /^(Unknown|InvalidState|Abort|Timeout|DatabaseClosed|OpenFailed)Error$/;
+
+/** A failure that is no Problem is logged, since its message cannot name the cause. */
 export function describeFailure(error: unknown): Message {
   if (error instanceof Problem) return error;
-  return { key: isStorageFull(error) ? 'errors.storageFull' : 'errors.database' };
+  if (isStorageFull(error)) return { key: 'errors.storageFull' };
+  console.error(error);
+  const isConnection = error instanceof Error && CONNECTION_ERRORS.test(error.name);
+  return { key: isConnection ? 'errors.database' : 'errors.unexpected' };
 }

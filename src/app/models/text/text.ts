@@ -11,6 +11,8 @@ const PLAIN_LETTERS: Record<string, string> = {
   ı: 'i',
   ς: 'σ',
 };
+/** Accents, Hebrew points, and Arabic vowel signs and lengthening. Other scripts need their marks. */
+const IGNORED_MARKS = /(?=\p{Mn})[\u0300-\u036f\u0591-\u06ff]|[\u0640\p{Cf}]/gu;
 const INVISIBLE = /^[\p{Cf} ]*$/u;
 const foldedCharacters = new Map<string, string>();
 
@@ -21,7 +23,7 @@ function foldCharacter(character: string): string {
       .replace(/['’‘ʼ´`]/, '')
       .normalize('NFKD')
       .toLowerCase()
-      .replace(/[\u0300-\u036f\p{Cf}]/gu, '')
+      .replace(IGNORED_MARKS, '')
       .replace(/[\s\p{P}]/gu, ' ')
       .replace(/./gu, (letter) => PLAIN_LETTERS[letter] ?? letter);
     foldedCharacters.set(character, folded);
@@ -29,11 +31,11 @@ function foldCharacter(character: string): string {
   return folded;
 }
 
-/** Reduces text to what search and sort compare: no case, accents or punctuation. */
+/** Reduces text to what search and sort compare: no case, accents or punctuation. C# keeps its sign. */
 export function fold(text: string): string {
   return text
     .toLowerCase()
-    .replace(/[^a-z0-9 ]/gu, foldCharacter)
+    .replace(/[^a-z0-9 #]|(?<![a-z])#|#(?=\d)/gu, foldCharacter)
     .replace(/ {2,}/g, ' ')
     .trim();
 }

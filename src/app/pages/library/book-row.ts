@@ -1,7 +1,7 @@
 import { Component, input } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { TranslatePipe } from '@ngx-translate/core';
-import type { CatalogEntry } from '../../models/catalog/catalog-entry';
+import { authorLine, type CatalogEntry } from '../../models/catalog/catalog-entry';
 import { BookCover } from '../../shared/book-cover';
 import { Stars } from '../../shared/stars';
 import { StatusBadge } from '../../shared/status-badge';
@@ -14,7 +14,7 @@ import { StatusBadge } from '../../shared/status-badge';
     <a [routerLink]="'/books/' + book.id">
       <app-book-cover [bookTitle]="book.title" [image]="book.coverId" />
       <span class="title line">{{ book.title }}</span>
-      <span class="hint line">{{ book.authors }}</span>
+      <span class="hint line">{{ authorLine(book.authors) }}</span>
       <span class="facts">
         <app-status-badge [status]="book.status" />
         <app-stars
@@ -33,4 +33,6 @@ import { StatusBadge } from '../../shared/status-badge';
 })
 export class BookRow {
   readonly entry = input.required<CatalogEntry>();
+
+  protected readonly authorLine = authorLine;
 }

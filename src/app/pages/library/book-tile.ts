@@ -1,6 +1,6 @@
 import { Component, input } from '@angular/core';
 import { RouterLink } from '@angular/router';
-import type { CatalogEntry } from '../../models/catalog/catalog-entry';
+import { authorLine, type CatalogEntry } from '../../models/catalog/catalog-entry';
 import { BookCover } from '../../shared/book-cover';
 
 @Component({
@@ -9,7 +9,11 @@ import { BookCover } from '../../shared/book-cover';
   template: `
     @let book = entry();
     <a [routerLink]="'/books/' + book.id">
-      <app-book-cover [bookTitle]="book.title" [authors]="book.authors" [image]="book.coverId" />
+      <app-book-cover
+        [bookTitle]="book.title"
+        [authors]="authorLine(book.authors)"
+        [image]="book.coverId"
+      />
       <span class="title">{{ book.title }}</span>
     </a>
   `,
@@ -39,4 +43,6 @@ import { BookCover } from '../../shared/book-cover';
 })
 export class BookTile {
   readonly entry = input.required<CatalogEntry>();
+
+  protected readonly authorLine = authorLine;
 }

@@ -51,6 +51,7 @@
       <app-filter-chips />
     </div>
   }
+  <app-export-reminder />
 </ion-header>
 
 <ion-content [scrollY]="false">

@@ -24,6 +24,7 @@ import { IconButton } from '../../shared/icon-button';
 import { SortSelect } from '../../shared/sort-select';
 import { TitleBar } from '../../shared/title-bar';
 import { Bookcase } from './bookcase';
+import { ExportReminder } from './export-reminder';
 import { FilterChips } from './filter-chips';
 
 @Component({
@@ -31,6 +32,7 @@ import { FilterChips } from './filter-chips';
   imports: [
     Bookcase,
     EmptyState,
+    ExportReminder,
     FilterChips,
     IconButton,
     IonButton,

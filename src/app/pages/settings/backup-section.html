@@ -1,5 +1,6 @@
 <h2>{{ 'backup.title' | translate }}</h2>
 <p>{{ 'backup.hint' | translate }}</p>
+<p>{{ 'backup.changingPhones' | translate }}</p>
 <p class="hint">
   @if (head()?.lastExportAt; as time) {
     {{ 'backup.lastExport' | translate: { day: language.day(time) } }}

@@ -1,14 +1,16 @@
 import { Component, inject, signal } from '@angular/core';
 import { IonButton } from '@ionic/angular/ion-button';
 import { TranslatePipe } from '@ngx-translate/core';
+import type { Counts } from '../../models/backup/backup-checker';
 import { describeFailure, type Message } from '../../models/text/problem';
 import { BackupExport } from '../../services/backup/backup-export';
-import { BackupImport, type Counts } from '../../services/backup/backup-import';
+import { BackupImport, type Replacement } from '../../services/backup/backup-import';
 import { Language } from '../../services/settings/language';
+import type { Progress } from '../../services/storage/database';
 import { LibrarySummary } from '../../services/storage/library-summary';
 import { Dialogs } from '../../shared/dialogs';
 import { Outcome } from '../../shared/outcome';
-import { type Progress, ProgressDialog } from '../../shared/progress-dialog';
+import { ProgressDialog } from '../../shared/progress-dialog';
 
 function summary({ books, collections, covers }: Counts): Message {
   return {
@@ -54,7 +56,7 @@ export class BackupSection {
     return this.run('backup.exported', () => {
       const onProgress = this.showing('backup.exporting');
       onProgress(0);
-      return this.backupExport.run(onProgress);
+      return this.backupExport.run({ onProgress, confirmSaved: () => this.confirmSaved() });
     });
   }
 
@@ -66,7 +68,7 @@ export class BackupSection {
     await this.run('backup.imported', () =>
       this.backupImport.run(file, {
         onChecking: this.showing('backup.checking'),
-        confirm: (current, incoming) => this.confirmReplacing(current, incoming),
+        confirm: (replacement) => this.confirmReplacing(replacement),
         onWriting: this.showing('backup.importing'),
       }),
     );
@@ -76,13 +78,29 @@ export class BackupSection {
     return (fraction) => this.progress.set({ label, fraction });
   }
 
-  private confirmReplacing(current: Counts, incoming: Counts): Promise<boolean> {
+  private confirmSaved(): Promise<boolean> {
+    this.progress.set(null);
+    return this.dialogs.confirm({
+      title: 'backup.savedTitle',
+      message: 'backup.savedMessage',
+      yes: 'backup.saved',
+      no: 'backup.notSaved',
+    });
+  }
+
+  private confirmReplacing({ current, incoming, exportedAt }: Replacement): Promise<boolean> {
     this.progress.set(null);
     return this.dialogs.confirm({
       title: 'backup.replaceTitle',
       message: {
         key: 'backup.replaceMessage',
-        params: { current: summary(current), incoming: summary(incoming) },
+        params: {
+          current: current ? summary(current) : { key: 'errors.cannotRead' },
+          incoming: summary(incoming),
+          backup: exportedAt
+            ? { key: 'backup.dated', params: { day: this.language.day(exportedAt) } }
+            : { key: 'backup.undated' },
+        },
       },
       yes: 'backup.replace',
       isDestructive: true,

@@ -1,20 +1,26 @@
 import { inject, Injectable } from '@angular/core';
-import type { BackupChecker } from '../../models/backup/backup-checker';
+import type { Counts } from '../../models/backup/backup-checker';
 import { BackupParser } from '../../models/backup/backup-parser';
-import { BACKUP_LIMITS } from '../../models/backup/backup-schema';
+import { emptyHead } from '../../models/storage/library-head';
 import { Problem } from '../../models/text/problem';
-import { Database } from '../storage/database';
 import { ImageResizer } from '../covers/image-resizer';
-import { emptyHead } from '../storage/tables';
-import { LibraryBuilder, type OnProgress } from '../storage/library-builder';
+import { Database, type OnProgress } from '../storage/database';
+import { LibraryBuilder } from '../storage/library-builder';
+import { LibrarySummary } from '../storage/library-summary';
+import { switchToNewLibrary } from '../storage/library-switch';
 
 const PIECE_BYTES = 2 * 2 ** 20;
 
-export type Counts = BackupChecker['counts'];
+export interface Replacement {
+  /** Null if the present library cannot be read. */
+  current: Counts | null;
+  incoming: Counts;
+  exportedAt: string | null;
+}
 
 interface ImportSteps {
   onChecking: OnProgress;
-  confirm: (current: Counts, incoming: Counts) => Promise<boolean>;
+  confirm: (replacement: Replacement) => Promise<boolean>;
   onWriting: OnProgress;
 }
 
@@ -28,22 +34,13 @@ async function readPiece(file: Blob, start: number): Promise<Uint8Array> {
 
 async function check(file: Blob, builder: LibraryBuilder, onProgress: OnProgress): Promise<void> {
   const parser = new BackupParser();
-  let problem: Problem | undefined;
   for (let start = 0; start < file.size; start += PIECE_BYTES) {
     onProgress(start / file.size);
     const items = parser.write(await readPiece(file, start));
-    if (!problem) {
-      try {
-        await builder.add(items);
-        if (start + PIECE_BYTES >= file.size) await builder.imagesStored;
-        [problem] = builder.damagedCovers.values();
-      } catch (error) {
-        if (!(error instanceof Problem)) throw error;
-        problem = error;
-      }
-    }
+    if (builder.problems.length === 0) await builder.add(items);
+    if (start + PIECE_BYTES >= file.size) await builder.imagesStored;
     // Until the format is known, a bad record may only mean another app's file or a newer version.
-    if (problem && parser.isRecognized) throw problem;
+    if (builder.problems[0] && parser.isRecognized) throw builder.problems[0];
   }
   parser.end();
   builder.checker.checkReferences();
@@ -52,26 +49,35 @@ async function check(file: Blob, builder: LibraryBuilder, onProgress: OnProgress
 @Injectable({ providedIn: 'root' })
 export class BackupImport {
   private readonly database = inject(Database);
+  private readonly summary = inject(LibrarySummary);
   private readonly images = inject(ImageResizer);
 
   /** Answers whether the library was replaced. If it throws, the library is unchanged. */
   async run(file: Blob, steps: ImportSteps): Promise<boolean> {
-    if (file.size > BACKUP_LIMITS.bytes) {
-      throw new Problem('backup.fileTooLarge', { limit: BACKUP_LIMITS.gigabytes });
-    }
-    return this.database.replace(async (db, id) => {
+    const isReplaced = await switchToNewLibrary(async (db, id) => {
       const builder = new LibraryBuilder(db, this.images);
       await check(file, builder, steps.onChecking);
-      const { lastExportAt, ...current } = await this.database.read(async (old, head) => ({
-        lastExportAt: head.lastExportAt,
-        books: head.bookCount,
-        collections: await old.collections.count(),
-        covers: await old.covers.count(),
-      }));
-      if (!(await steps.confirm(current, builder.checker.counts))) return false;
+      const { counts: incoming, exportedAt } = builder.checker;
+      const current = await this.countCurrent();
+      if (!(await steps.confirm({ current, incoming, exportedAt }))) return false;
       steps.onWriting(0);
+      const lastExportAt = this.summary.head()?.lastExportAt ?? null;
       await builder.finish({ ...emptyHead(id), lastExportAt }, steps.onWriting);
       return true;
     });
+    if (isReplaced) await this.database.followSwitch();
+    return isReplaced;
+  }
+
+  /** An import is the way out of a library that does not open, so it must not depend on it. */
+  private async countCurrent(): Promise<Counts | null> {
+    if (this.summary.failure()) return null;
+    return this.database
+      .read(async (db) => ({
+        books: this.summary.bookCount(),
+        collections: await db.collections.count(),
+        covers: await db.covers.count(),
+      }))
+      .catch(() => null);
   }
 }

@@ -32,11 +32,10 @@ export function downloadTarget(fileName: string): ExportTarget {
       const piece = new Blob([text]);
       pieces.push(piece);
       size += piece.size;
-      if (size > IN_MEMORY_BYTES) {
+      if (size > IN_MEMORY_BYTES && navigator.storage) {
         spill ??= await openSpillFile();
         await spill.stream.write(new Blob(pieces.splice(0)));
       }
-      return piece.size;
     },
     async deliver() {
       await spill?.stream.close();
@@ -51,14 +50,14 @@ export function downloadTarget(fileName: string): ExportTarget {
         URL.revokeObjectURL(href);
         spill?.remove().catch(console.warn);
       }, DOWNLOAD_GRACE_MS);
-      return true;
+      return 'taken';
     },
   };
 }
 
 export async function deleteSpillFiles(): Promise<void> {
   await navigator.storage
-    .getDirectory()
+    ?.getDirectory()
     .then((root) => root.removeEntry(FOLDER, { recursive: true }))
     // Usually there are none, and a private window has no such files at all.
     .catch(() => undefined);

@@ -17,14 +17,14 @@ function shareSheet(fileName: string): ExportTarget {
     async append(text) {
       await (isCreated ? cache.appendText(path, text) : cache.create(path, text, Encoding.UTF8));
       isCreated = true;
-      return new Blob([text]).size;
     },
     async deliver() {
       try {
         await Share.share({ files: [await cache.uriOf(path)] });
-        return true;
+        // Android also reports success when the reader opened another app and backed out.
+        return Capacitor.getPlatform() === 'android' ? 'unknown' : 'taken';
       } catch (error) {
-        if ((error as Error).message === 'Share canceled') return false;
+        if ((error as Error).message === 'Share canceled') return 'refused';
         throw new Problem('backup.shareFailed');
       }
     },

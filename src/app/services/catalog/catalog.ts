@@ -5,9 +5,10 @@ import { describeFailure } from '../../models/text/problem';
 import { SORT_KEYS } from '../../models/settings/settings';
 import type { CatalogEntry } from '../../models/catalog/catalog-entry';
 import { CatalogIndex } from '../../models/catalog/catalog-index';
+import type { Head } from '../../models/storage/library-head';
 import { Database } from '../storage/database';
 import { Language } from '../settings/language';
-import { entriesIn, type Head, ONLY_ROW, type Pack, packsChangedSince } from '../storage/tables';
+import { arePacksExact, entriesIn, ONLY_ROW } from '../storage/tables';
 import { LibrarySummary } from '../storage/library-summary';
 import { Preferences } from '../settings/preferences';
 
@@ -95,18 +96,24 @@ export class Catalog {
 
   private async readChangedPacks(): Promise<void> {
     const known = this.loadedHead();
-    const [head, ids] = await this.database.read(async (db, current) => {
-      const since = known?.id === current.id ? known.revision : -1;
-      return [current, await packsChangedSince(db, since)] as const;
+    const [head, ids, liveIds] = await this.database.read(async (db, current) => {
+      const isExact = await arePacksExact(db);
+      const since = isExact && known?.id === current.id ? known.revision : -1;
+      return [
+        current,
+        await db.packs.where('revision').above(since).primaryKeys(),
+        isExact ? null : new Set(await db.books.toCollection().primaryKeys()),
+      ] as const;
     });
     if (known?.id !== head.id) this.forget();
-    else if (known.revision === head.revision) return;
+    else if (known.revision === head.revision && !liveIds) return;
 
     const removed: CatalogEntry[] = [];
     const added: CatalogEntry[] = [];
     for (const batch of batches(ids, PACKS_PER_READ)) {
       for (const pack of await this.database.read((db) => db.packs.bulkGet(batch))) {
-        if (pack) this.takeIn(pack, removed, added);
+        const entries = entriesIn(pack).filter(({ id }) => liveIds?.has(id) ?? true);
+        if (pack) this.takeIn(pack.number, entries, removed, added);
       }
     }
     if (!this.loadedIndex() || ids.length > 0) {
@@ -119,15 +126,20 @@ export class Catalog {
   }
 
   /** Notes how a pack differs from what is in memory. */
-  private takeIn(pack: Pack, removed: CatalogEntry[], added: CatalogEntry[]): void {
-    const before = new Map(this.entriesByPack.get(pack.id)?.map((entry) => [entry.id, entry]));
-    const after = entriesIn(pack).map((entry) => {
+  private takeIn(
+    pack: number,
+    entries: CatalogEntry[],
+    removed: CatalogEntry[],
+    added: CatalogEntry[],
+  ): void {
+    const before = new Map(this.entriesByPack.get(pack)?.map((entry) => [entry.id, entry]));
+    const after = entries.map((entry) => {
       const old = before.size > 0 ? before.get(entry.id) : undefined;
       if (old?.revision === entry.revision && before.delete(entry.id)) return old;
       added.push(entry);
       return entry;
     });
     removed.push(...before.values());
-    this.entriesByPack.set(pack.id, after);
+    this.entriesByPack.set(pack, after);
   }
 }

@@ -1,3 +1,4 @@
+import { imageSize } from 'image-size';
 import {
   COVER_LIMITS,
   type CoverKind,
@@ -26,6 +27,11 @@ async function encode(image: ImageBitmap, { width, height }: Size): Promise<Arra
   return jpeg.arrayBuffer();
 }
 
+/** From the header alone: a small file can unfold into gigabytes of pixels. */
+function declaredSize(bytes: ArrayBuffer): Size {
+  return imageSize(new Uint8Array(bytes));
+}
+
 /** Decodes the image upright, and frees its pixels afterwards. */
 async function withPixels<T>(file: Blob, work: (image: ImageBitmap) => Promise<T>): Promise<T> {
   const image = await createImageBitmap(file);
@@ -39,6 +45,10 @@ async function withPixels<T>(file: Blob, work: (image: ImageBitmap) => Promise<T
 export async function encodeCover(file: Blob, kind: CoverKind): Promise<NewCover> {
   if (file.size > COVER_LIMITS.sourceMegabytes * 1e6) {
     throw new Problem('covers.tooLarge', { limit: COVER_LIMITS.sourceMegabytes });
+  }
+  const { width, height } = declaredSize(await file.arrayBuffer());
+  if (width * height > COVER_LIMITS.sourceMegapixels * 1e6) {
+    throw new Problem('covers.tooManyPixels', { limit: COVER_LIMITS.sourceMegapixels });
   }
   return withPixels(file, async (image) => {
     const size = storedSize(image);
@@ -54,10 +64,11 @@ export async function encodeCover(file: Blob, kind: CoverKind): Promise<NewCover
 export async function encodeThumbnail(jpeg: ArrayBuffer): Promise<ArrayBuffer> {
   const [first, second] = new Uint8Array(jpeg);
   if (first !== 0xff || second !== 0xd8) throw new Problem('covers.unreadable');
+  const { width, height } = declaredSize(jpeg);
+  if (Math.max(width, height) > COVER_LIMITS.longSide) {
+    throw new Problem('invalid.tooLarge', { limit: COVER_LIMITS.longSide });
+  }
   return withPixels(new Blob([jpeg]), async (image) => {
-    if (Math.max(image.width, image.height) > COVER_LIMITS.longSide) {
-      throw new Problem('invalid.tooLarge', { limit: COVER_LIMITS.longSide });
-    }
     const size = thumbnailSize(image);
     return size.width === image.width ? jpeg : encode(image, size);
   });

@@ -1,5 +1,6 @@
 import { inject, Injectable } from '@angular/core';
 import { App } from '@capacitor/app';
+import { SystemBars, SystemBarsStyle } from '@capacitor/core';
 import { StatusBar, Style } from '@capacitor/status-bar';
 import { Platform } from '@ionic/angular/platform';
 import { auditTime, concatMap, fromEvent, merge, startWith, Subject } from 'rxjs';
@@ -24,10 +25,11 @@ export class Phone {
   private hasWarned = false;
 
   start(): void {
-    const pauses = new Subject<void>();
-    void App.addListener('pause', () => pauses.next());
-    merge(this.database.changes$.pipe(auditTime(COPY_DELAY_MS)), pauses)
-      .pipe(concatMap(() => this.updateCopy()))
+    const pauses = new Subject<'pause'>();
+    void App.addListener('pause', () => pauses.next('pause'));
+    const changes = this.database.changes$.pipe(auditTime(COPY_DELAY_MS));
+    merge(changes, pauses)
+      .pipe(concatMap((cause) => this.updateCopy(cause === 'pause')))
       .subscribe();
 
     // Ionic ignores further presses while a handler's promise is open, as it is under a dialog.
@@ -38,14 +40,15 @@ export class Phone {
     const dark = matchMedia('(prefers-color-scheme: dark)');
     fromEvent(dark, 'change')
       .pipe(startWith(null))
-      .subscribe(() => void this.tintStatusBar(dark.matches).catch(console.warn));
+      .subscribe(() => void this.tintBars(dark.matches).catch(console.warn));
   }
 
-  private async updateCopy(): Promise<void> {
+  private async updateCopy(isThorough: boolean): Promise<void> {
     try {
-      await this.safetyCopy.update();
+      await this.safetyCopy.update(isThorough);
       this.hasWarned = false;
     } catch (error) {
+      console.warn(error);
       // An import or restore that cuts an update short is followed by an update of its own.
       const isCutShort = error instanceof Problem && error.key === 'backup.changedMeanwhile';
       if (isCutShort || this.hasWarned) return;
@@ -54,7 +57,8 @@ export class Phone {
     }
   }
 
-  private async tintStatusBar(isDark: boolean): Promise<void> {
+  private async tintBars(isDark: boolean): Promise<void> {
+    await SystemBars.setStyle({ style: isDark ? SystemBarsStyle.Dark : SystemBarsStyle.Light });
     await StatusBar.setStyle({ style: isDark ? Style.Dark : Style.Light });
     // For Android before 15. Elsewhere the page's own paper shows through the bar.
     const color = getComputedStyle(document.documentElement).getPropertyValue('--paper').trim();

@@ -12,9 +12,15 @@ function fail(cause: unknown): never {
 export class PrivateFiles {
   constructor(private readonly directory: Directory) {}
 
-  /** The names in a folder; a missing folder is made. */
+  /** The files in a folder, but for those that a power cut left empty. A missing folder is made. */
   async list(folder: string): Promise<string[]> {
-    return (await this.entries(folder)).map(({ name }) => name);
+    const entries = await this.entries(folder);
+    return entries.filter(({ type, size }) => type === 'file' && size > 0).map(({ name }) => name);
+  }
+
+  async folders(folder: string): Promise<string[]> {
+    const entries = await this.entries(folder);
+    return entries.filter(({ type }) => type === 'directory').map(({ name }) => name);
   }
 
   /** Without an encoding, data is base64. */
@@ -25,14 +31,19 @@ export class PrivateFiles {
     return data as string;
   }
 
-  /** Creates a file that gets its name only once it is whole. */
+  /** Creates or replaces a file, which gets its name only once it is whole. */
   async create(path: string, data: string, encoding?: Encoding): Promise<void> {
     const { directory } = this;
     const from = path + UNFINISHED;
     await Filesystem.writeFile({ path: from, data, directory, encoding, recursive: true }).catch(
       fail,
     );
-    await Filesystem.rename({ from, to: path, directory, toDirectory: directory }).catch(fail);
+    const rename = (): Promise<void> =>
+      Filesystem.rename({ from, to: path, directory, toDirectory: directory });
+    // Not every system renames over a file that is there.
+    await rename()
+      .catch(() => Filesystem.deleteFile({ path, directory }).then(rename))
+      .catch(fail);
   }
 
   async appendText(path: string, data: string): Promise<void> {
@@ -44,17 +55,18 @@ export class PrivateFiles {
     return (await Filesystem.getUri({ path, directory: this.directory }).catch(fail)).uri;
   }
 
+  async deleteFolder(path: string): Promise<void> {
+    await Filesystem.rmdir({ path, directory: this.directory, recursive: true }).catch(fail);
+  }
+
   /** Deletes every file and folder in a folder, but for the names to keep. */
   async prune(folder: string, keep: ReadonlySet<string> = new Set()): Promise<void> {
     const { directory } = this;
     for (const { name, type } of await this.entries(folder)) {
       if (keep.has(name)) continue;
       const path = `${folder}/${name}`;
-      await (
-        type === 'directory'
-          ? Filesystem.rmdir({ path, directory, recursive: true })
-          : Filesystem.deleteFile({ path, directory })
-      ).catch(fail);
+      if (type === 'directory') await this.deleteFolder(path);
+      else await Filesystem.deleteFile({ path, directory }).catch(fail);
     }
   }
 

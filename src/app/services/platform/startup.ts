@@ -13,21 +13,25 @@ import {
   timer,
 } from 'rxjs';
 import { Language } from '../settings/language';
+import { Database } from '../storage/database';
 import { deleteUnusedLibraries } from '../storage/registry';
 import { LibrarySummary } from '../storage/library-summary';
 
 /** What is not needed at once waits until the first screen has had the device to itself. */
 const SETTLE_MS = 1500;
+const PATIENCE_MS = 8000;
 
 @Injectable({ providedIn: 'root' })
 export class Startup implements PreloadingStrategy {
   private readonly injector = inject(Injector);
+  private readonly database = inject(Database);
   private readonly summary = inject(LibrarySummary);
   private readonly language = inject(Language);
 
-  /** Resolves when the first screen can be drawn in the reader's language. */
+  /** Resolves when the first screen can be drawn in the reader's language, or a slow start must show. */
   async run(): Promise<void> {
-    await this.summary.refresh();
+    await Promise.race([this.summary.refresh(), new Promise((go) => setTimeout(go, SETTLE_MS))]);
+    setTimeout(() => this.reportIfStuck(), PATIENCE_MS);
     await this.language.apply();
     if (Capacitor.isNativePlatform()) {
       void import('./phone').then(({ Phone }) => this.injector.get(Phone).start());
@@ -35,9 +39,14 @@ export class Startup implements PreloadingStrategy {
       navigator.serviceWorker?.register('offline-worker.js').catch(console.warn);
     }
     setTimeout(() => {
-      navigator.storage.persist().catch(console.warn);
+      navigator.storage?.persist().catch(console.warn);
       deleteUnusedLibraries().catch(console.warn);
     }, SETTLE_MS);
+  }
+
+  private reportIfStuck(): void {
+    if (this.summary.head() || this.summary.failure() || this.database.preparation()) return;
+    this.summary.failure.set({ key: 'errors.busy' });
   }
 
   /** Loads the other screens once the Library has settled or is left, so that they open at once. */

@@ -1,61 +1,96 @@
 import { Directory, Encoding } from '@capacitor/filesystem';
 import type { BookRecord } from '../../models/book/book';
-import type { Collection } from '../../models/book/collection';
-import type { Head } from '../storage/tables';
+import type { Head } from '../../models/storage/library-head';
+import { FORMAT_VERSION } from '../../models/storage/migrations';
+import type { ListKind } from '../../models/storage/record-kinds';
 import { PrivateFiles } from '../platform/private-files';
 
-// safety-copy/<copyId>/head/<n>.json        settings, collections, and how far the copy has come
-// safety-copy/<copyId>/<pack>/<n>.json      the books of one pack
-// safety-copy/<copyId>/<pack>/<coverId>.jpg their images
+// <root>/<copyId>/head/<revision>.json    settings, short lists, and which packs make the copy whole
+// <root>/<copyId>/<pack>/<revision>.json  the books of one pack
+// <root>/<copyId>/<pack>/<coverId>.jpg    their images
 
-export const COPY_ROOT = 'safety-copy';
 export const HEAD_FOLDER = 'head';
 
-export interface CopyHead extends Head {
-  version: 1;
+export interface CopyHead extends Head, Partial<Record<ListKind, object[]>> {
+  version: number;
   savedAt: string;
-  collections: Collection[];
+  /** The revision of each pack, by its number. Version 1 has none. */
+  packs?: Record<string, number>;
+  /** The folders of the copies that this one takes over from. */
+  replaces?: string[];
 }
 
-export type CopyPack = BookRecord[];
-
-export const copyFiles = new PrivateFiles(Directory.LibraryNoCloud);
-
-export function folderOf(copyId: string, part: number | string): string {
-  return `${COPY_ROOT}/${copyId}/${part}`;
+export interface CopyPack {
+  version: number;
+  records: BookRecord[];
 }
+
+/** iOS takes this folder into the phone's own backup. */
+const HOME = { files: new PrivateFiles(Directory.Library), root: 'library-copy' };
+const VERSION_1_HOME = { files: new PrivateFiles(Directory.LibraryNoCloud), root: 'safety-copy' };
 
 export function imageName(coverId: string): string {
   return `${coverId}.jpg`;
 }
 
-async function recordNumbers(folder: string): Promise<number[]> {
-  const names = (await copyFiles.list(folder)).filter((name) => /^\d+\.json$/.test(name));
-  return names.map((name) => parseInt(name)).sort((a, b) => b - a);
+export function recordsName(revision: number): string {
+  return `${revision}.json`;
 }
 
-/** The newest records of a folder that are whole. Undefined if it has none, null if all are damaged. */
-export async function readRecords<T>(folder: string): Promise<T | null | undefined> {
-  const numbers = await recordNumbers(folder);
-  for (const number of numbers) {
-    const json = await copyFiles.read(`${folder}/${number}.json`, Encoding.UTF8);
-    try {
-      return JSON.parse(json) as T;
-    } catch (error) {
-      console.warn(error);
-    }
+/** The files of one safety copy. */
+export class CopyFolder {
+  readonly files: PrivateFiles;
+  readonly path: string;
+  /** How often a file was read, and how often that failed. */
+  readonly reads = { tried: 0, failed: 0 };
+  highestRevision = 0;
+
+  constructor(
+    readonly copyId: string,
+    home = HOME,
+  ) {
+    this.files = home.files;
+    this.path = `${home.root}/${copyId}`;
   }
-  return numbers.length > 0 ? null : undefined;
+
+  /** The newest records of a part that can be read, if any. */
+  async readRecords<T>(part: string): Promise<{ revision: number; content: T } | undefined> {
+    const names = await this.files.list(`${this.path}/${part}`);
+    const revisions = names.filter((name) => /^\d+\.json$/.test(name)).map(parseFloat);
+    this.highestRevision = Math.max(this.highestRevision, ...revisions);
+    for (const revision of revisions.sort((a, b) => b - a)) {
+      const json = await this.read(part, recordsName(revision), Encoding.UTF8);
+      try {
+        return { revision, content: JSON.parse(json) as T };
+      } catch (error) {
+        console.warn(error);
+      }
+    }
+    return undefined;
+  }
+
+  async readHead(): Promise<CopyHead | undefined> {
+    return (await this.readRecords<CopyHead>(HEAD_FOLDER))?.content ?? undefined;
+  }
+
+  /** Empty if the file is missing or cannot be read. */
+  read(part: string, name: string, encoding?: Encoding): Promise<string> {
+    this.reads.tried++;
+    return this.files.read(`${this.path}/${part}/${name}`, encoding).catch(() => {
+      this.reads.failed++;
+      return '';
+    });
+  }
 }
 
-/** The old records, and the images that only they name, go once the new ones are whole. */
-export async function writeRecords(
-  folder: string,
-  records: CopyHead | CopyPack,
-  imageNames: string[] = [],
-): Promise<void> {
-  const [newest = 0] = await recordNumbers(folder);
-  const name = `${newest + 1}.json`;
-  await copyFiles.create(`${folder}/${name}`, JSON.stringify(records), Encoding.UTF8);
-  await copyFiles.prune(folder, new Set([name, ...imageNames]));
+export function isNewer(file: { version: number } | undefined): boolean {
+  return Number(file?.version) > FORMAT_VERSION;
+}
+
+export async function allCopies(): Promise<CopyFolder[]> {
+  const copies: CopyFolder[] = [];
+  for (const home of [HOME, VERSION_1_HOME]) {
+    for (const id of await home.files.folders(home.root)) copies.push(new CopyFolder(id, home));
+  }
+  return copies;
 }

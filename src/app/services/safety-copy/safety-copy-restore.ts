@@ -1,99 +1,154 @@
 import type { Injector } from '@angular/core';
 import type { BackupItem } from '../../models/backup/backup-schema';
+import type { BookRecord } from '../../models/book/book';
 import { batches } from '../../models/storage/batches';
+import { emptyHead } from '../../models/storage/library-head';
+import { LIST_KINDS } from '../../models/storage/record-kinds';
+import { salvageBook } from '../../models/storage/salvage';
+import { Problem } from '../../models/text/problem';
 import { ImageResizer } from '../covers/image-resizer';
-import { emptyHead } from '../storage/tables';
-import { buildLibrary } from '../storage/registry';
+import type { OnProgress } from '../storage/database';
 import { LibraryBuilder } from '../storage/library-builder';
+import { switchToNewLibrary } from '../storage/library-switch';
+import { Notices } from '../text/notices';
 import {
-  COPY_ROOT,
-  copyFiles,
+  allCopies,
+  type CopyFolder,
   type CopyHead,
   type CopyPack,
-  folderOf,
   HEAD_FOLDER,
   imageName,
-  readRecords,
+  isNewer,
 } from './safety-copy-files';
 
 const COVERS_AT_ONCE = 8;
 
-interface Restored {
-  books: number;
-  /** False if a file of the copy was damaged, and what it held is missing. */
-  isWhole: boolean;
-}
-
 interface Copy {
-  copyId: string;
-  head?: CopyHead | null;
-  parts: string[];
+  folder: CopyFolder;
+  head: CopyHead | undefined;
+  packs: string[];
 }
 
-/** The newest finished copy. Failing that, an unfinished one is better than none. */
-async function chooseCopy(): Promise<Copy | undefined> {
-  const copies = await Promise.all(
-    (await copyFiles.list(COPY_ROOT)).map(async (copyId) => ({
-      copyId,
-      head: await readRecords<CopyHead>(folderOf(copyId, HEAD_FOLDER)),
-      parts: (await copyFiles.list(`${COPY_ROOT}/${copyId}`)).filter(
-        (part) => part !== HEAD_FOLDER,
-      ),
-    })),
-  );
-  return copies
-    .filter(({ head, parts }) => head ?? parts.length > 0)
-    .sort((a, b) => (b.head?.savedAt ?? '').localeCompare(a.head?.savedAt ?? ''))[0];
+/** One without a head counts as just begun, unless another says that it replaces it. */
+async function copiesNewestFirst(): Promise<Copy[]> {
+  const copies: Copy[] = [];
+  for (const folder of await allCopies()) {
+    const packs = (await folder.files.folders(folder.path)).filter((part) => part !== HEAD_FOLDER);
+    copies.push({ folder, head: await folder.readHead(), packs });
+  }
+  const replaced = new Set(copies.flatMap(({ head }) => head?.replaces ?? []));
+  const rank = ({ folder, head }: Copy): string =>
+    `${Number(!replaced.has(folder.path))}${head?.savedAt ?? '9'}`;
+  return copies.sort((a, b) => (rank(a) < rank(b) ? 1 : -1));
 }
 
-async function addPack(builder: LibraryBuilder, folder: string, records: CopyPack): Promise<void> {
+function listOf<T>(list: T[] | undefined): T[] {
+  return Array.isArray(list) ? list.filter(Boolean) : [];
+}
+
+/** Adds the books that the builder lacks. Answers whether they all were sound. */
+async function addBooks(
+  builder: LibraryBuilder,
+  readImage: (coverId: string) => Promise<string>,
+  stored: BookRecord[],
+): Promise<boolean> {
+  const records = stored
+    .map((record) => ({ ...record, ...salvageBook(record.book) }))
+    .filter(({ book }) => !builder.checker.has('books', book.id));
   await builder.add(
     records.flatMap(({ book, collectionIds }): BackupItem[] => [
       { key: 'books', value: book },
-      ...collectionIds.map((collectionId): BackupItem => ({
+      ...listOf(collectionIds).map((collectionId): BackupItem => ({
         key: 'bookCollections',
         value: { bookId: book.id, collectionId },
       })),
     ]),
   );
-  const present = new Set(await copyFiles.list(folder));
-  for (const covers of batches(
-    records.flatMap((record) => record.covers),
-    COVERS_AT_ONCE,
-  )) {
-    const items = covers.map(async (cover): Promise<BackupItem> => {
-      const name = imageName(cover.id);
-      const jpeg = present.has(name) ? await copyFiles.read(`${folder}/${name}`) : '';
-      return { key: 'covers', value: { ...cover, jpeg } };
-    });
+  const covers = records.flatMap((record) => listOf(record.covers));
+  for (const batch of batches(covers, COVERS_AT_ONCE)) {
+    const items = batch.map(async (cover): Promise<BackupItem> => ({
+      key: 'covers',
+      value: { ...cover, jpeg: await readImage(cover.id) },
+    }));
     await builder.add(await Promise.all(items));
   }
+  return records.every(({ isWhole }) => isWhole);
 }
 
-/** Makes the safety copy the reader's library. Null if there is no copy. */
-export async function restoreSafetyCopy(injector: Injector): Promise<Restored | null> {
-  const copy = await chooseCopy();
-  if (!copy) return null;
-  const { copyId, head, parts } = copy;
-  const restored = { books: 0, isWhole: Boolean(head) };
-  await buildLibrary(async (db, id) => {
+/** Adds what can be read of a copy. Answers whether that is all of it. */
+async function addCopy(
+  builder: LibraryBuilder,
+  copy: Copy,
+  onProgress: OnProgress,
+): Promise<boolean> {
+  const { folder, head, packs } = copy;
+  await builder.add(
+    LIST_KINDS.flatMap((key) => listOf(head?.[key]).map((value) => ({ key, value }))),
+  );
+  let isWhole = head !== undefined && Object.keys(head.packs ?? {}).every((n) => packs.includes(n));
+  for (const [index, pack] of packs.entries()) {
+    onProgress(index / packs.length);
+    const file = await folder.readRecords<CopyPack | BookRecord[]>(pack).catch(() => undefined);
+    // Version 1 stored the bare list.
+    const content = Array.isArray(file?.content)
+      ? { version: 1, records: file.content }
+      : file?.content;
+    if (isNewer(content)) throw new Problem('errors.newerLibrary');
+    const readImage = (id: string): Promise<string> => folder.read(pack, imageName(id));
+    const isSound = await addBooks(builder, readImage, listOf(content?.records));
+    const isCurrent = !head?.packs || head.packs[pack] === file?.revision;
+    isWhole &&= isSound && isCurrent && Array.isArray(content?.records);
+  }
+  await builder.imagesStored;
+  // Version 1 named no packs, but its count shows a missing one.
+  const hasAllBooks = head?.packs !== undefined || head?.bookCount === builder.checker.counts.books;
+  return isWhole && hasAllBooks && builder.problems.length === 0;
+}
+
+/**
+ * Makes the safety copy the reader's library, and says so. If the newest copy is not whole, the
+ * copies that it was to replace add the books that it lacks. Answers false if there is no copy.
+ */
+export async function restoreSafetyCopy(
+  injector: Injector,
+  onProgress: OnProgress,
+): Promise<boolean> {
+  const copies = await copiesNewestFirst();
+  const [newest, ...older] = copies;
+  if (!newest || !copies.some(({ head, packs }) => head ?? packs.length > 0)) return false;
+  if (isNewer(newest.head)) throw new Problem('errors.newerLibrary');
+
+  let [key, count] = ['safetyCopy.restored', 0];
+  await switchToNewLibrary(async (db, id) => {
     const builder = new LibraryBuilder(db, injector.get(ImageResizer));
-    if (head) {
-      await builder.add([
-        { key: 'settings', value: head.settings },
-        ...head.collections.map((value): BackupItem => ({ key: 'collections', value })),
-      ]);
+    const { head } = copies.find((copy) => copy.head && !isNewer(copy.head)) ?? {};
+    if (head) await builder.add([{ key: 'settings', value: head.settings }]);
+    if (!(await addCopy(builder, newest, onProgress))) {
+      key = 'safetyCopy.restoredInPart';
+      for (const copy of older.filter((other) => !isNewer(other.head))) {
+        const before = builder.checker.counts.books;
+        await addCopy(builder, copy, onProgress);
+        const isOtherLibrary = copy.folder.copyId !== newest.folder.copyId;
+        if (isOtherLibrary && builder.checker.counts.books > before)
+          key = 'safetyCopy.restoredMixed';
+      }
     }
-    for (const part of parts) {
-      const records = await readRecords<CopyPack>(folderOf(copyId, part));
-      if (records) await addPack(builder, folderOf(copyId, part), records);
-      if (records === null) restored.isWhole = false;
+    // If no file at all can be read, the phone is at fault and not the copy, which must stay.
+    const reads = copies.map(({ folder }) => folder.reads).filter(({ tried }) => tried > 0);
+    if (reads.length > 0 && reads.every(({ tried, failed }) => failed === tried)) {
+      throw new Problem('errors.files');
     }
-    const { revision, lastExportAt } = head ?? emptyHead(id);
-    await builder.finish({ ...emptyHead(id), copyId, revision, lastExportAt });
-    restored.books = builder.checker.counts.books;
-    restored.isWhole &&= builder.damagedCovers.size === 0;
+    count = builder.checker.counts.books;
+    await builder.finish({
+      ...emptyHead(id),
+      copyId: newest.folder.copyId,
+      // Above every file's, so that the copy takes each pack anew.
+      revision: Math.max(...copies.map(({ folder }) => folder.highestRevision)) + 1,
+      lastExportAt: head?.lastExportAt ?? null,
+      unexportedChanges: head?.unexportedChanges ?? count,
+    });
     return true;
   });
-  return restored;
+  injector.get(Notices).current.set({ key, params: { count } });
+  return true;
 }

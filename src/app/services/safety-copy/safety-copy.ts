@@ -1,76 +1,130 @@
 import { inject, Injectable } from '@angular/core';
+import { Encoding } from '@capacitor/filesystem';
+import type { BookRecord } from '../../models/book/book';
+import { packOf } from '../../models/catalog/catalog-entry';
+import type { Head } from '../../models/storage/library-head';
+import { FORMAT_VERSION } from '../../models/storage/migrations';
+import { LIST_KINDS } from '../../models/storage/record-kinds';
 import { Problem } from '../../models/text/problem';
 import { toBase64 } from '../platform/base64';
 import { Database } from '../storage/database';
+import { coversOf, entriesIn, type LibraryDb } from '../storage/tables';
 import {
-  coversOf,
-  entriesIn,
-  type Head,
-  type LibraryDb,
-  packsChangedSince,
-} from '../storage/tables';
-import {
-  COPY_ROOT,
-  copyFiles,
+  allCopies,
+  CopyFolder,
   type CopyHead,
   type CopyPack,
-  folderOf,
   HEAD_FOLDER,
   imageName,
-  readRecords,
-  writeRecords,
+  isNewer,
+  recordsName,
 } from './safety-copy-files';
 
-async function readPack(db: LibraryDb, packId: number): Promise<CopyPack> {
-  const entries = entriesIn(await db.packs.get(packId));
+type Snapshot = CopyHead & Required<Pick<CopyHead, 'packs'>>;
+
+async function readSnapshot(db: LibraryDb, head: Head): Promise<Snapshot> {
+  const savedAt = new Date().toISOString();
+  const snapshot: Snapshot = { ...head, version: FORMAT_VERSION, savedAt, packs: {} };
+  await db.packs.orderBy('revision').eachKey((revision, { primaryKey }) => {
+    snapshot.packs[primaryKey] = revision as number;
+  });
+  for (const kind of LIST_KINDS) snapshot[kind] = await db[kind].toArray();
+  return snapshot;
+}
+
+async function readPack(db: LibraryDb, number: number): Promise<[number, BookRecord[]]> {
+  const pack = await db.packs.get(number);
+  const entries = entriesIn(pack);
   const books = await db.books.bulkGet(entries.map(({ id }) => id));
   const covers = await Promise.all(
     entries.map(({ id, coverId }) => (coverId ? coversOf(db, id) : Promise.resolve([]))),
   );
-  return entries.map(({ id, collectionIds }, index) => {
+  const records = entries.flatMap(({ collectionIds }, index) => {
     const book = books[index];
-    if (!book) throw new Error(`Book ${id} is missing.`);
-    return { book, covers: covers[index] ?? [], collectionIds };
+    return book ? { book, covers: covers[index] ?? [], collectionIds } : [];
   });
+  return [pack?.revision ?? 0, records];
+}
+
+async function imageNamesByPack(db: LibraryDb): Promise<string[][]> {
+  const names: string[][] = [];
+  for (const { id, bookId } of await db.covers.toArray()) {
+    (names[packOf(bookId)] ??= []).push(imageName(id));
+  }
+  return names;
 }
 
 /** Keeps a second copy of the library in the phone's private files, in case IndexedDB is evicted. */
 @Injectable({ providedIn: 'root' })
 export class SafetyCopy {
   private readonly database = inject(Database);
+  private copied?: Head;
 
-  /** Writes what has changed since the last update. One update must end before the next begins. */
-  async update(): Promise<void> {
-    const [head, collections] = await this.database.read(
-      async (db, current) => [current, await db.collections.toArray()] as const,
-    );
-    const headFolder = folderOf(head.copyId, HEAD_FOLDER);
-    const copied = await readRecords<CopyHead>(headFolder);
-    if (copied?.revision !== head.revision) {
-      const packIds = await this.read(head, (db) => packsChangedSince(db, copied?.revision ?? -1));
-      for (const packId of packIds) await this.copyPack(head, packId);
-      await writeRecords(headFolder, {
-        ...head,
-        version: 1,
-        savedAt: new Date().toISOString(),
-        collections,
-      });
+  /**
+   * Writes what the copy lacks. One update must end before the next begins. The first one, and a
+   * thorough one, also look at the packs that have not changed, and mend them.
+   */
+  async update(isThorough: boolean): Promise<void> {
+    const head = await this.database.read(readSnapshot);
+    const since = !isThorough && this.copied?.id === head.id ? this.copied.revision : -1;
+    if (since === head.revision) return;
+    const copy = new CopyFolder(head.copyId);
+    const others = (await allCopies()).filter(({ path }) => path !== copy.path);
+
+    // The head goes first and names every pack, so a restore can tell where an update stopped.
+    const known = await copy.readHead();
+    if (isNewer(known)) throw new Problem('errors.newerLibrary');
+    if (known?.revision !== head.revision) {
+      const replaces = others.map(({ path }) => path);
+      await this.writeRecords(copy, HEAD_FOLDER, head.revision, { ...head, replaces });
     }
-    // The copy of a replaced library goes only now that the new one's is whole.
-    await copyFiles.prune(COPY_ROOT, new Set([head.copyId]));
+
+    const images = since < 0 ? await this.read(head, imageNamesByPack) : [];
+    const newestFirst = Object.entries(head.packs).sort(([, a], [, b]) => b - a);
+    for (const [pack, revision] of newestFirst.filter(([, other]) => other > since)) {
+      const present = new Set(await copy.files.list(`${copy.path}/${pack}`));
+      const wanted = [recordsName(revision), ...(images[Number(pack)] ?? [])];
+      const isInOrder = present.size === wanted.length && wanted.every((name) => present.has(name));
+      if (!isInOrder) await this.copyPack(copy, head, pack, present);
+    }
+
+    // What the copy replaces goes only now that it is whole.
+    await copy.files.prune(copy.path, new Set([HEAD_FOLDER, ...Object.keys(head.packs)]));
+    for (const other of others) {
+      if (!isNewer(await other.readHead())) await other.files.deleteFolder(other.path);
+    }
+    this.copied = head;
   }
 
-  private async copyPack(head: Head, packId: number): Promise<void> {
-    const folder = folderOf(head.copyId, packId);
-    const records = await this.read(head, (db) => readPack(db, packId));
+  private async copyPack(
+    copy: CopyFolder,
+    head: Head,
+    pack: string,
+    present: Set<string>,
+  ): Promise<void> {
+    const [revision, records] = await this.read(head, (db) => readPack(db, Number(pack)));
     const coverIds = records.flatMap(({ covers }) => covers.map(({ id }) => id));
-    const present = new Set(await copyFiles.list(folder));
     for (const id of coverIds.filter((coverId) => !present.has(imageName(coverId)))) {
       // It may have been deleted just now; the next update then rewrites this pack.
       const image = await this.read(head, (db) => db.images.get(id));
-      if (image) await copyFiles.create(`${folder}/${imageName(id)}`, await toBase64(image.jpeg));
+      const path = `${copy.path}/${pack}/${imageName(id)}`;
+      if (image) await copy.files.create(path, await toBase64(image.jpeg));
     }
-    await writeRecords(folder, records, coverIds.map(imageName));
+    const content = { version: FORMAT_VERSION, records };
+    await this.writeRecords(copy, pack, revision, content, coverIds.map(imageName));
+  }
+
+  /** The old records, and the images that only they name, go once the new ones are whole. */
+  private async writeRecords(
+    copy: CopyFolder,
+    part: string,
+    revision: number,
+    content: CopyHead | CopyPack,
+    imageNames: string[] = [],
+  ): Promise<void> {
+    const [folder, name] = [`${copy.path}/${part}`, recordsName(revision)];
+    await copy.files.create(`${folder}/${name}`, JSON.stringify(content), Encoding.UTF8);
+    await copy.files.prune(folder, new Set([name, ...imageNames]));
   }
 
   private read<T>(start: Head, work: (db: LibraryDb) => Promise<T>): Promise<T> {

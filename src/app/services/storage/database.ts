@@ -1,32 +1,33 @@
-import { inject, Injectable, Injector } from '@angular/core';
-import { Capacitor } from '@capacitor/core';
+import { inject, Injectable, Injector, signal } from '@angular/core';
 import { BehaviorSubject, fromEvent, merge } from 'rxjs';
-import { Problem } from '../../models/text/problem';
-import {
-  databaseName,
-  emptyHead,
-  type Head,
-  type LibraryDb,
-  ONLY_ROW,
-  openLibraryDb,
-} from './tables';
-import { activeLibraryId, buildLibrary, deleteUnusedLibraries } from './registry';
-import { Notices } from '../text/notices';
+import type { Head } from '../../models/storage/library-head';
+import { FORMAT_VERSION } from '../../models/storage/migrations';
+import { isStorageFull, Problem } from '../../models/text/problem';
+import { activeLibraryId } from './registry';
+import { LIBRARY_PREFIX, type LibraryDb, ONLY_ROW, openLibraryDb } from './tables';
 
 /** Runs inside one transaction, so it may await nothing but Dexie. */
-type Work<T> = (db: LibraryDb, head: Head) => T | Promise<T>;
+export type Work<T> = (db: LibraryDb, head: Head) => T | Promise<T>;
+export type OnProgress = (fraction: number) => void;
+
+export interface Progress {
+  /** A translation key. */
+  label: string;
+  fraction: number;
+}
 
 /** The connection to the reader's library. */
 @Injectable({ providedIn: 'root' })
 export class Database {
   private readonly injector = inject(Injector);
-  private readonly notices = inject(Notices);
   private readonly otherWindows = new BroadcastChannel('personal-book-library');
   private readonly changes = new BehaviorSubject<void>(undefined);
   private connection?: Promise<LibraryDb>;
 
   /** Emits at once, and whenever this or another window may have changed the library. */
   readonly changes$ = this.changes.asObservable();
+  /** Long work that has to end before the library opens. */
+  readonly preparation = signal<Progress | null>(null);
 
   constructor() {
     merge(
@@ -56,24 +57,35 @@ export class Database {
     return result;
   }
 
+  /**
+   * A full storage refuses every transaction that stores anything. Then only `deleteRows` runs, and
+   * the packs are marked, by a deletion too, for a later write to bring up to date.
+   */
+  async erase(deleteRows: Work<unknown>, followUp?: Work<unknown>): Promise<void> {
+    try {
+      await this.write(async (db, head) => {
+        await deleteRows(db, head);
+        await followUp?.(db, head);
+      });
+    } catch (error) {
+      if (!isStorageFull(error)) throw error;
+      await this.transact('rw', async (db, head) => {
+        await deleteRows(db, head);
+        await Promise.all([db.packsAreExact.clear(), db.firstScreen.clear()]);
+      });
+      this.announce();
+    }
+  }
+
   /** For data that can be computed again, and that nobody needs to hear of. */
   writeDerived<T>(work: Work<T>): Promise<T> {
     return this.transact('rw', work);
   }
 
-  /** Replaces the whole library, or nothing, with the one that `fill` builds. */
-  async replace(fill: Parameters<typeof buildLibrary>[0]): Promise<boolean> {
-    try {
-      const isReplaced = await buildLibrary(fill);
-      if (isReplaced) {
-        await this.followRegistry();
-        this.announce();
-      }
-      return isReplaced;
-    } finally {
-      // Not awaited: a sleeping tab can hold this up. What is left is deleted at the next start.
-      deleteUnusedLibraries().catch(console.warn);
-    }
+  /** Takes every window to the library that has just become the reader's. */
+  async followSwitch(): Promise<void> {
+    await this.followRegistry();
+    this.announce();
   }
 
   private announce(): void {
@@ -86,12 +98,12 @@ export class Database {
     try {
       return await db.transaction(mode, db.tables, async () => {
         const head = await db.head.get(ONLY_ROW);
-        if (!head) throw new Error('The library has vanished.');
+        if (!head) throw new DOMException('The library has vanished.', 'InvalidStateError');
         return work(db, head);
       });
     } catch (error) {
       // A connection that broke while the app slept may still look open. The next try gets a new one.
-      if (!(error instanceof Problem)) db.close();
+      if (!(error instanceof Problem || isStorageFull(error))) db.close();
       throw error;
     }
   }
@@ -110,31 +122,25 @@ export class Database {
   private async followRegistry(): Promise<void> {
     const db = await this.connection?.catch(() => undefined);
     const id = await activeLibraryId().catch(() => undefined);
-    if (db?.name !== databaseName(id ?? '')) db?.close();
+    if (db?.name !== LIBRARY_PREFIX + id) db?.close();
   }
 
   private async open(): Promise<LibraryDb> {
     const id = await activeLibraryId();
-    const db = id === undefined ? undefined : await openLibraryDb(id);
-    if (await db?.head.get(ONLY_ROW)) return db as LibraryDb;
+    const db = id ? await openLibraryDb(id) : undefined;
+    if (db?.verno === FORMAT_VERSION) return db;
     db?.close();
-    if (!(await this.restore())) {
-      await buildLibrary((fresh, freshId) =>
-        fresh.head.put(emptyHead(freshId), ONLY_ROW).then(() => true),
-      );
+    const { openWithSchema, recoverLibrary } = await import('./library-recovery').catch(() => {
+      throw new Problem('errors.notLoaded');
+    });
+    const showing = (label: string) => (fraction: number) =>
+      this.preparation.set({ label, fraction });
+    try {
+      if (id && db) (await openWithSchema(id, showing('start.migrating'))).close();
+      else await recoverLibrary(this.injector, showing('start.restoring'));
+    } finally {
+      this.preparation.set(null);
     }
     return this.open();
-  }
-
-  /** Answers false if there is no safety copy to restore. */
-  private async restore(): Promise<boolean> {
-    if (!Capacitor.isNativePlatform()) return false;
-    const restored = await (
-      await import('../safety-copy/safety-copy-restore')
-    ).restoreSafetyCopy(this.injector);
-    if (!restored) return false;
-    const key = restored.isWhole ? 'safetyCopy.restored' : 'safetyCopy.restoredInPart';
-    this.notices.current.set({ key, params: { count: restored.books } });
-    return true;
   }
 }

@@ -1,4 +1,5 @@
-import Dexie, { type Table } from 'dexie';
+import type { Dexie, Table } from 'dexie';
+import { newConnection } from './connection';
 
 export interface CacheRow {
   key: string;
@@ -7,10 +8,7 @@ export interface CacheRow {
 }
 
 /** What belongs to this device and not to the library. No backup holds it, and no import changes it. */
-export const deviceDb = new Dexie('book-library-device', {
-  cache: 'disabled',
-  chromeTransactionDurability: 'strict',
-}) as Dexie & {
+export const deviceDb = newConnection('book-library-device') as Dexie & {
   values: Table<unknown, string>;
   cache: Table<CacheRow, string>;
 };

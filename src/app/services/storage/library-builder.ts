@@ -1,47 +1,57 @@
-import { BackupChecker, badRecord } from '../../models/backup/backup-checker';
+import { BackupChecker } from '../../models/backup/backup-checker';
 import type { BackupItem } from '../../models/backup/backup-schema';
-import { batches } from '../../models/storage/batches';
 import type { Book } from '../../models/book/book';
 import { type Cover, mainCoverOf } from '../../models/covers/cover';
-import { Problem } from '../../models/text/problem';
-import { packOf, toCatalogEntry } from '../../models/catalog/catalog-entry';
-import { fromBase64 } from '../platform/base64';
+import { batches } from '../../models/storage/batches';
+import type { Head } from '../../models/storage/library-head';
+import { LIST_KINDS, type ListKind } from '../../models/storage/record-kinds';
+import { type Message, Problem } from '../../models/text/problem';
 import type { ImageResizer } from '../covers/image-resizer';
-import { type Head, type LibraryDb, ONLY_ROW } from './tables';
+import { fromBase64 } from '../platform/base64';
+import type { OnProgress } from './database';
+import { DerivedTables } from './derived-tables';
+import type { LibraryDb } from './tables';
 
-export type OnProgress = (fraction: number) => void;
+interface EncodedCover {
+  cover: Cover;
+  base64: string;
+}
 
 const IMAGES_AT_ONCE = 16;
-const PACKS_PER_WRITE = 16;
 
 /** Builds a library from the records of a backup or safety copy, in a database not yet in use. */
 export class LibraryBuilder {
   readonly checker = new BackupChecker();
-  /** The covers whose image could not be read, by id. They are left out. */
-  readonly damagedCovers = new Map<string, Problem>();
+  /** Each bad record, which is left out. */
+  readonly problems: Problem[] = [];
   /** The last images are stored while the next records are read. */
   imagesStored = Promise.resolve();
-  /** Checked books wait in blobs, outside the JavaScript heap, until their links are known. */
-  private readonly checkedBooks: Blob[] = [];
+  private readonly damagedCoverIds = new Set<string>();
 
   constructor(
     private readonly db: LibraryDb,
     private readonly images: ImageResizer,
   ) {}
 
-  /** Throws at the first bad record. */
   async add(items: BackupItem[]): Promise<void> {
+    const { checker } = this;
     const books: Book[] = [];
-    const images: { cover: Cover; base64: string }[] = [];
+    const covers: EncodedCover[] = [];
     for (const { key, value } of items) {
-      if (key === 'books') books.push(this.checker.addBook(value));
-      else if (key === 'covers') images.push(this.checker.addCover(value));
-      else if (key === 'bookCollections') this.checker.addLink(value);
-      else if (key === 'collections') this.checker.addCollection(value);
-      else if (key === 'settings') this.checker.addSettings(value);
+      try {
+        if (key === 'books') books.push(checker.addBook(value));
+        else if (key === 'covers') covers.push(checker.addCover(value));
+        else if (key === 'bookCollections') checker.addLink(value);
+        else if (key === 'settings') checker.addSettings(value);
+        else if (key === 'exportedAt') checker.addExportTime(value);
+        else if (LIST_KINDS.includes(key as ListKind)) checker.addToList(key as ListKind, value);
+      } catch (error) {
+        if (!(error instanceof Problem)) throw error;
+        this.problems.push(error);
+      }
     }
-    if (books.length > 0) this.checkedBooks.push(new Blob([JSON.stringify(books)]));
-    for (const batch of batches(images, IMAGES_AT_ONCE)) {
+    if (books.length > 0) await this.db.incoming.add(JSON.stringify(books));
+    for (const batch of batches(covers, IMAGES_AT_ONCE)) {
       await this.imagesStored;
       this.imagesStored = this.storeImages(batch);
       // Whoever awaits it next gets the error.
@@ -49,44 +59,34 @@ export class LibraryBuilder {
     }
   }
 
-  /** Writes all that was added. The head comes last, since it marks a library as whole. */
+  /** Writes all that was added. */
   async finish(head: Head, onProgress?: OnProgress): Promise<void> {
     const { db, checker } = this;
-    const { revision } = head;
     await this.imagesStored;
-    const entriesByPack: string[][] = [];
-    for (const [index, blob] of this.checkedBooks.entries()) {
-      const books = JSON.parse(await blob.text()) as Book[];
-      await this.storeBooks(books);
-      for (const book of books) {
-        const entry = toCatalogEntry(book, this.collectionIdsOf(book), revision);
-        (entriesByPack[packOf(book.id)] ??= []).push(JSON.stringify(entry));
+    const derived = new DerivedTables({ ...head, settings: checker.settings });
+    const pieces = await db.incoming.toCollection().primaryKeys();
+    for (const [index, piece] of pieces.entries()) {
+      for (const book of await this.storeBooks(piece)) {
+        derived.add(book, this.collectionIdsOf(book));
       }
-      onProgress?.(index / this.checkedBooks.length);
+      onProgress?.(index / pieces.length);
     }
-    const packIds = Object.keys(entriesByPack).map(Number);
-    for (const ids of batches(packIds, PACKS_PER_WRITE)) {
-      await db.packs.bulkAdd(
-        ids.map((id) => ({ id, revision, json: `[${entriesByPack[id]?.join()}]` })),
-      );
-    }
-    await db.collections.bulkAdd([...checker.collections.values()]);
-    await db.head.add(
-      { ...head, bookCount: checker.counts.books, settings: checker.settings },
-      ONLY_ROW,
-    );
+    for (const [kind, records] of checker.lists)
+      await db.table(kind).bulkAdd([...records.values()]);
+    await derived.write(db);
   }
 
   private collectionIdsOf(book: Book): string[] {
     const ids = this.checker.collectionIdsByBook.get(book.id) ?? [];
-    return ids.filter((id) => this.checker.collections.has(id));
+    return ids.filter((id) => this.checker.has('collections', id));
   }
 
-  private async storeBooks(books: Book[]): Promise<void> {
+  private async storeBooks(piece: number): Promise<Book[]> {
     const { db } = this;
+    const books = JSON.parse((await db.incoming.get(piece)) as string) as Book[];
     const covers = books.flatMap((book) => {
       const all = this.checker.coversByBook.get(book.id) ?? [];
-      const whole = all.filter(({ id }) => !this.damagedCovers.has(id));
+      const whole = all.filter(({ id }) => !this.damagedCoverIds.has(id));
       book.mainCoverId = mainCoverOf(
         book.mainCoverId,
         whole.map(({ id }) => id),
@@ -96,27 +96,30 @@ export class LibraryBuilder {
     const links = books.flatMap((book) =>
       this.collectionIdsOf(book).map((collectionId) => ({ bookId: book.id, collectionId })),
     );
-    await db.transaction('rw', db.books, db.covers, db.bookCollections, () =>
+    await db.transaction('rw', db.tables, () =>
       Promise.all([
         db.books.bulkAdd(books),
         db.covers.bulkAdd(covers),
         db.bookCollections.bulkAdd(links),
+        db.incoming.delete(piece),
       ]),
     );
+    return books;
   }
 
-  private async storeImages(images: { cover: Cover; base64: string }[]): Promise<void> {
+  private async storeImages(covers: EncodedCover[]): Promise<void> {
     const { db } = this;
     const decoded = await Promise.all(
-      images.map(async ({ cover, base64 }) => {
+      covers.map(async ({ cover, base64 }) => {
         try {
           const jpeg = fromBase64(base64);
           return [{ id: cover.id, jpeg, thumbnail: await this.images.makeThumbnail(jpeg) }];
         } catch (error) {
-          const reason = error instanceof Problem ? error : { key: 'covers.unreadable' };
+          const reason: Message = error instanceof Problem ? error : { key: 'covers.unreadable' };
           // A worker that did not start says nothing about the image.
           if (reason.key === 'errors.notLoaded') throw error;
-          this.damagedCovers.set(cover.id, badRecord('covers', cover, 'jpeg', reason));
+          this.damagedCoverIds.add(cover.id);
+          this.problems.push(this.checker.badRecord('covers', cover, 'jpeg', reason));
           return [];
         }
       }),

@@ -1,8 +1,9 @@
 import { computed, inject, Injectable, signal } from '@angular/core';
 import type { Collection } from '../../models/book/collection';
+import type { Head } from '../../models/storage/library-head';
 import { describeFailure, type Message } from '../../models/text/problem';
 import { Database } from './database';
-import { collectionsInOrder, type Head } from './tables';
+import { arePacksExact, collectionsInOrder } from './tables';
 
 /** The small part of the stored library that every screen needs, kept up to date. */
 @Injectable({ providedIn: 'root' })
@@ -26,7 +27,7 @@ export class LibrarySummary {
     try {
       this.stored.set(
         await this.database.read(async (db, head) => ({
-          head,
+          head: (await arePacksExact(db)) ? head : { ...head, bookCount: await db.books.count() },
           collections: await collectionsInOrder(db),
         })),
       );

@@ -1,26 +1,17 @@
-import Dexie, { type Table } from 'dexie';
+import type { Dexie, Table } from 'dexie';
 import type { Book } from '../../models/book/book';
 import type { BookCollection, Collection } from '../../models/book/collection';
-import type { Cover } from '../../models/covers/cover';
-import { DEFAULT_SETTINGS, type Settings } from '../../models/settings/settings';
 import type { CatalogEntry } from '../../models/catalog/catalog-entry';
-
-/** The one row that describes a library. A database without it has been evicted. */
-export interface Head {
-  /** Names the database. */
-  id: string;
-  /** Names the safety copy. Unlike `id`, it survives a restore from that copy. */
-  copyId: string;
-  /** Rises with every write. */
-  revision: number;
-  bookCount: number;
-  settings: Settings;
-  lastExportAt: string | null;
-}
+import type { Cover } from '../../models/covers/cover';
+import type { Head } from '../../models/storage/library-head';
+import { FORMAT_VERSION } from '../../models/storage/migrations';
+import type { ListKind, RecordOf } from '../../models/storage/record-kinds';
+import { Problem } from '../../models/text/problem';
+import { newConnection } from './connection';
 
 /** The catalog entries of some of the books, as one JSON array. */
 export interface Pack {
-  id: number;
+  number: number;
   revision: number;
   json: string;
 }
@@ -36,66 +27,61 @@ interface StoredImage {
   jpeg: ArrayBuffer;
 }
 
-export type LibraryDb = Dexie & {
+export type LibraryDb = Dexie & { [Kind in ListKind]: Table<RecordOf<Kind>, string> } & {
   head: Table<Head, typeof ONLY_ROW>;
   books: Table<Book, string>;
   covers: Table<Cover, string>;
+  bookCollections: Table<BookCollection, [string, string]>;
   images: Table<StoredImage, string>;
   thumbnails: Table<StoredImage, string>;
-  collections: Table<Collection, string>;
-  bookCollections: Table<BookCollection, [string, string]>;
+  /** Checked books of an import, as JSON, until their links and covers are known. */
+  incoming: Table<string, number>;
   packs: Table<Pack, number>;
+  /** Its row is absent while the packs may name what a full storage let only be erased. */
+  packsAreExact: Table<true, typeof ONLY_ROW>;
   firstScreen: Table<FirstScreen, typeof ONLY_ROW>;
 };
 
 export const ONLY_ROW = 0;
+export const LIBRARY_PREFIX = 'personal-book-library-';
 
-export function databaseName(libraryId: string): string {
-  return `personal-book-library-${libraryId}`;
-}
-
-export async function openLibraryDb(libraryId: string): Promise<LibraryDb> {
+export function libraryConnection(libraryId: string): LibraryDb {
   // Opening again by itself, Dexie would put an empty database in place of a deleted one.
-  const db = new Dexie(databaseName(libraryId), {
-    autoOpen: false,
-    cache: 'disabled',
-    chromeTransactionDurability: 'strict',
-  });
-  db.version(1).stores({
-    head: '',
-    books: 'id, isbn13',
-    covers: 'id, bookId',
-    images: 'id',
-    thumbnails: 'id',
-    collections: 'id',
-    bookCollections: '[bookId+collectionId]',
-    packs: 'id, revision',
-    firstScreen: '',
-  });
+  const db = newConnection(LIBRARY_PREFIX + libraryId, { autoOpen: false });
   db.on('versionchange', () => {
     db.close();
     return false;
   });
-  return (await db.open()) as LibraryDb;
+  return db as LibraryDb;
 }
 
-export function emptyHead(id: string): Head {
-  return {
-    id,
-    copyId: id,
-    revision: 0,
-    bookCount: 0,
-    settings: DEFAULT_SETTINGS,
-    lastExportAt: null,
-  };
+/**
+ * Opens a library as it is, whatever its version: told a schema, Dexie would change a newer one to
+ * fit. Gives nothing if the library has been evicted, or was never finished.
+ */
+export async function openLibraryDb(libraryId: string): Promise<LibraryDb | undefined> {
+  const db = libraryConnection(libraryId);
+  try {
+    await db.open();
+    if (db.verno > FORMAT_VERSION) throw new Problem('errors.newerLibrary');
+    for (const table of db.tables) Object.assign(db, { [table.name]: table });
+    if (await db.head.get(ONLY_ROW)) return db;
+  } catch (error) {
+    if ((error as Error).name !== 'NoSuchDatabaseError') {
+      db.close();
+      throw error;
+    }
+  }
+  db.close();
+  return undefined;
 }
 
 export function entriesIn(pack: Pack | undefined): CatalogEntry[] {
   return pack ? (JSON.parse(pack.json) as CatalogEntry[]) : [];
 }
 
-export function packsChangedSince(db: LibraryDb, revision: number): Promise<number[]> {
-  return db.packs.where('revision').above(revision).primaryKeys();
+export async function arePacksExact(db: LibraryDb): Promise<boolean> {
+  return (await db.packsAreExact.get(ONLY_ROW)) ?? false;
 }
 
 export function collectionsInOrder(db: LibraryDb): Promise<Collection[]> {

@@ -1,0 +1,13 @@
+import type { Head } from '../storage/library-head';
+
+const MANY_CHANGES = 25;
+const QUIET_MS = 30 * 24 * 3600 * 1000;
+
+/** Many changes are in no backup, and the reader has neither exported nor waved this off lately. */
+export function isExportDue(head: Head, now: number): boolean {
+  const isRecent = (time: string | null): boolean => now - Date.parse(time ?? '') < QUIET_MS;
+  return (
+    head.unexportedChanges >= MANY_CHANGES &&
+    ![head.lastExportAt, head.reminderDismissedAt].some(isRecent)
+  );
+}

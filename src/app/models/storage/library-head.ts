@@ -1,0 +1,32 @@
+import { DEFAULT_SETTINGS, type Settings } from '../settings/settings';
+
+/** The one row that describes a library. A database without it has been evicted. */
+export interface Head {
+  /** Names the database. */
+  id: string;
+  /** Names the safety copy. Unlike `id`, it survives a restore from that copy. */
+  copyId: string;
+  builtAt: string;
+  /** Rises with every write. */
+  revision: number;
+  bookCount: number;
+  settings: Settings;
+  lastExportAt: string | null;
+  /** How often a book was saved or deleted since the last export or import. */
+  unexportedChanges: number;
+  reminderDismissedAt: string | null;
+}
+
+export function emptyHead(id: string): Head {
+  return {
+    id,
+    copyId: id,
+    builtAt: new Date().toISOString(),
+    revision: 0,
+    bookCount: 0,
+    settings: DEFAULT_SETTINGS,
+    lastExportAt: null,
+    unexportedChanges: 0,
+    reminderDismissedAt: null,
+  };
+}
