@@ -5,6 +5,15 @@ export default defineConfig({
     projects: [
       { test: { name: 'unit', include: ['src/**/*.spec.ts'], setupFiles: 'vitest.setup.ts' } },
       { test: { name: 'samples', include: ['e2e/samples/*.check.ts'] } },
+      {
+        test: {
+          name: 'webkit',
+          include: ['e2e/webkit/*.check.ts'],
+          fileParallelism: false,
+          testTimeout: 180_000,
+          hookTimeout: 60_000,
+        },
+      },
     ],
   },
 });
