@@ -16,7 +16,7 @@ import { Trail } from '../../services/platform/trail';
 import { Field } from '../../shared/field';
 import { MessagePipe } from '../../shared/message-pipe';
 import { TitleBar } from '../../shared/title-bar';
-import { EditionCard } from './edition-card';
+import { EditionCard } from '../../shared/edition-card';
 
 @Component({
   selector: 'app-add-book-page',

@@ -6,7 +6,7 @@ import { add, closeOutline } from 'ionicons/icons';
 import { Field } from '../../shared/field';
 import { IconButton } from '../../shared/icon-button';
 import { withAuthor } from './book-form';
-import { controlState } from './control-state';
+import { controlState } from '../../shared/control-state';
 
 @Component({
   selector: 'app-author-field',

@@ -5,7 +5,7 @@ import { closeOutline } from 'ionicons/icons';
 import { localDay, timeOnDay } from '../../models/book/reading-dates';
 import { Field } from '../../shared/field';
 import { IconButton } from '../../shared/icon-button';
-import { controlState } from './control-state';
+import { controlState } from '../../shared/control-state';
 
 /** Stands in for a date that is only half typed, so that the form refuses it. */
 const UNFINISHED = 'unfinished';

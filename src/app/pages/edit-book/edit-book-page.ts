@@ -31,10 +31,10 @@ import { StatusPicker } from '../../shared/status-picker';
 import { TitleBar } from '../../shared/title-bar';
 import { AuthorField } from './author-field';
 import { BookEditor } from './book-editor';
-import { CollectionPicker } from './collection-picker';
+import { CollectionPicker } from '../../shared/collection-picker';
 import { CoverEditor } from './cover-editor';
 import { DayField } from './day-field';
-import { TextField } from './text-field';
+import { TextField } from '../../shared/text-field';
 
 @Component({
   selector: 'app-edit-book-page',

@@ -1,7 +1,7 @@
 import { Component, input } from '@angular/core';
 import { type FormControl, ReactiveFormsModule } from '@angular/forms';
 import { TranslatePipe } from '@ngx-translate/core';
-import { Field } from '../../shared/field';
+import { Field } from './field';
 import { controlState } from './control-state';
 
 @Component({

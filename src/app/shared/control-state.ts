@@ -2,7 +2,7 @@ import { computed, type Signal } from '@angular/core';
 import { toObservable, toSignal } from '@angular/core/rxjs-interop';
 import type { FormControl } from '@angular/forms';
 import { switchMap } from 'rxjs';
-import type { Message } from '../../models/text/problem';
+import type { Message } from '../models/text/problem';
 
 interface ControlState<T> {
   value: T;

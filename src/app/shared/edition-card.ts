@@ -1,8 +1,8 @@
 import { Component, computed, input, output } from '@angular/core';
 import { TranslatePipe } from '@ngx-translate/core';
-import type { Edition } from '../../models/lookup/edition';
-import { authorLine } from '../../models/catalog/catalog-entry';
-import { BookCover } from '../../shared/book-cover';
+import type { Edition } from '../models/lookup/edition';
+import { authorLine } from '../models/catalog/catalog-entry';
+import { BookCover } from './book-cover';
 
 @Component({
   selector: 'app-edition-card',

@@ -2,13 +2,13 @@ import { Component, inject, input } from '@angular/core';
 import { type FormControl, ReactiveFormsModule } from '@angular/forms';
 import { TranslatePipe } from '@ngx-translate/core';
 import { add } from 'ionicons/icons';
-import { without } from '../../models/book/book-change';
-import { collectionNameKey, collectionWithKey } from '../../models/book/collection';
-import { describeFailure } from '../../models/text/problem';
-import { tidyLine } from '../../models/text/text';
-import { Collections } from '../../services/book/collections';
-import { Field } from '../../shared/field';
-import { IconButton } from '../../shared/icon-button';
+import { without } from '../models/book/book-change';
+import { collectionNameKey, collectionWithKey } from '../models/book/collection';
+import { describeFailure } from '../models/text/problem';
+import { tidyLine } from '../models/text/text';
+import { Collections } from '../services/book/collections';
+import { Field } from './field';
+import { IconButton } from './icon-button';
 import { controlState } from './control-state';
 
 @Component({
