@@ -44,7 +44,12 @@ export default defineConfig(
   {
     files: ['src/app/**/*.html'],
     extends: [angular.configs.templateRecommended, angular.configs.templateAccessibility],
-    rules: { '@angular-eslint/template/elements-content': ['error', { allowList: ['appIcon'] }] },
+    rules: {
+      '@angular-eslint/template/elements-content': [
+        'error',
+        { allowList: ['appIcon', 'appFinalX'] },
+      ],
+    },
   },
   layer(
     'models',

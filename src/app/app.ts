@@ -38,9 +38,10 @@ export class App {
   protected readonly database = inject(Database);
   protected readonly failure = inject(LibrarySummary).failure;
   protected readonly notice = inject(Notices).current;
+  /** Going forward keeps the Library beneath, as the reader left it. */
   protected readonly links = [
     { path: '/library', label: 'library.title', icon: libraryOutline, direction: 'back' },
-    { path: '/collections', label: 'collections.title', icon: albumsOutline, direction: 'root' },
-    { path: '/settings', label: 'settings.title', icon: optionsOutline, direction: 'root' },
+    { path: '/collections', label: 'collections.title', icon: albumsOutline, direction: 'forward' },
+    { path: '/settings', label: 'settings.title', icon: optionsOutline, direction: 'forward' },
   ] as const;
 }

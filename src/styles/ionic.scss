@@ -87,6 +87,22 @@ ion-alert.md {
   }
 }
 
+ion-action-sheet.ios,
+ion-action-sheet.md {
+  --background: var(--leaf);
+  --button-color: var(--ink);
+  --color: var(--ink);
+
+  .action-sheet-group .action-sheet-title {
+    font: 600 1.125rem var(--serif);
+    overflow-wrap: anywhere;
+  }
+
+  .action-sheet-group .action-sheet-destructive {
+    color: var(--danger);
+  }
+}
+
 // The title bar keeps its height, so its text grows only so far.
 ion-button.bar-action {
   flex: none;

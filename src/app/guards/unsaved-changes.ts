@@ -4,14 +4,21 @@ import { Dialogs } from '../shared/dialogs';
 
 export interface HasUnsavedChanges {
   hasUnsavedChanges(): boolean;
+  /** Ends a save that is under way, one way or the other, so that the question tells the truth. */
+  stopSaving?(): Promise<unknown>;
 }
 
-export const unsavedChanges: CanDeactivateFn<HasUnsavedChanges> = (page) =>
-  !page.hasUnsavedChanges() ||
-  inject(Dialogs).confirm({
-    title: 'edit.discardTitle',
-    message: 'edit.discardMessage',
-    yes: 'edit.discard',
-    no: 'edit.keepEditing',
-    isDestructive: true,
-  });
+export const unsavedChanges: CanDeactivateFn<HasUnsavedChanges> = async (page) => {
+  const dialogs = inject(Dialogs);
+  await page.stopSaving?.();
+  return (
+    !page.hasUnsavedChanges() ||
+    dialogs.confirm({
+      title: 'edit.discardTitle',
+      message: 'edit.discardMessage',
+      yes: 'edit.discard',
+      no: 'edit.keepEditing',
+      isDestructive: true,
+    })
+  );
+};

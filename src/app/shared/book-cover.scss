@@ -103,3 +103,15 @@ img {
     color: #2b2118;
   }
 }
+
+// A book that is only wished for does not stand on the shelf yet.
+:host(.wished) {
+  outline: 1.5px dashed var(--outline);
+  outline-offset: -1px;
+  background: var(--paper);
+  box-shadow: none;
+
+  > * {
+    opacity: 0.62;
+  }
+}

@@ -3,13 +3,18 @@ import { AlertController } from '@ionic/angular/alert-controller';
 import { describeFailure, type Message } from '../models/text/problem';
 import { Language } from '../services/settings/language';
 
+type Text = Message | string;
+
 interface Question {
-  title: Message | string;
-  message: Message | string;
+  title: Text;
+  message: Text;
   yes: string;
   no?: string;
   isDestructive?: boolean;
 }
+
+/** A button: the key of its text, and its role for Ionic. */
+type Answer = [key: string, role: string];
 
 @Injectable({ providedIn: 'root' })
 export class Dialogs {
@@ -17,40 +22,47 @@ export class Dialogs {
   private readonly language = inject(Language);
   private isAsking = false;
 
-  /** A second question while one is open, as from a double tap, is answered with no. */
   async confirm({ title, message, yes, no, isDestructive }: Question): Promise<boolean> {
-    if (this.isAsking) return false;
-    this.isAsking = true;
     const role = isDestructive ? 'destructive' : 'confirm';
-    try {
-      const alert = await this.alerts.create({
-        header: this.language.text(title),
-        message: this.language.text(message),
-        buttons: [
-          { text: this.language.text(no ?? 'actions.cancel'), role: 'cancel' },
-          { text: this.language.text(yes), role },
-        ],
-      });
-      void alert.present();
-      return (await alert.onDidDismiss()).role === role;
-    } finally {
-      this.isAsking = false;
-    }
+    const answers: Answer[] = [
+      [no ?? 'actions.cancel', 'cancel'],
+      [yes, role],
+    ];
+    return (await this.ask(title, message, answers)) === role;
+  }
+
+  /** Gives the key of the choice that the reader made, or null for none. */
+  async choose<Key extends string>(title: Text, message: Text, keys: Key[]): Promise<Key | null> {
+    const answers = keys.map((key): Answer => [key, key]);
+    const role = await this.ask(title, message, [...answers, ['actions.cancel', 'cancel']]);
+    return keys.find((key) => key === role) ?? null;
   }
 
   /** Waits for a write and tells the reader if it fails. Answers whether it worked. */
-  async attempt(write: Promise<unknown>): Promise<boolean> {
+  async attempt(write: Promise<unknown>, title = 'errors.notSaved'): Promise<boolean> {
     try {
       await write;
       return true;
     } catch (error) {
-      const alert = await this.alerts.create({
-        header: this.language.text('errors.notSaved'),
-        message: this.language.text(describeFailure(error)),
-        buttons: [this.language.text('actions.ok')],
-      });
-      void alert.present();
+      void this.show(title, describeFailure(error), [['actions.ok', 'cancel']]);
       return false;
     }
+  }
+
+  /** A second question while one is open, as from a held key, goes unanswered. */
+  private async ask(title: Text, message: Text, answers: Answer[]): Promise<string | undefined> {
+    if (this.isAsking) return undefined;
+    this.isAsking = true;
+    return this.show(title, message, answers).finally(() => (this.isAsking = false));
+  }
+
+  private async show(title: Text, message: Text, answers: Answer[]): Promise<string | undefined> {
+    const alert = await this.alerts.create({
+      header: this.language.text(title),
+      message: this.language.text(message),
+      buttons: answers.map(([key, role]) => ({ text: this.language.text(key), role })),
+    });
+    void alert.present();
+    return (await alert.onDidDismiss()).role;
   }
 }

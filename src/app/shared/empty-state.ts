@@ -49,7 +49,7 @@ import { Component, input } from '@angular/core';
       display: grid;
       margin-top: 8px;
     }
-    @media (max-height: 30em) {
+    @media (max-height: 38em) {
       svg {
         display: none;
       }

@@ -1,4 +1,4 @@
-import { Component, inject, input, output } from '@angular/core';
+import { Component, inject, input } from '@angular/core';
 import { IonToggle } from '@ionic/angular/ion-toggle';
 import { TranslatePipe } from '@ngx-translate/core';
 import { Dialogs } from './dialogs';
@@ -17,7 +17,7 @@ import { Dialogs } from './dialogs';
     <ion-toggle
       justify="space-between"
       [checked]="wishlist()"
-      (ionChange)="changed.emit({ wishlist: $event.detail.checked })"
+      (ionChange)="save()({ wishlist: $event.detail.checked })"
     >
       {{ 'book.wishlist' | translate }}
     </ion-toggle>
@@ -33,17 +33,20 @@ export class OwnershipToggles {
 
   readonly owned = input.required<boolean>();
   readonly wishlist = input.required<boolean>();
-  readonly changed = output<{ owned: boolean } | { wishlist: boolean }>();
+  /** Answers whether the change was taken. */
+  readonly save =
+    input.required<
+      (change: { owned: boolean } | { wishlist: boolean }) => boolean | Promise<boolean>
+    >();
 
   protected async setOwned(owned: boolean): Promise<void> {
-    this.changed.emit({ owned });
-    if (!owned || !this.wishlist()) return;
+    if (!(await this.save()({ owned })) || !owned || !this.wishlist()) return;
     const shouldClear = await this.dialogs.confirm({
       title: 'wishlistOffer.title',
       message: 'wishlistOffer.message',
       yes: 'wishlistOffer.remove',
       no: 'wishlistOffer.keep',
     });
-    if (shouldClear) this.changed.emit({ wishlist: false });
+    if (shouldClear) await this.save()({ wishlist: false });
   }
 }

@@ -1,11 +1,14 @@
-import { Component, input, output } from '@angular/core';
+import { Component, input, output, signal } from '@angular/core';
 import { TranslatePipe } from '@ngx-translate/core';
 import { closeOutline } from 'ionicons/icons';
 import { BOOK_LIMITS } from '../models/book/book';
 import { IconButton } from './icon-button';
 import { Stars } from './stars';
 
-/** A finger taps half stars; keyboards and screen readers get a native slider. */
+/** So much of a star's left side stands for half of it. */
+const HALF_ZONE = 0.35;
+
+/** A finger taps or drags; keyboards and screen readers get a native slider. */
 @Component({
   selector: 'app-rating-input',
   imports: [IconButton, Stars, TranslatePipe],
@@ -27,7 +30,14 @@ import { Stars } from './stars';
           "
           (input)="rated.emit(slider.valueAsNumber)"
         />
-        <app-stars aria-hidden="true" [rating]="rating()" (click)="tap($event)" />
+        <app-stars
+          aria-hidden="true"
+          [rating]="dragged() ?? rating()"
+          (pointerdown)="press($event)"
+          (pointermove)="dragged() !== null && follow($event)"
+          (pointerup)="release()"
+          (pointercancel)="dragged.set(null)"
+        />
       </div>
       @if (rating() !== null) {
         <button
@@ -49,6 +59,8 @@ import { Stars } from './stars';
     .stars {
       font-size: 46px;
       cursor: pointer;
+      touch-action: pan-y;
+      user-select: none;
     }
     input {
       pointer-events: none;
@@ -61,9 +73,22 @@ export class RatingInput {
 
   protected readonly max = BOOK_LIMITS.rating;
   protected readonly clearIcon = closeOutline;
+  protected readonly dragged = signal<number | null>(null);
 
-  protected tap({ offsetX, target }: MouseEvent): void {
-    const halves = Math.ceil((offsetX / (target as HTMLElement).offsetWidth) * this.max * 2);
-    this.rated.emit(Math.min(this.max, Math.max(1, halves) / 2));
+  protected press(event: PointerEvent): void {
+    if (event.button !== 0) return;
+    (event.target as HTMLElement).setPointerCapture(event.pointerId);
+    this.follow(event);
+  }
+
+  protected follow({ offsetX, target }: PointerEvent): void {
+    const position = (offsetX / (target as HTMLElement).offsetWidth) * this.max;
+    const stars = Math.floor(position) + (position % 1 < HALF_ZONE ? 0.5 : 1);
+    this.dragged.set(Math.min(this.max, Math.max(0.5, stars)));
+  }
+
+  protected release(): void {
+    if (this.dragged() !== null) this.rated.emit(this.dragged());
+    this.dragged.set(null);
   }
 }

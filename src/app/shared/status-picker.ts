@@ -1,4 +1,4 @@
-import { Component, input, output } from '@angular/core';
+import { Component, input, signal } from '@angular/core';
 import { TranslatePipe } from '@ngx-translate/core';
 import { READING_STATUSES, type ReadingStatus } from '../models/book/book';
 
@@ -15,8 +15,8 @@ import { READING_STATUSES, type ReadingStatus } from '../models/book/book';
               class="overlay-input"
               type="radio"
               [name]="group"
-              [checked]="option === status()"
-              (change)="picked.emit(option)"
+              [checked]="option === (pending() ?? status())"
+              (change)="choose(option)"
             />
             {{ 'status.' + option | translate }}
           </label>
@@ -33,9 +33,18 @@ import { READING_STATUSES, type ReadingStatus } from '../models/book/book';
 })
 export class StatusPicker {
   readonly status = input.required<ReadingStatus>();
-  readonly picked = output<ReadingStatus>();
+  /** Settles once `status` has changed, or is certain not to. */
+  readonly pick = input.required<(status: ReadingStatus) => Promise<unknown>>();
 
+  /** The radios move by themselves, and move back only if this followed them. */
+  protected readonly pending = signal<ReadingStatus | null>(null);
   protected readonly statuses = READING_STATUSES;
   /** Book detail stays in the page beneath Edit book, and their radios must not mix. */
   protected readonly group = crypto.randomUUID();
+
+  protected async choose(status: ReadingStatus): Promise<void> {
+    this.pending.set(status);
+    await this.pick()(status);
+    if (this.pending() === status) this.pending.set(null);
+  }
 }

@@ -3,24 +3,30 @@ import { type FormControl, ReactiveFormsModule } from '@angular/forms';
 import { TranslatePipe } from '@ngx-translate/core';
 import { Field } from './field';
 import { controlState } from './control-state';
+import { FinalX } from './final-x';
 
 @Component({
   selector: 'app-text-field',
-  imports: [Field, ReactiveFormsModule, TranslatePipe],
+  imports: [Field, FinalX, ReactiveFormsModule, TranslatePipe],
   template: `
     <app-field [label]="label() | translate" [error]="state().error">
       @if (kind() === 'paragraphs') {
         <textarea #control class="control" rows="4" [formControl]="field()"></textarea>
       } @else {
-        <input
-          #control
-          class="control"
-          type="text"
-          autocomplete="off"
-          [attr.inputmode]="kind() === 'number' ? 'numeric' : null"
-          [attr.spellcheck]="kind() === 'line'"
-          [formControl]="field()"
-        />
+        <div class="with-button">
+          <input
+            #control
+            class="control"
+            type="text"
+            autocomplete="off"
+            [attr.inputmode]="kind() === 'line' ? null : 'numeric'"
+            [attr.spellcheck]="kind() === 'line'"
+            [formControl]="field()"
+          />
+          @if (kind() === 'isbn') {
+            <button [appFinalX]="control"></button>
+          }
+        </div>
       }
     </app-field>
   `,
@@ -29,7 +35,7 @@ export class TextField {
   /** A translation key. */
   readonly label = input.required<string>();
   readonly field = input.required<FormControl<string | null>>();
-  readonly kind = input<'line' | 'paragraphs' | 'number' | 'code'>('line');
+  readonly kind = input<'line' | 'paragraphs' | 'number' | 'isbn'>('line');
 
   protected readonly state = controlState(this.field);
 }

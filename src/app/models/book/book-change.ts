@@ -30,14 +30,18 @@ export function fieldsToFill(book: BookFields, offered: Partial<BookFields>): Pa
   return Object.fromEntries(entriesOf(offered).filter(([key]) => book[key] === null));
 }
 
-/** Whether an edit that began at `before` would overwrite a different, newer value. */
+/**
+ * Whether an edit would overwrite a value that is in none of the known states of the book. Another
+ * choice of main cover is no loss.
+ */
 export function conflicts(
-  before: BookFields,
+  known: BookFields[],
   edits: Partial<BookFields>,
   stored: BookFields,
 ): boolean {
   return entriesOf(edits).some(
-    ([key, value]) => !isSame(stored[key], before[key]) && !isSame(stored[key], value),
+    ([key]) =>
+      key !== 'mainCoverId' && ![...known, edits].some((state) => isSame(state[key], stored[key])),
   );
 }
 

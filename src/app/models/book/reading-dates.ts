@@ -1,17 +1,50 @@
 import type { BookFields, ReadingStatus } from './book';
 
-export type Reading = Pick<BookFields, 'readingStatus' | 'startedAt' | 'finishedAt'>;
+export type Reading = Pick<
+  BookFields,
+  'readingStatus' | 'startedAt' | 'finishedAt' | 'earlierReadings'
+>;
 
-export function withStatus(current: Reading, readingStatus: ReadingStatus, now: string): Reading {
-  const { startedAt, finishedAt } = current;
-  if (readingStatus === current.readingStatus) return { readingStatus, startedAt, finishedAt };
+function isOfAnotherDay(time: string | null, now: string): boolean {
+  return time !== null && localDay(time) !== localDay(now);
+}
+
+/** Whether a new status has to ask if the book is being read again. */
+export function mayBeNewReading(current: Reading, status: ReadingStatus, now: string): boolean {
+  const isChange = status !== current.readingStatus && status !== 'unread';
+  return isChange && isOfAnotherDay(current.finishedAt, now);
+}
+
+/** Whether a new status would erase a date that today's tap did not set. */
+export function erasesDates(current: Reading, status: ReadingStatus, now: string): boolean {
+  const isChange = status !== current.readingStatus && status === 'unread';
+  return isChange && [current.startedAt, current.finishedAt].some((at) => isOfAnotherDay(at, now));
+}
+
+export function withStatus(
+  current: Reading,
+  readingStatus: ReadingStatus,
+  now: string,
+  isNewReading = false,
+): Reading {
+  const { startedAt, finishedAt, earlierReadings } = current;
+  const kept = { readingStatus, startedAt, finishedAt, earlierReadings };
+  if (readingStatus === current.readingStatus) return kept;
+  const reading = isNewReading
+    ? {
+        readingStatus,
+        startedAt: null,
+        finishedAt: null,
+        earlierReadings: [...earlierReadings, { startedAt, finishedAt }],
+      }
+    : kept;
   switch (readingStatus) {
     case 'unread':
-      return { readingStatus, startedAt: null, finishedAt: null };
+      return { ...reading, startedAt: null, finishedAt: null };
     case 'reading':
-      return { readingStatus, startedAt: startedAt ?? now, finishedAt };
+      return { ...reading, startedAt: reading.startedAt ?? now, finishedAt: null };
     case 'read':
-      return { readingStatus, startedAt, finishedAt: now };
+      return { ...reading, finishedAt: reading.finishedAt ?? now };
   }
 }
 

@@ -35,3 +35,10 @@ export function splitName(author: string): { surname: string; given: string } {
   while (start > 1 && PARTICLE.test(before())) start--;
   return { surname: words.slice(start).join(' '), given: words.slice(0, start).join(' ') };
 }
+
+/** The surname that a name sorts under, if the rules could only guess it. */
+export function guessedSurname(author: string): string | null {
+  const { surname, given } = splitName(author);
+  const fullWords = `${given} ${surname}`.split(' ').filter((word) => /\p{L}{2}/u.test(word));
+  return fullWords.length > 2 && !author.includes(',') ? surname : null;
+}

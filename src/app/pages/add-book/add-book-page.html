@@ -7,18 +7,18 @@
     <form (submit)="lookUp($event)">
       <app-field [label]="'book.isbn' | translate" [error]="error()">
         <div class="with-button wrapping">
-          <!-- No number pad: an ISBN-10 may end in X. -->
           <input
             #control
             class="control"
             type="text"
             autocomplete="off"
             autocorrect="off"
-            autocapitalize="characters"
+            inputmode="numeric"
             spellcheck="false"
             enterkeyhint="search"
             (input)="error.set(null)"
           />
+          <button [appFinalX]="control"></button>
           <ion-button type="submit">{{ 'lookup.lookUp' | translate }}</ion-button>
         </div>
       </app-field>

@@ -1,5 +1,5 @@
 import { Component, type ElementRef, inject, signal, viewChild } from '@angular/core';
-import { toSignal } from '@angular/core/rxjs-interop';
+import { takeUntilDestroyed, toSignal } from '@angular/core/rxjs-interop';
 import { IonButton } from '@ionic/angular/ion-button';
 import { IonContent } from '@ionic/angular/ion-content';
 import { IonHeader } from '@ionic/angular/ion-header';
@@ -17,12 +17,14 @@ import { Field } from '../../shared/field';
 import { MessagePipe } from '../../shared/message-pipe';
 import { TitleBar } from '../../shared/title-bar';
 import { EditionCard } from '../../shared/edition-card';
+import { FinalX } from '../../shared/final-x';
 
 @Component({
   selector: 'app-add-book-page',
   imports: [
     EditionCard,
     Field,
+    FinalX,
     IonButton,
     IonContent,
     IonHeader,
@@ -52,6 +54,14 @@ export default class AddBookPage {
     this.requests.pipe(switchMap((isbn13) => (isbn13 ? this.lookup.byIsbn(isbn13) : of(null)))),
     { initialValue: null },
   );
+
+  constructor() {
+    this.prefill.saved$.pipe(takeUntilDestroyed()).subscribe(() => {
+      this.isbnInput().nativeElement.value = '';
+      this.error.set(null);
+      this.requests.next(null);
+    });
+  }
 
   ionViewDidEnter(): void {
     if (!this.result()) this.isbnInput().nativeElement.focus({ preventScroll: true });

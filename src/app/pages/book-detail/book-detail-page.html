@@ -38,7 +38,7 @@
         </div>
 
         <div>
-          <app-status-picker [status]="book.readingStatus" (picked)="setStatus($event)" />
+          <app-status-picker [status]="book.readingStatus" [pick]="setStatus" />
           <p class="dates hint">
             @if (book.startedAt) {
               <span>{{ 'detail.started' | translate: { day: language.day(book.startedAt) } }}</span>
@@ -49,13 +49,14 @@
               }}</span>
             }
           </p>
+          @for (reading of book.earlierReadings; track $index) {
+            <p class="hint">
+              {{ 'readings.earlierOne' | translate: { dates: language.period(reading) } }}
+            </p>
+          }
         </div>
         <app-rating-input [rating]="book.rating" (rated)="set({ rating: $event })" />
-        <app-ownership-toggles
-          [owned]="book.owned"
-          [wishlist]="book.wishlist"
-          (changed)="set($event)"
-        />
+        <app-ownership-toggles [owned]="book.owned" [wishlist]="book.wishlist" [save]="set" />
 
         @if (book.notes) {
           <section class="stack ruled">

@@ -19,6 +19,7 @@ import { BookCover } from '../../shared/book-cover';
 import { Dialogs } from '../../shared/dialogs';
 import { OwnershipToggles } from '../../shared/ownership-toggles';
 import { RatingInput } from '../../shared/rating-input';
+import { ReadingQuestions } from '../../shared/reading-questions';
 import { StatusPicker } from '../../shared/status-picker';
 import { TitleBar } from '../../shared/title-bar';
 import { EditionDetails } from './edition-details';
@@ -47,6 +48,7 @@ export default class BookDetailPage {
   private readonly books = inject(Books);
   private readonly catalogQuery = inject(CatalogQuery);
   private readonly dialogs = inject(Dialogs);
+  private readonly questions = inject(ReadingQuestions);
   private readonly trail = inject(Trail);
   private readonly allCollections = inject(LibrarySummary).collections;
   protected readonly language = inject(Language);
@@ -80,14 +82,17 @@ export default class BookDetailPage {
     void this.trail.back();
   }
 
-  protected setStatus(status: ReadingStatus): void {
+  protected readonly setStatus = async (status: ReadingStatus): Promise<void> => {
+    const current = this.book();
+    if (!current || !(await this.questions.mayErase(current, status))) return;
+    const isNewReading = await this.questions.isNewReading(current, status);
     const now = new Date().toISOString();
-    void this.save((book) => withStatus(book, status, now));
-  }
+    if (isNewReading !== null)
+      await this.save((book) => withStatus(book, status, now, isNewReading));
+  };
 
-  protected set(fields: Partial<BookFields>): void {
-    void this.save(() => fields);
-  }
+  protected readonly set = (fields: Partial<BookFields>): Promise<boolean> =>
+    this.save(() => fields);
 
   protected openCollection(collectionId: string): void {
     this.catalogQuery.showOnly({ collectionId });
@@ -101,14 +106,14 @@ export default class BookDetailPage {
       yes: 'actions.delete',
       isDestructive: true,
     });
-    if (isSure) await this.dialogs.attempt(this.books.delete(this.id));
+    if (isSure) await this.dialogs.attempt(this.books.delete(this.id), 'errors.notDeleted');
   }
 
-  private async save(edit: Edit): Promise<void> {
+  private async save(edit: Edit): Promise<boolean> {
     const saving = this.books
       .update(this.id, { fields: edit })
       .then(async () => this.record.set(await this.books.find(this.id)));
-    await this.dialogs.attempt(
+    return this.dialogs.attempt(
       this.shown.change((book) => book && { ...book, ...edit(book) }, saving),
     );
   }

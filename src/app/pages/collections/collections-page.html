@@ -12,11 +12,11 @@
         [hint]="'collections.emptyHint' | translate"
       />
     } @else {
-      <ul>
+      <ion-reorder-group role="list" [disabled]="false" (ionReorderEnd)="drop($event.detail)">
         @for (collection of list(); track collection.id) {
           @let name = collection.name;
           @let content = contents()?.get(collection.id);
-          <li>
+          <div class="row" role="listitem">
             @if (renamingId() === collection.id) {
               <app-name-form
                 label="collections.name"
@@ -26,6 +26,15 @@
                 (cancelled)="endRenaming()"
               />
             } @else {
+              <ion-reorder>
+                <button
+                  [appIcon]="icons.move"
+                  [id]="'move-' + collection.id"
+                  [label]="'collections.move' | translate: { name }"
+                  (keydown.arrowup)="$event.preventDefault(); move(collection, $index - 1)"
+                  (keydown.arrowdown)="$event.preventDefault(); move(collection, $index + 1)"
+                ></button>
+              </ion-reorder>
               <button type="button" class="open" (click)="open(collection)">
                 <app-book-cover
                   [bookTitle]="content?.first?.title ?? name"
@@ -38,35 +47,17 @@
                   }
                 </span>
               </button>
-              <div class="tools">
-                <button
-                  [appIcon]="icons.up"
-                  [attr.aria-disabled]="$first"
-                  [label]="'collections.moveUp' | translate: { name }"
-                  (click)="move(collection, $index - 1, $event)"
-                ></button>
-                <button
-                  [appIcon]="icons.down"
-                  [attr.aria-disabled]="$last"
-                  [label]="'collections.moveDown' | translate: { name }"
-                  (click)="move(collection, $index + 1, $event)"
-                ></button>
-                <button
-                  [appIcon]="icons.rename"
-                  [id]="'rename-' + collection.id"
-                  [label]="'collections.rename' | translate: { name }"
-                  (click)="renamingId.set(collection.id)"
-                ></button>
-                <button
-                  [appIcon]="icons.delete"
-                  [label]="'collections.delete' | translate: { name }"
-                  (click)="delete(collection)"
-                ></button>
-              </div>
+              <button
+                aria-haspopup="dialog"
+                [appIcon]="icons.menu"
+                [id]="'menu-' + collection.id"
+                [label]="'collections.menu' | translate: { name }"
+                (click)="openMenu(collection, $index)"
+              ></button>
             }
-          </li>
+          </div>
         }
-      </ul>
+      </ion-reorder-group>
     }
     <p class="unseen" role="status">
       @if (announcement(); as message) {

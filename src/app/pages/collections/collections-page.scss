@@ -1,16 +1,9 @@
-ul {
-  margin: 0;
-  padding: 0;
-  list-style: none;
-}
-
-li {
+.row {
   display: flex;
-  flex-wrap: wrap;
   align-items: center;
-  justify-content: end;
   padding: 10px 0;
   border-bottom: 1px solid var(--rule);
+  background: var(--paper);
 }
 
 app-name-form {
@@ -20,7 +13,8 @@ app-name-form {
 
 .open {
   display: grid;
-  flex: 1 1 9.5rem;
+  flex: 1;
+  min-width: 0;
   grid-template-columns: 40px minmax(0, 1fr);
   align-items: center;
   column-gap: 12px;
@@ -50,7 +44,6 @@ app-name-form {
   overflow-wrap: anywhere;
 }
 
-.tools {
-  display: flex;
-  margin-right: -8px;
+ion-reorder {
+  margin-left: -10px;
 }

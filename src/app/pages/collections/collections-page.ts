@@ -1,8 +1,11 @@
 import { afterNextRender, Component, computed, inject, Injector, signal } from '@angular/core';
 import { IonContent } from '@ionic/angular/ion-content';
 import { IonHeader } from '@ionic/angular/ion-header';
+import { IonReorder } from '@ionic/angular/ion-reorder';
+import { IonReorderGroup } from '@ionic/angular/ion-reorder-group';
+import type { ReorderEndEventDetail } from '@ionic/core';
 import { TranslatePipe } from '@ngx-translate/core';
-import { arrowDownOutline, arrowUpOutline, createOutline, trashOutline } from 'ionicons/icons';
+import { ellipsisVertical, reorderTwoOutline } from 'ionicons/icons';
 import type { Collection } from '../../models/book/collection';
 import type { Message } from '../../models/text/problem';
 import type { CatalogEntry } from '../../models/catalog/catalog-entry';
@@ -16,6 +19,7 @@ import { EmptyState } from '../../shared/empty-state';
 import { IconButton } from '../../shared/icon-button';
 import { MessagePipe } from '../../shared/message-pipe';
 import { TitleBar } from '../../shared/title-bar';
+import { CollectionMenu, type MenuItem } from './collection-menu';
 import { NameForm } from './name-form';
 
 @Component({
@@ -26,6 +30,8 @@ import { NameForm } from './name-form';
     IconButton,
     IonContent,
     IonHeader,
+    IonReorder,
+    IonReorderGroup,
     MessagePipe,
     NameForm,
     TitleBar,
@@ -39,15 +45,11 @@ export default class CollectionsPage {
   private readonly catalogQuery = inject(CatalogQuery);
   private readonly dialogs = inject(Dialogs);
   private readonly injector = inject(Injector);
+  private readonly menu = inject(CollectionMenu);
   private readonly trail = inject(Trail);
   private readonly entries = inject(Catalog).entries;
 
-  protected readonly icons = {
-    up: arrowUpOutline,
-    down: arrowDownOutline,
-    rename: createOutline,
-    delete: trashOutline,
-  };
+  protected readonly icons = { move: reorderTwoOutline, menu: ellipsisVertical };
   protected readonly list = this.collections.all;
   protected readonly renamingId = signal<string | null>(null);
   protected readonly announcement = signal<Message | null>(null);
@@ -74,7 +76,7 @@ export default class CollectionsPage {
   protected endRenaming(): void {
     const id = this.renamingId();
     this.renamingId.set(null);
-    this.focusSoon(() => document.getElementById(`rename-${id}`));
+    this.focusSoon(`menu-${id}`);
   }
 
   protected open({ id }: Collection): void {
@@ -82,31 +84,45 @@ export default class CollectionsPage {
     void this.trail.onward('/library');
   }
 
-  protected async move(
-    collection: Collection,
-    position: number,
-    { currentTarget }: Event,
-  ): Promise<void> {
+  protected openMenu(collection: Collection, position: number): void {
+    const up: MenuItem = ['collections.moveUp', () => this.move(collection, position - 1)];
+    const down: MenuItem = ['collections.moveDown', () => this.move(collection, position + 1)];
+    void this.menu.open(collection.name, [
+      ['collections.rename', () => this.renamingId.set(collection.id)],
+      ...(position > 0 ? [up] : []),
+      ...(position < this.list().length - 1 ? [down] : []),
+      ['actions.delete', () => this.delete(collection)],
+    ]);
+  }
+
+  protected drop(drag: ReorderEndEventDetail): void {
+    // The rows follow the list, so Ionic must not move them itself.
+    drag.complete(false);
+    const collection = this.list()[drag.from];
+    if (collection && drag.to !== drag.from) void this.move(collection, drag.to);
+  }
+
+  protected async move(collection: Collection, position: number): Promise<void> {
     if (position < 0 || position >= this.list().length) return;
-    this.focusSoon(() => currentTarget as HTMLElement);
+    this.focusSoon(`move-${collection.id}`);
     if (await this.dialogs.attempt(this.collections.move(collection.id, position))) {
       const params = { name: collection.name, position: position + 1 };
       this.announcement.set({ key: 'collections.moved', params });
     }
   }
 
-  protected async delete({ id, name }: Collection): Promise<void> {
+  private async delete({ id, name }: Collection): Promise<void> {
     const isSure = await this.dialogs.confirm({
       title: { key: 'collections.deleteTitle', params: { name } },
       message: 'collections.deleteMessage',
       yes: 'actions.delete',
       isDestructive: true,
     });
-    if (isSure) await this.dialogs.attempt(this.collections.delete(id));
+    if (isSure) await this.dialogs.attempt(this.collections.delete(id), 'errors.notDeleted');
   }
 
   /** A row that is moved or drawn anew loses the focus. */
-  private focusSoon(find: () => HTMLElement | null): void {
-    afterNextRender(() => find()?.focus(), { injector: this.injector });
+  private focusSoon(elementId: string): void {
+    afterNextRender(() => document.getElementById(elementId)?.focus(), { injector: this.injector });
   }
 }

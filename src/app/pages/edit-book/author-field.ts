@@ -1,28 +1,36 @@
-import { Component, input } from '@angular/core';
-import { type FormControl, ReactiveFormsModule } from '@angular/forms';
-import { IonIcon } from '@ionic/angular/ion-icon';
+import { Component, computed, inject } from '@angular/core';
+import { ReactiveFormsModule } from '@angular/forms';
 import { TranslatePipe } from '@ngx-translate/core';
 import { add, closeOutline } from 'ionicons/icons';
+import { guessedSurname } from '../../models/catalog/surname';
+import { controlState } from '../../shared/control-state';
 import { Field } from '../../shared/field';
 import { IconButton } from '../../shared/icon-button';
-import { withAuthor } from './book-form';
-import { controlState } from '../../shared/control-state';
+import { BookEditor } from './book-editor';
+import { allAuthors } from './book-form';
 
 @Component({
   selector: 'app-author-field',
-  imports: [Field, IconButton, IonIcon, ReactiveFormsModule, TranslatePipe],
+  imports: [Field, IconButton, ReactiveFormsModule, TranslatePipe],
   template: `
     <app-field [label]="'book.authors' | translate" [error]="draftState().error">
       <div class="chips">
-        @for (name of authorsState().value; track $index) {
-          <button
-            type="button"
-            class="chip"
-            [attr.aria-label]="'edit.removeAuthor' | translate: { name }"
-            (click)="remove($index); control.focus()"
-          >
-            {{ name }}<ion-icon [icon]="icons.remove" aria-hidden="true" />
-          </button>
+        @for (name of editor.value().authors; track $index) {
+          <span class="chip">
+            <button
+              type="button"
+              class="name"
+              [attr.aria-label]="'edit.editAuthor' | translate: { name }"
+              (click)="edit(name); control.focus()"
+            >
+              {{ name }}
+            </button>
+            <button
+              [appIcon]="icons.remove"
+              [label]="'edit.removeAuthor' | translate: { name }"
+              (click)="remove($index); control.focus()"
+            ></button>
+          </span>
         }
       </div>
       <div class="with-button">
@@ -32,7 +40,7 @@ import { controlState } from '../../shared/control-state';
           type="text"
           autocomplete="off"
           autocapitalize="words"
-          [formControl]="draft()"
+          [formControl]="fields.authorDraft"
           (keydown.enter)="$event.preventDefault(); add()"
         />
         <button
@@ -42,31 +50,63 @@ import { controlState } from '../../shared/control-state';
         ></button>
       </div>
     </app-field>
+    @if (surname(); as surname) {
+      <p class="hint">{{ 'edit.surnameHint' | translate: { surname } }}</p>
+    }
   `,
   styles: `
     .chips:not(:empty) {
       margin-bottom: 8px;
     }
+    .chip {
+      gap: 0;
+      padding: 0;
+    }
+    .name {
+      min-width: 44px;
+      min-height: 44px;
+      padding: 4px 2px 4px 14px;
+      background: none;
+      color: inherit;
+    }
+    .hint {
+      margin-top: 6px;
+    }
   `,
 })
 export class AuthorField {
-  readonly authors = input.required<FormControl<string[]>>();
-  readonly draft = input.required<FormControl<string>>();
-
-  protected readonly authorsState = controlState(this.authors);
-  protected readonly draftState = controlState(this.draft);
+  protected readonly editor = inject(BookEditor);
+  protected readonly fields = this.editor.form.controls;
+  protected readonly draftState = controlState(computed(() => this.fields.authorDraft));
   protected readonly icons = { add, remove: closeOutline };
+  /** Books sort by their first author. */
+  protected readonly surname = computed(() =>
+    guessedSurname(allAuthors(this.editor.value())[0] ?? ''),
+  );
 
-  protected add(): void {
-    const [authors, draft] = [this.authors(), this.draft()];
-    draft.markAsTouched();
-    if (draft.invalid) return;
-    authors.setValue(withAuthor(authors.value, draft.value));
-    draft.setValue('');
+  /** Answers whether the field is free again. */
+  protected add(): boolean {
+    const { form, value } = this.editor;
+    this.fields.authorDraft.markAsTouched();
+    if (this.fields.authorDraft.invalid) return false;
+    form.patchValue({ authors: allAuthors(value()), authorDraft: '', authorDraftAt: null });
+    return true;
+  }
+
+  protected edit(name: string): void {
+    if (!this.add()) return;
+    const authorDraftAt = this.fields.authors.value.indexOf(name);
+    this.remove(authorDraftAt);
+    this.editor.form.patchValue({ authorDraft: name, authorDraftAt });
   }
 
   protected remove(index: number): void {
-    this.authors().setValue(this.authors().value.toSpliced(index, 1));
-    this.draft().updateValueAndValidity();
+    const { authors, authorDraft, authorDraftAt: at } = this.editor.value();
+    this.editor.form.patchValue({
+      authors: authors.toSpliced(index, 1),
+      authorDraftAt: at !== null && index < at ? at - 1 : at,
+      // Set again to be checked again: there may be room for it now.
+      authorDraft,
+    });
   }
 }

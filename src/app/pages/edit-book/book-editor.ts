@@ -1,62 +1,50 @@
 import { inject, Injectable } from '@angular/core';
 import { toSignal } from '@angular/core/rxjs-interop';
 import { map } from 'rxjs';
-import { BLANK_BOOK, type BookRecord, type ReadingStatus } from '../../models/book/book';
-import {
-  type BookChange,
-  changedFields,
-  conflicts,
-  fieldsToFill,
-  without,
-} from '../../models/book/book-change';
+import { BLANK_BOOK, type BookRecord } from '../../models/book/book';
+import { type BookChange, changedFields, conflicts, without } from '../../models/book/book-change';
 import { Problem } from '../../models/text/problem';
-import { withStatus } from '../../models/book/reading-dates';
 import { Books } from '../../services/book/books';
-import { Notices } from '../../services/text/notices';
+import { LateArrivals } from '../../services/lookup/late-arrivals';
 import type { Draft } from '../../services/lookup/prefill';
 import { Dialogs } from '../../shared/dialogs';
-import { createBookForm, type FormValue, toFields, toFormValue } from './book-form';
+import { createBookForm, fingerprint, type FormValue, toFields, toFormValue } from './book-form';
 import { CoverDraft } from './cover-draft';
+import { ReadingDraft } from './reading-draft';
 
 const CONFLICT = new Problem('edit.conflictMessage');
-
-function fingerprint(value: FormValue): string {
-  const sorted = { ...value, collectionIds: value.collectionIds.toSorted() };
-  return JSON.stringify(sorted, (_, field: unknown) => field ?? '');
-}
 
 /** One visit to the form: what it started from, what has changed, and how that is saved. */
 @Injectable()
 export class BookEditor {
   private readonly books = inject(Books);
   private readonly dialogs = inject(Dialogs);
-  private readonly notices = inject(Notices);
+  private readonly late = inject(LateArrivals);
   private stored: BookRecord | null = null;
   private untouched = toFormValue(BLANK_BOOK, []);
   /** The last write that was tried. It gives the book's id if it worked. */
   private written: Promise<string | null> = Promise.resolve(null);
   private isSaved = false;
+  private isStopped = false;
 
   readonly form = createBookForm();
   readonly covers = new CoverDraft();
+  readonly reading = new ReadingDraft(this.form.controls);
   readonly value = toSignal(this.form.valueChanges.pipe(map(() => this.form.getRawValue())), {
     initialValue: this.untouched,
   });
 
   edit(record: BookRecord): void {
     this.stored = record;
+    this.reading.stored = record.book;
     this.covers.start(record.covers, record.book.mainCoverId);
     this.begin(toFormValue(record.book, record.collectionIds));
   }
 
-  create({ fields, details, cover }: Draft): void {
-    this.begin(toFormValue({ ...BLANK_BOOK, ...fields }, []));
+  create({ fields, collectionIds = [], details, cover }: Draft): void {
+    this.begin(toFormValue({ ...BLANK_BOOK, ...fields }, collectionIds));
     if (details) void this.receiveDetails(details);
     if (cover) void this.receiveCover(cover);
-  }
-
-  setStatus(status: ReadingStatus): void {
-    this.form.patchValue(withStatus(this.value(), status, new Date().toISOString()));
   }
 
   hasUnsavedChanges(): boolean {
@@ -68,8 +56,10 @@ export class BookEditor {
 
   /** Saves a valid form. Gives the book's id, or null if the reader has something to settle first. */
   async save(): Promise<string | null> {
+    this.isStopped = false;
     const photos = await Promise.allSettled(this.covers.preparing());
-    if (photos.some(({ status }) => status === 'rejected')) return null;
+    if (this.isStopped || photos.some(({ status }) => status === 'rejected')) return null;
+    if (!(await this.reading.maySave())) return null;
     const { isbn13 } = toFields(this.value());
     const isSecondCopy =
       isbn13 && isbn13 !== this.stored?.book.isbn13 && (await this.books.hasIsbn(isbn13));
@@ -79,12 +69,20 @@ export class BookEditor {
       yes: 'edit.addCopy',
     };
     if (isSecondCopy && !(await this.dialogs.confirm(question))) return null;
+    if (this.isStopped) return null;
 
-    const write = this.write();
+    const write = this.write().then((id) => {
+      this.isSaved = id !== null;
+      return id;
+    });
     this.written = write.catch(() => null);
-    const id = await write;
-    this.isSaved = id !== null;
-    return id;
+    return write;
+  }
+
+  /** Gives up a save that is still waiting, or sees one through that is being written. */
+  stopSaving(): Promise<unknown> {
+    this.isStopped = true;
+    return this.written;
   }
 
   private begin(value: FormValue): void {
@@ -95,10 +93,11 @@ export class BookEditor {
   private async write(): Promise<string | null> {
     const { collectionIds } = this.value();
     const fields = { ...toFields(this.value()), mainCoverId: this.covers.mainId() };
+    const storedIds = this.stored?.collectionIds ?? [];
     const change: BookChange = {
       ...this.covers.change(),
-      joinCollectionIds: without(collectionIds, this.untouched.collectionIds),
-      leaveCollectionIds: without(this.untouched.collectionIds, collectionIds),
+      joinCollectionIds: without(collectionIds, storedIds),
+      leaveCollectionIds: without(storedIds, collectionIds),
     };
     if (!this.stored) return this.books.create({ ...change, fields });
 
@@ -108,7 +107,8 @@ export class BookEditor {
       await this.books.update(before.id, {
         ...change,
         fields: (current) => {
-          if (conflicts(before, edits, current)) throw CONFLICT;
+          const known = [before, { ...before, ...this.late.filledInto(before.id) }];
+          if (conflicts(known, edits, current)) throw CONFLICT;
           return edits;
         },
       });
@@ -121,23 +121,22 @@ export class BookEditor {
     return before.id;
   }
 
-  // Saving never waits for the network. What arrives after the save goes into the stored book.
-
   private async receiveDetails(arriving: NonNullable<Draft['details']>): Promise<void> {
     const details = await arriving;
     const id = await this.written;
     if (!details) return;
+    const { controls } = this.form;
+    const keys = (['pageCount', 'description'] as const).filter((key) => !controls[key].dirty);
     if (id) {
-      await this.books
-        .update(id, { fields: (book) => fieldsToFill(book, details) })
-        .catch(console.warn);
-      return;
+      // A field that was saved with a value, and is blank now, was cleared by the reader.
+      const blank = keys.filter((key) => !controls[key].value);
+      return this.late.addDetails(id, Object.fromEntries(blank.map((key) => [key, details[key]])));
     }
     const offered = toFormValue({ ...BLANK_BOOK, ...details }, []);
-    for (const key of ['pageCount', 'description'] as const) {
-      const [control, value] = [this.form.controls[key], offered[key]];
-      if (!value || control.dirty) continue;
-      control.setValue(value);
+    for (const key of keys) {
+      const value = offered[key];
+      if (!value) continue;
+      controls[key].setValue(value);
       this.untouched[key] = value;
     }
   }
@@ -147,12 +146,8 @@ export class BookEditor {
     const cover = await arriving;
     const id = await this.written;
     this.covers.isFetching.set(false);
-    const failure = { key: 'covers.fetchFailed' };
-    if (!cover) (id ? this.notices.current : this.covers.error).set(failure);
-    else if (!id) this.covers.add(cover);
-    else
-      await this.books
-        .update(id, { addCovers: [cover] })
-        .catch(() => this.notices.current.set(failure));
+    if (id) await this.late.addCover(id, cover);
+    else if (cover) this.covers.add(cover);
+    else this.covers.error.set({ key: 'covers.fetchFailed' });
   }
 }

@@ -16,11 +16,13 @@ export interface FormValue extends Omit<BookFields, 'publishedYear' | 'pageCount
   publishedYear: string;
   pageCount: string;
   authorDraft: string;
+  /** Where the draft goes among the authors, if it is one of them being edited. */
+  authorDraftAt: number | null;
   collectionIds: string[];
   collectionDraft: string;
 }
 
-type BookForm = FormGroup<{ [Key in keyof FormValue]: FormControl<FormValue[Key]> }>;
+export type BookForm = FormGroup<{ [Key in keyof FormValue]: FormControl<FormValue[Key]> }>;
 
 export function toFormValue(book: BookFields, collectionIds: string[]): FormValue {
   const fields = Object.keys(BLANK_BOOK).map((key) => [key, book[key as keyof BookFields]]);
@@ -29,20 +31,34 @@ export function toFormValue(book: BookFields, collectionIds: string[]): FormValu
     publishedYear: String(book.publishedYear ?? ''),
     pageCount: String(book.pageCount ?? ''),
     authorDraft: '',
+    authorDraftAt: null,
     collectionIds,
     collectionDraft: '',
   };
 }
 
-export function withAuthor(authors: string[], draft: string): string[] {
-  const name = tidyLine(draft);
-  return name && !authors.includes(name) ? [...authors, name] : authors;
+export function allAuthors({ authors, authorDraft, authorDraftAt }: FormValue): string[] {
+  const name = tidyLine(authorDraft);
+  if (!name || authors.includes(name)) return authors;
+  return authors.toSpliced(authorDraftAt ?? authors.length, 0, name);
+}
+
+/** Equal for two states of the form that would be saved alike. */
+export function fingerprint(value: FormValue): string {
+  const settled = {
+    ...value,
+    authors: allAuthors(value),
+    authorDraft: '',
+    authorDraftAt: null,
+    collectionIds: value.collectionIds.toSorted(),
+  };
+  return JSON.stringify(settled, (_, field: unknown) => field ?? '');
 }
 
 function unchecked(value: FormValue): BookFields {
   return {
     ...value,
-    authors: withAuthor(value.authors, value.authorDraft),
+    authors: allAuthors(value),
     publishedYear: parseWholeNumber(value.publishedYear),
     pageCount: parseWholeNumber(value.pageCount),
   };
@@ -76,6 +92,12 @@ const finishedAfterStart: ValidatorFn = (control) => {
   return isWrong ? { message: { key: 'invalid.finishedBeforeStart' } satisfies Message } : null;
 };
 
+/** Only for a typed date: a stored one must not keep the rest of its book from being edited. */
+const notInFuture: ValidatorFn = ({ dirty, value }) =>
+  dirty && Date.parse(value as string) > new Date().setHours(23, 59, 59, 999)
+    ? { message: { key: 'invalid.future' } satisfies Message }
+    : null;
+
 export function createBookForm(): BookForm {
   const controls = Object.entries(toFormValue(BLANK_BOOK, [])).map(([key, value]) => {
     const validators = key in bookFieldRules ? [ruleOf(key as keyof BookFields)] : [];
@@ -86,7 +108,8 @@ export function createBookForm(): BookForm {
   // The chips were valid when they were added, so only the draft can break the rule for authors.
   authors.clearValidators();
   authorDraft.addValidators(ruleOf('authors'));
-  finishedAt.addValidators(finishedAfterStart);
+  startedAt.addValidators(notInFuture);
+  finishedAt.addValidators([notInFuture, finishedAfterStart]);
   startedAt.valueChanges.subscribe(() => finishedAt.updateValueAndValidity());
   return form;
 }

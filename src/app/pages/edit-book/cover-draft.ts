@@ -17,13 +17,14 @@ export class CoverDraft {
   readonly chosenId = signal<string | null>(null);
   readonly error = signal<Message | null>(null);
   readonly isFetching = signal(false);
-  /** Photos that the reader has picked and that are still being resized. */
+  /** Covers that the reader has asked for and that are not ready yet. */
   readonly preparing = signal<Promise<NewCover>[]>([]);
+  private readonly ownIds = signal<string[]>([]);
 
   readonly covers = computed(() =>
     [
-      ...this.stored().map(({ id }) => ({ id, image: id })),
-      ...this.added().map(({ id, thumbnail }) => ({ id, image: thumbnail })),
+      ...this.stored().map(({ id, kind }) => ({ id, kind, image: id })),
+      ...this.added().map(({ id, kind, thumbnail }) => ({ id, kind, image: thumbnail })),
     ].filter(({ id }) => !this.removedIds().includes(id)),
   );
   readonly mainId = computed(() =>
@@ -36,7 +37,7 @@ export class CoverDraft {
   readonly hasChanges = computed(
     () =>
       this.removedIds().length + this.preparing().length > 0 ||
-      this.added().some(({ kind }) => kind === 'user_photo'),
+      this.added().some(({ id }) => this.ownIds().includes(id)),
   );
 
   start(stored: Cover[], mainCoverId: string | null): void {
@@ -57,7 +58,13 @@ export class CoverDraft {
   async prepare(photo: Promise<NewCover>): Promise<void> {
     this.preparing.update((photos) => [...photos, photo]);
     try {
-      this.add(await photo);
+      const cover = await photo;
+      this.ownIds.update((ids) => [...ids, cover.id]);
+      // A cover that is fetched again takes the place of the first.
+      const replaced = this.covers().find(({ kind }) => kind === 'fetched' && cover.kind === kind);
+      if (replaced && replaced.id === this.mainId()) this.chosenId.set(cover.id);
+      if (replaced) this.remove(replaced.id);
+      this.add(cover);
     } finally {
       this.preparing.update((photos) => without(photos, [photo]));
     }

@@ -1,5 +1,5 @@
 @let covers = draft().covers();
-@if (covers.length > 0) {
+@if (covers.length > 0 || isBusy()) {
   <div class="covers">
     @for (cover of covers; track cover.id) {
       @let isMain = cover.id === draft().mainId();
@@ -25,19 +25,25 @@
         ></button>
       </div>
     }
+    @if (isBusy()) {
+      <p class="awaited hint" role="status">
+        <ion-spinner aria-hidden="true" />{{ 'covers.loading' | translate }}
+      </p>
+    }
   </div>
 }
-@if (draft().isFetching() || draft().preparing().length > 0) {
-  <p class="busy" role="status">
-    <ion-spinner aria-hidden="true" />{{ 'covers.loading' | translate }}
-  </p>
-}
 @if (draft().error(); as error) {
-  <p class="error" role="alert">{{ error | message }}</p>
+  <app-outcome [message]="error" [isFailure]="true" />
 }
 <div class="actions">
   <ion-button fill="outline" (click)="addPhoto()">
     <ion-icon slot="start" [icon]="icons.add" aria-hidden="true" />
     {{ 'covers.add' | translate }}
   </ion-button>
+  @if (isbn13(); as isbn13) {
+    <ion-button fill="outline" [disabled]="isBusy()" (click)="fetchCover(isbn13)">
+      <ion-icon slot="start" [icon]="icons.fetch" aria-hidden="true" />
+      {{ 'covers.fetch' | translate }}
+    </ion-button>
+  }
 </div>

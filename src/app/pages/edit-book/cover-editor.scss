@@ -11,6 +11,19 @@
   gap: 8px;
 }
 
+// As tall as a cover with its button, so that the fields below do not jump when it arrives.
+.awaited {
+  display: grid;
+  place-content: center;
+  justify-items: center;
+  gap: 8px;
+  aspect-ratio: 2 / 3;
+  margin-bottom: 52px;
+  border: 1px dashed var(--outline);
+  text-align: center;
+  overflow-wrap: anywhere;
+}
+
 .chip {
   padding-inline: 4px;
   font-size: 0.8125rem;

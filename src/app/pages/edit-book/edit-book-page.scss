@@ -14,12 +14,8 @@ section {
 
 .pair {
   display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(min(var(--narrowest, 7rem), 100%), 1fr));
+  grid-template-columns: repeat(auto-fit, minmax(min(7rem, 100%), 1fr));
   gap: 16px 12px;
-}
-
-.dates {
-  --narrowest: 13rem;
 }
 
 @container (min-width: 46rem) {

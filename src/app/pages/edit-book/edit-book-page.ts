@@ -1,7 +1,6 @@
 import {
   afterNextRender,
   Component,
-  computed,
   ElementRef,
   inject,
   Injector,
@@ -14,27 +13,26 @@ import { IonButton } from '@ionic/angular/ion-button';
 import { IonContent } from '@ionic/angular/ion-content';
 import { IonHeader } from '@ionic/angular/ion-header';
 import { IonRouterOutlet } from '@ionic/angular/ion-router-outlet';
+import { IonSpinner } from '@ionic/angular/ion-spinner';
 import { NavController } from '@ionic/angular/nav-controller';
 import { TranslatePipe } from '@ngx-translate/core';
 import type { HasUnsavedChanges } from '../../guards/unsaved-changes';
 import type { BookRecord } from '../../models/book/book';
-import { bookLanguages } from '../../models/settings/language';
 import { describeFailure, type Message } from '../../models/text/problem';
-import { Language } from '../../services/settings/language';
 import { Prefill } from '../../services/lookup/prefill';
 import { Trail } from '../../services/platform/trail';
-import { Field } from '../../shared/field';
 import { MessagePipe } from '../../shared/message-pipe';
 import { OwnershipToggles } from '../../shared/ownership-toggles';
 import { RatingInput } from '../../shared/rating-input';
-import { StatusPicker } from '../../shared/status-picker';
 import { TitleBar } from '../../shared/title-bar';
 import { AuthorField } from './author-field';
 import { BookEditor } from './book-editor';
 import { CollectionPicker } from '../../shared/collection-picker';
 import { CoverEditor } from './cover-editor';
-import { DayField } from './day-field';
 import { TextField } from '../../shared/text-field';
+import type { FormValue } from './book-form';
+import { LanguageField } from './language-field';
+import { ReadingSection } from './reading-section';
 
 @Component({
   selector: 'app-edit-book-page',
@@ -42,16 +40,16 @@ import { TextField } from '../../shared/text-field';
     AuthorField,
     CollectionPicker,
     CoverEditor,
-    DayField,
-    Field,
     IonButton,
     IonContent,
     IonHeader,
+    IonSpinner,
+    LanguageField,
     MessagePipe,
     OwnershipToggles,
     RatingInput,
     ReactiveFormsModule,
-    StatusPicker,
+    ReadingSection,
     TextField,
     TitleBar,
     TranslatePipe,
@@ -67,21 +65,24 @@ export class EditBookPage implements HasUnsavedChanges {
   private readonly navigation = inject(NavController);
   private readonly trail = inject(Trail);
   private readonly outlet = inject(IonRouterOutlet);
-  private readonly locale = inject(Language).locale;
+  private readonly prefill = inject(Prefill);
   private readonly collectionPicker = viewChild(CollectionPicker);
   private readonly record = inject(ActivatedRoute).snapshot.data['record'] as
     BookRecord | undefined;
-  private isSaving = false;
 
   protected readonly editor = inject(BookEditor);
   protected readonly id = this.record?.book.id;
   protected readonly fields = this.editor.form.controls;
   protected readonly failure = signal<Message | null>(null);
-  protected readonly languages = computed(() => bookLanguages(this.locale()));
+  protected readonly isSaving = signal(false);
+  protected readonly patch = (fields: Partial<FormValue>): boolean => {
+    this.editor.form.patchValue(fields);
+    return true;
+  };
 
   constructor() {
     if (this.record) this.editor.edit(this.record);
-    else this.editor.create(inject(Prefill).take());
+    else this.editor.create(this.prefill.take());
   }
 
   /** The swipe would slide the form away before the guard could ask. */
@@ -97,6 +98,10 @@ export class EditBookPage implements HasUnsavedChanges {
     return this.editor.hasUnsavedChanges();
   }
 
+  stopSaving(): Promise<unknown> {
+    return this.editor.stopSaving();
+  }
+
   protected askBeforeClosing(event: Event): void {
     if (this.hasUnsavedChanges()) event.preventDefault();
   }
@@ -106,8 +111,8 @@ export class EditBookPage implements HasUnsavedChanges {
   }
 
   protected async save(): Promise<void> {
-    if (this.isSaving) return;
-    this.isSaving = true;
+    if (this.isSaving()) return;
+    this.isSaving.set(true);
     this.failure.set(null);
     try {
       const id = (await this.validate()) && (await this.editor.save());
@@ -116,7 +121,7 @@ export class EditBookPage implements HasUnsavedChanges {
     } catch (error) {
       this.failure.set(describeFailure(error));
     }
-    this.isSaving = false;
+    this.isSaving.set(false);
   }
 
   private async validate(): Promise<boolean> {
@@ -135,8 +140,9 @@ export class EditBookPage implements HasUnsavedChanges {
 
   private async showBook(id: string): Promise<void> {
     const [url, options] = [`/books/${id}`, { replaceUrl: true }];
+    if (this.id) return void (await this.navigation.navigateBack(url, options));
+    this.prefill.saved$.next();
     this.trail.forget('/add');
-    if (this.id) await this.navigation.navigateBack(url, options);
-    else await this.navigation.navigateForward(url, options);
+    await this.navigation.navigateForward(url, options);
   }
 }

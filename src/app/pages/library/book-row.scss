@@ -18,14 +18,32 @@ a {
   }
 }
 
-app-book-cover {
-  grid-row: span 3;
+.cover {
+  position: relative;
+  grid-area: 1 / 1 / span 3;
 }
 
 .line {
   overflow: hidden;
   text-overflow: ellipsis;
-  white-space: nowrap;
+  white-space: pre;
+}
+
+.parts {
+  display: flex;
+  justify-content: space-between;
+  min-width: 0;
+}
+
+.imprint {
+  flex: 0 1000 auto;
+  min-width: 4.2em;
+  padding-left: 0.75em;
+}
+
+.last-word {
+  flex: none;
+  max-width: 100%;
 }
 
 .title {
@@ -50,7 +68,7 @@ app-stars {
 
 .shelf {
   flex: 1;
+  justify-content: end;
   color: var(--accent);
   font-size: 0.8125rem;
-  text-align: right;
 }

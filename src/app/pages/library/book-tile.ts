@@ -2,29 +2,38 @@ import { Component, input } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { authorLine, type CatalogEntry } from '../../models/catalog/catalog-entry';
 import { BookCover } from '../../shared/book-cover';
+import { BookMarks } from './book-marks';
 
 @Component({
   selector: 'app-book-tile',
-  imports: [BookCover, RouterLink],
+  imports: [BookCover, BookMarks, RouterLink],
   template: `
     @let book = entry();
     <a [routerLink]="'/books/' + book.id">
-      <app-book-cover
-        [bookTitle]="book.title"
-        [authors]="authorLine(book.authors)"
-        [image]="book.coverId"
-      />
       <span class="title">{{ book.title }}</span>
+      <span class="cover">
+        <app-book-cover
+          [class.wished]="book.wishlist && !book.owned"
+          [bookTitle]="book.title"
+          [authors]="authorLine(book.authors)"
+          [image]="book.coverId"
+        />
+        <app-book-marks [entry]="book" />
+      </span>
     </a>
   `,
   styles: `
     a {
-      display: block;
+      display: flex;
+      flex-direction: column-reverse;
       color: inherit;
       text-decoration: none;
     }
     a:active {
       opacity: 0.7;
+    }
+    .cover {
+      position: relative;
     }
     app-book-cover {
       width: 100%;

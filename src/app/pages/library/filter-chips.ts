@@ -44,9 +44,13 @@ import { LibrarySummary } from '../../services/storage/library-summary';
     }
     .chip {
       flex: none;
-      max-width: none;
+      max-width: min(18rem, 80vw);
     }
     .collection {
+      display: block;
+      overflow: hidden;
+      text-overflow: ellipsis;
+      white-space: nowrap;
       font-family: var(--serif);
     }
   `,

@@ -76,8 +76,8 @@
     }
     @case ('noMatch') {
       <app-empty-state
-        [heading]="'library.noMatch' | translate"
-        [hint]="'library.noMatchHint' | translate"
+        [heading]="(catalogQuery.query() ? 'library.noMatch' : 'library.noneHere') | translate"
+        [hint]="(catalogQuery.query() ? 'library.noMatchHint' : noneHereHint()) | translate"
       >
         <ion-button fill="outline" (click)="catalogQuery.showOnly('all')">{{
           'library.showAll' | translate

@@ -75,10 +75,11 @@ app-filter-chips {
   }
 }
 
+// It ends above the add button.
 app-empty-state {
-  height: 100%;
+  height: calc(100% - var(--ion-safe-area-bottom, 0px) - 80px);
   overflow-y: auto;
-  padding-bottom: 96px;
+  padding-block: 16px 4px;
 }
 
 .loading {

@@ -71,6 +71,11 @@ export default class LibraryPage {
     if (this.catalogQuery.results().length > 0) return 'books';
     return this.catalogQuery.isComplete() ? 'noMatch' : 'loading';
   });
+  protected readonly noneHereHint = computed(() =>
+    typeof this.catalogQuery.filter() === 'object'
+      ? 'library.fillCollection'
+      : 'library.otherFilter',
+  );
   protected readonly hasBooks = computed(() => this.summary.bookCount() > 0);
   /** A new value means that the reader asked for another selection, which starts at the top. */
   protected readonly selection = computed(() => [

@@ -52,8 +52,8 @@
           'cache.clear' | translate
         }}</ion-button>
       </div>
-      @if (isCacheCleared()) {
-        <p class="callout" role="status">{{ 'cache.cleared' | translate }}</p>
+      @if (cacheOutcome(); as outcome) {
+        <app-outcome [message]="outcome.message" [isFailure]="outcome.isFailure" />
       }
     </section>
   </div>

@@ -5,10 +5,12 @@ import { IonHeader } from '@ionic/angular/ion-header';
 import { TranslatePipe } from '@ngx-translate/core';
 import { languageName, UI_LANGUAGES } from '../../models/settings/language';
 import { type Settings, VIEW_MODES } from '../../models/settings/settings';
+import { describeFailure, type Message } from '../../models/text/problem';
 import { Cache } from '../../services/storage/cache';
 import { Preferences } from '../../services/settings/preferences';
 import { Dialogs } from '../../shared/dialogs';
 import { Field } from '../../shared/field';
+import { Outcome } from '../../shared/outcome';
 import { SortSelect } from '../../shared/sort-select';
 import { TitleBar } from '../../shared/title-bar';
 import { BackupSection } from './backup-section';
@@ -21,6 +23,7 @@ import { BackupSection } from './backup-section';
     IonButton,
     IonContent,
     IonHeader,
+    Outcome,
     SortSelect,
     TitleBar,
     TranslatePipe,
@@ -43,7 +46,7 @@ export default class SettingsPage {
     name: languageName(code, code),
   }));
   protected readonly viewModes = VIEW_MODES;
-  protected readonly isCacheCleared = signal(false);
+  protected readonly cacheOutcome = signal<{ message: Message; isFailure: boolean } | null>(null);
 
   protected change(change: Partial<Settings>): void {
     void this.dialogs.attempt(this.preferences.change(change));
@@ -54,7 +57,13 @@ export default class SettingsPage {
   }
 
   protected async clearCache(): Promise<void> {
-    this.isCacheCleared.set(false);
-    this.isCacheCleared.set(await this.dialogs.attempt(this.cache.clear()));
+    this.cacheOutcome.set(null);
+    try {
+      await this.cache.clear();
+      this.cacheOutcome.set({ message: { key: 'cache.cleared' }, isFailure: false });
+    } catch (error) {
+      const message = { key: 'cache.notCleared', params: { reason: describeFailure(error) } };
+      this.cacheOutcome.set({ message, isFailure: true });
+    }
   }
 }

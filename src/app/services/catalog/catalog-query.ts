@@ -1,4 +1,4 @@
-import { computed, inject, Injectable, signal } from '@angular/core';
+import { computed, effect, inject, Injectable, signal, untracked } from '@angular/core';
 import { toSignal } from '@angular/core/rxjs-interop';
 import { debounce, of, Subject, timer } from 'rxjs';
 import { type Filter, filterTest } from '../../models/catalog/filter';
@@ -49,6 +49,17 @@ export class CatalogQuery {
       this.catalog.firstScreen().filter((entry) => this.test()?.(entry) ?? true)
     );
   });
+
+  constructor() {
+    // A search or filter belongs to the books that it was made for.
+    const summary = inject(LibrarySummary);
+    const libraryId = computed(() => (summary.bookCount() > 0 ? summary.head()?.id : null));
+    let known = libraryId();
+    effect(() => {
+      if (known && known !== libraryId()) untracked(() => this.showOnly('all'));
+      known = libraryId();
+    });
+  }
 
   search(text: string): void {
     this.typing.next(text);

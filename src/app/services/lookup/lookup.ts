@@ -19,7 +19,7 @@ interface LookupState {
   isOffline: boolean;
 }
 
-type Answer = Pick<LookupState, 'editions' | 'failures'>;
+type Answer = Pick<LookupState, 'editions' | 'failures' | 'isOffline'>;
 
 function failureKey(error: unknown): string {
   if (error instanceof TimeoutError) return 'lookup.timedOut';
@@ -42,7 +42,8 @@ export class Lookup {
           editions: addEditions(state.editions, answer.editions),
           failures: [...state.failures, ...answer.failures],
           pending: state.pending - 1,
-          isOffline: answer.failures.length > 0 && !navigator.onLine,
+          // A device may call itself online while nothing gets through.
+          isOffline: answer.isOffline && (state.isOffline || state.pending === SOURCES.length),
         }),
         start,
       ),
@@ -52,11 +53,16 @@ export class Lookup {
 
   private ask(source: BookSource, isbn13: string): Observable<Answer> {
     return this.remote.json(source.searchUrl(isbn13)).pipe(
-      map((reply) => ({ editions: source.readEditions(reply, isbn13), failures: [] })),
+      map((reply) => ({
+        editions: source.readEditions(reply, isbn13),
+        failures: [],
+        isOffline: false,
+      })),
       catchError((error) =>
         of({
           editions: [],
           failures: [{ key: failureKey(error), params: { source: source.name } }],
+          isOffline: error instanceof HttpErrorResponse && error.status === 0,
         }),
       ),
     );

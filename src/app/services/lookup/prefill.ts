@@ -1,15 +1,17 @@
 import { inject, Injectable } from '@angular/core';
-import { firstValueFrom } from 'rxjs';
+import { firstValueFrom, Subject } from 'rxjs';
 import type { BookFields } from '../../models/book/book';
 import type { NewCover } from '../../models/covers/cover';
 import type { Edition } from '../../models/lookup/edition';
 import { readEditionDetails } from '../../models/lookup/open-library';
-import { ImageResizer } from '../covers/image-resizer';
+import { CatalogQuery } from '../catalog/catalog-query';
 import { Remote } from './remote';
+import { RemoteCovers } from './remote-covers';
 
 /** How a new book starts. The promises are still on their way, and give null if they fail. */
 export interface Draft {
   fields: Partial<BookFields>;
+  collectionIds?: string[];
   details?: Promise<Partial<BookFields> | null>;
   cover?: Promise<NewCover | null>;
 }
@@ -18,8 +20,12 @@ export interface Draft {
 @Injectable({ providedIn: 'root' })
 export class Prefill {
   private readonly remote = inject(Remote);
-  private readonly images = inject(ImageResizer);
+  private readonly covers = inject(RemoteCovers);
+  private readonly filter = inject(CatalogQuery).filter;
   private draft: Draft | null = null;
+
+  /** Emits when a new book has been saved. */
+  readonly saved$ = new Subject<void>();
 
   offerIsbn(isbn13: string): void {
     this.draft = { fields: { isbn13 } };
@@ -32,16 +38,16 @@ export class Prefill {
         .then(readEditionDetails)
         .catch(() => null);
     }
-    if (cover) {
-      this.draft.cover = firstValueFrom(this.remote.file(cover.fullUrl))
-        .then((file) => this.images.makeCover(file, 'fetched'))
-        .catch(() => null);
-    }
+    if (cover) this.draft.cover = this.covers.fetch(cover);
   }
 
+  /** A book starts out on the wishlist or in the collection that the reader was looking at. */
   take(): Draft {
     const draft = this.draft ?? { fields: {} };
     this.draft = null;
+    const filter = this.filter();
+    if (filter === 'wishlist') draft.fields = { ...draft.fields, wishlist: true, owned: false };
+    if (typeof filter === 'object') draft.collectionIds = [filter.collectionId];
     return draft;
   }
 }

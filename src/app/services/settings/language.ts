@@ -1,6 +1,7 @@
 import { computed, effect, inject, Injectable, signal } from '@angular/core';
 import { TranslateService } from '@ngx-translate/core';
 import { firstValueFrom } from 'rxjs';
+import type { ReadingDates } from '../../models/book/book';
 import { baseLanguage, matchUiLanguage } from '../../models/settings/language';
 import type { Message } from '../../models/text/problem';
 import { Preferences } from './preferences';
@@ -44,5 +45,9 @@ export class Language {
 
   day(time: string): string {
     return new Date(time).toLocaleDateString(this.locale(), { dateStyle: 'long' });
+  }
+
+  period({ startedAt, finishedAt }: ReadingDates): string {
+    return [startedAt, finishedAt].flatMap((time) => (time ? this.day(time) : [])).join(' – ');
   }
 }
