@@ -1,8 +1,7 @@
-import { readdirSync } from 'node:fs';
 import { expect, it } from 'vitest';
 import { crossref } from '../../src/app/models/lookup/crossref';
 import { openLibrary, readEditionDetails } from '../../src/app/models/lookup/open-library';
-import { sample, SAMPLES } from './replies';
+import { namesIn, sample, SAMPLES } from './replies';
 
 const ISBN = '9780306406157';
 
@@ -82,6 +81,4 @@ const EXPECTED = {
   ],
 };
 
-const names = readdirSync(SAMPLES).flatMap((file) => file.match(/^(.+)\.json$/)?.[1] ?? []);
-
-it.each(names)('reads %s', (name) => expect(read(name)).toMatchObject(EXPECTED[name]));
+it.each(namesIn(SAMPLES))('reads %s', (name) => expect(read(name)).toMatchObject(EXPECTED[name]));

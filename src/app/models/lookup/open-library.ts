@@ -13,14 +13,15 @@ const FIELDS =
   'editions.subtitle,editions.publisher,editions.publish_date,editions.language,' +
   'editions.isbn,editions.cover_i';
 
-const text = loose(v.string());
-const texts = loose(v.array(v.string()));
+export const text = loose(v.string());
+export const texts = loose(v.array(v.string()));
+/** It goes into URLs, as an edition's key does, so nothing but its documented form is accepted. */
+export const coverId = loose(v.pipe(v.number(), v.safeInteger(), v.minValue(1)));
 const markdown = loose(v.union([v.string(), v.object({ value: v.string() })]));
 
 const editionSchema = v.object({
-  // These two go into URLs, so nothing but their documented form is accepted.
   key: loose(v.pipe(v.string(), v.regex(/^\/books\/OL\d+M$/))),
-  cover_i: loose(v.pipe(v.number(), v.safeInteger(), v.minValue(1))),
+  cover_i: coverId,
   title: text,
   subtitle: text,
   publisher: texts,
@@ -41,14 +42,20 @@ function readDescription(value: v.InferOutput<typeof markdown>): string | null {
   return source && fitDescription(removeMarkdown(source));
 }
 
-function coverUrl(id: number, size: 'M' | 'L'): string {
-  return `https://covers.openlibrary.org/b/id/${id}-${size}.jpg?default=false`;
+export function openLibraryUrl(path: string, params: Record<string, string>): string {
+  return `${HOST}${path}?${new URLSearchParams(params)}`;
+}
+
+export function coverUrls(id: number | null): Edition['cover'] {
+  const url = (size: string): string =>
+    `https://covers.openlibrary.org/b/id/${id}-${size}.jpg?default=false`;
+  return id ? { cardUrl: url('M'), fullUrl: url('L') } : null;
 }
 
 function toEdition(work: v.InferOutput<typeof workSchema>, isbn13: string): Edition[] {
   // Without an edition, the work still gives a title and authors. Its cover may be another's.
   const edition = work.editions?.docs[0] ?? v.parse(editionSchema, {});
-  const { key, cover_i: coverId } = edition;
+  const { key } = edition;
   const year = edition.publish_date?.[0]?.match(/(?<!\d)\d{4}/)?.[0];
   const fields = toEditionFields({
     title: edition.title ?? work.title ?? '',
@@ -62,9 +69,7 @@ function toEdition(work: v.InferOutput<typeof workSchema>, isbn13: string): Edit
     sourceRef: key,
   });
   if (!fields) return [];
-  const cover = coverId
-    ? { cardUrl: coverUrl(coverId, 'M'), fullUrl: coverUrl(coverId, 'L') }
-    : null;
+  const cover = coverUrls(edition.cover_i);
   return [{ fields, sources: [NAME], cover, detailsUrl: key && `${HOST}${key}.json` }];
 }
 

@@ -1,0 +1,66 @@
+import * as v from 'valibot';
+import type { Book } from '../book/book';
+import { loose } from '../lookup/edition';
+import type { Life } from './life';
+import { isEditionOf, type Work } from './work';
+
+/** Whom to ask about, and in which language. The reader's book tells namesakes apart. */
+export interface AuthorQuery {
+  name: string;
+  language: string;
+  book: Pick<Book, 'title' | 'isbn13' | 'publishedYear'>;
+}
+
+export interface Person extends Life {
+  id: string;
+  name: string;
+  works: Work[];
+}
+
+/** All that one source has said about the people of one name. */
+export interface Findings {
+  people: Person[];
+  /** Set where the source tied a book of the reader's to its one person. */
+  match: { title: string; workId: string | null; hasNamesakes: boolean } | null;
+  nextUrl: string | null;
+}
+
+/** One reply with works. */
+export interface Page {
+  url: string;
+  reply: unknown;
+  arrivedAt: number;
+}
+
+export const NOTHING_FOUND: Findings = { people: [], match: null, nextUrl: null };
+
+/** Bounds what one author takes in the cache. */
+const MAX_PAGES = 15;
+
+/** A record that cannot be read is skipped. If none can, the reply is malformed and not empty. */
+export function records<Item>(
+  record: v.GenericSchema<unknown, Item>,
+): v.GenericSchema<unknown, Item[]> {
+  return v.pipe(
+    v.array(loose(record)),
+    v.check((items) => items.length === 0 || items.some((item) => item !== null)),
+    v.transform((items) => items.filter((item) => item !== null) as Item[]),
+  );
+}
+
+export function pageAfter(url: string): string | null {
+  const next = new URL(url);
+  const number = Number(next.searchParams.get('page') ?? 1) + 1;
+  next.searchParams.set('page', String(number));
+  return number <= MAX_PAGES ? next.href : null;
+}
+
+export function hasWritten({ works }: Person, title: string): boolean {
+  return works.some((work) => isEditionOf(work, title));
+}
+
+/** False for a person who was picked among namesakes for another book, and lacks this one. */
+export function appliesTo({ people, match }: Findings, { book }: AuthorQuery): boolean {
+  if (!match?.hasNamesakes || match.title === book.title) return true;
+  return people.some((person) => hasWritten(person, book.title));
+}

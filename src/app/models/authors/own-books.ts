@@ -1,0 +1,32 @@
+import type { CatalogEntry } from '../catalog/catalog-entry';
+import { samePerson, surnameOf } from './same-person';
+import { TitleIndex } from './same-work';
+import type { Work } from './work';
+
+/** The search text is folded already, so only the few names that it points to are compared. */
+export function booksBy(name: string, entries: readonly CatalogEntry[]): CatalogEntry[] {
+  const surname = surnameOf(name);
+  const verdicts = new Map<string, boolean>();
+  const isMeant = (other: string): boolean => {
+    if (!verdicts.has(other)) verdicts.set(other, samePerson(name, other));
+    return verdicts.get(other) === true;
+  };
+  const mentions = ({ searchText }: CatalogEntry): boolean =>
+    searchText.includes(surname) && `${searchText} `.includes(` ${surname} `);
+  return entries.filter(
+    (entry) => entry.authors.includes(name) || (mentions(entry) && entry.authors.some(isMeant)),
+  );
+}
+
+export interface MarkedWork {
+  work: Work;
+  /** The reader's edition of it, if there is one. */
+  book: CatalogEntry | null;
+}
+
+/** `books` are the reader's by the author of the works. One on the shelf goes before a wish. */
+export function markOwnWorks(works: readonly Work[], books: readonly CatalogEntry[]): MarkedWork[] {
+  const ownedFirst = books.toSorted((a, b) => Number(b.owned) - Number(a.owned));
+  const index = new TitleIndex(ownedFirst, ({ title }) => [title]);
+  return works.map((work) => ({ work, book: index.find(work.titles) ?? null }));
+}

@@ -1,0 +1,61 @@
+import { withoutArticle } from '../catalog/sort-keys';
+import { UI_LANGUAGES } from '../settings/language';
+import { fold } from '../text/text';
+
+const BRACKETS = /(?<=\S)\s*(?:\([^()]*\)|\[[^[\]]*\])/g;
+const SUBTITLE = /\s*[:;]\s.*|\s[—–/-]\s.*|,\s+or,?\s.*/iu;
+const GENRE = /(?:[:;,.]|\s[—–-])\s+(?:a novel|a play|roman|novela|erzählung)\.?$/iu;
+const AND = / (?:and|und|et|y) /g;
+
+function keyOf(title: string): string {
+  const bare = UI_LANGUAGES.map((language) => withoutArticle(title, language)).find(
+    (words) => words !== title,
+  );
+  return (
+    fold(bare ?? title)
+      .replace(AND, ' ')
+      .replaceAll(' ', '') || title
+  );
+}
+
+function keysOf(title: string): { whole: string; main: string } {
+  const plain = title.replace(BRACKETS, '').replace(GENRE, '');
+  return { whole: keyOf(plain), main: keyOf(plain.replace(SUBTITLE, '')) };
+}
+
+/**
+ * Finds the same work among those of one author. Editions differ in case, accents, punctuation, the
+ * leading article and remarks in brackets, and may leave out the subtitle. Two different subtitles
+ * are two works.
+ */
+export class TitleIndex<Item> {
+  private readonly byWholeTitle = new Map<string, Item>();
+  private readonly byMainTitle = new Map<string, Item>();
+
+  constructor(items: readonly Item[] = [], titlesOf: (item: Item) => string[] = () => []) {
+    for (const item of items) this.add(item, titlesOf(item));
+  }
+
+  /** An earlier item keeps its titles. */
+  add(item: Item, titles: readonly string[]): void {
+    for (const { whole, main } of titles.map(keysOf)) {
+      if (!this.byWholeTitle.has(whole)) this.byWholeTitle.set(whole, item);
+      if (!this.byMainTitle.has(main)) this.byMainTitle.set(main, item);
+    }
+  }
+
+  find(titles: readonly string[]): Item | undefined {
+    return titles
+      .map(keysOf)
+      .flatMap(({ whole, main }) => [
+        this.byWholeTitle.get(whole),
+        this.byWholeTitle.get(main),
+        this.byMainTitle.get(whole),
+      ])
+      .find((item) => item !== undefined);
+  }
+}
+
+export function sameTitle(a: string, b: string): boolean {
+  return new TitleIndex([a], (title) => [title]).find([b]) !== undefined;
+}
