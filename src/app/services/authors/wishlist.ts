@@ -1,0 +1,45 @@
+import { inject, Injectable } from '@angular/core';
+import { firstValueFrom } from 'rxjs';
+import type { Work } from '../../models/authors/work';
+import { Books } from '../book/books';
+import { ImageResizer } from '../covers/image-resizer';
+import { Remote } from '../lookup/remote';
+
+export interface Wish {
+  bookId: string;
+  /** The book does not wait for its cover. False if that could not be fetched after all. */
+  coverSaved: Promise<boolean>;
+}
+
+@Injectable({ providedIn: 'root' })
+export class Wishlist {
+  private readonly books = inject(Books);
+  private readonly images = inject(ImageResizer);
+  private readonly remote = inject(Remote);
+  private readonly saving = new Map<string, Promise<Wish>>();
+
+  /** Asking again while the work is being saved makes no second book. */
+  add(work: Work): Promise<Wish> {
+    const wish =
+      this.saving.get(work.id) ?? this.save(work).finally(() => this.saving.delete(work.id));
+    this.saving.set(work.id, wish);
+    return wish;
+  }
+
+  private async save({ fields, cover }: Work): Promise<Wish> {
+    const bookId = await this.books.create({ fields: { ...fields, owned: false, wishlist: true } });
+    return { bookId, coverSaved: this.saveCover(bookId, cover?.fullUrl) };
+  }
+
+  private async saveCover(bookId: string, url?: string | null): Promise<boolean> {
+    if (!url) return true;
+    try {
+      const file = await firstValueFrom(this.remote.file(url));
+      const cover = await this.images.makeCover(file, 'fetched');
+      await this.books.update(bookId, { addCovers: [cover] });
+      return true;
+    } catch {
+      return false;
+    }
+  }
+}

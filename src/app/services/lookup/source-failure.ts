@@ -1,0 +1,14 @@
+import { HttpErrorResponse } from '@angular/common/http';
+import { TimeoutError } from 'rxjs';
+import type { Message } from '../../models/text/problem';
+
+function failureKey(error: unknown): string {
+  if (error instanceof TimeoutError) return 'lookup.timedOut';
+  if (!(error instanceof HttpErrorResponse) || error.status === 200) return 'lookup.malformed';
+  return error.status === 429 ? 'lookup.busy' : 'lookup.unreachable';
+}
+
+/** For a call to a remote source, or the reading of its reply. */
+export function describeSourceFailure(error: unknown, source: string): Message {
+  return { key: failureKey(error), params: { source } };
+}
