@@ -17,6 +17,39 @@ export const SEA_GLASS = {
   issued: { 'date-parts': [[2004]] },
 };
 
+export const AUSTEN = { name: 'Austen, Jane', birth_year: 1775, death_year: 1817 };
+
+export const gutendexBook = (id, title, fields = {}) => ({
+  id,
+  title,
+  authors: [AUSTEN],
+  languages: ['en'],
+  media_type: 'Text',
+  formats: { 'image/jpeg': `https://www.gutenberg.org/cache/epub/${id}/pg${id}.cover.medium.jpg` },
+  ...fields,
+});
+
+export const gutendexReply = (results = [], next = null) => ({ json: { next, results } });
+
+export const openLibraryAuthor = (fields = {}) => ({
+  key: 'OL1A',
+  name: 'Jane Austen',
+  birth_date: 'December 16, 1775',
+  death_date: 'July 18, 1817',
+  ...fields,
+});
+
+export const openLibraryWork = (id, title, edition = {}, fields = {}) => ({
+  key: `/works/OL${id}W`,
+  title,
+  author_key: ['OL1A'],
+  author_name: ['Jane Austen'],
+  editions: { docs: [{ title, language: ['eng'], ...edition }] },
+  ...fields,
+});
+
+export const docsReply = (docs = [], numFound = docs.length) => ({ json: { numFound, docs } });
+
 export const never = () => new Promise(() => undefined);
 
 /** Stands in for the remote services. A reply may be a function of the URL. Gives the requests. */
@@ -26,6 +59,9 @@ export async function fakeSources(page, replies = {}) {
     openLibrary = openLibraryReply(),
     details = { status: 404 },
     cover = { status: 404 },
+    gutendex = gutendexReply(),
+    people = docsReply(),
+    works = docsReply(),
   } = replies;
   const requests = [];
   for (const [pattern, reply] of [
@@ -33,6 +69,10 @@ export async function fakeSources(page, replies = {}) {
     ['https://openlibrary.org/search.json?**', openLibrary],
     ['https://openlibrary.org/books/**', details],
     ['https://covers.openlibrary.org/**', cover],
+    ['https://gutendex.com/books/?**', gutendex],
+    ['https://www.gutenberg.org/**', cover],
+    ['https://openlibrary.org/search/authors.json?**', people],
+    ['https://openlibrary.org/search.json?author**', works],
   ]) {
     await page.route(pattern, async (route) => {
       requests.push(route.request());

@@ -10,6 +10,16 @@ export const routes: Routes = [
   { path: 'books/new', loadChildren: editBook },
   { path: 'books/:id/edit', resolve: { record: bookExists }, loadChildren: editBook },
   {
+    path: 'books/:id/media',
+    resolve: { record: bookExists },
+    loadComponent: () => import('./pages/media/media-page'),
+  },
+  {
+    path: 'books/:id/authors/:number',
+    resolve: { record: bookExists },
+    loadComponent: () => import('./pages/author/author-page'),
+  },
+  {
     path: 'books/:id',
     resolve: { record: bookExists },
     loadComponent: () => import('./pages/book-detail/book-detail-page'),

@@ -9,7 +9,8 @@ const TOOLINGS = ['frame', 'bands', 'plate'];
 @Component({
   selector: 'app-book-cover',
   template: `
-    @if (isTypeset()) {
+    <!-- A remote image may take long, or never come. -->
+    @if (hasFailed() || !image()) {
       <span
         class="cloth"
         [class]="binding().classes"
@@ -17,11 +18,13 @@ const TOOLINGS = ['frame', 'bands', 'plate'];
         [attr.data-title]="bookTitle()"
         [attr.data-authors]="authors()"
       ></span>
-    } @else if (url(); as src) {
+    }
+    @if (!hasFailed() && url(); as src) {
       <img
         alt=""
-        crossorigin="anonymous"
         decoding="async"
+        [attr.crossorigin]="allowsCors() ? 'anonymous' : null"
+        [attr.loading]="remoteUrl() ? 'lazy' : null"
         [src]="src"
         (error)="hasFailed.set(true)"
       />
@@ -38,14 +41,13 @@ export class BookCover {
   /** The id of a stored cover, or the bytes of one that is not stored yet. */
   readonly image = input<string | ArrayBuffer | null>(null);
   readonly remoteUrl = input<string | null>(null);
+  /** CORS keeps cookies out of the request, but an image from a host without it would not show. */
+  readonly allowsCors = input(true);
   readonly size = input<'thumbnail' | 'full'>('thumbnail');
 
   private readonly objectUrl = signal<string | null>(null);
   protected readonly hasFailed = signal(false);
   protected readonly url = computed(() => this.remoteUrl() ?? this.objectUrl());
-  protected readonly isTypeset = computed(
-    () => this.hasFailed() || !(this.image() ?? this.remoteUrl()),
-  );
   protected readonly binding = computed(() => {
     const title = this.bookTitle();
     const pick = hash(title);
@@ -65,6 +67,7 @@ export class BookCover {
   constructor() {
     effect((onCleanup) => {
       const image = this.image();
+      this.remoteUrl();
       this.hasFailed.set(false);
       if (!image) return;
       const showing = this.images.urlOf(image, this.size()).subscribe({

@@ -1,5 +1,5 @@
 <ion-header class="ion-no-border">
-  <app-title-bar exit="back" (leave)="leave()">
+  <app-title-bar exit="back" (leave)="opened.leave()">
     <ion-button class="bar-action" fill="clear" [routerLink]="['/books', id, 'edit']">{{
       'actions.edit' | translate
     }}</ion-button>
@@ -10,13 +10,19 @@
   @if (book(); as book) {
     <article class="sheet">
       <div class="display">
-        <app-book-cover
-          size="full"
+        <a
+          class="cover"
           [style.--shape]="coverShape()"
-          [bookTitle]="book.title"
-          [authors]="authors()"
-          [image]="book.mainCoverId"
-        />
+          [routerLink]="['/books', id, 'media']"
+          [attr.aria-label]="(book.mainCoverId ? 'media.open' : 'media.openEmpty') | translate"
+        >
+          <app-book-cover
+            size="full"
+            [bookTitle]="book.title"
+            [authors]="authors()"
+            [image]="book.mainCoverId"
+          />
+        </a>
         <div class="board"></div>
         <p class="shelf">
           <span class="caption">{{ 'book.shelfLocation' | translate }}</span>
@@ -34,7 +40,11 @@
           @if (book.subtitle) {
             <p class="subtitle">{{ book.subtitle }}</p>
           }
-          <p class="authors">{{ authors() }}</p>
+          <p class="authors">
+            @for (name of book.authors; track $index) {
+              <a [routerLink]="['/books', id, 'authors', $index]">{{ name }}</a>
+            }
+          </p>
         </div>
 
         <div>
@@ -88,6 +98,9 @@
             'actions.delete' | translate
           }}</ion-button>
         </div>
+        @if (book.authors.length > 0) {
+          <ng-container *ngComponentOutlet="moreByAuthor(); inputs: { book }" />
+        }
       </div>
     </article>
   }

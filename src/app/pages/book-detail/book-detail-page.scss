@@ -16,8 +16,15 @@ article {
   justify-items: center;
 }
 
-app-book-cover {
+a:active {
+  opacity: 0.7;
+}
+
+.cover {
   width: min(86%, var(--cover-height, 37vh) * var(--shape));
+}
+
+app-book-cover {
   aspect-ratio: var(--shape);
   box-shadow: 3px 3px 12px var(--shadow);
 }
@@ -73,8 +80,20 @@ h1 {
 }
 
 .authors {
-  color: var(--ink-soft);
+  display: flex;
+  flex-wrap: wrap;
+  justify-content: center;
+  column-gap: 18px;
   font-size: 1.0625rem;
+
+  a {
+    align-content: center;
+    min-width: 44px;
+    min-height: 44px;
+    color: var(--accent);
+    text-decoration-thickness: 1px;
+    text-underline-offset: 0.2em;
+  }
 }
 
 .dates:not(:empty) {
@@ -105,6 +124,10 @@ h1 {
 
   .names {
     text-align: start;
+  }
+
+  .authors {
+    justify-content: start;
   }
 
   h1 {

@@ -1,11 +1,11 @@
-import { Component, computed, effect, inject, linkedSignal } from '@angular/core';
-import { toSignal } from '@angular/core/rxjs-interop';
-import { ActivatedRoute, Router, RouterLink } from '@angular/router';
+import { NgComponentOutlet } from '@angular/common';
+import { Component, computed, inject, signal, type Type } from '@angular/core';
+import { RouterLink } from '@angular/router';
 import { IonButton } from '@ionic/angular/ion-button';
 import { IonContent } from '@ionic/angular/ion-content';
 import { IonHeader } from '@ionic/angular/ion-header';
 import { TranslatePipe } from '@ngx-translate/core';
-import type { Book, BookFields, BookRecord, ReadingStatus } from '../../models/book/book';
+import type { Book, BookFields, ReadingStatus } from '../../models/book/book';
 import { withStatus } from '../../models/book/reading-dates';
 import { authorLine } from '../../models/catalog/catalog-entry';
 import { clip } from '../../models/text/text';
@@ -17,6 +17,7 @@ import { LibrarySummary } from '../../services/storage/library-summary';
 import { Optimistic } from '../../services/storage/optimistic';
 import { BookCover } from '../../shared/book-cover';
 import { Dialogs } from '../../shared/dialogs';
+import { OpenedBook } from '../../shared/opened-book';
 import { OwnershipToggles } from '../../shared/ownership-toggles';
 import { RatingInput } from '../../shared/rating-input';
 import { ReadingQuestions } from '../../shared/reading-questions';
@@ -34,6 +35,7 @@ type Edit = (book: Book) => Partial<BookFields>;
     IonButton,
     IonContent,
     IonHeader,
+    NgComponentOutlet,
     OwnershipToggles,
     RatingInput,
     RouterLink,
@@ -52,11 +54,9 @@ export default class BookDetailPage {
   private readonly trail = inject(Trail);
   private readonly allCollections = inject(LibrarySummary).collections;
   protected readonly language = inject(Language);
-  private readonly opened = inject(ActivatedRoute).snapshot.data['record'] as BookRecord;
-  protected readonly id = this.opened.book.id;
-  private readonly record = linkedSignal(
-    toSignal(this.books.watch(this.id), { initialValue: this.opened }),
-  );
+  protected readonly opened = new OpenedBook();
+  protected readonly id = this.opened.id;
+  private readonly record = this.opened.record;
   private readonly shown = new Optimistic(computed(() => this.record()?.book));
 
   protected readonly book = this.shown.value;
@@ -70,16 +70,15 @@ export default class BookDetailPage {
     return cover ? Math.min(1.4, Math.max(0.5, cover.width / cover.height)) : 2 / 3;
   });
 
+  protected readonly moreByAuthor = signal<Type<unknown> | null>(null);
+
   constructor() {
-    const router = inject(Router);
-    // Also when another window deletes the book, but not from beneath an open form.
-    effect(() => {
-      if (this.record() === null && router.url === `/books/${this.id}`) this.leave();
-    });
+    this.opened.leaveWhen(() => this.record() === null);
   }
 
-  protected leave(): void {
-    void this.trail.back();
+  /** The row's code comes only now, so that the book does not wait for it. */
+  ionViewDidEnter(): void {
+    import('./more-by-author').then((row) => this.moreByAuthor.set(row.MoreByAuthor), console.warn);
   }
 
   protected readonly setStatus = async (status: ReadingStatus): Promise<void> => {

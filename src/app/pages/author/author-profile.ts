@@ -1,0 +1,52 @@
+import { Component, computed, effect, inject, input, signal, untracked } from '@angular/core';
+import { IonButton } from '@ionic/angular/ion-button';
+import { TranslatePipe } from '@ngx-translate/core';
+import type { AuthorQuery } from '../../models/authors/findings';
+import { describeLife } from '../../models/authors/life';
+import { languageName } from '../../models/settings/language';
+import { inquiryAbout } from '../../services/authors/author-inquiry';
+import { ownBooksBy } from '../../services/authors/own-books';
+import { Language } from '../../services/settings/language';
+import { InquiryStatus } from '../../shared/inquiry-status';
+import { MessagePipe } from '../../shared/message-pipe';
+import { WorkCard } from '../../shared/work-card';
+import { WorkList } from '../../shared/work-list';
+
+/** So that a shelf of Simenon neither buries the other works nor loads every thumbnail. */
+const FIRST_BOOKS = 12;
+const FURTHER_BOOKS = 60;
+
+@Component({
+  selector: 'app-author-profile',
+  imports: [InquiryStatus, IonButton, MessagePipe, TranslatePipe, WorkCard, WorkList],
+  templateUrl: './author-profile.html',
+  styleUrl: './author-profile.scss',
+})
+export class AuthorProfile {
+  private readonly locale = inject(Language).locale;
+
+  readonly query = input.required<AuthorQuery>();
+  readonly isInFront = input.required<boolean>();
+
+  protected readonly inquiry = inquiryAbout(this.query);
+  protected readonly profile = computed(() => this.inquiry().profile());
+  protected readonly life = computed(() => describeLife(this.profile().life));
+  protected readonly language = computed(() => languageName(this.query().language, this.locale()));
+  protected readonly ownBooks = ownBooksBy(() => this.query().name);
+  protected readonly bookLimit = signal(FIRST_BOOKS);
+
+  constructor() {
+    let asked: unknown;
+    // Once for each query, and never from beneath the form that changes it.
+    effect(() => {
+      const inquiry = this.inquiry();
+      if (!this.isInFront() || inquiry === asked) return;
+      asked = inquiry;
+      void untracked(() => inquiry.ask());
+    });
+  }
+
+  protected showMoreBooks(): void {
+    this.bookLimit.update((limit) => limit + FURTHER_BOOKS);
+  }
+}
