@@ -1,5 +1,14 @@
 import { expect, test } from './support/app';
-import { austen, AUSTEN_SOURCES, AUTHOR, DETAIL, searchesTo, works } from './support/authors';
+import {
+  austen,
+  AUSTEN_SOURCES,
+  EMMA,
+  AUTHOR,
+  DETAIL,
+  ownTitles,
+  searchesTo,
+  works,
+} from './support/authors';
 import {
   docsReply,
   fakeSources,
@@ -10,7 +19,6 @@ import {
 } from './support/sources';
 import { fillStorage, storedRows } from './support/storage';
 
-const EMMA = { books: [austen(1, 'Emma')] };
 const ALL = ['Emma', 'Lady Susan', 'Persuasion'];
 const NOTHING = 'No author information available';
 const DAY = 24 * 60 * 60 * 1000;
@@ -78,7 +86,7 @@ test('both sources empty say so, beside the own books', async ({ app, page }) =>
   await fakeSources(page);
   await app.seed(EMMA, AUTHOR);
   await expect(app.text(NOTHING)).toBeVisible();
-  await expect(app.titles).toHaveText(['Emma']);
+  await expect(ownTitles(app)).toHaveText(['Emma']);
 });
 
 test('a name typed without its accent is found by its surname', async ({ app, page }) => {
@@ -131,7 +139,7 @@ test('offline with no cache shows the own books and the notice', async ({ app, p
   await context.setOffline(true);
   await app.screen.getByRole('link', { name: 'Jane Austen' }).click();
   await expect(alert(app)).toContainText('needs a connection');
-  await expect(app.titles).toHaveText(['Emma']);
+  await expect(ownTitles(app)).toHaveText(['Emma']);
   await expect(app.text(NOTHING)).toBeHidden();
   await context.setOffline(false);
   await app.button('Try again').click();

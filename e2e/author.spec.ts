@@ -2,8 +2,10 @@ import { App, expect, test } from './support/app';
 import {
   austen,
   AUSTEN_SOURCES,
+  EMMA,
   AUTHOR,
   DETAIL,
+  ownTitles,
   preview,
   searchesTo,
   sortedWorks,
@@ -23,9 +25,6 @@ import {
   openLibraryWork,
 } from './support/sources';
 import { fillStorage, freeStorage, storedRows } from './support/storage';
-
-const EMMA = { books: [austen(1, 'Emma')] };
-const ownTitles = (app) => app.screen.locator('div.on-boards .title');
 
 test('an author shows years, own books in any spelling, and each work once', async ({
   app,

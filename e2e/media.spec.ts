@@ -23,6 +23,7 @@ async function seed(app, colours, url = MEDIA, main = 0) {
 async function openViewer(app) {
   await app.books.click();
   await app.screen.getByRole('link', { name: 'View the covers' }).click();
+  await expect(app.screen.locator('app-title-bar h1')).toBeFocused();
 }
 
 /** Real touch input: each finger goes from one x to another, and slows so as not to fling. */

@@ -13,6 +13,8 @@ export const AUTHOR = `${DETAIL}/authors/0`;
 export const austen = (number, title, fields = {}) =>
   book(number, { title, authors: ['Jane Austen'], language: 'en', ...fields });
 
+export const EMMA = { books: [austen(1, 'Emma')] };
+
 /** Each source knows Emma, and one work that the other lacks. */
 export const AUSTEN_SOURCES = {
   gutendex: gutendexReply([gutendexBook(1, 'Emma'), gutendexBook(2, 'Lady Susan')]),
@@ -23,6 +25,7 @@ export const AUSTEN_SOURCES = {
   ]),
 };
 
+export const ownTitles = (app) => app.screen.locator('div.on-boards .title');
 export const works = (app) => app.screen.locator('app-work-list .title');
 export const sortedWorks = async (app) => (await works(app).allTextContents()).toSorted();
 export const preview = (app) => app.page.locator('dialog[open]');

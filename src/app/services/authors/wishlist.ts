@@ -1,7 +1,9 @@
 import { inject, Injectable } from '@angular/core';
-import { firstValueFrom } from 'rxjs';
+import { toObservable } from '@angular/core/rxjs-interop';
+import { filter, firstValueFrom } from 'rxjs';
 import type { Work } from '../../models/authors/work';
 import { Books } from '../book/books';
+import { Catalog } from '../catalog/catalog';
 import { ImageResizer } from '../covers/image-resizer';
 import { Remote } from '../lookup/remote';
 
@@ -14,6 +16,7 @@ export interface Wish {
 @Injectable({ providedIn: 'root' })
 export class Wishlist {
   private readonly books = inject(Books);
+  private readonly entries = toObservable(inject(Catalog).entries);
   private readonly images = inject(ImageResizer);
   private readonly remote = inject(Remote);
   private readonly saving = new Map<string, Promise<Wish>>();
@@ -28,7 +31,12 @@ export class Wishlist {
 
   private async save({ fields, cover }: Work): Promise<Wish> {
     const bookId = await this.books.create({ fields: { ...fields, owned: false, wishlist: true } });
-    return { bookId, coverSaved: this.saveCover(bookId, cover?.fullUrl) };
+    const coverSaved = this.saveCover(bookId, cover?.fullUrl);
+    // Until the catalog has the book, the work's card would offer it again.
+    await firstValueFrom(
+      this.entries.pipe(filter((all) => all?.some(({ id }) => id === bookId) ?? true)),
+    );
+    return { bookId, coverSaved };
   }
 
   private async saveCover(bookId: string, url?: string | null): Promise<boolean> {
