@@ -6,15 +6,15 @@ const LIBRARY = {
   collections: [collection(11, 'A'), collection(12, 'B'), collection(13, 'C')],
   bookCollections: [link(1, 11), link(2, 11), link(1, 12)],
 };
-const rows = (app) => app.screen.locator('li .open');
+const rows = (app) => app.screen.locator('.open');
+const handle = (app, name) => app.screen.getByRole('button', { name: `Move ${name}:` });
 
 test('check 5: deleting a collection keeps its books, and their other collections', async ({
   app,
 }) => {
   await app.seed(LIBRARY, '/collections');
   await expect(rows(app)).toHaveText([/A\s*2 books/, /B\s*1 book/, /C\s*0 books/]);
-  await app.button('Delete A').click();
-  await app.answer('Delete');
+  await app.deleteCollection('A');
   await app.button('B 1 book').click();
   await expect(app.titles).toHaveText(['Book 1']);
   await expect(app.button('B')).toBeInViewport();
@@ -45,10 +45,10 @@ test('names are unique ignoring case, and at most 60 characters', async ({ app, 
 
 test('search finds a new name at once', async ({ app }) => {
   await app.seed(LIBRARY, '/collections');
-  await app.button('Rename B').click();
+  await app.collectionMenu('B', 'Rename');
   await app.fill({ Name: 'Holiday' });
   await app.field('Name').press('Enter');
-  await expect(app.button('Rename Holiday')).toBeFocused();
+  await expect(app.button('Options for Holiday')).toBeFocused();
   await app.menu('Library');
   await app.field('Search').fill('holi');
   await expect(app.titles).toHaveText(['Book 1']);
@@ -56,12 +56,26 @@ test('search finds a new name at once', async ({ app }) => {
 
 test('the order changes by keyboard, and lasts', async ({ app, page }) => {
   await app.seed(LIBRARY, '/collections');
-  await app.button('Move A down').press('Enter');
+  await handle(app, 'A').press('ArrowDown');
   await expect(app.text('A is now number 2')).toBeAttached();
-  await page.keyboard.press('Enter');
+  await page.keyboard.press('ArrowDown');
   await expect(app.text('A is now number 3')).toBeAttached();
   await page.goto('/library');
   await expect(app.screen.locator('.collection')).toHaveText(['B', 'C', 'A']);
+});
+
+test('the order changes by dragging, and from the menu', async ({ app, page }) => {
+  await app.seed(LIBRARY, '/collections');
+  const [from, to] = [await handle(app, 'A').boundingBox(), await handle(app, 'C').boundingBox()];
+  await page.mouse.move(from.x + 20, from.y + 20);
+  await page.mouse.down();
+  await expect(app.screen.locator('.reorder-selected')).toContainText('A');
+  await page.mouse.move(to.x + 20, to.y + 30, { steps: 10 });
+  await expect(app.screen.getByRole('listitem').last()).toHaveCSS('transform', /matrix/);
+  await page.mouse.up();
+  await expect(rows(app)).toHaveText([/^B/, /^C/, /^A/]);
+  await app.collectionMenu('C', 'Move up');
+  await expect(rows(app)).toHaveText([/^C/, /^B/, /^A/]);
 });
 
 test('Edit ticks collections, makes one on the spot, and guards the change', async ({ app }) => {

@@ -37,7 +37,7 @@ test('check 2: a wished book that is being read is under both filters', async ({
     await app.button(filter).click();
     await expect(app.books).toHaveCount(count);
   }
-  await expect(app.heading('Nothing matches')).toBeVisible();
+  await expect(app.heading('No books here yet')).toBeVisible();
   await app.button('Show all books').click();
   await expect(app.titles).toHaveText(['Sea Glass']);
 });

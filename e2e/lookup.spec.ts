@@ -50,7 +50,7 @@ test('check 4: an invalid ISBN is refused without a request', async ({ app, page
   const requests = await fakeSources(page);
   await app.lookUp('9780306406158');
   await expect(app.field('ISBN')).toHaveAccessibleDescription(/Invalid ISBN/);
-  await expect(app.field('ISBN')).not.toHaveAttribute('inputmode');
+  await expect(app.field('ISBN')).toHaveAttribute('inputmode', 'numeric');
   expect(requests).toEqual([]);
 });
 

@@ -21,7 +21,7 @@ export class App {
   }
 
   get books() {
-    return this.screen.locator('a[href^="/books/"]');
+    return this.screen.locator('app-bookcase a[href^="/books/"]');
   }
 
   get titles() {
@@ -62,8 +62,14 @@ export class App {
   }
 
   async deleteCollection(name) {
-    await this.button(`Delete ${name}`).click();
+    await this.collectionMenu(name, 'Delete');
     await this.answer('Delete');
+  }
+
+  async collectionMenu(name, item) {
+    await this.button(`Options for ${name}`).click();
+    await this.page.locator('ion-action-sheet').getByRole('button', { name: item }).click();
+    await expect(this.page.locator('ion-action-sheet')).toHaveCount(0);
   }
 
   async edit() {

@@ -1,18 +1,7 @@
-import {
-  afterNextRender,
-  Component,
-  DestroyRef,
-  type ElementRef,
-  inject,
-  input,
-  viewChild,
-} from '@angular/core';
-import { Platform } from '@ionic/angular/platform';
+import { afterNextRender, Component, type ElementRef, input, viewChild } from '@angular/core';
 import { TranslatePipe } from '@ngx-translate/core';
 import type { Progress } from '../services/storage/database';
-
-/** Ionic's priority for dialogs. */
-const BACK_PRIORITY = 100;
+import { takeBackButton } from './dialog-back';
 
 /** Holds the whole app while long work runs. */
 @Component({
@@ -53,7 +42,6 @@ export class ProgressDialog {
 
   constructor() {
     afterNextRender(() => this.dialog().nativeElement.showModal());
-    const back = inject(Platform).backButton.subscribeWithPriority(BACK_PRIORITY, () => undefined);
-    inject(DestroyRef).onDestroy(() => back.unsubscribe());
+    takeBackButton(() => undefined);
   }
 }

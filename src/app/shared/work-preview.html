@@ -24,7 +24,7 @@
     @if (bookId(); as id) {
       <app-outcome [message]="added">
         @if (lacksCover()) {
-          <p class="hint">{{ 'covers.fetchFailed' | translate }}</p>
+          <p class="hint">{{ 'author.coverFailed' | translate }}</p>
         }
       </app-outcome>
       <ion-button class="settling" fill="outline" [routerLink]="['/books', id]">{{

@@ -3,7 +3,6 @@ import {
   afterRenderEffect,
   Component,
   computed,
-  DestroyRef,
   type ElementRef,
   inject,
   input,
@@ -11,9 +10,9 @@ import {
   signal,
   viewChild,
 } from '@angular/core';
+import { takeUntilDestroyed } from '@angular/core/rxjs-interop';
 import { NavigationStart, Router, RouterLink } from '@angular/router';
 import { IonButton } from '@ionic/angular/ion-button';
-import { Platform } from '@ionic/angular/platform';
 import { TranslatePipe } from '@ngx-translate/core';
 import { closeOutline } from 'ionicons/icons';
 import type { Work } from '../models/authors/work';
@@ -22,12 +21,10 @@ import { languageName } from '../models/settings/language';
 import { describeFailure, type Message } from '../models/text/problem';
 import { Wishlist } from '../services/authors/wishlist';
 import { Language } from '../services/settings/language';
+import { takeBackButton } from './dialog-back';
 import { IconButton } from './icon-button';
 import { Outcome } from './outcome';
 import { WorkCover } from './work-cover';
-
-/** Ionic's priority for dialogs. */
-const BACK_PRIORITY = 100;
 
 /** A work's catalogue card, from which it goes onto the wishlist. */
 @Component({
@@ -62,14 +59,11 @@ export class WorkPreview {
       this.bookId();
       this.heading().nativeElement.focus({ preventScroll: true });
     });
-    const exits = inject(Platform).backButton.subscribeWithPriority(BACK_PRIORITY, () =>
-      this.close(),
-    );
+    takeBackButton(() => this.close());
     // Left open on a screen that is hidden, it would block the next one.
-    exits.add(
-      inject(Router).events.subscribe((event) => event instanceof NavigationStart && this.close()),
-    );
-    inject(DestroyRef).onDestroy(() => exits.unsubscribe());
+    inject(Router)
+      .events.pipe(takeUntilDestroyed())
+      .subscribe((event) => event instanceof NavigationStart && this.close());
   }
 
   protected close(): void {

@@ -16,6 +16,7 @@ export interface CatalogEntry {
   language: string | null;
   shelfLocation: string | null;
   coverId: string | null;
+  hasNotes: boolean;
   owned: boolean;
   wishlist: boolean;
   status: ReadingStatus;
@@ -69,6 +70,7 @@ export function toCatalogEntry(
     language: book.language,
     shelfLocation,
     coverId: book.mainCoverId,
+    hasNotes: Boolean(notes),
     owned: book.owned,
     wishlist: book.wishlist,
     status: book.readingStatus,

@@ -1,3 +1,4 @@
+import { EMPTY_TALLY, type Tally } from '../achievements/tally';
 import { DEFAULT_SETTINGS, type Settings } from '../settings/settings';
 
 /** The one row that describes a library. A database without it has been evicted. */
@@ -10,6 +11,7 @@ export interface Head {
   /** Rises with every write. */
   revision: number;
   bookCount: number;
+  tally: Tally;
   settings: Settings;
   lastExportAt: string | null;
   /** How often a book was saved or deleted since the last export or import. */
@@ -24,6 +26,7 @@ export function emptyHead(id: string): Head {
     builtAt: new Date().toISOString(),
     revision: 0,
     bookCount: 0,
+    tally: EMPTY_TALLY,
     settings: DEFAULT_SETTINGS,
     lastExportAt: null,
     unexportedChanges: 0,

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { BADGE_IDS } from '../achievements/badges';
 import { bookSchema, idSchema, timeSchema } from '../book/book-schema';
 import { COVER_KINDS, COVER_LIMITS } from '../covers/cover';
 
@@ -50,6 +51,16 @@ export const RECORD_KINDS = {
       height: side,
       addedAt: timeSchema,
     }),
+  },
+  badges: {
+    since: 2,
+    keys: 'id',
+    schema: v.object({ id: v.picklist(BADGE_IDS), earnedAt: timeSchema }),
+  },
+  dismissedWorks: {
+    since: 2,
+    keys: 'id',
+    schema: v.object({ id: idSchema, author: v.string(), titles: v.array(v.string()) }),
   },
 } satisfies Record<string, RecordKind>;
 

@@ -74,6 +74,9 @@ export default class MediaPage {
     });
     this.isAsking.set(false);
     if (isSure)
-      await this.dialogs.attempt(this.books.update(this.opened.id, { removeCoverIds: [coverId] }));
+      await this.dialogs.attempt(
+        this.books.deleteCover(this.opened.id, coverId),
+        'errors.notDeleted',
+      );
   }
 }

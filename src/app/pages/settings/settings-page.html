@@ -41,6 +41,7 @@
     <section class="stack ruled">
       <h2>{{ 'privacy.title' | translate }}</h2>
       <p>{{ 'privacy.lookup' | translate }}</p>
+      <p>{{ 'privacy.authors' | translate }}</p>
       <p>{{ 'privacy.rest' | translate }}</p>
     </section>
 

@@ -4,8 +4,7 @@ import { filter, firstValueFrom } from 'rxjs';
 import type { Work } from '../../models/authors/work';
 import { Books } from '../book/books';
 import { Catalog } from '../catalog/catalog';
-import { ImageResizer } from '../covers/image-resizer';
-import { Remote } from '../lookup/remote';
+import { RemoteCovers } from '../lookup/remote-covers';
 
 export interface Wish {
   bookId: string;
@@ -17,8 +16,7 @@ export interface Wish {
 export class Wishlist {
   private readonly books = inject(Books);
   private readonly entries = toObservable(inject(Catalog).entries);
-  private readonly images = inject(ImageResizer);
-  private readonly remote = inject(Remote);
+  private readonly covers = inject(RemoteCovers);
   private readonly saving = new Map<string, Promise<Wish>>();
 
   /** Asking again while the work is being saved makes no second book. */
@@ -31,7 +29,7 @@ export class Wishlist {
 
   private async save({ fields, cover }: Work): Promise<Wish> {
     const bookId = await this.books.create({ fields: { ...fields, owned: false, wishlist: true } });
-    const coverSaved = this.saveCover(bookId, cover?.fullUrl);
+    const coverSaved = this.saveCover(bookId, cover);
     // Until the catalog has the book, the work's card would offer it again.
     await firstValueFrom(
       this.entries.pipe(filter((all) => all?.some(({ id }) => id === bookId) ?? true)),
@@ -39,15 +37,10 @@ export class Wishlist {
     return { bookId, coverSaved };
   }
 
-  private async saveCover(bookId: string, url?: string | null): Promise<boolean> {
-    if (!url) return true;
-    try {
-      const file = await firstValueFrom(this.remote.file(url));
-      const cover = await this.images.makeCover(file, 'fetched');
-      await this.books.update(bookId, { addCovers: [cover] });
-      return true;
-    } catch {
-      return false;
-    }
+  private async saveCover(bookId: string, urls: Work['cover']): Promise<boolean> {
+    if (!urls?.fullUrl) return true;
+    const cover = await this.covers.fetch({ ...urls, fullUrl: urls.fullUrl });
+    const saving = cover && this.books.update(bookId, { addCovers: [cover] }).then(() => true);
+    return saving?.catch(() => false) ?? false;
   }
 }

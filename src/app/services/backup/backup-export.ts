@@ -77,7 +77,7 @@ export class BackupExport {
     let after: IndexableType = '';
     for (;;) {
       const records = await this.readUnchanged(head, async (db) => {
-        const page: object[] = await db.table(kind).where(':id').above(after).limit(size).toArray();
+        const page = await db.table<object>(kind).where(':id').above(after).limit(size).toArray();
         if (kind === 'books') await forgetErasedCovers(db, page as Book[]);
         return page;
       });

@@ -4,6 +4,7 @@ import {
   type Collection,
   collectionWithKey,
 } from '../../models/book/collection';
+import { awardBadges } from '../achievements/award-badges';
 import { Database } from '../storage/database';
 import { collectionsInOrder } from '../storage/tables';
 import { LibrarySummary } from '../storage/library-summary';
@@ -24,14 +25,16 @@ export class Collections {
 
   /** Gives the id of the new collection. */
   create(name: string): Promise<string> {
-    return this.database.write(async (db) => {
+    return this.database.write(async (db, head) => {
       const others = await db.collections.toArray();
-      return db.collections.add({
+      const id = await db.collections.add({
         id: crypto.randomUUID(),
         name: checkAgainst(others, name),
         sortIndex: others.reduce((next, { sortIndex }) => Math.max(next, sortIndex + 1), 0),
         createdAt: new Date().toISOString(),
       });
+      await awardBadges(db, head);
+      return id;
     });
   }
 

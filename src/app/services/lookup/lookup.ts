@@ -1,12 +1,12 @@
-import { HttpErrorResponse } from '@angular/common/http';
 import { inject, Injectable } from '@angular/core';
-import { catchError, map, merge, type Observable, of, scan, startWith, TimeoutError } from 'rxjs';
+import { catchError, map, merge, type Observable, of, scan, startWith } from 'rxjs';
 import type { BookSource } from '../../models/lookup/book-source';
 import { crossref } from '../../models/lookup/crossref';
 import { addEditions, type Edition } from '../../models/lookup/edition';
 import { openLibrary } from '../../models/lookup/open-library';
 import type { Message } from '../../models/text/problem';
 import { Remote } from './remote';
+import { describeSourceFailure, gotNoAnswer } from './source-failure';
 
 const SOURCES = [crossref, openLibrary];
 
@@ -20,12 +20,6 @@ interface LookupState {
 }
 
 type Answer = Pick<LookupState, 'editions' | 'failures' | 'isOffline'>;
-
-function failureKey(error: unknown): string {
-  if (error instanceof TimeoutError) return 'lookup.timedOut';
-  if (!(error instanceof HttpErrorResponse) || error.status === 200) return 'lookup.malformed';
-  return error.status === 429 ? 'lookup.busy' : 'lookup.unreachable';
-}
 
 @Injectable({ providedIn: 'root' })
 export class Lookup {
@@ -61,8 +55,8 @@ export class Lookup {
       catchError((error) =>
         of({
           editions: [],
-          failures: [{ key: failureKey(error), params: { source: source.name } }],
-          isOffline: error instanceof HttpErrorResponse && error.status === 0,
+          failures: [describeSourceFailure(error, source.name)],
+          isOffline: gotNoAnswer(error),
         }),
       ),
     );

@@ -12,3 +12,7 @@ function failureKey(error: unknown): string {
 export function describeSourceFailure(error: unknown, source: string): Message {
   return { key: failureKey(error), params: { source } };
 }
+
+export function gotNoAnswer(error: unknown): boolean {
+  return error instanceof HttpErrorResponse && error.status === 0;
+}

@@ -1,23 +1,30 @@
+import { counted, EMPTY_TALLY } from '../../models/achievements/tally';
 import type { Book } from '../../models/book/book';
 import { type CatalogEntry, packOf, toCatalogEntry } from '../../models/catalog/catalog-entry';
 import { batches } from '../../models/storage/batches';
 import type { Head } from '../../models/storage/library-head';
+import { awardBadges } from '../achievements/award-badges';
 import { entriesIn, type LibraryDb, ONLY_ROW } from './tables';
 
 const PACKS_PER_WRITE = 16;
+
+function count(head: Head, entry: CatalogEntry, sign: 1 | -1): void {
+  head.bookCount += sign;
+  head.tally = counted(head.tally, entry, sign);
+}
 
 /** Computes the derived tables of a whole library, for a migration, an import and a restore alike. */
 export class DerivedTables {
   private readonly entriesByPack: string[][] = [];
 
   constructor(private readonly head: Head) {
-    head.bookCount = 0;
+    Object.assign(head, { bookCount: 0, tally: EMPTY_TALLY });
   }
 
   add(book: Book, collectionIds: string[]): void {
     const entry = toCatalogEntry(book, collectionIds, this.head.revision);
     (this.entriesByPack[packOf(book.id)] ??= []).push(JSON.stringify(entry));
-    this.head.bookCount++;
+    count(this.head, entry, 1);
   }
 
   /** The tables must be empty. The head comes last, since it marks a library as whole. */
@@ -32,6 +39,7 @@ export class DerivedTables {
         })),
       );
     }
+    await awardBadges(db, head);
     await db.packsAreExact.put(true, ONLY_ROW);
     await db.head.put(head, ONLY_ROW);
   }
@@ -47,7 +55,9 @@ export async function writeEntry(
   const number = packOf(bookId);
   const before = entriesIn(await db.packs.get(number));
   const after = before.filter(({ id }) => id !== bookId).concat(entry ?? []);
-  head.bookCount += after.length - before.length;
+  for (const old of before) if (old.id === bookId) count(head, old, -1);
+  if (entry) count(head, entry, 1);
   head.unexportedChanges++;
   await db.packs.put({ number, revision: head.revision, json: JSON.stringify(after) });
+  await awardBadges(db, head);
 }
