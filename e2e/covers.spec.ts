@@ -124,3 +124,27 @@ test('the grid holds only the thumbnails in view', async ({ app, page }) => {
   }
   expect(await page.evaluate(() => window.liveUrls.size)).toBeLessThan(30);
 });
+
+test('a save that waits for a photo says so, and Discard calls it off', async ({ app, page }) => {
+  await page.addInitScript(() => {
+    const { postMessage } = Worker.prototype;
+    Worker.prototype.postMessage = function (job) {
+      window.resize = () =>
+        new Promise((done) => {
+          this.addEventListener('message', () => setTimeout(done));
+          postMessage.call(this, job);
+        });
+    };
+  });
+  await app.seed({ books: [book(1)] }, EDIT);
+  await app.fill({ Title: 'Changed' });
+  await app.addPhoto(await paint(page));
+  await expect(app.text('Getting the cover')).toBeVisible();
+  await app.button('Save').click();
+  await expect(app.text('Saving as soon as')).toBeInViewport();
+  await app.button('Cancel').click();
+  await expect(app.dialog).toBeVisible();
+  await page.evaluate(() => window.resize());
+  await app.answer('Discard');
+  expect(await app.exportBackup()).toMatchObject({ books: [{ title: 'Book 1' }], covers: [] });
+});

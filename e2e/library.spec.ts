@@ -1,5 +1,5 @@
 import { expect, test } from './support/app';
-import { book, manyBooks, uuid } from './support/records';
+import { backup, book, collection, manyBooks, uuid } from './support/records';
 import { storedRows } from './support/storage';
 
 test('check 1: a fresh install shows the empty state and asks no other host', async ({
@@ -154,4 +154,78 @@ test('a search typed while books load never shows "Nothing matches"', async ({ a
   await page.evaluate(() => (window.isReleased = true));
   await expect(app.titles).toHaveText(['Zebra']);
   expect(await page.evaluate(() => window.sawNoMatch)).toBe(false);
+});
+
+test('wishes and books being read are marked, and a row tells editions apart', async ({ app }) => {
+  const shelfLocation = 'The tall bookcase in the living room, shelf 12';
+  await app.seed({
+    books: [
+      book(1, { owned: false, wishlist: true, shelfLocation, publishedYear: 1999, rating: 3 }),
+      book(2, { readingStatus: 'reading' }),
+    ],
+  });
+  const expectMarks = async () => {
+    await expect(app.books.first().getByRole('img', { name: 'Wishlist' })).toBeVisible();
+    await expect(app.books.last().getByRole('img', { name: 'Reading' })).toBeVisible();
+  };
+  await expectMarks();
+  await app.button('List view').click();
+  await expect(app.text('1999')).toBeInViewport({ ratio: 1 });
+  await expect(app.screen.getByText('12', { exact: true })).toBeInViewport({ ratio: 1 });
+  await expectMarks();
+});
+
+test('a book added under the wishlist or a collection starts out in it', async ({ app }) => {
+  await app.seed({ books: [book(1)], collections: [collection(2, 'A')] });
+  for (const filter of ['Wishlist', 'A']) {
+    await app.button(filter).click();
+    await expect(app.heading('No books here yet')).toBeVisible();
+    await app.screen.getByRole('link', { name: 'Add book' }).click();
+    await app.button('Manual').click();
+    await app.fill({ Title: `In ${filter}` });
+    await app.save();
+    await app.back();
+    await expect(app.titles).toHaveText([`In ${filter}`]);
+  }
+});
+
+test('a search ends with an import, and with the last book', async ({ app }) => {
+  await app.seed({ books: [book(1, { title: 'Old' })] });
+  await app.field('Search').fill('old');
+  await app.menu('Settings');
+  await app.importBackup(backup({ books: [book(2)] }));
+  await app.menu('Library');
+  await expect(app.titles).toHaveText(['Book 2']);
+  await app.field('Search').fill('book');
+  await app.books.click();
+  await app.button('Delete').click();
+  await app.answer('Delete');
+  await app.screen.getByRole('link', { name: 'Add manually' }).click();
+  await app.fill({ Title: 'Fresh' });
+  await app.save();
+  await app.back();
+  await expect(app.field('Search')).toHaveValue('');
+});
+
+test('a visit to Collections and Settings keeps the place', async ({ app }) => {
+  await app.seed({ books: manyBooks(300) });
+  await expect(app.text('300 books')).toBeVisible();
+  await app.screen
+    .locator('cdk-virtual-scroll-viewport')
+    .evaluate((element) => (element.scrollTop = (element.scrollHeight * 147) / 300));
+  const tile = app.screen.getByRole('link', { name: 'Book 150' });
+  await expect(tile).toBeInViewport();
+  for (const screen of ['Collections', 'Settings', 'Library']) await app.menu(screen);
+  await expect(tile).toBeInViewport();
+});
+
+test('at 320 px, the add button covers no other, and a long chip fits', async ({ app, page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  const name = 'W'.repeat(60);
+  await app.seed({ books: [book(1)], collections: [collection(2, name)] });
+  await app.button(name).click();
+  await expect(app.button(name)).toBeInViewport({ ratio: 1 });
+  const button = await app.button('Show all books').boundingBox();
+  const add = await app.screen.getByRole('link', { name: 'Add book' }).boundingBox();
+  expect(button.y + button.height).toBeLessThan(add.y);
 });

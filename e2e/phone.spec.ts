@@ -245,3 +245,12 @@ test('the system bars follow the paper', async ({ app, phone }) => {
     .poll(styles)
     .toEqual(['SystemBars LIGHT', 'StatusBar LIGHT', 'SystemBars DARK', 'StatusBar DARK']);
 });
+
+test('a cache that cannot be cleared says just that', async ({ app, page, phone }) => {
+  await page.goto('/settings');
+  await phone.hasCopied(0);
+  phone.refuse('readdir', 'OS-PLUG-FILE-0013');
+  phone.refuse('mkdir', 'OS-PLUG-FILE-0013');
+  await app.button('Clear cache').click();
+  await expect(app.screen.getByRole('alert')).toContainText('The cache could not be cleared');
+});

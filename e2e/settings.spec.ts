@@ -59,3 +59,15 @@ test('clearing the cache touches no book or cover', async ({ app, page }) => {
   await page.goto('/library');
   await expect(app.books.locator('img')).toHaveJSProperty('naturalWidth', 60);
 });
+
+test('on a small phone, the outcome of an import and an export is in view', async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await app.chooseBackup('{}');
+  await expect(app.screen.getByRole('alert')).toBeInViewport({ ratio: 1 });
+  await page.reload();
+  await app.exportBackup();
+  await expect(app.text('Backup exported')).toBeInViewport({ ratio: 1 });
+});

@@ -1,0 +1,87 @@
+import { expect, test } from './support/app';
+import { book, uuid } from './support/records';
+import { storedRows } from './support/storage';
+
+const DETAIL = `/books/${uuid(1)}`;
+const THEN = { startedAt: '2019-07-01T12:00:00.000Z', finishedAt: '2019-07-24T12:00:00.000Z' };
+const READ = { books: [book(1, { readingStatus: 'read', ...THEN })] };
+const NOW = '2026-05-05T12:00:00.000Z';
+
+const stored = (page) => expect.poll(async () => (await storedRows(page)).books[0]);
+
+test.beforeEach(({ page }) => page.clock.setFixedTime(NOW));
+
+test.describe('on Detail', () => {
+  test.beforeEach(({ app }) => app.seed(READ, DETAIL));
+
+  test('Unread asks before it erases the dates', async ({ app, page }) => {
+    await app.field('Unread').click();
+    await expect(app.dialog).toContainText('July 1, 2019 – July 24, 2019');
+    await app.answer('Cancel');
+    await expect(app.field('Read')).toBeChecked();
+    await stored(page).toMatchObject(THEN);
+    await app.field('Unread').click();
+    await app.answer('Erase dates');
+    await stored(page).toMatchObject({ startedAt: null, finishedAt: null });
+  });
+
+  test('a new reading keeps the old one, until Edit removes it', async ({ app, page }) => {
+    await app.field('Reading').click();
+    await app.answer('New reading');
+    await app.field('Read').click();
+    await expect(app.text('Earlier reading: July 1, 2019 – July 24, 2019')).toBeVisible();
+    await stored(page).toMatchObject({ readingStatus: 'read' });
+    expect((await app.exportBackup()).books).toMatchObject([
+      { startedAt: NOW, finishedAt: NOW, earlierReadings: [THEN] },
+    ]);
+    await page.goto(`${DETAIL}/edit`);
+    await app.screen.getByRole('button', { name: 'Remove the reading of July 1' }).click();
+    await app.save();
+    await stored(page).toMatchObject({ finishedAt: NOW, earlierReadings: [] });
+  });
+
+  test('the same reading loses only its finish', async ({ app, page }) => {
+    await app.field('Reading').click();
+    await app.answer('Cancel');
+    await expect(app.field('Read')).toBeChecked();
+    await app.field('Reading').click();
+    await app.answer('Same reading');
+    await stored(page).toMatchObject({ ...THEN, finishedAt: null, earlierReadings: [] });
+  });
+});
+
+test.describe('in the form', () => {
+  test('a corrected status leaves the stored dates', async ({ app, page }) => {
+    await app.seed(READ, `${DETAIL}/edit`);
+    await app.field('Unread').check();
+    await app.field('Reading').click();
+    await app.answer('New reading');
+    await expect(app.field('Started')).toHaveValue('2026-05-05');
+    await app.field('Read').check();
+    await app.save();
+    await stored(page).toMatchObject({ ...THEN, earlierReadings: [] });
+  });
+
+  test('saving as Unread asks', async ({ app, page }) => {
+    await app.seed(READ, `${DETAIL}/edit`);
+    await app.field('Unread').check();
+    await app.button('Save').click();
+    await app.answer('Cancel');
+    await stored(page).toMatchObject(THEN);
+    await app.button('Save').click();
+    await app.answer('Erase dates');
+    await stored(page).toMatchObject({ readingStatus: 'unread', finishedAt: null });
+  });
+
+  test('Read corrected to Reading has no finish, and a typed date stays', async ({ app, page }) => {
+    await page.goto('/books/new');
+    await app.field('Read').check();
+    await app.fill({ Title: 'New', Started: '2026-01-02' });
+    await app.field('Reading').check();
+    await expect(app.field('Finished')).toHaveValue('');
+    await expect(app.field('Started')).toHaveValue('2026-01-02');
+    await app.fill({ Finished: '2062-01-01' });
+    await app.button('Save').click();
+    await expect(app.field('Finished')).toHaveAccessibleDescription(/still to come/);
+  });
+});

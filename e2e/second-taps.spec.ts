@@ -1,0 +1,66 @@
+import { expect, test } from './support/app';
+import { book, collection, manyBooks, uuid } from './support/records';
+import { fillStorage, storedRows } from './support/storage';
+
+test.use({ hasTouch: true });
+
+/** Taps one spot twice, whatever is there the second time. */
+async function tapTwice(page, target, pause = 400) {
+  await target.click({ trial: true });
+  const { x, y, width, height } = await target.boundingBox();
+  const spot = [x + width / 2, y + height / 2];
+  // The pause runs in the page, so that a busy machine cannot stretch it past the guard.
+  await page.evaluate(() =>
+    addEventListener(
+      'click',
+      () => document.querySelector('app-double-tap-guard').getAnimations().at(-1).pause(),
+      { once: true },
+    ),
+  );
+  await page.touchscreen.tap(...spot);
+  await page.waitForTimeout(pause);
+  const guard = page.locator('app-double-tap-guard');
+  await guard.evaluate((element, ms) => (element.getAnimations().at(-1).currentTime = ms), pause);
+  await page.touchscreen.tap(...spot);
+  await guard.evaluate((element) => element.getAnimations().forEach((timer) => timer.finish()));
+}
+
+test('on a cover, it only opens the book', async ({ app, page }) => {
+  const books = manyBooks(9);
+  await app.seed({ books });
+  await tapTwice(page, app.books.nth(7));
+  await expect(app.heading('Book 8')).toBeVisible();
+  expect((await storedRows(page)).books).toEqual(books);
+});
+
+test('on Save, it does not reopen the form', async ({ app, page }) => {
+  await app.seed({ books: [book(1)] }, `/books/${uuid(1)}/edit`);
+  await tapTwice(page, app.button('Save'));
+  await app.back();
+});
+
+test('on Owned, it leaves the offer open', async ({ app, page }) => {
+  await app.seed({ books: [book(1, { owned: false, wishlist: true })] }, `/books/${uuid(1)}`);
+  await tapTwice(page, app.toggle('Owned'));
+  await app.answer('Remove');
+  await expect(app.toggle('Owned')).toBeChecked();
+});
+
+test('the offer does not follow a write that failed', async ({ app, page }) => {
+  await app.seed({ books: [book(1, { owned: false, wishlist: true })] }, `/books/${uuid(1)}`);
+  await fillStorage(page, 'books');
+  await app.toggle('Owned').click();
+  await expect(app.dialog).toContainText('storage is full');
+  await app.answer('OK');
+});
+
+test('in Collections, it neither complains nor opens the menu', async ({ app, page }) => {
+  await app.seed({ collections: [collection(1, 'A')] }, '/collections');
+  await app.fill({ 'New collection': 'B' });
+  await tapTwice(page, app.button('Create'));
+  await app.collectionMenu('A', 'Rename');
+  await app.fill({ Name: 'C' });
+  await tapTwice(page, app.button('Save'));
+  await app.button('C 0 books').click({ trial: true });
+  await expect(page.locator('ion-action-sheet, [role=alert]')).toHaveCount(0);
+});
