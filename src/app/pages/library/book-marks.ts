@@ -8,22 +8,14 @@ import type { CatalogEntry } from '../../models/catalog/catalog-entry';
   imports: [TranslatePipe],
   template: `
     @if (entry().status === 'reading') {
-      <svg
-        class="ribbon"
-        viewBox="0 0 16 34"
-        role="img"
-        [attr.aria-label]="'status.reading' | translate"
-      >
+      <svg class="ribbon" viewBox="0 0 16 34" role="img">
+        <title>{{ 'status.reading' | translate }}</title>
         <path d="M1 0h14v32l-7-6-7 6z" />
       </svg>
     }
     @if (entry().wishlist) {
-      <svg
-        class="wish"
-        viewBox="0 0 24 24"
-        role="img"
-        [attr.aria-label]="'book.wishlist' | translate"
-      >
+      <svg class="wish" viewBox="0 0 24 24" role="img">
+        <title>{{ 'book.wishlist' | translate }}</title>
         <path d="M12 19l-6-6.2a3.9 3.9 0 116-4.9 3.9 3.9 0 116 4.9z" />
       </svg>
     }
