@@ -8,6 +8,18 @@ const config: CapacitorConfig = {
   loggingBehavior: 'none',
   android: { minWebViewVersion: 119 },
   server: { errorPath: 'cannot-start.html' },
+  // All plugins but capacitor-native-settings, whose iOS side holds URLs that Apple keeps private.
+  ios: {
+    includePlugins: [
+      '@capacitor/app',
+      '@capacitor/camera',
+      '@capacitor/filesystem',
+      '@capacitor/haptics',
+      '@capacitor/share',
+      '@capacitor/status-bar',
+      'capacitor-plugin-cdv-purchase',
+    ],
+  },
   plugins: { SystemBars: { initialViewportFitValueHint: 'cover' } },
 };
 

@@ -8,7 +8,7 @@ const folders = (...names) => ({
   message: 'This goes against the import directions in docs/architecture.md.',
 });
 const outsideWorld = {
-  regex: '^(dexie|@capacitor/|@angular/common/http)',
+  regex: '^(dexie|@capacitor/|capacitor-|@angular/common/http)',
   message: 'Storage, HTTP and plugins belong in services/.',
 };
 const framework = {
@@ -27,7 +27,7 @@ const layer = (name, patterns, globals) => ({
 });
 
 export default defineConfig(
-  { ignores: ['www', 'android', 'ios', '.angular', 'test-results', 'playwright-report'] },
+  { ignores: ['www*', 'android', 'ios', '.angular', 'test-results', 'playwright-report'] },
   js.configs.recommended,
   { files: ['public/*.js'], languageOptions: { globals: { self: 'readonly' } } },
   { files: ['**/*.ts'], extends: [ts.configs.strict] },

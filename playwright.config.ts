@@ -19,7 +19,8 @@ export default defineConfig({
     launchOptions: { executablePath: installedBrowser() },
   },
   projects: [
-    { name: 'app', testDir: 'e2e', testIgnore: 'samples/**' },
+    { name: 'app', testDir: 'e2e', testIgnore: ['samples/**', 'sandbox.spec.ts'] },
+    { name: 'sandbox', testDir: 'e2e', testMatch: 'sandbox.spec.ts' },
     { name: 'samples', testDir: 'e2e/samples' },
   ],
   // Without --bypass-lock, Vite would refuse to run beside `npm start`.

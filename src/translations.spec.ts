@@ -4,6 +4,7 @@ import { READING_STATUSES } from './app/models/book/book';
 import { FIXED_FILTERS } from './app/models/catalog/filter';
 import { UI_LANGUAGES } from './app/models/settings/language';
 import { SORT_DIRECTIONS, SORT_KEYS, VIEW_MODES } from './app/models/settings/settings';
+import { STORE_OUTCOMES } from './app/models/unlock/store';
 
 /** Each key with the values that its texts ask for. */
 function holesByKey(node, key = '') {
@@ -34,6 +35,7 @@ const computedKeys = Object.entries({
   status: READING_STATUSES,
   filter: FIXED_FILTERS,
   view: VIEW_MODES,
+  store: STORE_OUTCOMES,
   'library.show': VIEW_MODES,
   sort: SORT_KEYS.flatMap((key) => SORT_DIRECTIONS.map((direction) => `${key}.${direction}`)),
   actions: ['back', 'cancel'],

@@ -3,16 +3,17 @@ import type { CanDeactivateFn } from '@angular/router';
 import { Dialogs } from '../shared/dialogs';
 
 export interface HasUnsavedChanges {
-  hasUnsavedChanges(): boolean;
+  /** Whether going to that address would lose them. */
+  hasUnsavedChanges(nextUrl: string): boolean;
   /** Ends a save that is under way, one way or the other, so that the question tells the truth. */
   stopSaving?(): Promise<unknown>;
 }
 
-export const unsavedChanges: CanDeactivateFn<HasUnsavedChanges> = async (page) => {
+export const unsavedChanges: CanDeactivateFn<HasUnsavedChanges> = async (page, _, __, next) => {
   const dialogs = inject(Dialogs);
   await page.stopSaving?.();
   return (
-    !page.hasUnsavedChanges() ||
+    !page.hasUnsavedChanges(next.url) ||
     dialogs.confirm({
       title: 'edit.discardTitle',
       message: 'edit.discardMessage',

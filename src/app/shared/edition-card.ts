@@ -1,6 +1,6 @@
 import { Component, computed, input, output } from '@angular/core';
 import { TranslatePipe } from '@ngx-translate/core';
-import type { Edition } from '../models/lookup/edition';
+import { type Edition, imprintOf } from '../models/lookup/edition';
 import { authorLine } from '../models/catalog/catalog-entry';
 import { BookCover } from './book-cover';
 
@@ -65,8 +65,5 @@ export class EditionCard {
   readonly picked = output();
 
   protected readonly authors = computed(() => authorLine(this.edition().fields.authors));
-  protected readonly imprint = computed(() => {
-    const { publisher, publishedYear } = this.edition().fields;
-    return [publisher, publishedYear].filter(Boolean).join(', ');
-  });
+  protected readonly imprint = computed(() => imprintOf(this.edition()));
 }

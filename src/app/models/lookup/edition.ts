@@ -98,3 +98,7 @@ export function addEditions(shown: readonly Edition[], arrived: readonly Edition
   }
   return editions;
 }
+
+export function imprintOf({ fields }: Edition): string {
+  return [fields.publisher, fields.publishedYear].filter(Boolean).join(', ');
+}

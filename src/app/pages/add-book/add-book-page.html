@@ -55,6 +55,10 @@
     }
 
     <div class="stack ruled">
+      <ion-button fill="outline" (click)="scan()">
+        <ion-icon slot="start" [icon]="scanIcon" aria-hidden="true" />
+        {{ 'scan.title' | translate }}<app-lock-badge />
+      </ion-button>
       <p class="hint">{{ 'add.manualHint' | translate }}</p>
       <ion-button fill="outline" (click)="addManually()">{{ 'add.manual' | translate }}</ion-button>
     </div>

@@ -3,6 +3,7 @@ import { takeUntilDestroyed, toSignal } from '@angular/core/rxjs-interop';
 import { IonButton } from '@ionic/angular/ion-button';
 import { IonContent } from '@ionic/angular/ion-content';
 import { IonHeader } from '@ionic/angular/ion-header';
+import { IonIcon } from '@ionic/angular/ion-icon';
 import { IonSpinner } from '@ionic/angular/ion-spinner';
 import { NavController } from '@ionic/angular/nav-controller';
 import { TranslatePipe } from '@ngx-translate/core';
@@ -13,9 +14,12 @@ import type { Message } from '../../models/text/problem';
 import { Lookup } from '../../services/lookup/lookup';
 import { Prefill } from '../../services/lookup/prefill';
 import { Trail } from '../../services/platform/trail';
+import { ScannedIsbn } from '../../services/scanner/scanned-isbn';
 import { Field } from '../../shared/field';
+import { LockBadge } from '../../shared/lock-badge';
 import { MessagePipe } from '../../shared/message-pipe';
 import { TitleBar } from '../../shared/title-bar';
+import { barcodeIcon } from '../../shared/unlock-icons';
 import { EditionCard } from '../../shared/edition-card';
 import { FinalX } from '../../shared/final-x';
 
@@ -28,7 +32,9 @@ import { FinalX } from '../../shared/final-x';
     IonButton,
     IonContent,
     IonHeader,
+    IonIcon,
     IonSpinner,
+    LockBadge,
     MessagePipe,
     TitleBar,
     TranslatePipe,
@@ -43,11 +49,13 @@ import { FinalX } from '../../shared/final-x';
 export default class AddBookPage {
   private readonly lookup = inject(Lookup);
   private readonly prefill = inject(Prefill);
+  private readonly scannedIsbn = inject(ScannedIsbn);
   private readonly requests = new Subject<string | null>();
   private readonly isbnInput = viewChild.required<ElementRef<HTMLInputElement>>('control');
   private readonly navigation = inject(NavController);
   protected readonly trail = inject(Trail);
 
+  protected readonly scanIcon = barcodeIcon;
   protected readonly error = signal<Message | null>(null);
   /** A new request drops the earlier one, so a late reply to that is never seen. */
   protected readonly result = toSignal(
@@ -56,11 +64,12 @@ export default class AddBookPage {
   );
 
   constructor() {
-    this.prefill.saved$.pipe(takeUntilDestroyed()).subscribe(() => {
-      this.isbnInput().nativeElement.value = '';
-      this.error.set(null);
-      this.requests.next(null);
-    });
+    this.prefill.saved$.pipe(takeUntilDestroyed()).subscribe(() => this.startOver(null));
+  }
+
+  ionViewWillEnter(): void {
+    const isbn13 = this.scannedIsbn.take();
+    if (isbn13) this.startOver(isbn13);
   }
 
   ionViewDidEnter(): void {
@@ -80,13 +89,23 @@ export default class AddBookPage {
   }
 
   protected pick(edition: Edition): void {
-    this.prefill.offerEdition(edition);
+    this.prefill.offer(this.prefill.draftOf(edition));
     void this.navigation.navigateForward('/books/new');
+  }
+
+  protected scan(): void {
+    void this.navigation.navigateForward('/scan');
   }
 
   protected addManually(): void {
     const typed = this.isbnInput().nativeElement.value;
-    this.prefill.offerIsbn(parseIsbn(typed) ?? typed);
+    this.prefill.offer({ fields: { isbn13: parseIsbn(typed) ?? typed } });
     void this.navigation.navigateForward('/books/new');
+  }
+
+  private startOver(isbn13: string | null): void {
+    this.isbnInput().nativeElement.value = isbn13 ?? '';
+    this.error.set(null);
+    this.requests.next(isbn13);
   }
 }

@@ -21,12 +21,12 @@ export class BookEditor {
   private readonly dialogs = inject(Dialogs);
   private readonly late = inject(LateArrivals);
   private stored: BookRecord | null = null;
-  private untouched = toFormValue(BLANK_BOOK, []);
   /** The last write that was tried. It gives the book's id if it worked. */
   private written: Promise<string | null> = Promise.resolve(null);
   private isSaved = false;
   private isStopped = false;
 
+  untouched = toFormValue(BLANK_BOOK, []);
   readonly form = createBookForm();
   readonly covers = new CoverDraft();
   readonly reading = new ReadingDraft(this.form.controls);
@@ -85,7 +85,7 @@ export class BookEditor {
     return this.written;
   }
 
-  private begin(value: FormValue): void {
+  begin(value: FormValue): void {
     this.form.setValue(value);
     this.untouched = this.form.getRawValue();
   }

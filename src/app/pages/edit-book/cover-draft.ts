@@ -8,6 +8,13 @@ import {
 } from '../../models/covers/cover';
 import type { Message } from '../../models/text/problem';
 
+export interface CoverSnapshot {
+  added: NewCover[];
+  ownIds: string[];
+  removedIds: string[];
+  chosenId: string | null;
+}
+
 /** The covers of the book in the form. Nothing stored changes until the book is saved. */
 export class CoverDraft {
   private readonly stored = signal<Cover[]>([]);
@@ -77,6 +84,22 @@ export class CoverDraft {
     } else {
       this.removedIds.update((ids) => [...ids, id]);
     }
+  }
+
+  snapshot(): CoverSnapshot {
+    return {
+      added: this.added(),
+      ownIds: this.ownIds(),
+      removedIds: this.removedIds(),
+      chosenId: this.chosenId(),
+    };
+  }
+
+  restore({ added, ownIds, removedIds, chosenId }: CoverSnapshot): void {
+    this.added.set(added);
+    this.ownIds.set(ownIds);
+    this.removedIds.set(removedIds);
+    this.chosenId.set(chosenId);
   }
 
   change(): BookChange {

@@ -36,9 +36,13 @@
   <app-outcome [message]="error" [isFailure]="true" />
 }
 <div class="actions">
-  <ion-button fill="outline" (click)="addPhoto()">
+  <ion-button fill="outline" (click)="addPhoto('gallery')">
     <ion-icon slot="start" [icon]="icons.add" aria-hidden="true" />
     {{ 'covers.add' | translate }}
+  </ion-button>
+  <ion-button fill="outline" (click)="takePhoto()">
+    <ion-icon slot="start" [icon]="icons.take" aria-hidden="true" />
+    {{ 'covers.take' | translate }}<app-lock-badge />
   </ion-button>
   @if (isbn13(); as isbn13) {
     <ion-button fill="outline" [disabled]="isBusy()" (click)="fetchCover(isbn13)">

@@ -36,3 +36,10 @@
   background: radial-gradient(circle, var(--ink) 14px, transparent 15px);
   color: var(--paper);
 }
+
+.actions > * {
+  --padding-start: 6px;
+  --padding-end: 6px;
+  flex: 1 1 auto;
+  font-size: 0.875rem;
+}

@@ -1,4 +1,5 @@
-import { Component, computed, inject, input } from '@angular/core';
+import { Component, computed, DestroyRef, inject, input, type OnInit } from '@angular/core';
+import { takeUntilDestroyed } from '@angular/core/rxjs-interop';
 import { IonButton } from '@ionic/angular/ion-button';
 import { IonIcon } from '@ionic/angular/ion-icon';
 import { IonSpinner } from '@ionic/angular/ion-spinner';
@@ -7,24 +8,40 @@ import { closeOutline, cloudDownloadOutline, imageOutline } from 'ionicons/icons
 import { parseIsbn } from '../../models/book/isbn';
 import { describeFailure } from '../../models/text/problem';
 import { ImageResizer } from '../../services/covers/image-resizer';
-import { PhotoPicker } from '../../services/covers/photo-picker';
+import { PhotoPicker, type PhotoSource } from '../../services/covers/photo-picker';
 import { RemoteCovers } from '../../services/lookup/remote-covers';
+import { Entitlements } from '../../services/unlock/entitlements';
 import { BookCover } from '../../shared/book-cover';
 import { IconButton } from '../../shared/icon-button';
+import { LockBadge } from '../../shared/lock-badge';
 import { Outcome } from '../../shared/outcome';
+import { cameraIcon } from '../../shared/unlock-icons';
 import type { CoverDraft } from './cover-draft';
+import { FormParking } from './form-parking';
 
 @Component({
   selector: 'app-cover-editor',
-  imports: [BookCover, IconButton, IonButton, IonIcon, IonSpinner, Outcome, TranslatePipe],
+  imports: [
+    BookCover,
+    IconButton,
+    IonButton,
+    IonIcon,
+    IonSpinner,
+    LockBadge,
+    Outcome,
+    TranslatePipe,
+  ],
   templateUrl: './cover-editor.html',
   styleUrl: './cover-editor.scss',
   host: { class: 'stack' },
 })
-export class CoverEditor {
+export class CoverEditor implements OnInit {
+  private readonly destroyRef = inject(DestroyRef);
   private readonly images = inject(ImageResizer);
   private readonly picker = inject(PhotoPicker);
   private readonly remoteCovers = inject(RemoteCovers);
+  private readonly entitlements = inject(Entitlements);
+  private readonly parking = inject(FormParking);
 
   readonly draft = input.required<CoverDraft>();
   /** As it is typed. */
@@ -36,19 +53,35 @@ export class CoverEditor {
   );
   protected readonly icons = {
     add: imageOutline,
+    take: cameraIcon,
     fetch: cloudDownloadOutline,
     remove: closeOutline,
   };
 
-  protected addPhoto(): Promise<void> {
-    return this.attempt(async (draft) => {
-      const photo = await this.picker.pick();
-      if (photo) await draft.prepare(this.images.makeCover(photo, 'user_photo'));
-    });
+  ngOnInit(): void {
+    if (!this.parking.isResumed) return;
+    this.picker.restored$
+      .pipe(takeUntilDestroyed(this.destroyRef))
+      .subscribe((read) => void this.receive(read));
+  }
+
+  protected addPhoto(source: PhotoSource): Promise<void> {
+    return this.receive(() => this.parking.during(() => this.picker.pick(source)));
+  }
+
+  protected takePhoto(): Promise<void> {
+    return this.entitlements.isUnlocked() ? this.addPhoto('camera') : this.parking.openUnlock();
   }
 
   protected fetchCover(isbn13: string): Promise<void> {
     return this.attempt((draft) => draft.prepare(this.remoteCovers.fetchByIsbn(isbn13)));
+  }
+
+  private receive(getPhoto: () => Promise<Blob | null>): Promise<void> {
+    return this.attempt(async (draft) => {
+      const photo = await getPhoto();
+      if (photo) await draft.prepare(this.images.makeCover(photo, 'user_photo'));
+    });
   }
 
   private async attempt(work: (draft: CoverDraft) => Promise<void>): Promise<void> {

@@ -31,6 +31,7 @@ import { CollectionPicker } from '../../shared/collection-picker';
 import { CoverEditor } from './cover-editor';
 import { TextField } from '../../shared/text-field';
 import type { FormValue } from './book-form';
+import { FormParking } from './form-parking';
 import { LanguageField } from './language-field';
 import { ReadingSection } from './reading-section';
 
@@ -54,7 +55,7 @@ import { ReadingSection } from './reading-section';
     TitleBar,
     TranslatePipe,
   ],
-  providers: [BookEditor],
+  providers: [BookEditor, FormParking],
   templateUrl: './edit-book-page.html',
   styleUrl: './edit-book-page.scss',
   host: { '(window:beforeunload)': 'askBeforeClosing($event)' },
@@ -66,6 +67,7 @@ export class EditBookPage implements HasUnsavedChanges {
   private readonly trail = inject(Trail);
   private readonly outlet = inject(IonRouterOutlet);
   private readonly prefill = inject(Prefill);
+  private readonly parking = inject(FormParking);
   private readonly collectionPicker = viewChild(CollectionPicker);
   private readonly record = inject(ActivatedRoute).snapshot.data['record'] as
     BookRecord | undefined;
@@ -83,10 +85,12 @@ export class EditBookPage implements HasUnsavedChanges {
   constructor() {
     if (this.record) this.editor.edit(this.record);
     else this.editor.create(this.prefill.take());
+    if (this.parking.isResumed) this.parking.resume();
   }
 
-  /** The swipe would slide the form away before the guard could ask. */
   ionViewDidEnter(): void {
+    this.parking.release();
+    // The swipe would slide the form away before the guard could ask.
     this.outlet.swipeGesture = false;
   }
 
@@ -94,8 +98,8 @@ export class EditBookPage implements HasUnsavedChanges {
     this.outlet.swipeGesture = document.documentElement.classList.contains('ios');
   }
 
-  hasUnsavedChanges(): boolean {
-    return this.editor.hasUnsavedChanges();
+  hasUnsavedChanges(nextUrl: string): boolean {
+    return !this.parking.isKeptAt(nextUrl) && this.editor.hasUnsavedChanges();
   }
 
   stopSaving(): Promise<unknown> {
@@ -103,7 +107,7 @@ export class EditBookPage implements HasUnsavedChanges {
   }
 
   protected askBeforeClosing(event: Event): void {
-    if (this.hasUnsavedChanges()) event.preventDefault();
+    if (this.editor.hasUnsavedChanges()) event.preventDefault();
   }
 
   protected cancel(): void {

@@ -1,9 +1,11 @@
 import { inject, Injectable } from '@angular/core';
 import { catchError, EMPTY, from, type Observable, switchMap } from 'rxjs';
-import { BLANK_BOOK, type BookRecord, MAX_BOOKS } from '../../models/book/book';
+import { BLANK_BOOK, type Book, type BookRecord, MAX_BOOKS } from '../../models/book/book';
 import type { BookChange } from '../../models/book/book-change';
+import type { Head } from '../../models/storage/library-head';
 import { Problem } from '../../models/text/problem';
 import { Database, type Work } from '../storage/database';
+import type { LibraryDb } from '../storage/tables';
 import {
   applyChange,
   deleteBook,
@@ -12,6 +14,14 @@ import {
   followErasures,
   readRecord,
 } from './book-rows';
+
+async function createBook(db: LibraryDb, head: Head, change: BookChange): Promise<string> {
+  if (head.bookCount >= MAX_BOOKS) throw new Problem('errors.libraryFull', { limit: MAX_BOOKS });
+  const now = new Date().toISOString();
+  const book = { ...BLANK_BOOK, id: crypto.randomUUID(), createdAt: now, updatedAt: now };
+  await applyChange(db, head, { book, covers: [], collectionIds: [] }, change);
+  return book.id;
+}
 
 /** A book, its covers and its collection links are saved, and deleted, in one transaction. */
 @Injectable({ providedIn: 'root' })
@@ -30,18 +40,24 @@ export class Books {
   }
 
   async hasIsbn(isbn13: string): Promise<boolean> {
-    return (await this.database.read((db) => db.books.where({ isbn13 }).count())) > 0;
+    return (await this.withIsbn(isbn13)).length > 0;
+  }
+
+  withIsbn(isbn13: string): Promise<Book[]> {
+    return this.database.read((db) => db.books.where({ isbn13 }).toArray());
   }
 
   /** Gives the id of the new book. */
   create(change: BookChange): Promise<string> {
-    const now = new Date().toISOString();
-    const book = { ...BLANK_BOOK, id: crypto.randomUUID(), createdAt: now, updatedAt: now };
+    return this.write((db, head) => createBook(db, head, change));
+  }
+
+  /** Creates all the books or none. Gives their ids, in the same order. */
+  createAll(changes: readonly BookChange[]): Promise<string[]> {
     return this.write(async (db, head) => {
-      if (head.bookCount >= MAX_BOOKS)
-        throw new Problem('errors.libraryFull', { limit: MAX_BOOKS });
-      await applyChange(db, head, { book, covers: [], collectionIds: [] }, change);
-      return book.id;
+      const ids = [];
+      for (const change of changes) ids.push(await createBook(db, head, change));
+      return ids;
     });
   }
 

@@ -1,12 +1,21 @@
 import { Injectable } from '@angular/core';
+import type { RestoredListenerEvent } from '@capacitor/app';
 import { Camera, type MediaResult } from '@capacitor/camera';
 import { Capacitor } from '@capacitor/core';
+import { filter, map } from 'rxjs';
 import { Problem } from '../../models/text/problem';
+import { appEvents } from '../platform/app-events';
 import { fromBase64 } from '../platform/base64';
 import { deleteCachedPhoto } from './photo-cache';
 
-const NATIVE_CANCELLED = 'OS-PLUG-CAMR-0020';
-const NATIVE_DENIED = 'OS-PLUG-CAMR-0005';
+export type PhotoSource = 'gallery' | 'camera';
+
+const PROBLEM_BY_CODE: Partial<Record<string, string>> = {
+  'OS-PLUG-CAMR-0003': 'camera.denied',
+  'OS-PLUG-CAMR-0005': 'covers.denied',
+  'OS-PLUG-CAMR-0007': 'camera.missing',
+};
+const NATIVE_CANCELLED = ['OS-PLUG-CAMR-0006', 'OS-PLUG-CAMR-0020'];
 const WEB_CANCELLED = /^(User cancelled|No file)/;
 
 async function isHeic(photo: Blob): Promise<boolean> {
@@ -27,24 +36,45 @@ async function readPhoto({ webPath = '', uri, thumbnail }: MediaResult): Promise
   }
 }
 
+type CameraAnswer = MediaResult | { results: MediaResult[] };
+
+async function readAnswer(answer: CameraAnswer): Promise<Blob> {
+  const result = 'results' in answer ? answer.results[0] : answer;
+  // On the web, the plugin leaves out a file that is no image.
+  if (!result) throw new Problem('covers.notImage');
+  return readPhoto(result);
+}
+
 @Injectable({ providedIn: 'root' })
 export class PhotoPicker {
+  /** A way to read the photo that Android delivers after it ended the app behind the camera or picker. */
+  readonly restored$ = appEvents<RestoredListenerEvent>('appRestoredResult').pipe(
+    filter(({ pluginId, success }) => pluginId === 'Camera' && success),
+    map(
+      ({ data }) =>
+        () =>
+          readAnswer(data as CameraAnswer),
+    ),
+  );
+
   /** Null if the reader cancels. */
-  async pick(): Promise<Blob | null> {
-    const chosen = await this.choose();
-    if (!chosen) return null;
-    // On the web, the plugin leaves out a file that is no image.
-    if (!chosen[0]) throw new Problem('covers.notImage');
-    return readPhoto(chosen[0]);
+  async pick(source: PhotoSource = 'gallery'): Promise<Blob | null> {
+    const answer = await this.ask(source);
+    return answer && readAnswer(answer);
   }
 
-  private async choose(): Promise<MediaResult[] | null> {
+  private async ask(source: PhotoSource): Promise<CameraAnswer | null> {
+    const isCamera = source === 'camera';
     try {
-      return (await Camera.chooseFromGallery({})).results;
+      return await (isCamera
+        ? Camera.takePhoto({ webUseInput: true })
+        : Camera.chooseFromGallery({}));
     } catch (error) {
-      const { code, message } = error as { code?: string; message: string };
-      if (code === NATIVE_CANCELLED || WEB_CANCELLED.test(message)) return null;
-      throw new Problem(code === NATIVE_DENIED ? 'covers.denied' : 'covers.pickerFailed');
+      const { code = '', message } = error as { code?: string; message: string };
+      if (NATIVE_CANCELLED.includes(code) || WEB_CANCELLED.test(message)) return null;
+      throw new Problem(
+        PROBLEM_BY_CODE[code] ?? (isCamera ? 'camera.failed' : 'covers.pickerFailed'),
+      );
     }
   }
 }

@@ -5,6 +5,7 @@ import type { NewCover } from '../../models/covers/cover';
 import { clip } from '../../models/text/text';
 import { Books } from '../book/books';
 import { Notices } from '../text/notices';
+import type { Draft } from './prefill';
 
 /** Saving never waits for the network. What arrives after the save goes into the stored book. */
 @Injectable({ providedIn: 'root' })
@@ -16,6 +17,12 @@ export class LateArrivals {
   /** What was filled in here, which an open form must not take for another window's work. */
   filledInto(id: string): Partial<BookFields> {
     return this.filledByBook.get(id) ?? {};
+  }
+
+  /** For a book that was saved from a draft with no form between. */
+  complete(id: string, { details, cover }: Draft): void {
+    void details?.then((arrived) => arrived && this.addDetails(id, arrived));
+    void cover?.then((arrived) => this.addCover(id, arrived));
   }
 
   async addDetails(id: string, details: Partial<BookFields>): Promise<void> {

@@ -7,6 +7,7 @@ import { openLibrary } from '../../models/lookup/open-library';
 import type { Message } from '../../models/text/problem';
 import { Remote } from './remote';
 import { describeSourceFailure, gotNoAnswer } from './source-failure';
+import type { Urgency } from './request-queue';
 
 const SOURCES = [crossref, openLibrary];
 
@@ -26,10 +27,10 @@ export class Lookup {
   private readonly remote = inject(Remote);
 
   /** Asks every source at once, and emits again as each one answers. */
-  byIsbn(isbn13: string): Observable<LookupState> {
+  byIsbn(isbn13: string, urgency?: Urgency): Observable<LookupState> {
     const start = { isbn13, editions: [], failures: [], pending: SOURCES.length, isOffline: false };
     if (!navigator.onLine) return of({ ...start, pending: 0, isOffline: true });
-    return merge(...SOURCES.map((source) => this.ask(source, isbn13))).pipe(
+    return merge(...SOURCES.map((source) => this.ask(source, isbn13, urgency))).pipe(
       scan<Answer, LookupState>(
         (state, answer) => ({
           isbn13,
@@ -45,8 +46,8 @@ export class Lookup {
     );
   }
 
-  private ask(source: BookSource, isbn13: string): Observable<Answer> {
-    return this.remote.json(source.searchUrl(isbn13)).pipe(
+  private ask(source: BookSource, isbn13: string, urgency?: Urgency): Observable<Answer> {
+    return this.remote.json(source.searchUrl(isbn13), urgency).pipe(
       map((reply) => ({
         editions: source.readEditions(reply, isbn13),
         failures: [],

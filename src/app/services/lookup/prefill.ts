@@ -7,6 +7,7 @@ import { readEditionDetails } from '../../models/lookup/open-library';
 import { CatalogQuery } from '../catalog/catalog-query';
 import { Remote } from './remote';
 import { RemoteCovers } from './remote-covers';
+import type { Urgency } from './request-queue';
 
 /** How a new book starts. The promises are still on their way, and give null if they fail. */
 export interface Draft {
@@ -16,7 +17,7 @@ export interface Draft {
   cover?: Promise<NewCover | null>;
 }
 
-/** Hands a draft from the Add screen to the Edit screen, once. */
+/** Hands a draft from the Add screen or the scanner to the Edit screen, once. */
 @Injectable({ providedIn: 'root' })
 export class Prefill {
   private readonly remote = inject(Remote);
@@ -27,18 +28,20 @@ export class Prefill {
   /** Emits when a new book has been saved. */
   readonly saved$ = new Subject<void>();
 
-  offerIsbn(isbn13: string): void {
-    this.draft = { fields: { isbn13 } };
+  offer(draft: Draft): void {
+    this.draft = draft;
   }
 
-  offerEdition({ fields, cover, detailsUrl }: Edition): void {
-    this.draft = { fields };
+  /** Starts to fetch what an edition's card lacks. */
+  draftOf({ fields, cover, detailsUrl }: Edition, urgency?: Urgency): Draft {
+    const draft: Draft = { fields };
     if (detailsUrl) {
-      this.draft.details = firstValueFrom(this.remote.json(detailsUrl))
+      draft.details = firstValueFrom(this.remote.json(detailsUrl, urgency))
         .then(readEditionDetails)
         .catch(() => null);
     }
-    if (cover) this.draft.cover = this.covers.fetch(cover);
+    if (cover) draft.cover = this.covers.fetch(cover, urgency);
+    return draft;
   }
 
   /** A book starts out on the wishlist or in the collection that the reader was looking at. */
@@ -46,8 +49,8 @@ export class Prefill {
     const draft = this.draft ?? { fields: {} };
     this.draft = null;
     const filter = this.filter();
-    if (filter === 'wishlist') draft.fields = { ...draft.fields, wishlist: true, owned: false };
-    if (typeof filter === 'object') draft.collectionIds = [filter.collectionId];
+    if (filter === 'wishlist') draft.fields = { wishlist: true, owned: false, ...draft.fields };
+    if (typeof filter === 'object') draft.collectionIds ??= [filter.collectionId];
     return draft;
   }
 }

@@ -1,15 +1,19 @@
-import { inject, Injectable } from '@angular/core';
+import { inject, Injectable, Injector } from '@angular/core';
 import { App } from '@capacitor/app';
 import { SystemBars, SystemBarsStyle } from '@capacitor/core';
 import { StatusBar, Style } from '@capacitor/status-bar';
 import { Platform } from '@ionic/angular/platform';
-import { auditTime, concatMap, fromEvent, merge, startWith, Subject } from 'rxjs';
+import { auditTime, concatMap, fromEvent, map, merge, startWith } from 'rxjs';
 import { Problem } from '../../models/text/problem';
+import { ParkedForm } from '../book/parked-form';
 import { Database } from '../storage/database';
 import { Notices } from '../text/notices';
 import { SafetyCopy } from '../safety-copy/safety-copy';
+import { appEvents } from './app-events';
 import { Trail } from './trail';
 
+/** The store's code is large, so it waits until the first screen has settled. */
+const STORE_DELAY_MS = 2000;
 const COPY_DELAY_MS = 1500;
 /** Above Ionic's own navigation (0), below its menus (99) and dialogs (100). */
 const BACK_PRIORITY = 10;
@@ -20,13 +24,14 @@ export class Phone {
   private readonly database = inject(Database);
   private readonly safetyCopy = inject(SafetyCopy);
   private readonly notices = inject(Notices);
+  private readonly injector = inject(Injector);
   private readonly platform = inject(Platform);
+  private readonly parkedForm = inject(ParkedForm);
   private readonly trail = inject(Trail);
   private hasWarned = false;
 
   start(): void {
-    const pauses = new Subject<'pause'>();
-    void App.addListener('pause', () => pauses.next('pause'));
+    const pauses = appEvents('pause').pipe(map(() => 'pause' as const));
     const changes = this.database.changes$.pipe(auditTime(COPY_DELAY_MS));
     merge(changes, pauses)
       .pipe(concatMap((cause) => this.updateCopy(cause === 'pause')))
@@ -36,6 +41,9 @@ export class Phone {
     this.platform.backButton.subscribeWithPriority(BACK_PRIORITY, () => {
       void (this.trail.isAtStart ? App.exitApp() : this.trail.back());
     });
+
+    this.reopenParkedForm().catch(console.warn);
+    setTimeout(() => void this.checkUnlock(), STORE_DELAY_MS);
 
     const dark = matchMedia('(prefers-color-scheme: dark)');
     fromEvent(dark, 'change')
@@ -55,6 +63,20 @@ export class Phone {
       this.hasWarned = true;
       this.notices.current.set({ key: 'safetyCopy.failed' });
     }
+  }
+
+  private async reopenParkedForm(): Promise<void> {
+    const url = await this.parkedForm.recover();
+    if (!url) return;
+    await this.trail.onward(url);
+    this.notices.current.set({ key: 'edit.resumed' });
+    // The form has taken it by now, unless its book is gone.
+    this.parkedForm.release();
+  }
+
+  private async checkUnlock(): Promise<void> {
+    const { Purchases } = await import('../unlock/purchases');
+    await this.injector.get(Purchases).check();
   }
 
   private async tintBars(isDark: boolean): Promise<void> {

@@ -1,0 +1,72 @@
+import { DestroyRef, inject, Injectable } from '@angular/core';
+import { Router } from '@angular/router';
+import { NavController } from '@ionic/angular/nav-controller';
+import { unlockUrl } from '../../guards/unlocked';
+import { ParkedForm } from '../../services/book/parked-form';
+import { BookEditor } from './book-editor';
+import type { FormValue } from './book-form';
+import type { CoverSnapshot } from './cover-draft';
+
+interface Content {
+  value: FormValue;
+  untouched: FormValue;
+  /** A date that was typed is treated apart from one that a status set. */
+  typedKeys: string[];
+  covers: CoverSnapshot;
+}
+
+/** Keeps the form while the reader steps out to the Unlock screen, the camera or the photo picker. */
+@Injectable()
+export class FormParking {
+  private readonly editor = inject(BookEditor);
+  private readonly parkedForm = inject(ParkedForm);
+  private readonly navigation = inject(NavController);
+  private readonly url = inject(Router).url;
+
+  /** Whether this visit takes up a form that was parked when the app was ended. */
+  readonly isResumed = this.parkedForm.current?.url === this.url;
+
+  constructor() {
+    inject(DestroyRef).onDestroy(() => this.release());
+  }
+
+  resume(): void {
+    const { value, untouched, typedKeys, covers } = this.parkedForm.current?.content as Content;
+    const { form } = this.editor;
+    this.editor.begin(untouched);
+    for (const key of typedKeys) form.get(key)?.markAsDirty();
+    form.patchValue(value);
+    this.editor.covers.restore(covers);
+  }
+
+  async during<T>(errand: () => Promise<T>): Promise<T> {
+    await this.park();
+    return errand().finally(() => this.release());
+  }
+
+  async openUnlock(): Promise<void> {
+    await this.park();
+    if (!(await this.navigation.navigateForward(unlockUrl(this.url)))) this.release();
+  }
+
+  /** Ionic keeps the form alive beneath that screen. */
+  isKeptAt(url: string): boolean {
+    return this.parkedForm.current !== undefined && url === unlockUrl(this.url);
+  }
+
+  release(): void {
+    this.parkedForm.release();
+  }
+
+  private park(): Promise<void> {
+    const { form, untouched, covers } = this.editor;
+    const content: Content = {
+      value: form.getRawValue(),
+      untouched,
+      typedKeys: Object.keys(form.controls).filter((key) => form.get(key)?.dirty),
+      covers: covers.snapshot(),
+    };
+    const hasChanges = this.editor.hasUnsavedChanges();
+    return this.parkedForm.park({ url: this.url, hasChanges, content });
+  }
+}

@@ -1,0 +1,80 @@
+import { Component, computed, type ElementRef, inject, viewChild } from '@angular/core';
+import { FormControl, FormGroup, type ValidatorFn } from '@angular/forms';
+import { TranslatePipe } from '@ngx-translate/core';
+import * as v from 'valibot';
+import { bookFieldRules, describeIssue } from '../../models/book/book-schema';
+import type { Placement } from '../../models/scanner/scan-row';
+import { Collections } from '../../services/book/collections';
+import { ScanList } from '../../services/scanner/scan-list';
+import { CollectionPicker } from '../../shared/collection-picker';
+import { TextField } from '../../shared/text-field';
+
+const shelfRule: ValidatorFn = ({ value }) => {
+  const issue = v.safeParse(bookFieldRules.shelfLocation, value).issues?.[0];
+  return issue ? { message: describeIssue(issue) } : null;
+};
+
+/** The shelf and the collections, set once for every book of the list. */
+@Component({
+  selector: 'app-placement-form',
+  imports: [CollectionPicker, TextField, TranslatePipe],
+  template: `
+    <app-text-field label="book.shelfLocation" [field]="form.controls.shelfLocation" />
+    <details #details>
+      <summary>
+        <span class="label">{{ 'collections.title' | translate }}</span>
+        {{ collectionNames() }}
+      </summary>
+      <app-collection-picker [chosen]="form.controls.collectionIds" [draft]="collectionDraft" />
+    </details>
+  `,
+  styles: `
+    summary {
+      padding: 12px 0;
+      color: var(--accent);
+      overflow-wrap: anywhere;
+      cursor: pointer;
+    }
+    summary .label {
+      display: inline;
+      margin-inline: 4px 8px;
+    }
+  `,
+})
+export class PlacementForm {
+  private readonly list = inject(ScanList);
+  private readonly collections = inject(Collections);
+  private readonly picker = viewChild.required(CollectionPicker);
+  private readonly details = viewChild.required<ElementRef<HTMLDetailsElement>>('details');
+
+  protected readonly collectionDraft = new FormControl('', { nonNullable: true });
+  protected readonly form = new FormGroup({
+    shelfLocation: new FormControl(this.list.placement().shelfLocation, shelfRule),
+    collectionIds: new FormControl(this.list.placement().collectionIds, { nonNullable: true }),
+  });
+  protected readonly collectionNames = computed(() =>
+    this.collections
+      .all()
+      .filter(({ id }) => this.list.placement().collectionIds.includes(id))
+      .map(({ name }) => name)
+      .join(', '),
+  );
+
+  constructor() {
+    this.form.valueChanges.subscribe(() => this.list.place(this.form.getRawValue()));
+  }
+
+  /** Takes in a collection that is typed but not added. Null, with the focus on it, for a fault. */
+  async confirm(): Promise<Placement | null> {
+    await this.picker().addDraft();
+    if (this.form.valid && this.collectionDraft.valid) {
+      const { shelfLocation, collectionIds } = this.form.getRawValue();
+      return { shelfLocation: v.parse(bookFieldRules.shelfLocation, shelfLocation), collectionIds };
+    }
+    const details = this.details().nativeElement;
+    details.open ||= this.collectionDraft.invalid;
+    const faulty = this.form.invalid ? details.parentElement : details;
+    faulty?.querySelector<HTMLElement>('input[type=text]')?.focus();
+    return null;
+  }
+}
