@@ -1,4 +1,6 @@
 import { expect, test } from './support/app';
+import { book } from './support/records';
+import { captionOf, hold, openScanner } from './support/scanner';
 import { crossrefReply, fakeSources, ISBN, SEA_GLASS } from './support/sources';
 
 test.use({ serviceWorkers: 'allow' });
@@ -35,6 +37,20 @@ test('checks 1 and 6: after one visit, the app starts offline and finds a book b
   await expect(app.titles).toHaveText(['Sea Glass']);
   await app.books.click();
   await expect(app.text('Hall')).toBeInViewport();
+});
+
+test('after one visit, the scanner reads offline and knows the shelf', async ({
+  app,
+  page,
+  context,
+}) => {
+  await app.seed({ books: [book(1, { isbn13: ISBN, shelfLocation: 'Attic' })] });
+  await waitUntilCached(page);
+  await context.setOffline(true);
+  await openScanner(app);
+  await app.button('Scan many').click();
+  await hold(page, ISBN);
+  await expect(captionOf(app)).toHaveText('Already in library: Attic');
 });
 
 test('lookups pass the service worker by', async ({ app, page }) => {

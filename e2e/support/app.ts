@@ -93,9 +93,9 @@ export class App {
     await this.button('Look up').click();
   }
 
-  async addPhoto(buffer, mimeType = 'image/jpeg') {
+  async addPhoto(buffer, mimeType = 'image/jpeg', button = 'Add photo') {
     const chooser = this.page.waitForEvent('filechooser');
-    await this.button('Add photo').click();
+    await this.button(button).click();
     await (await chooser).setFiles({ name: 'photo', mimeType, buffer });
   }
 

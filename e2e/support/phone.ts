@@ -1,7 +1,7 @@
 import { posix } from 'node:path';
 import { expect } from '@playwright/test';
 
-const refuse = (code, message) => ({ error: { code, message } });
+export const refuse = (code, message) => ({ error: { code, message } });
 const MISSING = refuse('OS-PLUG-FILE-0008', 'Operation failed because file does not exist.');
 
 /**
@@ -67,8 +67,13 @@ export class FakePhone {
     Share: { share: () => ({}) },
     StatusBar: { setStyle: () => undefined, setBackgroundColor: () => undefined },
     SystemBars: { setStyle: () => undefined },
+    Haptics: { impact: () => undefined },
+    NativeSettings: { openAndroid: () => ({ status: true }) },
     App: { exitApp: () => undefined },
-    Camera: { chooseFromGallery: () => refuse('OS-PLUG-CAMR-0020', 'The process was canceled.') },
+    Camera: {
+      chooseFromGallery: () => refuse('OS-PLUG-CAMR-0020', 'The process was canceled.'),
+      takePhoto: () => refuse('OS-PLUG-CAMR-0006', 'The process was canceled.'),
+    },
   };
 
   makeFolder(path) {
@@ -102,7 +107,7 @@ export class FakePhone {
     await expect.poll(state, { timeout: 30_000 }).toBe(count);
   }
 
-  async install(context) {
+  async install(context, platform = 'android') {
     await context.exposeFunction('callNative', (plugin, method, options = {}) => {
       this.calls.push({ plugin, method, options });
       const result = (this.overrides[method] ?? this.plugins[plugin][method])({
@@ -117,22 +122,33 @@ export class FakePhone {
       methods: [
         ...Object.keys(methods).map((method) => ({ name: method, rtype: 'promise' })),
         { name: 'addListener', rtype: 'callback' },
+        { name: 'removeListener', rtype: 'callback' },
       ],
     }));
-    await context.addInitScript((PluginHeaders) => {
-      window.androidBridge = {};
-      window.nativeListeners = {};
-      window.Capacitor = {
-        PluginHeaders,
-        nativeCallback: (_, __, { eventName }, listener) =>
-          void (window.nativeListeners[eventName] = listener),
-        async nativePromise(...call) {
-          const result = await window.callNative(...call);
-          if (result?.error) throw Object.assign(new Error(), result.error);
-          return result;
-        },
-      };
-    }, headers);
+    await context.addInitScript(
+      ({ PluginHeaders, platform }) => {
+        if (platform === 'ios') window.webkit = { messageHandlers: { bridge: {} } };
+        else window.androidBridge = {};
+        const listeners = new Map();
+        window.nativeListeners = {};
+        window.Capacitor = {
+          PluginHeaders,
+          nativeCallback(_, method, { eventName, callbackId = crypto.randomUUID() }, listener) {
+            if (method === 'removeListener') return void listeners.delete(callbackId);
+            listeners.set(callbackId, { eventName, listener });
+            window.nativeListeners[eventName] = (data) =>
+              listeners.forEach((one) => one.eventName === eventName && one.listener(data));
+            return callbackId;
+          },
+          async nativePromise(...call) {
+            const result = await window.callNative(...call);
+            if (result?.error) throw Object.assign(new Error(), result.error);
+            return result;
+          },
+        };
+      },
+      { PluginHeaders: headers, platform },
+    );
     return this;
   }
 }
@@ -150,4 +166,8 @@ export async function share(app, phone) {
 
 export const pressBack = (page) =>
   page.evaluate(() => document.dispatchEvent(new Event('backbutton')));
+/** Like a native event, it is lost if nobody listens yet. */
+export const notify = (page, event, data) =>
+  page.evaluate(({ event, data }) => window.nativeListeners[event]?.(data), { event, data });
 export const pause = (page) => page.evaluate(() => window.nativeListeners.pause());
+export const resume = (page) => notify(page, 'resume');
