@@ -1,5 +1,6 @@
 import { globSync, readFileSync } from 'node:fs';
 import { expect, it } from 'vitest';
+import { BADGE_IDS } from './app/models/achievements/badges';
 import { READING_STATUSES } from './app/models/book/book';
 import { FIXED_FILTERS } from './app/models/catalog/filter';
 import { UI_LANGUAGES } from './app/models/settings/language';
@@ -32,6 +33,8 @@ const literalKey = new RegExp(
   'g',
 );
 const computedKeys = Object.entries({
+  'achievements.name': BADGE_IDS,
+  'achievements.goal': BADGE_IDS,
   status: READING_STATUSES,
   filter: FIXED_FILTERS,
   view: VIEW_MODES,

@@ -38,11 +38,12 @@ export function storedRows(page) {
     const rows = {};
     for (const { name } of await indexedDB.databases()) {
       const db = await result(indexedDB.open(name));
-      for (const table of db.objectStoreNames) {
-        rows[table] = [
-          ...(rows[table] ?? []),
-          ...(await result(db.transaction(table).objectStore(table).getAll())),
-        ];
+      // One transaction, so that the tables agree with each other.
+      const tables = [...db.objectStoreNames];
+      const reading = db.transaction(tables);
+      const contents = tables.map((table) => result(reading.objectStore(table).getAll()));
+      for (const [index, content] of (await Promise.all(contents)).entries()) {
+        rows[tables[index]] = [...(rows[tables[index]] ?? []), ...content];
       }
       db.close();
     }

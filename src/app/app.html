@@ -13,16 +13,20 @@
       >
         <div class="menu">
           <p class="brand"><img src="icon.svg" alt="" />{{ 'app.name' | translate }}</p>
+          <!-- Going forward keeps the Library beneath, as the reader left it. -->
           @for (link of links; track link.path) {
             <a
               [routerLink]="link.path"
-              [routerDirection]="link.direction"
+              [routerDirection]="$first ? 'back' : 'forward'"
               routerLinkActive="current"
               ariaCurrentWhenActive="page"
               (click)="menu.close()"
             >
               <ion-icon [icon]="link.icon" aria-hidden="true" />
               {{ link.label | translate }}
+              @if (link.needsUnlock) {
+                <app-lock-badge />
+              }
             </a>
           }
         </div>

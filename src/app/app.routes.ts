@@ -28,5 +28,10 @@ export const routes: Routes = [
   { path: 'settings', loadComponent: () => import('./pages/settings/settings-page') },
   { path: 'unlock', loadChildren: () => import('./pages/unlock/unlock.routes') },
   { path: 'scan', loadChildren: () => import('./pages/scanner/scanner.routes') },
+  { path: 'discover', loadChildren: () => import('./pages/discover/discover.routes') },
+  {
+    path: 'achievements',
+    loadChildren: () => import('./pages/achievements/achievements.routes'),
+  },
   { path: '**', redirectTo: 'library' },
 ];

@@ -73,7 +73,6 @@ ion-menu {
 
   progress {
     width: 100%;
-    accent-color: var(--accent);
   }
 }
 

@@ -12,8 +12,10 @@ import { Database } from './services/storage/database';
 import { LibrarySummary } from './services/storage/library-summary';
 import { Notices } from './services/text/notices';
 import { DoubleTapGuard } from './shared/double-tap-guard';
+import { LockBadge } from './shared/lock-badge';
 import { MessagePipe } from './shared/message-pipe';
 import { PageFocus } from './shared/page-focus';
+import { compassIcon, rosetteIcon } from './shared/unlock-icons';
 
 @Component({
   selector: 'app-root',
@@ -25,6 +27,7 @@ import { PageFocus } from './shared/page-focus';
     IonRouterLinkWithHref,
     IonRouterOutlet,
     IonSplitPane,
+    LockBadge,
     MessagePipe,
     PageFocus,
     RouterLink,
@@ -38,10 +41,11 @@ export class App {
   protected readonly database = inject(Database);
   protected readonly failure = inject(LibrarySummary).failure;
   protected readonly notice = inject(Notices).current;
-  /** Going forward keeps the Library beneath, as the reader left it. */
   protected readonly links = [
-    { path: '/library', label: 'library.title', icon: libraryOutline, direction: 'back' },
-    { path: '/collections', label: 'collections.title', icon: albumsOutline, direction: 'forward' },
-    { path: '/settings', label: 'settings.title', icon: optionsOutline, direction: 'forward' },
-  ] as const;
+    { path: '/library', label: 'library.title', icon: libraryOutline },
+    { path: '/collections', label: 'collections.title', icon: albumsOutline },
+    { path: '/discover', label: 'discover.title', icon: compassIcon, needsUnlock: true },
+    { path: '/achievements', label: 'achievements.title', icon: rosetteIcon, needsUnlock: true },
+    { path: '/settings', label: 'settings.title', icon: optionsOutline },
+  ];
 }

@@ -36,7 +36,6 @@ p {
   position: absolute;
   inset: 0;
   margin: auto;
-  accent-color: var(--accent);
   animation: hidden 1.5s step-end;
 }
 

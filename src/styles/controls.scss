@@ -150,3 +150,29 @@ select.control {
   outline: 2px solid var(--accent);
   outline-offset: 2px;
 }
+
+progress {
+  height: 6px;
+  overflow: hidden;
+  border: 0;
+  border-radius: 3px;
+  accent-color: var(--accent);
+
+  // One without a value keeps the system's moving bar.
+  &[value] {
+    background: var(--rule);
+    appearance: none;
+
+    &::-webkit-progress-bar {
+      background: none;
+    }
+
+    &::-webkit-progress-value {
+      background: var(--accent);
+    }
+
+    &::-moz-progress-bar {
+      background: var(--accent);
+    }
+  }
+}

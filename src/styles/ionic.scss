@@ -103,6 +103,22 @@ ion-action-sheet.md {
   }
 }
 
+// A notice that asks for nothing, so taps go through it.
+ion-toast {
+  --background: var(--leaf);
+  --color: var(--ink);
+  --border-color: var(--accent);
+  --border-style: double;
+  --border-width: 4px;
+  --border-radius: 3px;
+  --max-width: 24rem;
+  font-family: var(--serif);
+
+  &::part(container) {
+    pointer-events: none;
+  }
+}
+
 // The title bar keeps its height, so its text grows only so far.
 ion-button.bar-action {
   flex: none;

@@ -4,7 +4,8 @@ import { translate } from '@ngx-translate/core';
 /** The key that a number pad lacks: an ISBN-10 may end in X. */
 @Component({
   selector: 'button[appFinalX]',
-  template: 'X',
+  // A lone X would look like a button that clears the field.
+  template: '…X',
   host: {
     type: 'button',
     class: 'chip',

@@ -31,7 +31,6 @@ import { takeBackButton } from './dialog-back';
     progress {
       width: 100%;
       margin-top: 16px;
-      accent-color: var(--accent);
     }
   `,
 })

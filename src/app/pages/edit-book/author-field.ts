@@ -68,6 +68,7 @@ import { allAuthors } from './book-form';
       padding: 4px 2px 4px 14px;
       background: none;
       color: inherit;
+      font: inherit;
     }
     .hint {
       margin-top: 6px;

@@ -1,7 +1,30 @@
-.covers {
-  display: grid;
-  grid-template-columns: repeat(auto-fill, minmax(min(6rem, 45%), 1fr));
+:host {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: start;
   gap: 16px 12px;
+}
+
+// The buttons stand beside the covers where there is room, so that the title stays in view.
+.covers {
+  display: contents;
+
+  > * {
+    width: min(6.25rem, 45%);
+  }
+}
+
+.actions {
+  flex: 1 1 11rem;
+
+  > * {
+    flex: 1 1 auto;
+  }
+}
+
+app-outcome {
+  flex-basis: 100%;
+  order: 1;
 }
 
 .cover {

@@ -33,7 +33,6 @@ import { FormParking } from './form-parking';
   ],
   templateUrl: './cover-editor.html',
   styleUrl: './cover-editor.scss',
-  host: { class: 'stack' },
 })
 export class CoverEditor implements OnInit {
   private readonly destroyRef = inject(DestroyRef);

@@ -42,6 +42,7 @@
       <h2>{{ 'privacy.title' | translate }}</h2>
       <p>{{ 'privacy.lookup' | translate }}</p>
       <p>{{ 'privacy.authors' | translate }}</p>
+      <p>{{ 'privacy.discover' | translate }}</p>
       <p>{{ 'privacy.store' | translate }}</p>
       <p>{{ 'privacy.rest' | translate }}</p>
     </section>

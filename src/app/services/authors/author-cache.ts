@@ -13,10 +13,30 @@ export interface Answer {
   fetchedAt: number;
 }
 
-export function isFresh(answer: Answer | null): answer is Answer {
+function isRecent(fetchedAt = -Infinity): boolean {
   // An answer from the future was stored under a wrong clock.
-  const age = Date.now() - (answer?.fetchedAt ?? -Infinity);
+  const age = Date.now() - fetchedAt;
   return age >= 0 && age < FRESH_MS;
+}
+
+export function isFresh(answer: Answer | null): answer is Answer {
+  return isRecent(answer?.fetchedAt);
+}
+
+function authorKey({ name, language }: AuthorQuery): string {
+  return `${personKey(name)}/${language}`;
+}
+
+/** Tells whether any source's answer about an author is fresh. Undefined if there is none at all. */
+export async function cachedAuthorTest(): Promise<(query: AuthorQuery) => boolean | undefined> {
+  const freshness = new Map<string, boolean>();
+  await deviceDb.cache
+    .orderBy('fetchedAt')
+    .eachKey((fetchedAt, { primaryKey }) => {
+      freshness.set(primaryKey.slice(primaryKey.indexOf('/') + 1), isRecent(fetchedAt as number));
+    })
+    .catch(console.warn);
+  return (query) => freshness.get(authorKey(query));
 }
 
 /** One source's answer about one author. A cache that fails counts as empty. */
@@ -27,7 +47,7 @@ export class CachedAnswer {
     source: string,
     private readonly query: AuthorQuery,
   ) {
-    this.key = [source, personKey(query.name), query.language].join('/');
+    this.key = `${source}/${authorKey(query)}`;
   }
 
   /** Emits again when another screen writes or clears it. */

@@ -38,8 +38,9 @@ export class AuthorInquiry {
     await Promise.all(this.sources.map((source) => source.ask(urgency, false)));
   }
 
-  askForMore(): void {
-    for (const source of this.sources) if (source.hasMore()) void source.ask('awaited', true);
+  async askForMore(urgency: Urgency = 'awaited'): Promise<void> {
+    const withMore = this.sources.filter(({ hasMore }) => hasMore());
+    await Promise.all(withMore.map((source) => source.ask(urgency, true)));
   }
 
   retry(): void {
@@ -52,7 +53,10 @@ export class AuthorInquiry {
   }
 }
 
-export function toAuthorQuery(name: string, book: Book): AuthorQuery {
+export function toAuthorQuery(
+  name: string,
+  book: AuthorQuery['book'] & Pick<Book, 'language'>,
+): AuthorQuery {
   const { title, isbn13, publishedYear, language } = book;
   return {
     name,

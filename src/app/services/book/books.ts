@@ -1,11 +1,12 @@
 import { inject, Injectable } from '@angular/core';
-import { catchError, EMPTY, from, type Observable, switchMap } from 'rxjs';
+import { type Observable } from 'rxjs';
 import { BLANK_BOOK, type Book, type BookRecord, MAX_BOOKS } from '../../models/book/book';
 import type { BookChange } from '../../models/book/book-change';
 import type { Head } from '../../models/storage/library-head';
 import { Problem } from '../../models/text/problem';
 import { Database, type Work } from '../storage/database';
 import type { LibraryDb } from '../storage/tables';
+import { watch } from '../storage/watch';
 import {
   applyChange,
   deleteBook,
@@ -32,11 +33,9 @@ export class Books {
     return this.database.read((db) => readRecord(db, id));
   }
 
-  /** Emits null once the book is gone. A read that fails leaves the last value standing. */
+  /** Emits null once the book is gone. */
   watch(id: string): Observable<BookRecord | null> {
-    return this.database.changes$.pipe(
-      switchMap(() => from(this.find(id)).pipe(catchError(() => EMPTY))),
-    );
+    return watch(this.database, (db) => readRecord(db, id));
   }
 
   async hasIsbn(isbn13: string): Promise<boolean> {

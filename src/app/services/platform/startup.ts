@@ -41,6 +41,9 @@ export class Startup implements PreloadingStrategy {
     setTimeout(() => {
       navigator.storage?.persist().catch(console.warn);
       deleteUnusedLibraries().catch(console.warn);
+      import('../achievements/achievements')
+        .then(({ Achievements }) => this.injector.get(Achievements).announceNewBadges())
+        .catch(console.warn);
     }, SETTLE_MS);
   }
 

@@ -1,0 +1,51 @@
+import type { CatalogEntry } from '../catalog/catalog-entry';
+
+export interface FavouriteAuthor {
+  name: string;
+  /** The language of most of their books, if any has one. */
+  language: string | null;
+  /** How many of their books the reader has. One that is only wished for does not count. */
+  count: number;
+  /** Their best liked book, which tells them from a namesake. */
+  book: CatalogEntry;
+}
+
+const NEUTRAL_RATING = 3;
+const BAD_RATING = 2;
+const NOBODY =
+  /^(?:an[oó]nym\w*|anónimo|various|unknown|unbekannt|collectif|varios(?: autores)?)$/i;
+
+function liking({ owned, status, rating }: CatalogEntry): number {
+  const stars = (rating ?? NEUTRAL_RATING) - NEUTRAL_RATING;
+  return (owned ? 1 : 0.5) + Number(status === 'read') + 2 * stars;
+}
+
+function isRatedBadly(books: CatalogEntry[]): boolean {
+  const ratings = books.flatMap(({ rating }) => rating ?? []);
+  return ratings.length > 0 && ratings.reduce((a, b) => a + b) <= BAD_RATING * ratings.length;
+}
+
+function commonestLanguage(books: CatalogEntry[]): string | null {
+  const counts = new Map<string, number>();
+  for (const { language } of books)
+    if (language) counts.set(language, (counts.get(language) ?? 0) + 1);
+  return [...counts].sort(([, a], [, b]) => b - a)[0]?.[0] ?? null;
+}
+
+/** The first authors of the library's books, best liked first. Lazy, since few are ever needed. */
+export function* favouriteAuthors(entries: readonly CatalogEntry[]): Generator<FavouriteAuthor> {
+  const groups = new Map<string, { books: CatalogEntry[]; score: number }>();
+  for (const entry of entries) {
+    if (entry.authorKey === null) continue;
+    const group = groups.get(entry.authorKey) ?? { books: [], score: 0 };
+    if (group.books.push(entry) === 1) groups.set(entry.authorKey, group);
+    group.score += liking(entry);
+  }
+  for (const { books } of [...groups.values()].sort((a, b) => b.score - a.score)) {
+    const book = books.reduce((best, other) => (liking(other) > liking(best) ? other : best));
+    const [name = ''] = book.authors;
+    if (NOBODY.test(name) || isRatedBadly(books)) continue;
+    const count = books.filter(({ owned, wishlist }) => owned || !wishlist).length;
+    yield { name, language: commonestLanguage(books), count, book };
+  }
+}

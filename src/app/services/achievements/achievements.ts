@@ -1,0 +1,48 @@
+import { inject, Injectable } from '@angular/core';
+import { toSignal } from '@angular/core/rxjs-interop';
+import { ToastController } from '@ionic/angular/toast-controller';
+import { shareReplay } from 'rxjs';
+import { type Badge, badgesOf } from '../../models/achievements/badges';
+import { Language } from '../settings/language';
+import { Database } from '../storage/database';
+import { watch } from '../storage/watch';
+import { Entitlements } from '../unlock/entitlements';
+import { countsOf } from './award-badges';
+
+const NOTICE_MS = 4000;
+
+@Injectable({ providedIn: 'root' })
+export class Achievements {
+  private readonly entitlements = inject(Entitlements);
+  private readonly language = inject(Language);
+  private readonly toasts = inject(ToastController);
+  private readonly badges$ = watch(inject(Database), async (db, head) =>
+    badgesOf(await countsOf(db, head), await db.badges.toArray()),
+  ).pipe(shareReplay(1));
+  private readonly seen = new Set<string>();
+
+  readonly badges = toSignal(this.badges$, { initialValue: [] });
+
+  /** From now on, tells a reader with the unlock of each badge earned since the app started. */
+  announceNewBadges(): void {
+    this.badges$.subscribe((badges) => {
+      const fresh = badges.filter(
+        ({ id, earnedAt }) =>
+          Date.parse(earnedAt ?? '') >= performance.timeOrigin && !this.seen.has(id),
+      );
+      for (const { id } of fresh) this.seen.add(id);
+      if (fresh.length > 0) void this.announce(fresh);
+    });
+  }
+
+  private async announce(badges: Badge[]): Promise<void> {
+    if (!(await this.entitlements.read())?.active) return;
+    const names = badges.map(({ id }) => this.language.text(`achievements.name.${id}`)).join(', ');
+    const params = { names, count: badges.length };
+    const toast = await this.toasts.create({
+      message: this.language.text({ key: 'achievements.earned', params }),
+      duration: NOTICE_MS,
+    });
+    await toast.present();
+  }
+}

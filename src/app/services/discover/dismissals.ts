@@ -1,0 +1,25 @@
+import { inject, Injectable, linkedSignal } from '@angular/core';
+import { toSignal } from '@angular/core/rxjs-interop';
+import type { Suggestion } from '../../models/discover/suggestions';
+import { Database } from '../storage/database';
+import { watch } from '../storage/watch';
+
+@Injectable({ providedIn: 'root' })
+export class Dismissals {
+  private readonly database = inject(Database);
+
+  /** Undefined until they have been read. */
+  readonly all = linkedSignal(toSignal(watch(this.database, (db) => db.dismissedWorks.toArray())));
+
+  /** Gives the id by which it is undone. */
+  add({ work, author }: Suggestion): Promise<string> {
+    const dismissed = { id: crypto.randomUUID(), author: author.name, titles: work.titles };
+    return this.database.write((db) => db.dismissedWorks.add(dismissed));
+  }
+
+  async undo(id: string): Promise<void> {
+    await this.database.write((db) => db.dismissedWorks.delete(id));
+    // Ahead of the next read, or the card would vanish for a moment and lose its place.
+    this.all.update((all) => all?.filter((other) => other.id !== id));
+  }
+}

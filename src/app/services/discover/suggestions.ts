@@ -1,0 +1,125 @@
+import { computed, inject, Injectable, linkedSignal, signal } from '@angular/core';
+import { booksBy } from '../../models/authors/own-books';
+import { surnameOf } from '../../models/authors/same-person';
+import {
+  mixed,
+  type Suggestion,
+  unknownWorks,
+  withCardsInPlace,
+} from '../../models/discover/suggestions';
+import { Wishlist } from '../authors/wishlist';
+import { Catalog } from '../catalog/catalog';
+import { AuthorRound } from './author-round';
+import { Dismissals } from './dismissals';
+
+const WORKS_PER_AUTHOR = 3;
+
+/** What the reader did with a card. It keeps its place and says so, until the screen is left. */
+export type Verdict =
+  | { kind: 'pending' }
+  | { kind: 'wished'; bookId: string }
+  | { kind: 'dismissed'; dismissalId: string };
+
+/** The cards of one visit to Discover. */
+@Injectable()
+export class Suggestions {
+  private readonly round = inject(AuthorRound);
+  private readonly dismissals = inject(Dismissals);
+  private readonly wishlist = inject(Wishlist);
+  private readonly entries = inject(Catalog).entries;
+  private readonly worksPerAuthor = signal(WORKS_PER_AUTHOR);
+  private readonly idsBeforeTap = signal<Set<string> | null>(null);
+
+  readonly verdicts = signal<Record<string, Verdict | undefined>>({});
+
+  /** One pass over a large library leaves few books for each author to look through. */
+  private readonly ownBooks = computed(() => {
+    const names = this.round.consulted().map(({ author }) => author.name);
+    const surnames = names.map((name) => surnameOf(name).replace(/[^\p{L}\p{N}]/gu, '.'));
+    const mentioned = new RegExp(surnames.join('|'), 'u');
+    const entries = names.length > 0 ? (this.entries() ?? []) : [];
+    const likely = entries.filter(({ searchText }) => mentioned.test(searchText));
+    return new Map(names.map((name) => [name, booksBy(name, likely)]));
+  });
+
+  private readonly byAuthor = computed(() => {
+    const dismissed = this.dismissals.all();
+    if (!dismissed || !this.entries()) return [];
+    return this.round.consulted().map(({ author, inquiry }) => {
+      const { works, isAmbiguous } = inquiry.profile();
+      const own = this.ownBooks().get(author.name) ?? [];
+      // Works that may be a namesake's are no suggestion.
+      const unknown = isAmbiguous ? [] : unknownWorks(works, own, dismissed);
+      return unknown.map((work): Suggestion => ({ work, author }));
+    });
+  });
+
+  readonly cards = linkedSignal<Suggestion[][], Suggestion[]>({
+    source: this.byAuthor,
+    computation: (byAuthor, previous) => {
+      const valid = new Set(byAuthor.flat().map(({ work }) => work.id));
+      // One work each while authors are still arriving, or the first would fill the screen.
+      const offered = mixed(byAuthor, this.round.progress() ? 1 : this.worksPerAuthor());
+      const mayStay = (id: string): boolean => valid.has(id) || Boolean(this.verdicts()[id]);
+      return withCardsInPlace(previous?.value ?? [], offered, mayStay);
+    },
+  });
+
+  /** The last tap has ended without a new card. */
+  readonly hasFoundNothing = computed(() => {
+    const before = this.idsBeforeTap();
+    return before !== null && this.cards().every(({ work }) => before.has(work.id));
+  });
+
+  /** Further authors come first, then more works of the known ones. */
+  findMore(): void {
+    if (this.round.progress()) return;
+    this.idsBeforeTap.set(new Set(this.cards().map(({ work }) => work.id)));
+    if (this.round.askNextAuthors()) return;
+    const hasUnshown = this.byAuthor().some(({ length }) => length > this.worksPerAuthor());
+    if (hasUnshown || this.round.askForMoreWorks()) {
+      this.worksPerAuthor.update((count) => count + WORKS_PER_AUTHOR);
+    }
+  }
+
+  wish(card: Suggestion): Promise<void> {
+    return this.decide(card, async () => {
+      const { bookId } = await this.wishlist.add(card.work);
+      return { kind: 'wished', bookId };
+    });
+  }
+
+  dismiss(card: Suggestion): Promise<void> {
+    return this.decide(card, async () => ({
+      kind: 'dismissed',
+      dismissalId: await this.dismissals.add(card),
+    }));
+  }
+
+  async undoDismissal({ work }: Suggestion, dismissalId: string): Promise<void> {
+    await this.dismissals.undo(dismissalId);
+    this.setVerdict(work.id, undefined);
+  }
+
+  /** Ends the requests, and lets go of the cards that are dealt with. */
+  leave(): void {
+    this.round.stop();
+    this.verdicts.set({});
+    this.idsBeforeTap.set(null);
+  }
+
+  private async decide({ work }: Suggestion, act: () => Promise<Verdict>): Promise<void> {
+    if (this.verdicts()[work.id]) return;
+    let verdict: Verdict | undefined;
+    this.setVerdict(work.id, { kind: 'pending' });
+    try {
+      verdict = await act();
+    } finally {
+      this.setVerdict(work.id, verdict);
+    }
+  }
+
+  private setVerdict(workId: string, verdict: Verdict | undefined): void {
+    this.verdicts.update((all) => ({ ...all, [workId]: verdict }));
+  }
+}
