@@ -1,4 +1,4 @@
-import { DEVICES, expectAccessible, expectNoOverflow, useLargeText } from './support/access';
+import { checkEverywhere } from './support/access';
 import { expect, test } from './support/app';
 import { picture } from './support/images';
 import { book, collection, cover, link, manyBooks, TIME, uuid } from './support/records';
@@ -18,6 +18,8 @@ async function visitScreens(app, check) {
     rating: 3.5,
     readingStatus: 'reading',
     startedAt: TIME,
+    wishlist: true,
+    earlierReadings: [{ startedAt: TIME, finishedAt: TIME }],
   };
   await fakeSources(page, { crossref: crossrefReply(SEA_GLASS) });
   await app.seed({
@@ -46,30 +48,13 @@ async function visitScreens(app, check) {
   await at(app.text('Sea Glass'));
   await page.goto('/collections');
   await at(app.text('1 Buch'));
+  await app.button('Optionen für B').click();
+  await at(page.getByRole('button', { name: 'Umbenennen' }));
   await page.goto('/settings');
   await at(app.button('Cache leeren'));
 }
 
-for (const colorScheme of ['light', 'dark']) {
-  for (const [device, options] of Object.entries(DEVICES)) {
-    test.describe(`${device}, ${colorScheme}`, () => {
-      test.use({ ...options, colorScheme, locale: 'de' });
-
-      test('axe finds no WCAG 2.2 AA violation', async ({ app, page }) => {
-        await visitScreens(app, () => expectAccessible(page));
-      });
-    });
-  }
-}
-
-test.describe('at 320 px and 200% text', () => {
-  test.use({ viewport: { width: 320, height: 568 }, locale: 'de' });
-
-  test('nothing runs off the side', async ({ app, page }) => {
-    await useLargeText(page);
-    await visitScreens(app, () => expectNoOverflow(app));
-  });
-});
+checkEverywhere(visitScreens);
 
 test('a book is added, opened and left by keyboard alone', async ({ app, page }) => {
   const tabTo = async (target) => {

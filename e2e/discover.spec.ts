@@ -83,6 +83,7 @@ test.describe('with the unlock', () => {
     expect(searchesTo(requests, 'gutendex.com')).toHaveLength(12);
     await find(app);
     await expect(titles(app)).toHaveCount(42);
+    await expect(titles(app).nth(36)).toBeInViewport();
     await find(app);
     await expect(titles(app)).toHaveCount(56);
     expect(searchesTo(requests, 'gutendex.com')).toHaveLength(14);

@@ -12,6 +12,13 @@ const VERSIONS = Array.from({ length: FORMAT_VERSION }, (_, index) => index + 1)
 const tableOf = (databases, name) =>
   databases.flatMap(({ stores }) => stores).find((store) => store.name === name);
 
+/** Badges are left out where the old data has none, since opening it earns some. */
+const wholeContentOf = ({ badges, dismissedWorks = [], ...file }) => ({
+  ...contentOf(file),
+  dismissedWorks,
+  ...(badges && { badges }),
+});
+
 /** What a frozen database holds, as an export must show it. The safety copy is of the same library. */
 function contentOfVersion(version) {
   const rows = (name) => tableOf(frozen('database', version), name)?.rows ?? [];
@@ -21,7 +28,9 @@ function contentOfVersion(version) {
     Object.fromEntries(
       Object.entries(record).filter(([, value]) => !/^\d{4}-\d\d-\d\d$/.test(value)),
     );
-  return contentOf({
+  return wholeContentOf({
+    badges: tableOf(frozen('database', version), 'badges')?.rows,
+    dismissedWorks: rows('dismissedWorks'),
     settings: rows('head')[0].settings,
     books: rows('books').map(withTimes),
     collections: rows('collections'),
@@ -30,13 +39,12 @@ function contentOfVersion(version) {
   });
 }
 
-for (const version of VERSIONS.slice(0, 1)) {
+for (const version of VERSIONS) {
   test(`the frozen version ${version} backup opens whole`, async ({ app }) => {
     const path = `e2e/fixtures/backup-version-${version}.json`;
     await app.importBackup({ path });
-    expect(contentOf(await app.exportBackup())).toMatchObject(
-      contentOf(JSON.parse(readFileSync(path, 'utf8'))),
-    );
+    const file = JSON.parse(readFileSync(path, 'utf8'));
+    expect(wholeContentOf(await app.exportBackup())).toMatchObject(wholeContentOf(file));
   });
 
   test(`the frozen version ${version} database opens whole`, async ({ app, page }) => {
@@ -44,7 +52,7 @@ for (const version of VERSIONS.slice(0, 1)) {
     await page.goto('/');
     await app.field('Search').fill('boell');
     await expect(app.titles).toHaveText(['Finished before it began']);
-    expect(contentOf(await app.exportBackup())).toMatchObject(contentOfVersion(version));
+    expect(wholeContentOf(await app.exportBackup())).toMatchObject(contentOfVersion(version));
   });
 
   test(`the frozen version ${version} safety copy opens whole`, async ({ app, page, context }) => {
@@ -52,7 +60,7 @@ for (const version of VERSIONS.slice(0, 1)) {
     thawSafetyCopy(phone, frozen('safety-copy', version));
     await page.goto('/');
     await expect(page.getByRole('alert')).toContainText('restored from its safety copy: 6 books');
-    expect(contentOf(await share(app, phone))).toMatchObject(contentOfVersion(version));
+    expect(wholeContentOf(await share(app, phone))).toMatchObject(contentOfVersion(version));
   });
 }
 

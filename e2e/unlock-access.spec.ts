@@ -1,4 +1,4 @@
-import { DEVICES, expectAccessible, expectNoOverflow, useLargeText } from './support/access';
+import { checkEverywhere } from './support/access';
 import { expect, test } from './support/app';
 import { isbnOf } from './support/camera';
 import { book, collection } from './support/records';
@@ -43,25 +43,7 @@ async function visitScreens(app, check) {
   await at(app.button('1 Buch speichern'));
 }
 
-for (const colorScheme of ['light', 'dark']) {
-  for (const [device, options] of Object.entries(DEVICES)) {
-    test.describe(`${device}, ${colorScheme}`, () => {
-      test.use({ ...options, colorScheme, locale: 'de' });
-
-      test('axe finds no WCAG 2.2 AA violation', ({ app, page }) =>
-        visitScreens(app, () => expectAccessible(page)));
-    });
-  }
-}
-
-test.describe('at 320 px and 200% text', () => {
-  test.use({ viewport: { width: 320, height: 568 }, locale: 'de' });
-
-  test('nothing runs off the side', async ({ app, page }) => {
-    await useLargeText(page);
-    await visitScreens(app, () => expectNoOverflow(app));
-  });
-});
+checkEverywhere(visitScreens);
 
 test('the list is checked and saved by keyboard, and keeps the focus', async ({ app, page }) => {
   await fakeShelf(page, { [ISBNS[0]]: ['Salt'], [ISBNS[1]]: ['Tide', 'Tide, abridged'] });

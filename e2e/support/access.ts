@@ -1,5 +1,5 @@
 import AxeBuilder from '@axe-core/playwright';
-import { expect } from '@playwright/test';
+import { expect, test } from './app';
 
 const IPHONE = 'Mozilla/5.0 (iPhone; CPU iPhone OS 18_0 like Mac OS X)';
 
@@ -25,9 +25,36 @@ export async function useLargeText(page) {
 
 export async function expectNoOverflow(app) {
   const overflowing = await app.screen.evaluate((screen) =>
-    [...screen.querySelectorAll('*:not(app-filter-chips *, option)')]
+    [
+      ...screen.querySelectorAll(
+        '*:not(app-filter-chips *, .swiper-slide-next, .swiper-slide-next *, option)',
+      ),
+    ]
       .filter((element) => element.getBoundingClientRect().right > innerWidth + 1)
       .map((element) => element.outerHTML.slice(0, 100)),
   );
   expect.soft(overflowing).toEqual([]);
+}
+
+/** Runs axe on phone and tablet, light and dark, and looks for overflow at 320 px, all in German. */
+export function checkEverywhere(visitScreens) {
+  for (const colorScheme of ['light', 'dark']) {
+    for (const [device, options] of Object.entries(DEVICES)) {
+      test.describe(`${device}, ${colorScheme}`, () => {
+        test.use({ ...options, colorScheme, locale: 'de' });
+
+        test('axe finds no WCAG 2.2 AA violation', ({ app, page }) =>
+          visitScreens(app, () => expectAccessible(page)));
+      });
+    }
+  }
+
+  test.describe('at 320 px and 200% text', () => {
+    test.use({ viewport: { width: 320, height: 568 }, locale: 'de' });
+
+    test('nothing runs off the side', async ({ app, page }) => {
+      await useLargeText(page);
+      await visitScreens(app, () => expectNoOverflow(app));
+    });
+  });
 }

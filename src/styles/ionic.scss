@@ -45,16 +45,6 @@ ion-button {
   }
 }
 
-ion-toggle {
-  --track-background: var(--outline);
-  --handle-background: #fffbf2;
-  min-height: 48px;
-
-  &::part(label) {
-    white-space: normal;
-  }
-}
-
 ion-alert.ios,
 ion-alert.md {
   --background: var(--leaf);

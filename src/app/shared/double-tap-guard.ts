@@ -2,7 +2,7 @@ import { Component, ElementRef, inject } from '@angular/core';
 
 /** Longer than the systems' own double taps, which end at half a second. */
 const GUARD_MS = 600;
-const ACTIONS = 'a, button:not([aria-pressed]), ion-button, ion-toggle';
+const ACTIONS = 'a, button:not([aria-pressed]), ion-button, [role=switch]';
 
 /**
  * Covers the spot of a tap for a moment. A second tap would repeat the action, or land on whatever

@@ -1,32 +1,36 @@
 import { Component, inject, input } from '@angular/core';
-import { IonToggle } from '@ionic/angular/ion-toggle';
 import { TranslatePipe } from '@ngx-translate/core';
 import { Dialogs } from './dialogs';
 
+/** Native switches: Ionic's toggle would pull all of Angular's forms into the start. */
 @Component({
   selector: 'app-ownership-toggles',
-  imports: [IonToggle, TranslatePipe],
+  imports: [TranslatePipe],
   template: `
-    <ion-toggle
-      justify="space-between"
-      [checked]="owned()"
-      (ionChange)="setOwned($event.detail.checked)"
-    >
+    <label class="switch">
       {{ 'book.owned' | translate }}
-    </ion-toggle>
-    <ion-toggle
-      justify="space-between"
-      [checked]="wishlist()"
-      (ionChange)="save()({ wishlist: $event.detail.checked })"
-    >
+      <input
+        #ownedBox
+        class="overlay-input"
+        type="checkbox"
+        role="switch"
+        [checked]="owned()"
+        (change)="setOwned(ownedBox.checked)"
+      />
+    </label>
+    <label class="switch">
       {{ 'book.wishlist' | translate }}
-    </ion-toggle>
+      <input
+        #wishBox
+        class="overlay-input"
+        type="checkbox"
+        role="switch"
+        [checked]="wishlist()"
+        (change)="save()({ wishlist: wishBox.checked })"
+      />
+    </label>
   `,
-  styles: `
-    :host {
-      display: grid;
-    }
-  `,
+  styleUrl: './ownership-toggles.scss',
 })
 export class OwnershipToggles {
   private readonly dialogs = inject(Dialogs);

@@ -6,7 +6,12 @@
   @let cards = suggestions.cards();
   @if (hasAuthors()) {
     <div class="sheet stack">
-      <p [class.hint]="cards.length > 0">{{ 'discover.whatIsSent' | translate: { limit } }}</p>
+      @let whatIsSent = 'discover.whatIsSent' | translate: { limit };
+      @if (cards.length > 0) {
+        <p class="hint">{{ whatIsSent }}</p>
+      } @else {
+        <app-empty-state [heading]="'discover.heading' | translate" [hint]="whatIsSent" />
+      }
       <div class="cards">
         @for (card of cards; track card.work.id) {
           <app-suggestion-card
@@ -51,7 +56,7 @@
       <ion-button fill="outline" (click)="round.retry()">{{
         'actions.retry' | translate
       }}</ion-button>
-    } @else if (suggestions.hasFoundNothing()) {
+    } @else if (suggestions.firstNew() === -1) {
       <p role="status">{{ 'discover.nothingNew' | translate }}</p>
     }
     <ion-button [disabled]="!isOnline()" (click)="find()">{{

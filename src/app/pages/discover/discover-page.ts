@@ -1,4 +1,14 @@
-import { Component, computed, effect, inject, signal, untracked } from '@angular/core';
+import {
+  afterRenderEffect,
+  Component,
+  computed,
+  effect,
+  ElementRef,
+  inject,
+  signal,
+  untracked,
+  viewChildren,
+} from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { IonButton } from '@ionic/angular/ion-button';
 import { IonContent } from '@ionic/angular/ion-content';
@@ -35,6 +45,10 @@ import { SuggestionCard } from './suggestion-card';
 })
 export class DiscoverPage {
   private readonly entries = inject(Catalog).entries;
+  private readonly cardElements = viewChildren<SuggestionCard, ElementRef<HTMLElement>>(
+    SuggestionCard,
+    { read: ElementRef },
+  );
   protected readonly round = inject(AuthorRound);
   protected readonly suggestions = inject(Suggestions);
 
@@ -51,6 +65,11 @@ export class DiscoverPage {
   constructor() {
     effect(() => {
       if (this.hasAuthors()) untracked(() => void this.round.recall());
+    });
+    // New cards come after those of earlier taps, which may be far below the fold.
+    afterRenderEffect(() => {
+      const index = this.suggestions.firstNew() ?? -1;
+      if (index > 0) untracked(this.cardElements)[index]?.nativeElement.scrollIntoView();
     });
   }
 

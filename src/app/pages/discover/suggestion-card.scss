@@ -38,8 +38,19 @@
   font-weight: 600;
 }
 
-.quiet {
+// Its room stays when a card has been dealt with, so that the rows below do not move.
+.quiet,
+:host::after {
+  grid-area: 4 / 1;
+  min-height: 44px;
   margin-bottom: 20px;
+}
+
+:host::after {
+  content: '';
+}
+
+.quiet {
   border: 0;
   background: none;
   color: var(--ink-soft);

@@ -65,10 +65,10 @@ export class Suggestions {
     },
   });
 
-  /** The last tap has ended without a new card. */
-  readonly hasFoundNothing = computed(() => {
+  /** Where the cards of the last tap begin: -1 if it brought none, and null before any tap. */
+  readonly firstNew = computed(() => {
     const before = this.idsBeforeTap();
-    return before !== null && this.cards().every(({ work }) => before.has(work.id));
+    return before && this.cards().findIndex(({ work }) => !before.has(work.id));
   });
 
   /** Further authors come first, then more works of the known ones. */
