@@ -48,6 +48,28 @@ it('reads details, with Markdown as plain text', () => {
   expect(readEditionDetails(reply)).toEqual({ pageCount: 12, description: 'Good book' });
 });
 
+it.each([
+  'The end. [Source](https://example.com/a_(b))',
+  'The end.\r\n\r\n--[publisher](https://example.com)\r\n',
+  'The end. ([source][1])\n\n  [1]: https://example.com',
+])('leaves no stray word of the link in %j', (description) => {
+  expect(readEditionDetails({ description }).description).toBe('The end.');
+});
+
+it.each(['Sine nomine', '[s.n.]'])('takes %j for no publisher', (name) => {
+  expect(fromOpenLibrary({ title: 'A', publisher: [name] })[0].fields.publisher).toBeNull();
+});
+
+it('loses and doubles no editor, in either order', () => {
+  const editor = Array.from({ length: 20 }, (_, index) => ({ family: `Editor ${index}` }));
+  const records = fromCrossref({ title: ['A'], editor: [editor[7]] }, { title: ['A'], editor });
+  for (const order of [records, records.toReversed()]) {
+    expect(addEditions([], order).map(({ fields }) => fields.authors)).toEqual([
+      editor.map(({ family }) => family),
+    ]);
+  }
+});
+
 it('merges doubles, and keeps records that disagree apart', () => {
   const work = {
     title: ['Sea Glass'],

@@ -37,6 +37,9 @@ export function withinRule<T>(rule: v.GenericSchema<unknown, T>, value: unknown)
   return result.success ? result.output : null;
 }
 
+/** How catalogues say that they do not know, folded. */
+const NO_PUBLISHER = /^(?:sine nomine|s ?n|unknown(?: publisher)?|publisher not identified)$/;
+
 /** Library catalogues end a field with the mark that leads to the next one. */
 function catalogueLine(text: string | null, max: number): string | null {
   const line = tidyLine(text ?? '').replace(/(?: [/:;=]|,)$/, '');
@@ -57,7 +60,9 @@ export function toEditionFields(raw: EditionFields): EditionFields | null {
     subtitle: catalogueLine(raw.subtitle, BOOK_LIMITS.subtitle),
     authors: [...new Set(authors)].slice(0, BOOK_LIMITS.authors),
     isbn13: raw.isbn13,
-    publisher: catalogueLine(raw.publisher, BOOK_LIMITS.publisher),
+    publisher: NO_PUBLISHER.test(fold(raw.publisher ?? ''))
+      ? null
+      : catalogueLine(raw.publisher, BOOK_LIMITS.publisher),
     publishedYear: withinRule(bookFieldRules.publishedYear, raw.publishedYear),
     language: toIso6391(raw.language ?? ''),
     description: fitDescription(raw.description),
@@ -80,8 +85,11 @@ function areDoubles({ fields: a }: Edition, { fields: b }: Edition): boolean {
 
 function merged(first: Edition, second: Edition): Edition {
   const known = Object.entries(first.fields).filter(([, value]) => String(value ?? '') !== '');
+  // Doubles agree on their people, so the longer list holds the shorter.
+  const { authors } = (second.fields.authors.length > first.fields.authors.length ? second : first)
+    .fields;
   return {
-    fields: { ...second.fields, ...Object.fromEntries(known) },
+    fields: { ...second.fields, ...Object.fromEntries(known), authors },
     sources: [...new Set([...first.sources, ...second.sources])],
     cover: first.cover ?? second.cover,
     detailsUrl: first.detailsUrl ?? second.detailsUrl,

@@ -37,9 +37,16 @@ const workSchema = v.object({
 const replySchema = v.object({ docs: v.array(loose(workSchema)) });
 const detailsSchema = v.object({ number_of_pages: loose(v.number()), description: markdown });
 
+const LINK_TARGET = /^ *\[\w+\]: \S+.*$/gm;
+/** A link after the last sentence names the source. Without its address it is a stray word. */
+const CLOSING_LINK = /(?<=[\n.!?…"”»])[\s(—–>-]{0,12}\[[^[\]\n]*\](?:\([^\s]*\)|\[\w*\])[\s).]*$/;
+
 function readDescription(value: v.InferOutput<typeof markdown>): string | null {
   const source = fitDescription(typeof value === 'string' ? value : (value?.value ?? null));
-  return source && fitDescription(removeMarkdown(source));
+  return (
+    source &&
+    fitDescription(removeMarkdown(source.replace(LINK_TARGET, '').replace(CLOSING_LINK, '')))
+  );
 }
 
 export function openLibraryUrl(path: string, params: Record<string, string>): string {
