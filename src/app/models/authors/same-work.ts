@@ -23,14 +23,18 @@ function keysOf(title: string): { whole: string; main: string } {
   return { whole: keyOf(plain), main: keyOf(plain.replace(SUBTITLE, '')) };
 }
 
+function file<Item>(index: Map<string, Item[]>, key: string, item: Item): void {
+  if (!index.get(key)?.push(item)) index.set(key, [item]);
+}
+
 /**
  * Finds the same work among those of one author. Editions differ in case, accents, punctuation, the
  * leading article and remarks in brackets, and may leave out the subtitle. Two different subtitles
  * are two works.
  */
 export class TitleIndex<Item> {
-  private readonly byWholeTitle = new Map<string, Item>();
-  private readonly byMainTitle = new Map<string, Item>();
+  private readonly byWholeTitle = new Map<string, Item[]>();
+  private readonly byMainTitle = new Map<string, Item[]>();
 
   constructor(items: readonly Item[] = [], titlesOf: (item: Item) => string[] = () => []) {
     for (const item of items) this.add(item, titlesOf(item));
@@ -39,20 +43,20 @@ export class TitleIndex<Item> {
   /** An earlier item keeps its titles. */
   add(item: Item, titles: readonly string[]): void {
     for (const { whole, main } of titles.map(keysOf)) {
-      if (!this.byWholeTitle.has(whole)) this.byWholeTitle.set(whole, item);
-      if (!this.byMainTitle.has(main)) this.byMainTitle.set(main, item);
+      file(this.byWholeTitle, whole, item);
+      file(this.byMainTitle, main, item);
     }
   }
 
-  find(titles: readonly string[]): Item | undefined {
-    return titles
-      .map(keysOf)
-      .flatMap(({ whole, main }) => [
-        this.byWholeTitle.get(whole),
-        this.byWholeTitle.get(main),
-        this.byMainTitle.get(whole),
-      ])
-      .find((item) => item !== undefined);
+  find(titles: readonly string[], test: (item: Item) => boolean = () => true): Item | undefined {
+    for (const { whole, main } of titles.map(keysOf)) {
+      const item =
+        this.byWholeTitle.get(whole)?.find(test) ??
+        this.byWholeTitle.get(main)?.find(test) ??
+        this.byMainTitle.get(whole)?.find(test);
+      if (item !== undefined) return item;
+    }
+    return undefined;
   }
 }
 

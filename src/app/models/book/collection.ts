@@ -1,7 +1,7 @@
 import { Problem } from '../text/problem';
 import { tidyLine } from '../text/text';
 
-const COLLECTION_NAME_LIMIT = 60;
+export const COLLECTION_NAME_LIMIT = 60;
 
 export interface Collection {
   id: string;
@@ -18,6 +18,12 @@ export interface BookCollection {
 /** Equal for names that differ only in case. */
 export function collectionNameKey(name: string): string {
   return name.toLowerCase();
+}
+
+/** Each name once, as it was first spelt. */
+export function distinctNames(names: readonly string[]): string[] {
+  const seen = new Set<string>();
+  return names.filter((name) => seen.size < seen.add(collectionNameKey(name)).size);
 }
 
 export function collectionWithKey(

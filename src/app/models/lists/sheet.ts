@@ -1,0 +1,92 @@
+import type { Message } from '../text/problem';
+import { clip } from '../text/text';
+import { appOf, type CellOf } from './apps';
+import { keyOf, type Role, ROLES, rolesOf } from './columns';
+import { readDay } from './days';
+import { readRating } from './numbers';
+import type { Row, Table } from './table';
+
+export interface Cell {
+  /** -1 for what an app only implies. */
+  column: number;
+  text: string;
+}
+
+const NOTHING = /^(?:[-–—?]+|#?n\/a|null|nan|k\. ?a\.)?$/i;
+const SAMPLE_ROWS = 200;
+
+export const excerpt = (text: string): string => clip(text.trim(), 60);
+
+/** A table whose cells are found by their role, and cleared of their app's quirks. */
+export class Sheet {
+  readonly app;
+  readonly roles: (Role | null)[];
+  private readonly keys: string[];
+  private readonly columnsByRole: Record<Role, number[]>;
+
+  constructor(
+    readonly table: Table,
+    chosenRoles?: (Role | null)[],
+  ) {
+    this.app = appOf(table.header);
+    this.keys = table.header.map(keyOf);
+    this.roles =
+      chosenRoles ??
+      rolesOf(table.header, this.app.roles).map((role, column) => this.byContent(role, column));
+    this.columnsByRole = Object.fromEntries(
+      ROLES.map((role) => [role, [...this.roles.keys()].filter((at) => this.roles[at] === role)]),
+    ) as Record<Role, number[]>;
+  }
+
+  nameOf(column: number): Message {
+    const name = excerpt(this.table.header[column] ?? '');
+    return name
+      ? { key: 'lists.namedColumn', params: { name } }
+      : { key: 'lists.numberedColumn', params: { number: column + 1 } };
+  }
+
+  isDeleted(row: Row): boolean {
+    return this.app.isDeleted?.(this.cellOf(row)) ?? false;
+  }
+
+  /** The cells of that role that say something. */
+  cells(row: Row, role: Role): Cell[] {
+    const cells = [];
+    for (const column of this.columnsByRole[role]) {
+      const text = this.text(row, column);
+      if (text.trim()) cells.push({ column, text });
+    }
+    const implied = cells.length === 0 && this.app.implies?.[role]?.(this.cellOf(row));
+    return implied ? [{ column: -1, text: implied }] : cells;
+  }
+
+  private text(row: Row, column: number): string {
+    const raw = row.cells[column] ?? '';
+    if (this.app.unescape) return this.app.unescape(raw);
+    const [text, key] = [raw.trim(), this.keys[column] ?? ''];
+    if (this.roles[column] !== 'title' && NOTHING.test(text)) return '';
+    const { tidy = {} } = this.app;
+    return Object.hasOwn(tidy, key) ? (tidy[key]?.(text, this.cellOf(row)).trim() ?? '') : text;
+  }
+
+  private cellOf({ cells }: Row): CellOf {
+    return (key) => cells[this.keys.indexOf(key)]?.trim() ?? '';
+  }
+
+  /** "Read" may hold dates, and "Note" is a rating in French and German, as "Nota" is in Spanish. */
+  private byContent(role: Role | null, column: number): Role | null {
+    const isMostly = (read: (text: string) => unknown): boolean => {
+      const texts = this.table.rows
+        .slice(0, SAMPLE_ROWS)
+        .map(({ cells }) => cells[column]?.trim() ?? '');
+      const filled = texts.filter((text) => !NOTHING.test(text));
+      return filled.filter(read).length > filled.length / 2;
+    };
+    const isFree = (other: Role): boolean => !rolesOf(this.table.header).includes(other);
+    const isDay = (text: string): unknown =>
+      readDay(text, 'dayFirst') ?? readDay(text, 'monthFirst');
+    if (role === 'status' && isMostly(isDay) && isFree('finishedAt')) return 'finishedAt';
+    const isNote = /^not[ea]$/.test(this.keys[column] ?? '');
+    return isNote && isMostly(readRating) && isFree('rating') ? 'rating' : role;
+  }
+}
