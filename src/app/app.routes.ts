@@ -26,6 +26,7 @@ export const routes: Routes = [
   },
   { path: 'collections', loadComponent: () => import('./pages/collections/collections-page') },
   { path: 'settings', loadComponent: () => import('./pages/settings/settings-page') },
+  { path: 'import', loadChildren: () => import('./pages/import/import.routes') },
   { path: 'unlock', loadChildren: () => import('./pages/unlock/unlock.routes') },
   { path: 'scan', loadChildren: () => import('./pages/scanner/scanner.routes') },
   { path: 'discover', loadChildren: () => import('./pages/discover/discover.routes') },

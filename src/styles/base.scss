@@ -63,6 +63,21 @@ p {
   }
 }
 
+// Holds a screen's main action beneath what scrolls.
+.foot {
+  display: grid;
+  grid-template-columns: minmax(0, 42rem);
+  justify-content: center;
+  gap: 10px;
+  padding: 10px var(--gutter-right) calc(var(--ion-safe-area-bottom, 0px) + 10px) var(--gutter-left);
+  border-top: 1px solid var(--rule);
+  background: var(--paper);
+
+  > * {
+    font-size: min(1rem, 22px);
+  }
+}
+
 .ruled {
   padding-top: 20px;
   border-top: 1px solid var(--rule);

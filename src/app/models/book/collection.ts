@@ -15,6 +15,14 @@ export interface BookCollection {
   collectionId: string;
 }
 
+export function nextSortIndex(all: readonly Collection[]): number {
+  return all.reduce((next, { sortIndex }) => Math.max(next, sortIndex + 1), 0);
+}
+
+export function newCollection(name: string, sortIndex: number): Collection {
+  return { id: crypto.randomUUID(), name, sortIndex, createdAt: new Date().toISOString() };
+}
+
 /** Equal for names that differ only in case. */
 export function collectionNameKey(name: string): string {
   return name.toLowerCase();

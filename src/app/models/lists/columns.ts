@@ -76,6 +76,12 @@ function knownName(name: string): string {
   return ROLE_BY_NAME.has(keyOf(name)) ? keyOf(name) : keyOf(name.replace(/[([].*/s, ''));
 }
 
+/** Of a role's columns, the one with the lowest rank comes first. */
+export function rankOf(name: string): number {
+  const rank = RANKED_NAMES.indexOf(knownName(name));
+  return rank < 0 ? RANKED_NAMES.length : rank;
+}
+
 /** The roles after one column was given one. Most roles leave the column that had them. */
 export function withRole(
   roles: readonly (Role | null)[],
@@ -92,10 +98,9 @@ export function rolesOf(
   exceptions: Record<string, Role | null> = {},
 ): (Role | null)[] {
   const named = header.flatMap((name, column) => {
-    const key = knownName(name);
     const isException = Object.hasOwn(exceptions, keyOf(name));
-    const role = isException ? exceptions[keyOf(name)] : ROLE_BY_NAME.get(key);
-    return role ? { column, role, rank: isException ? -1 : RANKED_NAMES.indexOf(key) } : [];
+    const role = isException ? exceptions[keyOf(name)] : ROLE_BY_NAME.get(knownName(name));
+    return role ? { column, role, rank: isException ? -1 : rankOf(name) } : [];
   });
   return named
     .sort((a, b) => b.rank - a.rank || b.column - a.column)

@@ -31,6 +31,8 @@ export interface Remark {
 export interface ListPreview {
   app: string | null;
   columns: ListColumn[];
+  /** Whether a column's name says that it holds the titles. If not, the names may be a book. */
+  hasKnownTitle: boolean;
   /** Why nothing can be added as things stand. */
   obstacle: Message | null;
   counts: { fresh: number; alreadyHere: number; unusable: number };

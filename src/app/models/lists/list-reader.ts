@@ -2,6 +2,7 @@ import { MAX_BOOKS } from '../book/book';
 import { distinctNames } from '../book/collection';
 import type { Message } from '../text/problem';
 import { alreadyHereTest, type KnownBook } from './already-here';
+import { rolesOf } from './columns';
 import { type DayOrder, orderClues } from './days';
 import { decode } from './list-file';
 import type { ListChoices, ListColumn, ListPreview, Remark } from './list-preview';
@@ -115,8 +116,9 @@ export function readList(
       const title = result?.book.fields.title ?? row.cells.filter(Boolean).join(', ');
       return { row: row.number, title: excerpt(title), causes };
     };
-    if (!result || sheet.isDeleted(row)) {
-      remarks.push(remark([{ key: result ? 'lists.wasDeleted' : 'lists.noTitle' }]));
+    const exclusion = sheet.exclusionOf(row);
+    if (!result || exclusion) {
+      remarks.push(remark([exclusion ?? { key: 'lists.noTitle' }]));
       continue;
     }
     read.push(result);
@@ -132,6 +134,7 @@ export function readList(
   const preview = {
     app: sheet.app.name,
     columns: columnsOf(sheet),
+    hasKnownTitle: rolesOf(table.header).includes('title'),
     obstacle: obstacleOf(sheet, library.length + books.length),
     counts: { fresh: books.length, alreadyHere: doubles.length, unusable },
     examples: books.slice(0, EXAMPLES),

@@ -28,9 +28,11 @@ export function readYear(text: string): number | null | undefined {
 export function readRating(text: string): number | undefined {
   const plain = /^[★⭐*½☆\ufe0f ]+$/u.test(text)
     ? String((text.match(/[★⭐*]/gu)?.length ?? 0) + (text.includes('½') ? 0.5 : 0))
-    : text.replace(',', '.');
+    : text.normalize('NFKC').replace(',', '.').replace(/ ?1⁄2/, '.5');
   const [, value, scale = BOOK_LIMITS.rating] =
-    /^\+?(\d*\.?\d+)(?:\s*(?:\/|of|out of|von|sur|de)\s*(\d+))?[\s\p{L}★]*$/u.exec(plain) ?? [];
+    /^\+?(\d*\.?\d+(?:E\+0+)?)(?:\s*(?:\/|of|out of|von|sur|de)\s*(\d+))?[\s\p{L}★]*$/u.exec(
+      plain,
+    ) ?? [];
   const share = Number(value) / Number(scale);
   return share <= 1
     ? Math.round((Number(value) * 2 * BOOK_LIMITS.rating) / Number(scale)) / 2

@@ -1,7 +1,7 @@
 import type { Message } from '../text/problem';
 import { clip } from '../text/text';
 import { appOf, type CellOf } from './apps';
-import { keyOf, type Role, ROLES, rolesOf } from './columns';
+import { keyOf, rankOf, type Role, ROLES, rolesOf } from './columns';
 import { readDay } from './days';
 import { readRating } from './numbers';
 import type { Row, Table } from './table';
@@ -13,6 +13,7 @@ export interface Cell {
 }
 
 const NOTHING = /^(?:[-–—?]+|#?n\/a|null|nan|k\. ?a\.)?$/i;
+const TOTAL = /^(?:grand )?(?:totals?|sum|summe|gesamt|somme|suma):?$/i;
 const SAMPLE_ROWS = 200;
 
 export const excerpt = (text: string): string => clip(text.trim(), 60);
@@ -33,8 +34,10 @@ export class Sheet {
     this.roles =
       chosenRoles ??
       rolesOf(table.header, this.app.roles).map((role, column) => this.byContent(role, column));
+    const ranks = table.header.map(rankOf);
+    const columns = [...ranks.keys()].sort((a, b) => Number(ranks[a]) - Number(ranks[b]));
     this.columnsByRole = Object.fromEntries(
-      ROLES.map((role) => [role, [...this.roles.keys()].filter((at) => this.roles[at] === role)]),
+      ROLES.map((role) => [role, columns.filter((at) => this.roles[at] === role)]),
     ) as Record<Role, number[]>;
   }
 
@@ -45,8 +48,14 @@ export class Sheet {
       : { key: 'lists.numberedColumn', params: { number: column + 1 } };
   }
 
-  isDeleted(row: Row): boolean {
-    return this.app.isDeleted?.(this.cellOf(row)) ?? false;
+  /** Why a row that has a title is no book, if it is none. */
+  exclusionOf(row: Row): Message | null {
+    if (this.app.isDeleted?.(this.cellOf(row))) return { key: 'lists.wasDeleted' };
+    const isTotal =
+      row === this.table.rows.at(-1) &&
+      TOTAL.test(this.cells(row, 'title')[0]?.text ?? '') &&
+      [...this.cells(row, 'authors'), ...this.cells(row, 'status')].length === 0;
+    return isTotal ? { key: 'lists.isTotal' } : null;
   }
 
   /** The cells of that role that say something. */
@@ -63,7 +72,7 @@ export class Sheet {
   private text(row: Row, column: number): string {
     const raw = row.cells[column] ?? '';
     if (this.app.unescape) return this.app.unescape(raw);
-    const [text, key] = [raw.trim(), this.keys[column] ?? ''];
+    const [text, key] = [raw.replaceAll('\0', '').trim(), this.keys[column] ?? ''];
     if (this.roles[column] !== 'title' && NOTHING.test(text)) return '';
     const { tidy = {} } = this.app;
     return Object.hasOwn(tidy, key) ? (tidy[key]?.(text, this.cellOf(row)).trim() ?? '') : text;

@@ -61,6 +61,8 @@
       </ion-button>
       <p class="hint">{{ 'add.manualHint' | translate }}</p>
       <ion-button fill="outline" (click)="addManually()">{{ 'add.manual' | translate }}</ion-button>
+      <p class="hint">{{ 'add.listHint' | translate }}</p>
+      <ion-button fill="outline" routerLink="/import">{{ 'lists.import' | translate }}</ion-button>
     </div>
   </div>
 </ion-content>

@@ -1,5 +1,6 @@
 import { Component, type ElementRef, inject, signal, viewChild } from '@angular/core';
 import { takeUntilDestroyed, toSignal } from '@angular/core/rxjs-interop';
+import { RouterLink } from '@angular/router';
 import { IonButton } from '@ionic/angular/ion-button';
 import { IonContent } from '@ionic/angular/ion-content';
 import { IonHeader } from '@ionic/angular/ion-header';
@@ -36,6 +37,7 @@ import { FinalX } from '../../shared/final-x';
     IonSpinner,
     LockBadge,
     MessagePipe,
+    RouterLink,
     TitleBar,
     TranslatePipe,
   ],

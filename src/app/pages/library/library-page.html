@@ -39,6 +39,14 @@
           ></button>
         }
       </div>
+      @if (isNarrowed()) {
+        <button
+          [appIcon]="icons.export"
+          [label]="'lists.exportView' | translate"
+          [disabled]="!catalogQuery.isComplete() || content() !== 'books'"
+          (click)="exportView()"
+        ></button>
+      }
       <div class="sort">
         <ion-icon [icon]="icons.sort" aria-hidden="true" />
         <select
@@ -51,6 +59,7 @@
       <app-filter-chips />
     </div>
   }
+  <ng-container #exporting />
   <app-export-reminder />
 </ion-header>
 
@@ -71,6 +80,9 @@
         <ion-button routerLink="/add">{{ 'add.byIsbn' | translate }}</ion-button>
         <ion-button routerLink="/books/new" fill="outline">{{
           'add.manually' | translate
+        }}</ion-button>
+        <ion-button routerLink="/import" fill="outline">{{
+          'lists.import' | translate
         }}</ion-button>
       </app-empty-state>
     }

@@ -1,4 +1,4 @@
-import { Component, computed, inject, viewChild } from '@angular/core';
+import { Component, computed, inject, viewChild, ViewContainerRef } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { IonButton } from '@ionic/angular/ion-button';
 import { IonContent } from '@ionic/angular/ion-content';
@@ -11,6 +11,7 @@ import {
   gridOutline,
   listOutline,
   searchOutline,
+  shareOutline,
   swapVerticalOutline,
 } from 'ionicons/icons';
 import { describeFailure } from '../../models/text/problem';
@@ -26,6 +27,7 @@ import { TitleBar } from '../../shared/title-bar';
 import { Bookcase } from './bookcase';
 import { ExportReminder } from './export-reminder';
 import { FilterChips } from './filter-chips';
+import type { ViewExport } from './view-export';
 
 @Component({
   selector: 'app-library-page',
@@ -51,12 +53,15 @@ export default class LibraryPage {
   private readonly summary = inject(LibrarySummary);
   private readonly notices = inject(Notices);
   private readonly chips = viewChild(FilterChips);
+  private readonly exporting = viewChild.required('exporting', { read: ViewContainerRef });
+  private viewExport?: ViewExport;
   protected readonly catalogQuery = inject(CatalogQuery);
   protected readonly preferences = inject(Preferences);
 
   protected readonly icons = {
     add,
     clear: closeOutline,
+    export: shareOutline,
     grid: gridOutline,
     list: listOutline,
     search: searchOutline,
@@ -77,6 +82,10 @@ export default class LibraryPage {
       : 'library.otherFilter',
   );
   protected readonly hasBooks = computed(() => this.summary.bookCount() > 0);
+  /** The whole library is exported in Settings. */
+  protected readonly isNarrowed = computed(
+    () => this.catalogQuery.filter() !== 'all' || this.catalogQuery.query() !== '',
+  );
   /** A new value means that the reader asked for another selection, which starts at the top. */
   protected readonly selection = computed(() => [
     this.catalogQuery.query(),
@@ -86,6 +95,15 @@ export default class LibraryPage {
 
   ionViewDidEnter(): void {
     this.chips()?.revealChosen();
+  }
+
+  protected async exportView(): Promise<void> {
+    try {
+      const { ViewExport } = await import('./view-export');
+      await (this.viewExport ??= this.exporting().createComponent(ViewExport).instance).ask();
+    } catch {
+      this.notices.current.set({ key: 'errors.notLoaded' });
+    }
   }
 
   protected prefer(change: Partial<Settings>): void {

@@ -43,20 +43,6 @@ section {
   }
 }
 
-.foot {
-  display: grid;
-  grid-template-columns: minmax(0, 42rem);
-  justify-content: center;
-  gap: 10px;
-  padding: 10px var(--gutter-right) calc(var(--ion-safe-area-bottom, 0px) + 10px) var(--gutter-left);
-  border-top: 1px solid var(--rule);
-  background: var(--paper);
-
-  > * {
-    font-size: min(1rem, 22px);
-  }
-}
-
 // The picture stays in view over a long list, unless a keyboard or a short screen needs the room.
 @media (min-height: 620px) {
   ion-content::part(scroll) {

@@ -10,16 +10,15 @@
 </p>
 <div class="actions">
   <ion-button (click)="export()">{{ 'backup.export' | translate }}</ion-button>
-  <label class="chip import">
-    <!-- No "accept": Android would grey out a backup that a cloud drive has given another type. -->
-    <input #file class="overlay-input" type="file" (change)="import(file)" />
-    {{ 'backup.import' | translate }}
-  </label>
+  <app-file-button (chosen)="import($event)">{{ 'backup.import' | translate }}</app-file-button>
 </div>
 @if (outcome(); as outcome) {
   <app-outcome [message]="outcome.message" [isFailure]="outcome.isFailure">
     @if (outcome.isFailure) {
       <p class="hint">{{ 'backup.unchanged' | translate }}</p>
+    }
+    @if (outcome.message.key === 'backup.isList') {
+      <ion-button fill="outline" routerLink="/import">{{ 'lists.import' | translate }}</ion-button>
     }
   </app-outcome>
 }

@@ -1,14 +1,18 @@
 import { Component, inject, signal } from '@angular/core';
+import { RouterLink } from '@angular/router';
 import { IonButton } from '@ionic/angular/ion-button';
 import { TranslatePipe } from '@ngx-translate/core';
 import type { Counts } from '../../models/backup/backup-checker';
-import { describeFailure, type Message } from '../../models/text/problem';
+import { describeFailure, type Message, Problem } from '../../models/text/problem';
 import { BackupExport } from '../../services/backup/backup-export';
 import { BackupImport, type Replacement } from '../../services/backup/backup-import';
+import { isList } from '../../services/lists/list-files';
+import { MissingCovers } from '../../services/lists/missing-covers';
 import { Language } from '../../services/settings/language';
 import type { Progress } from '../../services/storage/database';
 import { LibrarySummary } from '../../services/storage/library-summary';
 import { Dialogs } from '../../shared/dialogs';
+import { FileButton } from '../../shared/file-button';
 import { Outcome } from '../../shared/outcome';
 import { ProgressDialog } from '../../shared/progress-dialog';
 
@@ -25,19 +29,11 @@ function summary({ books, collections, covers }: Counts): Message {
 
 @Component({
   selector: 'app-backup-section',
-  imports: [IonButton, Outcome, ProgressDialog, TranslatePipe],
+  imports: [FileButton, IonButton, Outcome, ProgressDialog, RouterLink, TranslatePipe],
   templateUrl: './backup-section.html',
   styles: `
     .actions > * {
       flex: 1 1 auto;
-    }
-    .import {
-      border-color: var(--accent);
-      background: none;
-      color: var(--accent);
-      font-size: 1rem;
-      font-weight: 600;
-      text-align: center;
     }
   `,
 })
@@ -45,6 +41,7 @@ export class BackupSection {
   private readonly backupExport = inject(BackupExport);
   private readonly backupImport = inject(BackupImport);
   private readonly dialogs = inject(Dialogs);
+  private readonly missingCovers = inject(MissingCovers);
   private isBusy = false;
   protected readonly head = inject(LibrarySummary).head;
   protected readonly language = inject(Language);
@@ -60,17 +57,18 @@ export class BackupSection {
     });
   }
 
-  protected async import(input: HTMLInputElement): Promise<void> {
-    const file = input.files?.[0];
-    // Otherwise choosing the same file again would go unnoticed.
-    input.value = '';
-    if (!file) return;
-    await this.run('backup.imported', () =>
-      this.backupImport.run(file, {
-        onChecking: this.showing('backup.checking'),
-        confirm: (replacement) => this.confirmReplacing(replacement),
-        onWriting: this.showing('backup.importing'),
-      }),
+  protected import(file: File): Promise<void> {
+    return this.run('backup.imported', () =>
+      this.backupImport
+        .run(file, {
+          onChecking: this.showing('backup.checking'),
+          confirm: (replacement) => this.confirmReplacing(replacement),
+          onWriting: this.showing('backup.importing'),
+        })
+        .catch(async (error: unknown) => {
+          const isForeign = error instanceof Problem && error.key === 'backup.notRecognized';
+          throw isForeign && (await isList(file)) ? new Problem('backup.isList') : error;
+        }),
     );
   }
 
@@ -111,6 +109,8 @@ export class BackupSection {
     if (this.isBusy) return;
     this.isBusy = true;
     this.outcome.set(null);
+    // A backup needs a library that holds still.
+    await this.missingCovers.stop();
     try {
       if (await work()) this.outcome.set({ message: { key: success }, isFailure: false });
     } catch (error) {

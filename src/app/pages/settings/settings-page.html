@@ -37,12 +37,15 @@
     </div>
 
     <app-backup-section class="stack ruled" />
+    <app-lists-section class="stack ruled" />
+    <app-fetch-covers class="stack ruled" />
 
     <section class="stack ruled">
       <h2>{{ 'privacy.title' | translate }}</h2>
       <p>{{ 'privacy.lookup' | translate }}</p>
       <p>{{ 'privacy.authors' | translate }}</p>
       <p>{{ 'privacy.discover' | translate }}</p>
+      <p>{{ 'privacy.covers' | translate }}</p>
       <p>{{ 'privacy.store' | translate }}</p>
       <p>{{ 'privacy.rest' | translate }}</p>
     </section>

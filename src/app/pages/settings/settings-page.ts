@@ -9,20 +9,24 @@ import { describeFailure, type Message } from '../../models/text/problem';
 import { Cache } from '../../services/storage/cache';
 import { Preferences } from '../../services/settings/preferences';
 import { Dialogs } from '../../shared/dialogs';
+import { FetchCovers } from '../../shared/fetch-covers';
 import { Field } from '../../shared/field';
 import { Outcome } from '../../shared/outcome';
 import { SortSelect } from '../../shared/sort-select';
 import { TitleBar } from '../../shared/title-bar';
 import { BackupSection } from './backup-section';
+import { ListsSection } from './lists-section';
 
 @Component({
   selector: 'app-settings-page',
   imports: [
     BackupSection,
+    FetchCovers,
     Field,
     IonButton,
     IonContent,
     IonHeader,
+    ListsSection,
     Outcome,
     SortSelect,
     TitleBar,

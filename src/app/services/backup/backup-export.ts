@@ -37,7 +37,10 @@ export class BackupExport {
   /** Answers whether the reader has the file. */
   async run({ onProgress, confirmSaved }: ExportSteps): Promise<boolean> {
     const exportedAt = new Date().toISOString();
-    const target = await openExportTarget(`book-library-${localDay(exportedAt)}.json`);
+    const target = await openExportTarget(
+      `book-library-${localDay(exportedAt)}.json`,
+      'application/json',
+    );
     for await (const piece of this.pieces(exportedAt, onProgress)) await target.append(piece);
     const delivery = await target.deliver();
     if (delivery === 'refused' || (delivery === 'unknown' && !(await confirmSaved()))) return false;

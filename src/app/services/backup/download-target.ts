@@ -23,7 +23,7 @@ async function openSpillFile(): Promise<SpillFile> {
   };
 }
 
-export function downloadTarget(fileName: string): ExportTarget {
+export function downloadTarget(fileName: string, type: string): ExportTarget {
   const pieces: Blob[] = [];
   let size = 0;
   let spill: SpillFile | undefined;
@@ -39,9 +39,7 @@ export function downloadTarget(fileName: string): ExportTarget {
     },
     async deliver() {
       await spill?.stream.close();
-      const file = spill
-        ? await spill.handle.getFile()
-        : new Blob(pieces, { type: 'application/json' });
+      const file = spill ? await spill.handle.getFile() : new Blob(pieces, { type });
       // Throws if the browser had no room to keep a piece.
       await file.slice(-1).arrayBuffer();
       const href = URL.createObjectURL(file);

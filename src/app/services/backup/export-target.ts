@@ -31,9 +31,9 @@ function shareSheet(fileName: string): ExportTarget {
   };
 }
 
-export async function openExportTarget(fileName: string): Promise<ExportTarget> {
+export async function openExportTarget(fileName: string, type: string): Promise<ExportTarget> {
   await deleteOldExports();
-  return Capacitor.isNativePlatform() ? shareSheet(fileName) : downloadTarget(fileName);
+  return Capacitor.isNativePlatform() ? shareSheet(fileName) : downloadTarget(fileName, type);
 }
 
 /** A file must outlive its export, since the browser or another app may read it later. */

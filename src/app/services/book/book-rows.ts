@@ -1,13 +1,24 @@
-import type { Book, BookRecord } from '../../models/book/book';
-import { type BookChange, without } from '../../models/book/book-change';
+import { BLANK_BOOK, type BookRecord, MAX_BOOKS } from '../../models/book/book';
+import { type BookChange, type NewBook, without } from '../../models/book/book-change';
 import { checkBook } from '../../models/book/book-schema';
-import { toCatalogEntry } from '../../models/catalog/catalog-entry';
+import type { BookCollection } from '../../models/book/collection';
+import { type CatalogEntry, toCatalogEntry } from '../../models/catalog/catalog-entry';
 import { coverCountProblem, mainCoverOf } from '../../models/covers/cover';
+import { batches } from '../../models/storage/batches';
 import type { Head } from '../../models/storage/library-head';
-import { writeEntry } from '../storage/derived-tables';
+import { Problem } from '../../models/text/problem';
+import { writeEntries } from '../storage/derived-tables';
 import { arePacksExact, coversOf, entriesIn, type LibraryDb, ONLY_ROW } from '../storage/tables';
 
 // The rows that make up a book. Each function runs inside its caller's transaction.
+
+export interface Edit {
+  record: BookRecord;
+  change: BookChange;
+}
+
+/** Few enough that the screen keeps answering. */
+export const BOOKS_PER_WRITE = 250;
 
 export async function readRecord(db: LibraryDb, id: string): Promise<BookRecord | null> {
   const [book, covers, links] = await Promise.all([
@@ -29,68 +40,109 @@ export async function deleteCovers(db: LibraryDb, ids: string[]): Promise<void> 
   await Promise.all([db.covers, db.images, db.thumbnails].map((table) => table.bulkDelete(ids)));
 }
 
-export async function deleteBook(db: LibraryDb, id: string): Promise<void> {
-  const record = await readRecord(db, id);
-  if (!record) return;
-  await db.books.delete(id);
-  await deleteCovers(db, idsOf(record.covers));
-  await changeLinks(db, record, { leaveCollectionIds: record.collectionIds });
+export async function deleteBooks(db: LibraryDb, ids: string[]): Promise<void> {
+  const [coverIds, links] = await Promise.all([
+    db.covers.where('bookId').anyOf(ids).primaryKeys(),
+    db.bookCollections.where('bookId').anyOf(ids).primaryKeys(),
+  ]);
+  await db.books.bulkDelete(ids);
+  await deleteCovers(db, coverIds);
+  await db.bookCollections.bulkDelete(links);
 }
 
 /** Gives the ids of the covers that the book has afterwards. */
-async function changeCovers(
-  db: LibraryDb,
-  record: BookRecord,
-  change: BookChange,
-): Promise<string[]> {
-  const { addCovers = [], removeCoverIds = [] } = change;
-  const ids = without(idsOf([...record.covers, ...addCovers]), removeCoverIds);
+function coverIdsAfter({ record, change }: Edit): string[] {
+  const ids = without(
+    idsOf([...record.covers, ...(change.addCovers ?? [])]),
+    change.removeCoverIds,
+  );
   const problem = coverCountProblem(ids.length);
   if (problem) throw problem;
-  await deleteCovers(db, removeCoverIds);
-  for (const { jpeg, thumbnail, ...cover } of addCovers) {
-    await db.covers.add({ ...cover, bookId: record.book.id });
-    await db.images.add({ id: cover.id, jpeg });
-    await db.thumbnails.add({ id: cover.id, jpeg: thumbnail });
-  }
   return ids;
 }
 
-/** Gives the ids of the collections that the book is in afterwards. */
-async function changeLinks(
-  db: LibraryDb,
-  record: BookRecord,
-  change: BookChange,
-): Promise<string[]> {
-  const bookId = record.book.id;
-  const { joinCollectionIds = [], leaveCollectionIds = [] } = change;
-  // Another window may have deleted a collection since it was ticked.
-  const found = await db.collections.bulkGet(without(joinCollectionIds, record.collectionIds));
-  const joined = found.flatMap((collection) => collection?.id ?? []);
-  await db.bookCollections.bulkDelete(leaveCollectionIds.map((id) => [bookId, id]));
-  await db.bookCollections.bulkAdd(joined.map((collectionId) => ({ bookId, collectionId })));
-  return [...without(record.collectionIds, leaveCollectionIds), ...joined];
+async function changeCovers(db: LibraryDb, edits: Edit[]): Promise<void> {
+  await deleteCovers(
+    db,
+    edits.flatMap(({ change }) => change.removeCoverIds ?? []),
+  );
+  for (const { record, change } of edits) {
+    for (const { jpeg, thumbnail, ...cover } of change.addCovers ?? []) {
+      await db.covers.add({ ...cover, bookId: record.book.id });
+      await db.images.add({ id: cover.id, jpeg });
+      await db.thumbnails.add({ id: cover.id, jpeg: thumbnail });
+    }
+  }
 }
 
-/** The only way in which a book is saved. */
-export async function applyChange(
+/** The only way in which books are saved. Each may be named once. */
+export async function applyChanges(
   db: LibraryDb,
   head: Head,
-  record: BookRecord,
-  change: BookChange,
+  edits: Iterable<Edit>,
 ): Promise<void> {
-  const fields = typeof change.fields === 'function' ? change.fields(record.book) : change.fields;
-  const book: Book = checkBook({ ...record.book, ...fields, updatedAt: new Date().toISOString() });
-  book.mainCoverId = mainCoverOf(book.mainCoverId, await changeCovers(db, record, change));
-  const collectionIds = await changeLinks(db, record, change);
-  await db.books.put(book);
-  await writeEntry(db, head, book.id, toCatalogEntry(book, collectionIds, head.revision));
+  // Another window may have deleted a collection since it was ticked.
+  const liveCollections = new Set(await db.collections.toCollection().primaryKeys());
+  const updatedAt = new Date().toISOString();
+  const entryByBook = new Map<string, CatalogEntry>();
+  for (const batch of batches(edits, BOOKS_PER_WRITE)) {
+    const left: [string, string][] = [];
+    const joined: BookCollection[] = [];
+    const books = batch.map(({ record, change }) => {
+      const { fields, joinCollectionIds = [], leaveCollectionIds = [] } = change;
+      const changed = typeof fields === 'function' ? fields(record.book) : fields;
+      const book = checkBook({ ...record.book, ...changed, updatedAt });
+      book.mainCoverId = mainCoverOf(book.mainCoverId, coverIdsAfter({ record, change }));
+      const ids = without(record.collectionIds, leaveCollectionIds);
+      for (const collectionId of leaveCollectionIds) left.push([book.id, collectionId]);
+      for (const collectionId of without(joinCollectionIds, record.collectionIds)) {
+        if (!liveCollections.has(collectionId)) continue;
+        joined.push({ bookId: book.id, collectionId });
+        ids.push(collectionId);
+      }
+      entryByBook.set(book.id, toCatalogEntry(book, ids, head.revision));
+      return book;
+    });
+    await changeCovers(db, batch);
+    await Promise.all([
+      db.bookCollections.bulkDelete(left),
+      db.bookCollections.bulkAdd(joined),
+      db.books.bulkPut(books),
+    ]);
+  }
+  await writeEntries(db, head, entryByBook);
+}
+
+/** Gives the ids of the new books, in the same order. */
+export async function createBooks(
+  db: LibraryDb,
+  head: Head,
+  books: Iterable<NewBook>,
+): Promise<string[]> {
+  const ids: string[] = [];
+  function* edits(): Generator<Edit> {
+    for (const change of books) {
+      const { createdAt = new Date().toISOString() } = change;
+      const book = { ...BLANK_BOOK, id: crypto.randomUUID(), createdAt, updatedAt: createdAt };
+      if (head.bookCount + ids.push(book.id) > MAX_BOOKS) {
+        throw new Problem('errors.libraryFull', { limit: MAX_BOOKS });
+      }
+      yield { record: { book, covers: [], collectionIds: [] }, change };
+    }
+  }
+  await applyChanges(db, head, edits());
+  return ids;
 }
 
 /** Brings a book's entry in line with its rows, after some or all of them were deleted. */
 export async function followDeletion(db: LibraryDb, head: Head, id: string): Promise<void> {
   const record = await readRecord(db, id);
-  await (record ? applyChange(db, head, record, {}) : writeEntry(db, head, id));
+  await (record ? applyChanges(db, head, [{ record, change: {} }]) : forgetBooks(db, head, [id]));
+}
+
+/** Drops the entries of books whose rows are gone. */
+export function forgetBooks(db: LibraryDb, head: Head, ids: readonly string[]): Promise<void> {
+  return writeEntries(db, head, new Map(ids.map((id) => [id, null])));
 }
 
 /** Catches up with what was erased while the storage was full. */
@@ -98,8 +150,14 @@ export async function followErasures(db: LibraryDb, head: Head): Promise<void> {
   if (await arePacksExact(db)) return;
   const bookIds = new Set(await db.books.toCollection().primaryKeys());
   const coverIds = new Set(await db.covers.toCollection().primaryKeys());
-  for (const { id, coverId } of (await db.packs.toArray()).flatMap(entriesIn)) {
-    if (!bookIds.has(id) || (coverId && !coverIds.has(coverId))) await followDeletion(db, head, id);
+  const entries = (await db.packs.toArray()).flatMap(entriesIn);
+  await forgetBooks(
+    db,
+    head,
+    idsOf(entries).filter((id) => !bookIds.has(id)),
+  );
+  for (const { id, coverId } of entries) {
+    if (bookIds.has(id) && coverId && !coverIds.has(coverId)) await followDeletion(db, head, id);
   }
   await db.packsAreExact.put(true, ONLY_ROW);
 }

@@ -1,28 +1,20 @@
 import { inject, Injectable } from '@angular/core';
 import { type Observable } from 'rxjs';
-import { BLANK_BOOK, type Book, type BookRecord, MAX_BOOKS } from '../../models/book/book';
+import type { Book, BookRecord } from '../../models/book/book';
 import type { BookChange } from '../../models/book/book-change';
-import type { Head } from '../../models/storage/library-head';
+import type { NewCover } from '../../models/covers/cover';
 import { Problem } from '../../models/text/problem';
 import { Database, type Work } from '../storage/database';
-import type { LibraryDb } from '../storage/tables';
 import { watch } from '../storage/watch';
 import {
-  applyChange,
-  deleteBook,
+  applyChanges,
+  createBooks,
+  deleteBooks,
   deleteCovers,
   followDeletion,
   followErasures,
   readRecord,
 } from './book-rows';
-
-async function createBook(db: LibraryDb, head: Head, change: BookChange): Promise<string> {
-  if (head.bookCount >= MAX_BOOKS) throw new Problem('errors.libraryFull', { limit: MAX_BOOKS });
-  const now = new Date().toISOString();
-  const book = { ...BLANK_BOOK, id: crypto.randomUUID(), createdAt: now, updatedAt: now };
-  await applyChange(db, head, { book, covers: [], collectionIds: [] }, change);
-  return book.id;
-}
 
 /** A book, its covers and its collection links are saved, and deleted, in one transaction. */
 @Injectable({ providedIn: 'root' })
@@ -47,29 +39,38 @@ export class Books {
   }
 
   /** Gives the id of the new book. */
-  create(change: BookChange): Promise<string> {
-    return this.write((db, head) => createBook(db, head, change));
+  async create(change: BookChange): Promise<string> {
+    return (await this.createAll([change]))[0] as string;
   }
 
   /** Creates all the books or none. Gives their ids, in the same order. */
   createAll(changes: readonly BookChange[]): Promise<string[]> {
-    return this.write(async (db, head) => {
-      const ids = [];
-      for (const change of changes) ids.push(await createBook(db, head, change));
-      return ids;
-    });
+    return this.write((db, head) => createBooks(db, head, changes));
   }
 
   update(id: string, change: BookChange): Promise<void> {
     return this.write(async (db, head) => {
       const record = await readRecord(db, id);
       if (!record) throw new Problem('errors.bookGone');
-      await applyChange(db, head, record, change);
+      await applyChanges(db, head, [{ record, change }]);
+    });
+  }
+
+  /** Gives the cover to each copy with that ISBN that still has none. */
+  fillCover(isbn13: string, cover: NewCover): Promise<void> {
+    return this.write(async (db, head) => {
+      const ids = await db.books.where({ isbn13 }).primaryKeys();
+      const records = await Promise.all(ids.map((id) => readRecord(db, id)));
+      const edits = records.flatMap((record) => {
+        const change = { addCovers: [{ ...cover, id: crypto.randomUUID() }] };
+        return record?.covers.length === 0 ? { record, change } : [];
+      });
+      await applyChanges(db, head, edits);
     });
   }
 
   delete(id: string): Promise<void> {
-    return this.erase(id, (db) => deleteBook(db, id));
+    return this.erase(id, (db) => deleteBooks(db, [id]));
   }
 
   deleteCover(id: string, coverId: string): Promise<void> {

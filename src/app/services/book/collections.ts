@@ -3,6 +3,8 @@ import {
   checkCollectionName,
   type Collection,
   collectionWithKey,
+  newCollection,
+  nextSortIndex,
 } from '../../models/book/collection';
 import { awardBadges } from '../achievements/award-badges';
 import { Database } from '../storage/database';
@@ -27,12 +29,9 @@ export class Collections {
   create(name: string): Promise<string> {
     return this.database.write(async (db, head) => {
       const others = await db.collections.toArray();
-      const id = await db.collections.add({
-        id: crypto.randomUUID(),
-        name: checkAgainst(others, name),
-        sortIndex: others.reduce((next, { sortIndex }) => Math.max(next, sortIndex + 1), 0),
-        createdAt: new Date().toISOString(),
-      });
+      const id = await db.collections.add(
+        newCollection(checkAgainst(others, name), nextSortIndex(others)),
+      );
       await awardBadges(db, head);
       return id;
     });

@@ -1,5 +1,5 @@
 import { inject, Injectable } from '@angular/core';
-import { firstValueFrom } from 'rxjs';
+import { catchError, firstValueFrom, type Observable, of, switchMap, throwError } from 'rxjs';
 import type { NewCover } from '../../models/covers/cover';
 import type { Edition } from '../../models/lookup/edition';
 import { openLibrary } from '../../models/lookup/open-library';
@@ -7,6 +7,7 @@ import { Problem } from '../../models/text/problem';
 import { ImageResizer } from '../covers/image-resizer';
 import { Remote } from './remote';
 import type { Urgency } from './request-queue';
+import { isNotFound } from './source-failure';
 
 type CoverUrls = NonNullable<Edition['cover']>;
 
@@ -16,21 +17,36 @@ export class RemoteCovers {
   private readonly images = inject(ImageResizer);
 
   /** The large picture, else the one that the card showed. Null if neither comes. */
-  fetch({ fullUrl, cardUrl }: CoverUrls, urgency?: Urgency): Promise<NewCover | null> {
-    const download = async (url: string): Promise<NewCover> =>
-      this.images.makeCover(await firstValueFrom(this.remote.file(url, urgency)), 'fetched');
-    return download(fullUrl)
-      .catch(() => download(cardUrl))
-      .catch(() => null);
+  fetch(urls: CoverUrls, urgency?: Urgency): Promise<NewCover | null> {
+    return firstValueFrom(this.download(urls, urgency)).catch(() => null);
+  }
+
+  /** Emits null if Open Library has no cover for the ISBN. */
+  findByIsbn(isbn13: string, urgency?: Urgency): Observable<NewCover | null> {
+    return this.remote.json(openLibrary.searchUrl(isbn13), urgency).pipe(
+      switchMap((reply) => {
+        const urls = openLibrary.readEditions(reply, isbn13).find(({ cover }) => cover)?.cover;
+        if (!urls) return of(null);
+        return this.download(urls, urgency).pipe(
+          catchError((error: unknown) => (isNotFound(error) ? of(null) : throwError(() => error))),
+        );
+      }),
+    );
   }
 
   async fetchByIsbn(isbn13: string): Promise<NewCover> {
-    const editions = await firstValueFrom(this.remote.json(openLibrary.searchUrl(isbn13)))
-      .then((reply) => openLibrary.readEditions(reply, isbn13))
-      .catch(() => null);
-    const urls = editions?.find(({ cover }) => cover)?.cover;
-    const cover = urls && (await this.fetch(urls));
-    if (cover) return cover;
-    throw new Problem(editions && !urls ? 'covers.noneFound' : 'covers.fetchFailed');
+    const cover = await firstValueFrom(this.findByIsbn(isbn13)).catch(() => {
+      throw new Problem('covers.fetchFailed');
+    });
+    if (!cover) throw new Problem('covers.noneFound');
+    return cover;
+  }
+
+  private download({ fullUrl, cardUrl }: CoverUrls, urgency?: Urgency): Observable<NewCover> {
+    const from = (url: string): Observable<NewCover> =>
+      this.remote
+        .file(url, urgency)
+        .pipe(switchMap((file) => this.images.makeCover(file, 'fetched')));
+    return from(fullUrl).pipe(catchError(() => from(cardUrl)));
   }
 }

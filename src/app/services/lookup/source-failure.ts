@@ -16,3 +16,7 @@ export function describeSourceFailure(error: unknown, source: string): Message {
 export function gotNoAnswer(error: unknown): boolean {
   return error instanceof HttpErrorResponse && error.status === 0;
 }
+
+export function isNotFound(error: unknown): boolean {
+  return error instanceof HttpErrorResponse && error.status === 404;
+}

@@ -45,19 +45,29 @@ export class DerivedTables {
   }
 }
 
-/** Follows a change to one book. Without an entry, the book is gone. */
-export async function writeEntry(
+/** Follows changes to books, and writes each pack once. A book without an entry is gone. */
+export async function writeEntries(
   db: LibraryDb,
   head: Head,
-  bookId: string,
-  entry?: CatalogEntry,
+  entryByBook: Map<string, CatalogEntry | null>,
 ): Promise<void> {
-  const number = packOf(bookId);
-  const before = entriesIn(await db.packs.get(number));
-  const after = before.filter(({ id }) => id !== bookId).concat(entry ?? []);
-  for (const old of before) if (old.id === bookId) count(head, old, -1);
-  if (entry) count(head, entry, 1);
-  head.unexportedChanges++;
-  await db.packs.put({ number, revision: head.revision, json: JSON.stringify(after) });
+  const addedByPack: CatalogEntry[][] = [];
+  for (const [id, entry] of entryByBook) {
+    const added = (addedByPack[packOf(id)] ??= []);
+    if (entry) added.push(entry);
+  }
+  for (const numbers of batches(Object.keys(addedByPack).map(Number), PACKS_PER_WRITE)) {
+    const packs = await db.packs.bulkGet(numbers);
+    await db.packs.bulkPut(
+      numbers.map((number, at) => {
+        const [before, added] = [entriesIn(packs[at]), addedByPack[number] ?? []];
+        for (const old of before) if (entryByBook.has(old.id)) count(head, old, -1);
+        for (const entry of added) count(head, entry, 1);
+        const after = before.filter(({ id }) => !entryByBook.has(id)).concat(added);
+        return { number, revision: head.revision, json: JSON.stringify(after) };
+      }),
+    );
+  }
+  head.unexportedChanges += entryByBook.size;
   await awardBadges(db, head);
 }

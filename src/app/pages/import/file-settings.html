@@ -1,0 +1,70 @@
+@let list = preview();
+@if (list.damage; as damage) {
+  <app-outcome
+    [message]="{
+      key: 'lists.damaged',
+      params: { count: damage.count, row: damage.row, column: damage.column, text: damage.text },
+    }"
+    [isFailure]="true"
+  />
+}
+<app-field [label]="'lists.encoding' | translate">
+  <select #control class="control" (change)="decodeAs(control.value)">
+    @for (encoding of encodings; track encoding[0]) {
+      <option
+        [value]="encoding[0]"
+        [selected]="encoding[0] === (draft.choices().encoding ?? 'utf-8')"
+      >
+        {{ encoding[1] }}
+      </option>
+    }
+  </select>
+</app-field>
+
+@if (notKept() && !list.obstacle) {
+  <div>
+    <h3 class="label">{{ 'lists.columnsNotKept' | translate }}</h3>
+    <p class="names">{{ notKept() }}</p>
+  </div>
+}
+
+<div>
+  <details [open]="!list.hasKnownTitle">
+    <summary>{{ 'lists.correctColumns' | translate }}</summary>
+    @if (!list.hasKnownTitle) {
+      <label class="chip">
+        <input
+          #box
+          class="overlay-input"
+          type="checkbox"
+          [checked]="draft.choices().hasNoHeader"
+          (change)="draft.choose({ hasNoHeader: box.checked })"
+        />
+        {{ 'lists.noHeader' | translate }}
+      </label>
+    }
+    <div class="columns">
+      @for (column of list.columns; track $index; let at = $index) {
+        @if (column.example) {
+          <app-field [label]="column.name | message">
+            <select #control class="control" (change)="assign(at, control.value)">
+              <option value="" [selected]="!roles()[at]">{{ 'lists.notKept' | translate }}</option>
+              @for (option of options; track option.role) {
+                <option [value]="option.role" [selected]="option.role === roles()[at]">
+                  {{ option.label | translate }}
+                </option>
+              }
+            </select>
+            <p class="hint">{{ column.example }}</p>
+          </app-field>
+        }
+      }
+    </div>
+  </details>
+  @if (list.remarks.length; as count) {
+    <details>
+      <summary>{{ 'lists.remarks' | translate: { count } }}</summary>
+      <app-remark-list [remarks]="list.remarks" />
+    </details>
+  }
+</div>

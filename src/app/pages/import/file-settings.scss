@@ -1,0 +1,46 @@
+h3 {
+  font-family: inherit;
+}
+
+.names {
+  font-size: 0.9375rem;
+}
+
+details {
+  border-top: 1px solid var(--rule);
+
+  &[open] {
+    padding-bottom: 16px;
+  }
+}
+
+summary {
+  padding-block: 13px;
+  color: var(--accent);
+  font-weight: 600;
+  cursor: pointer;
+
+  &:active {
+    background: var(--wash);
+  }
+}
+
+.chip {
+  margin-bottom: 14px;
+}
+
+.columns {
+  display: grid;
+  grid-template-columns: repeat(auto-fill, minmax(min(10rem, 100%), 1fr));
+  align-items: end;
+  gap: 14px 12px;
+  overflow-wrap: anywhere;
+
+  .hint {
+    margin-top: 4px;
+    overflow: hidden;
+    font-family: var(--serif);
+    text-overflow: ellipsis;
+    white-space: nowrap;
+  }
+}

@@ -1,0 +1,71 @@
+import { Component, computed, inject, input } from '@angular/core';
+import { TranslatePipe } from '@ngx-translate/core';
+import { type Role, ROLES, withRole } from '../../models/lists/columns';
+import { type Encoding, ENCODINGS } from '../../models/lists/list-file';
+import type { ListPreview } from '../../models/lists/list-preview';
+import { ListDraft } from '../../services/lists/list-draft';
+import { Language } from '../../services/settings/language';
+import { Field } from '../../shared/field';
+import { MessagePipe } from '../../shared/message-pipe';
+import { Outcome } from '../../shared/outcome';
+import { RemarkList } from './remark-list';
+
+const ROLE_LABELS: Record<Role, string> = {
+  title: 'book.title',
+  subtitle: 'book.subtitle',
+  authors: 'book.authors',
+  givenName: 'lists.givenName',
+  isbn: 'book.isbn',
+  publisher: 'book.publisher',
+  year: 'book.year',
+  language: 'book.language',
+  pages: 'book.pages',
+  description: 'book.description',
+  status: 'book.status',
+  rating: 'book.rating',
+  startedAt: 'book.startedAt',
+  finishedAt: 'book.finishedAt',
+  readings: 'lists.readings',
+  addedAt: 'detail.added',
+  owned: 'book.owned',
+  wishlist: 'book.wishlist',
+  shelf: 'book.shelfLocation',
+  notes: 'book.notes',
+  collections: 'collections.title',
+};
+
+/** What will not be kept, and the reader's means to correct how the file is read. */
+@Component({
+  selector: 'app-file-settings',
+  imports: [Field, MessagePipe, Outcome, RemarkList, TranslatePipe],
+  templateUrl: './file-settings.html',
+  styleUrl: './file-settings.scss',
+})
+export class FileSettings {
+  private readonly language = inject(Language);
+  protected readonly draft = inject(ListDraft);
+
+  readonly preview = input.required<ListPreview>();
+
+  protected readonly encodings = Object.entries(ENCODINGS);
+  protected readonly options = ROLES.map((role) => ({ role, label: ROLE_LABELS[role] }));
+  /** A choice shows at once, while the file is still being read again. */
+  protected readonly roles = computed(
+    () => this.draft.choices().roles ?? this.preview().columns.map(({ role }) => role),
+  );
+  protected readonly notKept = computed(() =>
+    this.preview()
+      .columns.flatMap(({ name, role, example }) =>
+        example && !role ? this.language.text(name) : [],
+      )
+      .join(', '),
+  );
+
+  protected assign(column: number, role: string): void {
+    this.draft.choose({ roles: withRole(this.roles(), column, (role || null) as Role | null) });
+  }
+
+  protected decodeAs(encoding: string): void {
+    this.draft.choose({ encoding: encoding as Encoding });
+  }
+}

@@ -1,0 +1,135 @@
+import { Component, computed, inject, signal } from '@angular/core';
+import { RouterLink } from '@angular/router';
+import { IonButton } from '@ionic/angular/ion-button';
+import { IonContent } from '@ionic/angular/ion-content';
+import { IonHeader } from '@ionic/angular/ion-header';
+import { IonSpinner } from '@ionic/angular/ion-spinner';
+import { TranslatePipe } from '@ngx-translate/core';
+import type { HasUnsavedChanges } from '../../guards/unsaved-changes';
+import { APP_NAMES } from '../../models/lists/apps';
+import type { Remark } from '../../models/lists/list-preview';
+import { describeFailure, type Message, Problem } from '../../models/text/problem';
+import { CatalogQuery } from '../../services/catalog/catalog-query';
+import { ListDraft } from '../../services/lists/list-draft';
+import { type Addition, ListImport } from '../../services/lists/list-import';
+import { MissingCovers } from '../../services/lists/missing-covers';
+import { Trail } from '../../services/platform/trail';
+import type { OnProgress, Progress } from '../../services/storage/database';
+import { EmptyState } from '../../shared/empty-state';
+import { FetchCovers } from '../../shared/fetch-covers';
+import { FileButton } from '../../shared/file-button';
+import { Outcome } from '../../shared/outcome';
+import { ProgressDialog } from '../../shared/progress-dialog';
+import { TitleBar } from '../../shared/title-bar';
+import { FileSettings } from './file-settings';
+import { ListQuestions } from './list-questions';
+import { ListSummary } from './list-summary';
+import { RemarkList } from './remark-list';
+
+@Component({
+  selector: 'app-import-page',
+  imports: [
+    EmptyState,
+    FetchCovers,
+    FileButton,
+    FileSettings,
+    IonButton,
+    IonContent,
+    IonHeader,
+    IonSpinner,
+    ListQuestions,
+    ListSummary,
+    Outcome,
+    ProgressDialog,
+    RemarkList,
+    RouterLink,
+    TitleBar,
+    TranslatePipe,
+  ],
+  providers: [ListDraft],
+  templateUrl: './import-page.html',
+  styleUrl: './import-page.scss',
+})
+export class ImportPage implements HasUnsavedChanges {
+  private readonly listImport = inject(ListImport);
+  private readonly missingCovers = inject(MissingCovers);
+  private working = Promise.resolve();
+  private isLeaving = false;
+  protected readonly catalogQuery = inject(CatalogQuery);
+  protected readonly draft = inject(ListDraft);
+  protected readonly trail = inject(Trail);
+
+  protected readonly appNames = APP_NAMES.join(' · ');
+  protected readonly progress = signal<Progress | null>(null);
+  protected readonly added = signal<{ addition: Addition; remarks: Remark[] } | null>(null);
+  protected readonly isUndone = signal(false);
+  protected readonly failure = signal<Message | null>(null);
+  /** The reader has asked to add this file's books. */
+  protected readonly hasTried = signal(false);
+  protected readonly addable = computed(() => {
+    const preview = this.draft.list()?.preview;
+    return preview && !preview.obstacle ? preview.counts.fresh : 0;
+  });
+
+  hasUnsavedChanges(): boolean {
+    return this.addable() > 0 && (this.hasTried() || Object.keys(this.draft.choices()).length > 0);
+  }
+
+  async stopSaving(): Promise<void> {
+    this.isLeaving = true;
+    await this.working;
+    this.isLeaving = false;
+  }
+
+  /** Undo ends here, since from now on the books may be edited. */
+  ionViewDidLeave(): void {
+    this.startOver();
+  }
+
+  protected open(file: File): void {
+    this.startOver();
+    this.draft.open(file);
+  }
+
+  protected add(): void {
+    const list = this.draft.list();
+    if (!list || this.draft.isReading()) return;
+    this.hasTried.set(true);
+    if (list.preview.ambiguousDate && !this.draft.choices().dayOrder) return;
+    this.work('lists.adding', async (onProgress) => {
+      const addition = await this.listImport.add(list, (fraction) => {
+        if (this.isLeaving) throw new Problem('lists.stopped');
+        onProgress(fraction);
+      });
+      this.draft.close();
+      this.added.set({ addition, remarks: list.preview.remarks });
+    });
+  }
+
+  protected undo(addition: Addition): void {
+    this.work('lists.undoing', async (onProgress) => {
+      await this.missingCovers.stop();
+      await this.listImport.undo(addition, onProgress);
+      this.added.set(null);
+      this.isUndone.set(true);
+    });
+  }
+
+  private startOver(): void {
+    this.draft.close();
+    this.added.set(null);
+    this.failure.set(null);
+    this.isUndone.set(false);
+    this.hasTried.set(false);
+  }
+
+  private work(label: string, task: (onProgress: OnProgress) => Promise<void>): void {
+    if (this.progress()) return;
+    const onProgress = (fraction: number): void => this.progress.set({ label, fraction });
+    this.failure.set(null);
+    onProgress(0);
+    this.working = task(onProgress)
+      .catch((error: unknown) => this.failure.set(describeFailure(error)))
+      .finally(() => this.progress.set(null));
+  }
+}

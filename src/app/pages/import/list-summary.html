@@ -1,0 +1,57 @@
+@let list = preview();
+<section class="card" role="status">
+  <h2>{{ (list.app ? 'lists.fromApp' : 'lists.fromTable') | translate: { app: list.app } }}</h2>
+  <p class="counts">
+    <span class="fresh"
+      ><strong>{{ 'lists.number' | translate: { count: list.counts.fresh } }}</strong
+      >&ngsp;{{ 'lists.fresh' | translate }}</span
+    >&ngsp;
+    <span
+      ><strong>{{ 'lists.number' | translate: { count: list.counts.alreadyHere } }}</strong
+      >&ngsp;{{ 'lists.alreadyHere' | translate }}</span
+    >&ngsp;
+    <span
+      ><strong>{{ 'lists.number' | translate: { count: list.counts.unusable } }}</strong
+      >&ngsp;{{ 'lists.unusable' | translate }}</span
+    >
+  </p>
+  @if (list.counts.fresh === 0) {
+    <p class="hint">{{ 'lists.nothingNew' | translate }}</p>
+  } @else if (list.collections.length; as count) {
+    <p class="hint">{{ 'lists.inCollections' | translate: { count } }}</p>
+  }
+</section>
+
+@if (list.examples.length > 0) {
+  <ul [attr.aria-label]="'lists.examples' | translate">
+    @for (example of list.examples; track $index) {
+      @let book = example.fields;
+      <li>
+        <div class="board">
+          <app-book-cover
+            [class.wished]="book.wishlist && !book.owned"
+            [bookTitle]="book.title"
+            [authors]="authorLine(book.authors)"
+          />
+        </div>
+        <p class="title">{{ book.title }}</p>
+        <p class="hint">{{ authorLine(book.authors) }}</p>
+        <p class="facts">
+          <app-status-badge [status]="book.readingStatus" />
+          @if (book.rating !== null) {
+            <app-stars
+              role="img"
+              [rating]="book.rating"
+              [attr.aria-label]="'book.stars' | translate: { count: book.rating }"
+            />
+          }
+          @if (book.wishlist || book.owned) {
+            <span class="having">{{
+              (book.wishlist ? 'book.wishlist' : 'book.owned') | translate
+            }}</span>
+          }
+        </p>
+      </li>
+    }
+  </ul>
+}

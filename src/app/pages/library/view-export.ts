@@ -1,0 +1,36 @@
+import { Component, effect, inject, viewChild } from '@angular/core';
+import { CatalogQuery } from '../../services/catalog/catalog-query';
+import { Dialogs } from '../../shared/dialogs';
+import { ListExporter } from '../../shared/list-exporter';
+
+/** Exports the books in view. It is loaded by the first tap that needs it. */
+@Component({
+  selector: 'app-view-export',
+  imports: [ListExporter],
+  template: '<app-list-exporter />',
+})
+export class ViewExport {
+  private readonly catalogQuery = inject(CatalogQuery);
+  private readonly dialogs = inject(Dialogs);
+  private readonly exporter = viewChild.required(ListExporter);
+
+  constructor() {
+    // The outcome is about the books that were in view.
+    effect(() => {
+      this.catalogQuery.query();
+      this.catalogQuery.filter();
+      this.exporter().clear();
+    });
+  }
+
+  async ask(): Promise<void> {
+    const entries = this.catalogQuery.results();
+    const hasNotes = entries.some((entry) => entry.hasNotes);
+    const choice = await this.dialogs.choose(
+      { key: 'lists.exportTitle', params: { count: entries.length } },
+      hasNotes ? 'lists.notesQuestion' : 'lists.exportMessage',
+      hasNotes ? ['lists.withoutNotes', 'lists.withNotes'] : ['lists.export'],
+    );
+    if (choice) await this.exporter().run(entries, choice === 'lists.withNotes');
+  }
+}

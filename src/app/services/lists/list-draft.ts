@@ -1,0 +1,86 @@
+import { computed, inject, Injectable, signal } from '@angular/core';
+import { toObservable, toSignal } from '@angular/core/rxjs-interop';
+import { catchError, EMPTY, from, map, type Observable, of, switchMap } from 'rxjs';
+import type { ListChoices } from '../../models/lists/list-preview';
+import { describeFailure, type Message } from '../../models/text/problem';
+import { Catalog } from '../catalog/catalog';
+import { Language } from '../settings/language';
+import { openList, readInWorker } from './list-files';
+import type { ReadList } from './list.worker';
+
+interface Request {
+  name: string;
+  file: Promise<Blob>;
+  choices: ListChoices;
+}
+
+interface Result {
+  request: Request | null;
+  bookCount?: number;
+  list?: ReadList;
+  failure?: Message;
+}
+
+/** A chosen file before it is added. It is read again when a choice or the library changes. */
+@Injectable()
+export class ListDraft {
+  private readonly catalog = inject(Catalog);
+  private readonly language = inject(Language);
+  private readonly request = signal<Request | null>(null);
+  private readonly bookCount = computed(() => this.catalog.entries()?.length);
+  private readonly result = toSignal(
+    toObservable(computed(() => [this.request(), this.bookCount()] as const)).pipe(
+      switchMap(([request, bookCount]) =>
+        this.read(request).pipe(map((outcome): Result => ({ request, bookCount, ...outcome }))),
+      ),
+    ),
+  );
+  /** While a new choice is worked out, the last result for the same file stays on screen. */
+  private readonly shown = computed(() =>
+    this.result()?.request?.file === this.request()?.file ? this.result() : undefined,
+  );
+
+  readonly fileName = computed(() => this.request()?.name ?? null);
+  readonly choices = computed(() => this.request()?.choices ?? {});
+  readonly list = computed(() => this.shown()?.list ?? null);
+  readonly failure = computed(() => this.shown()?.failure ?? null);
+  readonly isReading = computed(() => {
+    const [request, result] = [this.request(), this.result()];
+    return (
+      request !== null && (request !== result?.request || this.bookCount() !== result.bookCount)
+    );
+  });
+
+  open(file: File): void {
+    const opened = openList(file);
+    // Whoever reads it gets the error.
+    opened.catch(() => undefined);
+    this.request.set({ name: file.name, file: opened, choices: {} });
+  }
+
+  close(): void {
+    this.request.set(null);
+  }
+
+  choose(change: ListChoices): void {
+    // Another encoding may give other columns.
+    const reset = change.encoding ? { roles: undefined, hasNoHeader: false } : {};
+    this.request.update(
+      (old) => old && { ...old, choices: { ...old.choices, ...reset, ...change } },
+    );
+  }
+
+  private read(request: Request | null): Observable<Pick<Result, 'list' | 'failure'>> {
+    const library = this.catalog.entries();
+    if (!request || !library) return EMPTY;
+    const job = {
+      choices: request.choices,
+      notFinishedName: this.language.text('lists.notFinished'),
+    };
+    return from(request.file).pipe(
+      switchMap((file) => readInWorker({ ...job, file }, library)),
+      map((list) => ({ list })),
+      catchError((error: unknown) => of({ failure: describeFailure(error) })),
+    );
+  }
+}
