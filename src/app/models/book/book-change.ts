@@ -13,11 +13,6 @@ export interface BookChange {
   leaveCollectionIds?: string[];
 }
 
-export interface NewBook extends BookChange {
-  /** For a book that the reader added elsewhere, earlier. */
-  createdAt?: string;
-}
-
 function isSame(a: unknown, b: unknown): boolean {
   return JSON.stringify(a) === JSON.stringify(b);
 }

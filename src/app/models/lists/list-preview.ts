@@ -37,8 +37,8 @@ export interface ListPreview {
   obstacle: Message | null;
   counts: { fresh: number; alreadyHere: number; unusable: number };
   examples: ListedBook[];
-  /** The collections that the new books are in. */
-  collections: string[];
+  /** How many collections the new books are in. */
+  collectionCount: number;
   remarks: Remark[];
   /** The answers in force. Null for a question that the file answers itself. */
   areOwned: boolean | null;

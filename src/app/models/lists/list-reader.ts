@@ -138,7 +138,7 @@ export function readList(
     obstacle: obstacleOf(sheet, library.length + books.length),
     counts: { fresh: books.length, alreadyHere: doubles.length, unusable },
     examples: books.slice(0, EXAMPLES),
-    collections: distinctNames(names),
+    collectionCount: distinctNames(names).length,
     remarks: remarks.concat(doubles),
     ...settlePossession(sheet, read, choices),
     ambiguousDate,

@@ -29,7 +29,7 @@
 }
 
 <div>
-  <details [open]="!list.hasKnownTitle">
+  <details #mapping [open]="!list.hasKnownTitle" (toggle)="isMapping.set(mapping.open)">
     <summary>{{ 'lists.correctColumns' | translate }}</summary>
     @if (!list.hasKnownTitle) {
       <label class="chip">
@@ -45,7 +45,7 @@
     }
     <div class="columns">
       @for (column of list.columns; track $index; let at = $index) {
-        @if (column.example) {
+        @if (column.example && isMapping()) {
           <app-field [label]="column.name | message">
             <select #control class="control" (change)="assign(at, control.value)">
               <option value="" [selected]="!roles()[at]">{{ 'lists.notKept' | translate }}</option>

@@ -1,4 +1,4 @@
-import { Component, computed, inject, input } from '@angular/core';
+import { Component, computed, inject, input, signal } from '@angular/core';
 import { TranslatePipe } from '@ngx-translate/core';
 import { type Role, ROLES, withRole } from '../../models/lists/columns';
 import { type Encoding, ENCODINGS } from '../../models/lists/list-file';
@@ -49,6 +49,8 @@ export class FileSettings {
 
   protected readonly encodings = Object.entries(ENCODINGS);
   protected readonly options = ROLES.map((role) => ({ role, label: ROLE_LABELS[role] }));
+  /** Dozens of closed menus would only delay the preview. */
+  protected readonly isMapping = signal(false);
   /** A choice shows at once, while the file is still being read again. */
   protected readonly roles = computed(
     () => this.draft.choices().roles ?? this.preview().columns.map(({ role }) => role),

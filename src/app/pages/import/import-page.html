@@ -13,7 +13,7 @@
     @if (added(); as added) {
       <div class="stack">
         <app-outcome
-          [message]="{ key: 'lists.added', params: { count: added.addition.bookIds.length } }"
+          [message]="{ key: 'lists.added', params: { count: added.books.bookIds.length } }"
         />
         <div class="actions wide">
           <ion-button
@@ -23,7 +23,7 @@
           >
             {{ 'lists.toLibrary' | translate }}
           </ion-button>
-          <ion-button fill="outline" (click)="undo(added.addition)">{{
+          <ion-button fill="outline" (click)="undo(added.books)">{{
             'lists.undo' | translate
           }}</ion-button>
         </div>

@@ -11,7 +11,7 @@ import type { Remark } from '../../models/lists/list-preview';
 import { describeFailure, type Message, Problem } from '../../models/text/problem';
 import { CatalogQuery } from '../../services/catalog/catalog-query';
 import { ListDraft } from '../../services/lists/list-draft';
-import { type Addition, ListImport } from '../../services/lists/list-import';
+import { type Added, ListImport } from '../../services/lists/list-import';
 import { MissingCovers } from '../../services/lists/missing-covers';
 import { Trail } from '../../services/platform/trail';
 import type { OnProgress, Progress } from '../../services/storage/database';
@@ -61,7 +61,7 @@ export class ImportPage implements HasUnsavedChanges {
 
   protected readonly appNames = APP_NAMES.join(' · ');
   protected readonly progress = signal<Progress | null>(null);
-  protected readonly added = signal<{ addition: Addition; remarks: Remark[] } | null>(null);
+  protected readonly added = signal<{ books: Added; remarks: Remark[] } | null>(null);
   protected readonly isUndone = signal(false);
   protected readonly failure = signal<Message | null>(null);
   /** The reader has asked to add this file's books. */
@@ -97,19 +97,19 @@ export class ImportPage implements HasUnsavedChanges {
     this.hasTried.set(true);
     if (list.preview.ambiguousDate && !this.draft.choices().dayOrder) return;
     this.work('lists.adding', async (onProgress) => {
-      const addition = await this.listImport.add(list, (fraction) => {
+      const books = await this.listImport.add(list, (fraction) => {
         if (this.isLeaving) throw new Problem('lists.stopped');
         onProgress(fraction);
       });
       this.draft.close();
-      this.added.set({ addition, remarks: list.preview.remarks });
+      this.added.set({ books, remarks: list.preview.remarks });
     });
   }
 
-  protected undo(addition: Addition): void {
+  protected undo(books: Added): void {
     this.work('lists.undoing', async (onProgress) => {
       await this.missingCovers.stop();
-      await this.listImport.undo(addition, onProgress);
+      await this.listImport.undo(books, onProgress);
       this.added.set(null);
       this.isUndone.set(true);
     });

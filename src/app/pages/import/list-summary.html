@@ -17,7 +17,7 @@
   </p>
   @if (list.counts.fresh === 0) {
     <p class="hint">{{ 'lists.nothingNew' | translate }}</p>
-  } @else if (list.collections.length; as count) {
+  } @else if (list.collectionCount; as count) {
     <p class="hint">{{ 'lists.inCollections' | translate: { count } }}</p>
   }
 </section>

@@ -1,9 +1,7 @@
-import { BLANK_BOOK, type BookRecord, MAX_BOOKS } from '../../models/book/book';
-import { type BookChange, type NewBook, without } from '../../models/book/book-change';
-import { checkBook } from '../../models/book/book-schema';
-import type { BookCollection } from '../../models/book/collection';
-import { type CatalogEntry, toCatalogEntry } from '../../models/catalog/catalog-entry';
-import { coverCountProblem, mainCoverOf } from '../../models/covers/cover';
+import { type BookRecord, MAX_BOOKS } from '../../models/book/book';
+import { type CheckedEdit, checkEdit, type Edit } from '../../models/book/book-edit';
+import type { CatalogEntry } from '../../models/catalog/catalog-entry';
+import { mainCoverOf } from '../../models/covers/cover';
 import { batches } from '../../models/storage/batches';
 import type { Head } from '../../models/storage/library-head';
 import { Problem } from '../../models/text/problem';
@@ -11,11 +9,6 @@ import { writeEntries } from '../storage/derived-tables';
 import { arePacksExact, coversOf, entriesIn, type LibraryDb, ONLY_ROW } from '../storage/tables';
 
 // The rows that make up a book. Each function runs inside its caller's transaction.
-
-export interface Edit {
-  record: BookRecord;
-  change: BookChange;
-}
 
 /** Few enough that the screen keeps answering. */
 export const BOOKS_PER_WRITE = 250;
@@ -50,88 +43,72 @@ export async function deleteBooks(db: LibraryDb, ids: string[]): Promise<void> {
   await db.bookCollections.bulkDelete(links);
 }
 
-/** Gives the ids of the covers that the book has afterwards. */
-function coverIdsAfter({ record, change }: Edit): string[] {
-  const ids = without(
-    idsOf([...record.covers, ...(change.addCovers ?? [])]),
-    change.removeCoverIds,
+function writeRows(db: LibraryDb, edits: CheckedEdit[]): Promise<unknown> {
+  const covers = edits.flatMap(({ book, addCovers = [] }) =>
+    addCovers.map(({ jpeg, thumbnail, ...cover }) => ({
+      cover: { ...cover, bookId: book.id },
+      jpeg,
+      thumbnail,
+    })),
   );
-  const problem = coverCountProblem(ids.length);
-  if (problem) throw problem;
-  return ids;
-}
-
-async function changeCovers(db: LibraryDb, edits: Edit[]): Promise<void> {
-  await deleteCovers(
-    db,
-    edits.flatMap(({ change }) => change.removeCoverIds ?? []),
+  const left = edits.flatMap(({ book, leaveCollectionIds = [] }) =>
+    leaveCollectionIds.map((id): [string, string] => [book.id, id]),
   );
-  for (const { record, change } of edits) {
-    for (const { jpeg, thumbnail, ...cover } of change.addCovers ?? []) {
-      await db.covers.add({ ...cover, bookId: record.book.id });
-      await db.images.add({ id: cover.id, jpeg });
-      await db.thumbnails.add({ id: cover.id, jpeg: thumbnail });
-    }
-  }
+  const joined = edits.flatMap(({ book, joinCollectionIds = [] }) =>
+    joinCollectionIds.map((collectionId) => ({ bookId: book.id, collectionId })),
+  );
+  return Promise.all([
+    deleteCovers(
+      db,
+      edits.flatMap(({ removeCoverIds = [] }) => removeCoverIds),
+    ),
+    db.covers.bulkAdd(covers.map(({ cover }) => cover)),
+    db.images.bulkAdd(covers.map(({ cover, jpeg }) => ({ id: cover.id, jpeg }))),
+    db.thumbnails.bulkAdd(
+      covers.map(({ cover, thumbnail }) => ({ id: cover.id, jpeg: thumbnail })),
+    ),
+    db.bookCollections.bulkDelete(left),
+    db.bookCollections.bulkAdd(joined),
+    db.books.bulkPut(edits.map(({ book }) => book)),
+  ]);
 }
 
 /** The only way in which books are saved. Each may be named once. */
+export async function storeEdits(
+  db: LibraryDb,
+  head: Head,
+  edits: Iterable<CheckedEdit>,
+): Promise<void> {
+  const entryByBook = new Map<string, CatalogEntry>();
+  let writing: Promise<unknown> | undefined;
+  for (const batch of batches(edits, BOOKS_PER_WRITE)) {
+    for (const { entry } of batch)
+      entryByBook.set(entry.id, Object.assign(entry, { revision: head.revision }));
+    // The database works on one batch while the next is handed over.
+    const earlier = writing;
+    writing = writeRows(db, batch);
+    // Whoever awaits it gets the error.
+    writing.catch(() => undefined);
+    await earlier;
+  }
+  await writing;
+  await writeEntries(db, head, entryByBook);
+  if (head.bookCount > MAX_BOOKS) throw new Problem('errors.libraryFull', { limit: MAX_BOOKS });
+}
+
 export async function applyChanges(
   db: LibraryDb,
   head: Head,
-  edits: Iterable<Edit>,
+  edits: readonly Edit[],
 ): Promise<void> {
   // Another window may have deleted a collection since it was ticked.
-  const liveCollections = new Set(await db.collections.toCollection().primaryKeys());
-  const updatedAt = new Date().toISOString();
-  const entryByBook = new Map<string, CatalogEntry>();
-  for (const batch of batches(edits, BOOKS_PER_WRITE)) {
-    const left: [string, string][] = [];
-    const joined: BookCollection[] = [];
-    const books = batch.map(({ record, change }) => {
-      const { fields, joinCollectionIds = [], leaveCollectionIds = [] } = change;
-      const changed = typeof fields === 'function' ? fields(record.book) : fields;
-      const book = checkBook({ ...record.book, ...changed, updatedAt });
-      book.mainCoverId = mainCoverOf(book.mainCoverId, coverIdsAfter({ record, change }));
-      const ids = without(record.collectionIds, leaveCollectionIds);
-      for (const collectionId of leaveCollectionIds) left.push([book.id, collectionId]);
-      for (const collectionId of without(joinCollectionIds, record.collectionIds)) {
-        if (!liveCollections.has(collectionId)) continue;
-        joined.push({ bookId: book.id, collectionId });
-        ids.push(collectionId);
-      }
-      entryByBook.set(book.id, toCatalogEntry(book, ids, head.revision));
-      return book;
-    });
-    await changeCovers(db, batch);
-    await Promise.all([
-      db.bookCollections.bulkDelete(left),
-      db.bookCollections.bulkAdd(joined),
-      db.books.bulkPut(books),
-    ]);
-  }
-  await writeEntries(db, head, entryByBook);
-}
-
-/** Gives the ids of the new books, in the same order. */
-export async function createBooks(
-  db: LibraryDb,
-  head: Head,
-  books: Iterable<NewBook>,
-): Promise<string[]> {
-  const ids: string[] = [];
-  function* edits(): Generator<Edit> {
-    for (const change of books) {
-      const { createdAt = new Date().toISOString() } = change;
-      const book = { ...BLANK_BOOK, id: crypto.randomUUID(), createdAt, updatedAt: createdAt };
-      if (head.bookCount + ids.push(book.id) > MAX_BOOKS) {
-        throw new Problem('errors.libraryFull', { limit: MAX_BOOKS });
-      }
-      yield { record: { book, covers: [], collectionIds: [] }, change };
-    }
-  }
-  await applyChanges(db, head, edits());
-  return ids;
+  const live = new Set(await db.collections.toCollection().primaryKeys());
+  const now = new Date().toISOString();
+  const checked = edits.map(({ record, change }) => {
+    const joinCollectionIds = change.joinCollectionIds?.filter((id) => live.has(id));
+    return checkEdit({ record, change: { ...change, joinCollectionIds } }, now);
+  });
+  await storeEdits(db, head, checked);
 }
 
 /** Brings a book's entry in line with its rows, after some or all of them were deleted. */

@@ -2,13 +2,13 @@ import { inject, Injectable } from '@angular/core';
 import { type Observable } from 'rxjs';
 import type { Book, BookRecord } from '../../models/book/book';
 import type { BookChange } from '../../models/book/book-change';
+import { blankRecord } from '../../models/book/book-edit';
 import type { NewCover } from '../../models/covers/cover';
 import { Problem } from '../../models/text/problem';
 import { Database, type Work } from '../storage/database';
 import { watch } from '../storage/watch';
 import {
   applyChanges,
-  createBooks,
   deleteBooks,
   deleteCovers,
   followDeletion,
@@ -44,8 +44,11 @@ export class Books {
   }
 
   /** Creates all the books or none. Gives their ids, in the same order. */
-  createAll(changes: readonly BookChange[]): Promise<string[]> {
-    return this.write((db, head) => createBooks(db, head, changes));
+  async createAll(changes: readonly BookChange[]): Promise<string[]> {
+    const now = new Date().toISOString();
+    const edits = changes.map((change) => ({ record: blankRecord(now), change }));
+    await this.write((db, head) => applyChanges(db, head, edits));
+    return edits.map(({ record }) => record.book.id);
   }
 
   update(id: string, change: BookChange): Promise<void> {

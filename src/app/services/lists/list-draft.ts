@@ -5,8 +5,8 @@ import type { ListChoices } from '../../models/lists/list-preview';
 import { describeFailure, type Message } from '../../models/text/problem';
 import { Catalog } from '../catalog/catalog';
 import { Language } from '../settings/language';
-import { openList, readInWorker } from './list-files';
-import type { ReadList } from './list.worker';
+import { LibrarySummary } from '../storage/library-summary';
+import { openList, readInWorker, type ReadList } from './list-files';
 
 interface Request {
   name: string;
@@ -16,7 +16,7 @@ interface Request {
 
 interface Result {
   request: Request | null;
-  bookCount?: number;
+  basis: string;
   list?: ReadList;
   failure?: Message;
 }
@@ -27,11 +27,15 @@ export class ListDraft {
   private readonly catalog = inject(Catalog);
   private readonly language = inject(Language);
   private readonly request = signal<Request | null>(null);
-  private readonly bookCount = computed(() => this.catalog.entries()?.length);
+  private readonly collections = inject(LibrarySummary).collections;
+  /** A new cover or status changes nothing about what the list would add. */
+  private readonly basis = computed(() =>
+    JSON.stringify([this.catalog.entries()?.length, this.collections()]),
+  );
   private readonly result = toSignal(
-    toObservable(computed(() => [this.request(), this.bookCount()] as const)).pipe(
-      switchMap(([request, bookCount]) =>
-        this.read(request).pipe(map((outcome): Result => ({ request, bookCount, ...outcome }))),
+    toObservable(computed(() => [this.request(), this.basis()] as const)).pipe(
+      switchMap(([request, basis]) =>
+        this.read(request).pipe(map((outcome): Result => ({ request, basis, ...outcome }))),
       ),
     ),
   );
@@ -46,9 +50,7 @@ export class ListDraft {
   readonly failure = computed(() => this.shown()?.failure ?? null);
   readonly isReading = computed(() => {
     const [request, result] = [this.request(), this.result()];
-    return (
-      request !== null && (request !== result?.request || this.bookCount() !== result.bookCount)
-    );
+    return request !== null && (request !== result?.request || this.basis() !== result.basis);
   });
 
   open(file: File): void {
@@ -75,6 +77,7 @@ export class ListDraft {
     if (!request || !library) return EMPTY;
     const job = {
       choices: request.choices,
+      collections: this.collections(),
       notFinishedName: this.language.text('lists.notFinished'),
     };
     return from(request.file).pipe(

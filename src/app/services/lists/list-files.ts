@@ -1,10 +1,21 @@
 import { asyncScheduler, Observable, scheduled } from 'rxjs';
+import type { Collection } from '../../models/book/collection';
 import type { CatalogEntry } from '../../models/catalog/catalog-entry';
+import type { ListAddition } from '../../models/lists/list-addition';
 import { checkListFile, decode, START_BYTES } from '../../models/lists/list-file';
+import type { ListPreview } from '../../models/lists/list-preview';
 import { hasTitleColumn } from '../../models/lists/table';
 import { batches } from '../../models/storage/batches';
 import { Problem } from '../../models/text/problem';
-import type { ListAnswer, ListJob, ReadList } from './list.worker';
+import type { ListAnswer, ListJob } from './list.worker';
+
+export interface ReadList {
+  preview: ListPreview;
+  /** Null if the reading was ended early. */
+  addition: Promise<ListAddition | null>;
+  /** The library that the list was compared with. */
+  basis: { bookCount: number; collections: Collection[] };
+}
 
 const BOOKS_PER_MESSAGE = 4000;
 
@@ -33,12 +44,20 @@ export function readInWorker(job: ListJob, library: readonly CatalogEntry[]): Ob
   return new Observable((subscriber) => {
     const worker = new Worker(new URL('./list.worker', import.meta.url), { type: 'module' });
     subscriber.add(() => worker.terminate());
+    let settle: (addition: ListAddition | null) => void;
+    const addition = new Promise<ListAddition | null>((resolve) => (settle = resolve));
+    subscriber.add(() => settle(null));
     worker.onerror = (): void => subscriber.error(new Problem('errors.notLoaded'));
     worker.onmessage = ({ data }: MessageEvent<ListAnswer>): void => {
-      if ('problem' in data)
-        return subscriber.error(new Problem(data.problem.key, data.problem.params));
-      subscriber.next(data);
-      subscriber.complete();
+      if ('problem' in data) {
+        subscriber.error(new Problem(data.problem.key, data.problem.params));
+      } else if ('preview' in data) {
+        const basis = { bookCount: library.length, collections: job.collections };
+        subscriber.next({ preview: data.preview, addition, basis });
+      } else {
+        settle(data.addition);
+        subscriber.complete();
+      }
     };
     return scheduled(batches(library, BOOKS_PER_MESSAGE), asyncScheduler).subscribe({
       next: (part) =>

@@ -1,39 +1,22 @@
 import { inject, Injectable } from '@angular/core';
-import type { NewBook } from '../../models/book/book-change';
-import { collectionNameKey, newCollection, nextSortIndex } from '../../models/book/collection';
-import type { ListedBook } from '../../models/lists/row-reader';
+import { editsOf } from '../../models/lists/list-addition';
 import { batches } from '../../models/storage/batches';
 import { Problem } from '../../models/text/problem';
 import {
   BOOKS_PER_WRITE,
-  createBooks,
   deleteBooks,
   followErasures,
   forgetBooks,
+  storeEdits,
 } from '../book/book-rows';
 import { Database, type OnProgress } from '../storage/database';
-import type { ReadList } from './list.worker';
+import { collectionsInOrder } from '../storage/tables';
+import type { ReadList } from './list-files';
 
 /** What an import has added. */
-export interface Addition {
+export interface Added {
   bookIds: string[];
   collectionIds: string[];
-}
-
-function* newBooks(
-  pieces: string[],
-  idByKey: Map<string, string>,
-  onProgress: OnProgress,
-): Generator<NewBook> {
-  for (const [done, piece] of pieces.entries()) {
-    onProgress(done / pieces.length);
-    for (const { fields, addedAt, collections } of JSON.parse(piece) as ListedBook[]) {
-      const joinCollectionIds = collections.flatMap(
-        (name) => idByKey.get(collectionNameKey(name)) ?? [],
-      );
-      yield { fields, joinCollectionIds, createdAt: addedAt ?? undefined };
-    }
-  }
 }
 
 @Injectable({ providedIn: 'root' })
@@ -41,31 +24,30 @@ export class ListImport {
   private readonly database = inject(Database);
 
   /** One transaction. If anything throws, `onProgress` included, the library is unchanged. */
-  add({ preview, pieces, comparedWith }: ReadList, onProgress: OnProgress): Promise<Addition> {
+  async add({ addition: prepared, basis }: ReadList, onProgress: OnProgress): Promise<Added> {
+    const addition = await prepared;
     return this.database.write(async (db, head) => {
       await followErasures(db, head);
       // Another window may just have added the same list.
-      if (head.bookCount !== comparedWith) throw new Problem('lists.changedMeanwhile');
-      const present = await db.collections.toArray();
-      const idByKey = new Map(present.map(({ id, name }) => [collectionNameKey(name), id]));
-      const firstIndex = nextSortIndex(present);
-      const created = preview.collections
-        .filter((name) => !idByKey.has(collectionNameKey(name)))
-        .map((name, at) => newCollection(name, firstIndex + at));
-      for (const { id, name } of created) idByKey.set(collectionNameKey(name), id);
-      await db.collections.bulkAdd(created);
-      const bookIds = await createBooks(db, head, newBooks(pieces, idByKey, onProgress));
-      return { bookIds, collectionIds: created.map(({ id }) => id) };
+      const present = { bookCount: head.bookCount, collections: await collectionsInOrder(db) };
+      if (!addition || JSON.stringify(present) !== JSON.stringify(basis)) {
+        throw new Problem('lists.changedMeanwhile');
+      }
+      await db.collections.bulkAdd(addition.newCollections);
+      await storeEdits(db, head, editsOf(addition, onProgress));
+      return {
+        bookIds: addition.bookIds,
+        collectionIds: addition.newCollections.map(({ id }) => id),
+      };
     });
   }
 
   /** A new collection stays if another book has joined it since. */
-  undo({ bookIds, collectionIds }: Addition, onProgress: OnProgress): Promise<void> {
+  undo({ bookIds, collectionIds }: Added, onProgress: OnProgress): Promise<void> {
     return this.database.erase(
       async (db) => {
         let done = 0;
-        // In the order of their keys, each batch's links lie side by side.
-        for (const ids of batches(bookIds.toSorted(), BOOKS_PER_WRITE)) {
+        for (const ids of batches(bookIds, BOOKS_PER_WRITE)) {
           await deleteBooks(db, ids);
           onProgress((done += ids.length) / bookIds.length);
         }

@@ -48,6 +48,8 @@ export const LIBRARY_PREFIX = 'personal-book-library-';
 export function libraryConnection(libraryId: string): LibraryDb {
   // Opening again by itself, Dexie would put an empty database in place of a deleted one.
   const db = newConnection(LIBRARY_PREFIX + libraryId, { autoOpen: false });
+  // It notes every written key for live queries, and none is run on a library.
+  db.unuse({ stack: 'dbcore', name: 'Observability' });
   db.on('versionchange', () => {
     db.close();
     return false;
