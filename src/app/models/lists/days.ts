@@ -5,7 +5,7 @@ import { fold } from '../text/text';
 export const DAY_ORDERS = ['dayFirst', 'monthFirst'] as const;
 export type DayOrder = (typeof DAY_ORDERS)[number];
 
-const TIME = /(?:T|,?\s+)\d{1,2}:\d\d.*/;
+const TIME = /(?:T|,?\s{1,3})\d{1,2}:\d\d.*/;
 const YEAR_FIRST = /^(\d{4})(?:[-/. ]+(\d{1,2})[-/. ]+(\d{1,2})\.?|(\d\d)(\d\d))$/;
 const YEAR_LAST = /^(\d{1,2})([-/. ]) ?(\d{1,2})\2 ?(\d{4}|\d\d)$/;
 /** A date that lost its format in a spreadsheet is the count of days since this one. */

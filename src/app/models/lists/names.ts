@@ -1,7 +1,7 @@
 import { authorSortKey } from '../catalog/sort-keys';
 
 const COMMA = /,(?!\s*(?:jr|sr|ii|iii|iv|ph\.?\s?d|m\.?d|inc|ltd)\.?\s*(?:,|$))/i;
-const BETWEEN_PEOPLE = /[;|\n]|\s[&/]\s|(?<=\S+ \S+)\s(?:and|und|et)\s(?=\S+ \S)/;
+const BETWEEN_PEOPLE = /[;|\n]|\s[&/]\s|(?<=\S \S{1,40})\s(?:and|und|et)\s(?=\S+ \S)/;
 const SURNAME_FIRST = /^(?:de|del|della|di|du|da|la|le|van|von) | \p{L}\.?$/iu;
 
 /** For an app that never writes "Surname, Given". "King, Jr." is still one person. */

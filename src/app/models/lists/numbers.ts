@@ -30,7 +30,7 @@ export function readRating(text: string): number | undefined {
     ? String((text.match(/[★⭐*]/gu)?.length ?? 0) + (text.includes('½') ? 0.5 : 0))
     : text.normalize('NFKC').replace(',', '.').replace(/ ?1⁄2/, '.5');
   const [, value, scale = BOOK_LIMITS.rating] =
-    /^\+?(\d*\.?\d+(?:E\+0+)?)(?:\s*(?:\/|of|out of|von|sur|de)\s*(\d+))?[\s\p{L}★]*$/u.exec(
+    /^\+?((?:\d+|\d*\.\d+)(?:E\+0+)?)(?:\s*(?:\/|of|out of|von|sur|de)\s*(\d+))?[\s\p{L}★]*$/u.exec(
       plain,
     ) ?? [];
   const share = Number(value) / Number(scale);

@@ -32,7 +32,8 @@ export class Sheet {
     this.app = appOf(table.header);
     this.keys = table.header.map(keyOf);
     this.roles =
-      chosenRoles ??
+      // Another encoding may have given other columns.
+      (chosenRoles?.length === table.header.length ? chosenRoles : undefined) ??
       rolesOf(table.header, this.app.roles).map((role, column) => this.byContent(role, column));
     const ranks = table.header.map(rankOf);
     const columns = [...ranks.keys()].sort((a, b) => Number(ranks[a]) - Number(ranks[b]));

@@ -1,4 +1,4 @@
-import { Component, computed, inject, input, signal } from '@angular/core';
+import { Component, computed, inject, input, linkedSignal, signal } from '@angular/core';
 import { TranslatePipe } from '@ngx-translate/core';
 import { type Role, ROLES, withRole } from '../../models/lists/columns';
 import { type Encoding, ENCODINGS } from '../../models/lists/list-file';
@@ -52,9 +52,7 @@ export class FileSettings {
   /** Dozens of closed menus would only delay the preview. */
   protected readonly isMapping = signal(false);
   /** A choice shows at once, while the file is still being read again. */
-  protected readonly roles = computed(
-    () => this.draft.choices().roles ?? this.preview().columns.map(({ role }) => role),
-  );
+  protected readonly roles = linkedSignal(() => this.preview().columns.map(({ role }) => role));
   protected readonly notKept = computed(() =>
     this.preview()
       .columns.flatMap(({ name, role, example }) =>
@@ -64,7 +62,8 @@ export class FileSettings {
   );
 
   protected assign(column: number, role: string): void {
-    this.draft.choose({ roles: withRole(this.roles(), column, (role || null) as Role | null) });
+    this.roles.update((roles) => withRole(roles, column, (role || null) as Role | null));
+    this.draft.choose({ roles: this.roles() });
   }
 
   protected decodeAs(encoding: string): void {

@@ -65,11 +65,7 @@ export class ListDraft {
   }
 
   choose(change: ListChoices): void {
-    // Another encoding may give other columns.
-    const reset = change.encoding ? { roles: undefined, hasNoHeader: false } : {};
-    this.request.update(
-      (old) => old && { ...old, choices: { ...old.choices, ...reset, ...change } },
-    );
+    this.request.update((old) => old && { ...old, choices: { ...old.choices, ...change } });
   }
 
   private read(request: Request | null): Observable<Pick<Result, 'list' | 'failure'>> {

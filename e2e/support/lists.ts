@@ -1,0 +1,89 @@
+import fc from 'fast-check';
+import { localDay, timeOnDay } from '../../src/app/models/book/reading-dates';
+import { readList } from '../../src/app/models/lists/list-reader';
+import { anyBook } from './arbitraries';
+
+export const noon = timeOnDay;
+
+/** Takes text or bytes. Each of `books` has its fields beside its collections. */
+export function readText(content, choices = {}, library = []) {
+  const context = { library, notFinishedName: 'Not finished' };
+  const { books: listed, preview } = readList(Buffer.from(content), choices, context);
+  return { listed, preview, books: listed.map(({ fields, ...rest }) => ({ ...fields, ...rest })) };
+}
+
+export const GOODREADS = `Book Id,Title,Author,Author l-f,Additional Authors,ISBN13,My Rating,Binding,Date Read,Date Added,Bookshelves,Exclusive Shelf,My Review,Private Notes,Owned Copies
+1,Sea Glass,Ana Ruiz,"Ruiz, Ana","Mira Kel, Jo Lind, Jr.","=""9780306406157""",4,Paperback,2020/10/25,2020/10/21,"sea, club",read,Fine &amp; slow.<br/>Twice.,A gift,0
+2,"Tide (Coast, #2)",Mira Kel,"Kel, Mira",,"=""9791032305690""",0,,,2021/01/05,to-read,to-read,,,0
+3,Der Leuchtturmwärter,Jo Lind,"Lind, Jo",,"=""""",5,,2018/01/15,2017/12/24,currently-reading,currently-reading,,,0
+4,Reef,Jo Lind,"Lind, Jo",,9.78053E+12,0,,,2022/02/02,abandoned,abandoned,,,0
+5,,Nobody,,,,0,,,,,read,,,0
+`;
+
+const risky = fc.constantFrom(
+  '=1+1',
+  "'=1",
+  "'Salem",
+  '-',
+  '@a;',
+  ';b',
+  '+1,5',
+  'n/a',
+  'read',
+  'DNF',
+  'Total',
+  'Kel, Mira',
+);
+
+export const anyListedBooks = fc.array(
+  fc
+    .tuple(
+      anyBook,
+      fc.record(
+        {
+          title: risky,
+          authors: fc.array(risky, { maxLength: 3 }),
+          notes: risky.map((text) => ` ${text}\n`),
+        },
+        { requiredKeys: [] },
+      ),
+      fc.uniqueArray(risky, { maxLength: 3 }),
+    )
+    .map(([book, fields, collections]) => ({ ...book, ...fields, collections })),
+  { minLength: 1, maxLength: 8 },
+);
+
+/** All but what only a backup holds: ids, covers, the source and the time of day. */
+export function exportedFields(book) {
+  const omitted = ['id', 'updatedAt', 'mainCoverId', 'sourceRef'];
+  const replacer = (key, value) =>
+    omitted.includes(key) ? undefined : key.endsWith('At') && value ? localDay(value) : value;
+  return JSON.parse(JSON.stringify(book, replacer));
+}
+
+export async function chooseList(app, content, name = 'books.csv') {
+  if (!app.page.url().endsWith('/import')) await app.page.goto('/import');
+  await app.screen
+    .locator('input[type=file]')
+    .setInputFiles({ name, mimeType: 'text/csv', buffer: Buffer.from(content) });
+}
+
+export const addButton = (app) => app.screen.locator('.foot').getByRole('button');
+
+export async function importList(app, content) {
+  await chooseList(app, content);
+  await addButton(app).click();
+  await app.button('Undo').waitFor();
+}
+
+/** The books of a backup, each with the names of its collections. */
+export function booksOf({ books, collections, bookCollections }) {
+  const namesOf = ({ id }) =>
+    collections
+      .filter((one) =>
+        bookCollections.some((link) => link.bookId === id && link.collectionId === one.id),
+      )
+      .map(({ name }) => name)
+      .sort();
+  return books.map((book) => ({ ...book, collections: namesOf(book) }));
+}
