@@ -14,6 +14,7 @@ import { Outcome } from './outcome';
     progress {
       display: block;
       width: 100%;
+      margin-top: 6px;
       accent-color: var(--accent);
     }
   `,

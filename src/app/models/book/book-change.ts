@@ -13,7 +13,7 @@ export interface BookChange {
   leaveCollectionIds?: string[];
 }
 
-function isSame(a: unknown, b: unknown): boolean {
+export function isSame(a: unknown, b: unknown): boolean {
   return JSON.stringify(a) === JSON.stringify(b);
 }
 

@@ -1,7 +1,7 @@
 import { plainText } from '../text/markup';
 import { keyOf, type Role } from './columns';
 import { OWN_MARKS, splitItems, withoutFormulaGuard } from './list-writer';
-import { givenNameFirst, splitAtCommas, splitPeople } from './names';
+import { givenNameFirst, splitAtCommas, splitPeople } from './cells/names';
 
 /** Gives a cell of the same row. Columns are named by their keys, here and below. */
 export type CellOf = (column: string) => string;
@@ -27,11 +27,8 @@ export interface ListApp {
   unescape?: (text: string) => string;
 }
 
-const html = (text: string): string =>
-  text
-    .split(/<br\s*\/?>|\n/i)
-    .map(plainText)
-    .join('\n');
+const LINE_BREAK = /<br\s*\/?>|\n/gi;
+const html = (text: string): string => text.split(LINE_BREAK).map(plainText).join('\n');
 const unless = (none: RegExp) => (text: string) => (none.test(text) ? '' : text);
 const lines = (text: string): string => html(text.replaceAll('[return]', '\n'));
 const isIn = (cell: CellOf, name: string): boolean =>
@@ -53,7 +50,11 @@ const APPS: ListApp[] = [
   {
     name: 'Goodreads',
     marks: [['exclusiveshelf'], ['authorlf', 'myrating']],
-    tidy: { myreview: html, privatenotes: html, ownedcopies: unless(/^0/) },
+    tidy: {
+      myreview: html,
+      privatenotes: (text) => text.replace(LINE_BREAK, '\n'),
+      ownedcopies: unless(/^0/),
+    },
     authors: splitAtCommas,
     leavesOwnedOpen: true,
   },
@@ -93,12 +94,10 @@ const APPS: ListApp[] = [
       collections: (text) => text.replace(BUILT_IN, ''),
     },
     implies: {
-      owned: (cell) =>
-        isIn(cell, 'Your library')
-          ? 'yes'
-          : isIn(cell, 'Wishlist') || isIn(cell, 'Read but unowned')
-            ? 'no'
-            : '',
+      owned: (cell) => {
+        if (isIn(cell, 'Your library')) return 'yes';
+        return isIn(cell, 'Wishlist') || isIn(cell, 'Read but unowned') ? 'no' : '';
+      },
       wishlist: (cell) => (isIn(cell, 'Wishlist') ? 'yes' : 'no'),
       status: (cell) =>
         ['Currently reading', 'To read'].find((name) => isIn(cell, name)) ??

@@ -1,6 +1,6 @@
 import type { Message } from '../text/problem';
 import type { Role } from './columns';
-import type { DayOrder } from './days';
+import type { DayOrder } from './cells/days';
 import type { Encoding } from './list-file';
 import type { ListedBook } from './row-reader';
 
@@ -17,7 +17,7 @@ export interface ListChoices {
 export interface ListColumn {
   name: Message;
   role: Role | null;
-  /** Its first filled cell. Empty if it has none. */
+  /** One of its cells. Empty if none is filled. */
   example: string;
 }
 

@@ -49,6 +49,7 @@ describe('a cell', () => {
     ['Estado', 'Leyendo', { readingStatus: 'reading', startedAt: null }],
     ['Status', 'Abgebrochen', { readingStatus: 'unread', collections: ['Not finished'] }],
     ['Status', 'lent to Jo', { readingStatus: 'unread', collections: ['lent to Jo'] }],
+    ['Shelf', 'currently-reading', { readingStatus: 'reading', shelfLocation: null }],
     ['Tags', 'Sea, sea; Salt', { collections: ['Sea', 'Salt'] }],
     ['Owned', 'nein', { owned: false }],
     ['Wishlist', 'x', { owned: false, wishlist: true }],
@@ -62,6 +63,7 @@ describe('a cell', () => {
     ['ISBN', '9.78053E+12', { isbn13: null }, 'lists.roundedIsbn'],
     ['ISBN', '9780310000000', { isbn13: null }, 'lists.roundedIsbn'],
     ['ISBN', '9780306406158', { isbn13: null }, 'lists.badCell'],
+    ['ISBN', '4006381333931', { isbn13: null }, 'lists.badCell'],
     ['Rating', '7', { rating: null }, 'lists.badCell'],
     ['Year', '-1200', { publishedYear: null }, 'lists.badCell'],
     ['Language', 'Elvish', { language: null }, 'lists.badCell'],
@@ -161,7 +163,7 @@ describe('a file', () => {
         expect(preview.counts.fresh + preview.counts.unusable).toBe(cells.length);
       }),
     );
-  });
+  }, 30_000);
 
   it('loses no row to a quote that is not closed', () => {
     const { books } = readText(

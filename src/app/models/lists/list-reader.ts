@@ -3,13 +3,13 @@ import { distinctNames } from '../book/collection';
 import type { Message } from '../text/problem';
 import { alreadyHereTest, type KnownBook } from './already-here';
 import { rolesOf } from './columns';
-import { type DayOrder, orderClues } from './days';
+import { type DayOrder, orderClues } from './cells/days';
 import { decode } from './list-file';
 import type { ListChoices, ListColumn, ListPreview, Remark } from './list-preview';
-import { splitReadings } from './readings';
+import { splitReadings } from './cells/readings';
 import { type ListedBook, type Possession, RowReader } from './row-reader';
 import { excerpt, Sheet } from './sheet';
-import { readTable } from './table';
+import { readTable, type Row } from './table';
 
 export interface ListContext {
   library: readonly KnownBook[];
@@ -83,7 +83,9 @@ function findDamage(sheet: Sheet): ListPreview['damage'] {
 
 function columnsOf(sheet: Sheet): ListColumn[] {
   return sheet.roles.map((role, column) => {
-    const row = sheet.table.rows.find(({ cells }) => cells[column]?.trim());
+    const rowWith = (sign: RegExp): Row | undefined =>
+      sheet.table.rows.find(({ cells }) => sign.test(cells[column] ?? ''));
+    const row = rowWith(/[\p{L}1-9]/u) ?? rowWith(/\S/);
     return { name: sheet.nameOf(column), role, example: excerpt(row?.cells[column] ?? '') };
   });
 }

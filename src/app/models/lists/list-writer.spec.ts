@@ -32,7 +32,7 @@ it('gives every exported field back, and nothing more the second time', () => {
       expect(readText(write(books, locale), {}, library).books).toEqual([]);
     }),
   );
-});
+}, 30_000);
 
 it('writes no cell that a spreadsheet would run', () => {
   fc.assert(

@@ -3,12 +3,12 @@ import { COLLECTION_NAME_LIMIT, distinctNames } from '../book/collection';
 import type { Message } from '../text/problem';
 import { clip, tidyLine, tidyParagraphs } from '../text/text';
 import { keyOf, type Role } from './columns';
-import { type DayOrder, readDay } from './days';
-import { readIsbn, readPages, readRating, readYear, ROUNDED_ISBN } from './numbers';
-import { placeReadings, splitReadings } from './readings';
+import { type DayOrder, readDay } from './cells/days';
+import { readIsbn, readPages, readRating, readYear, ROUNDED_ISBN } from './cells/numbers';
+import { placeReadings, splitReadings } from './cells/readings';
 import { type Cell, excerpt, type Sheet } from './sheet';
 import type { Row } from './table';
-import { readLanguage, readYesOrNo, type StatusWord, statusWord } from './words';
+import { readLanguage, readYesOrNo, type StatusWord, statusWord } from './cells/words';
 
 export interface ListedBook {
   fields: Omit<BookFields, 'mainCoverId' | 'sourceRef'>;

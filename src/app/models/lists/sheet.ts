@@ -2,9 +2,10 @@ import type { Message } from '../text/problem';
 import { clip } from '../text/text';
 import { appOf, type CellOf } from './apps';
 import { keyOf, rankOf, type Role, ROLES, rolesOf } from './columns';
-import { readDay } from './days';
-import { readRating } from './numbers';
+import { DAY_ORDERS, readDay } from './cells/days';
+import { readRating } from './cells/numbers';
 import type { Row, Table } from './table';
+import { statusWord } from './cells/words';
 
 export interface Cell {
   /** -1 for what an app only implies. */
@@ -15,6 +16,15 @@ export interface Cell {
 const NOTHING = /^(?:[-–—?]+|#?n\/a|null|nan|k\. ?a\.)?$/i;
 const TOTAL = /^(?:grand )?(?:totals?|sum|summe|gesamt|somme|suma):?$/i;
 const SAMPLE_ROWS = 200;
+const OTHER_MEANINGS: { name: RegExp; role: Role; read: (text: string) => unknown }[] = [
+  {
+    name: /^(?:read|gelesen|lu|leido)$/,
+    role: 'finishedAt',
+    read: (text) => DAY_ORDERS.some((order) => readDay(text, order)),
+  },
+  { name: /^not[ea]$/, role: 'rating', read: readRating },
+  { name: /^shelf$/, role: 'status', read: statusWord },
+];
 
 export const excerpt = (text: string): string => clip(text.trim(), 60);
 
@@ -83,20 +93,13 @@ export class Sheet {
     return (key) => cells[this.keys.indexOf(key)]?.trim() ?? '';
   }
 
-  /** "Read" may hold dates, and "Note" is a rating in French and German, as "Nota" is in Spanish. */
+  /** Some names are ambiguous, so their cells decide. */
   private byContent(role: Role | null, column: number): Role | null {
-    const isMostly = (read: (text: string) => unknown): boolean => {
-      const texts = this.table.rows
-        .slice(0, SAMPLE_ROWS)
-        .map(({ cells }) => cells[column]?.trim() ?? '');
-      const filled = texts.filter((text) => !NOTHING.test(text));
-      return filled.filter(read).length > filled.length / 2;
-    };
-    const isFree = (other: Role): boolean => !rolesOf(this.table.header).includes(other);
-    const isDay = (text: string): unknown =>
-      readDay(text, 'dayFirst') ?? readDay(text, 'monthFirst');
-    if (role === 'status' && isMostly(isDay) && isFree('finishedAt')) return 'finishedAt';
-    const isNote = /^not[ea]$/.test(this.keys[column] ?? '');
-    return isNote && isMostly(readRating) && isFree('rating') ? 'rating' : role;
+    const { header, rows } = this.table;
+    const other = OTHER_MEANINGS.find(({ name }) => role && name.test(this.keys[column] ?? ''));
+    if (!other || rolesOf(header, this.app.roles).includes(other.role)) return role;
+    const texts = rows.slice(0, SAMPLE_ROWS).map(({ cells }) => cells[column]?.trim() ?? '');
+    const filled = texts.filter((text) => !NOTHING.test(text));
+    return filled.filter(other.read).length > filled.length / 2 ? other.role : role;
   }
 }

@@ -1,12 +1,6 @@
 @let list = preview();
-@if (list.damage; as damage) {
-  <app-outcome
-    [message]="{
-      key: 'lists.damaged',
-      params: { count: damage.count, row: damage.row, column: damage.column, text: damage.text },
-    }"
-    [isFailure]="true"
-  />
+@if (draft.damage(); as damage) {
+  <app-outcome [message]="damage" [isFailure]="true" />
 }
 <app-field [label]="'lists.encoding' | translate">
   <select #control class="control" (change)="decodeAs(control.value)">

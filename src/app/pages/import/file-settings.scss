@@ -1,3 +1,8 @@
+// The choice that it points to comes into view with it.
+:host app-outcome {
+  scroll-margin-bottom: 7rem;
+}
+
 h3 {
   font-family: inherit;
 }

@@ -41,7 +41,7 @@
         <app-file-button (chosen)="open($event)">{{ 'lists.choose' | translate }}</app-file-button>
       </div>
       @if (draft.list()?.preview; as preview) {
-        @if (preview.obstacle; as obstacle) {
+        @if (draft.obstacle(); as obstacle) {
           <app-outcome [message]="obstacle" [isFailure]="true" />
         } @else {
           <app-list-summary class="stack" [preview]="preview" />

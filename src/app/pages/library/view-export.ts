@@ -1,4 +1,6 @@
 import { Component, effect, inject, viewChild } from '@angular/core';
+import { IonButton } from '@ionic/angular/ion-button';
+import { TranslatePipe } from '@ngx-translate/core';
 import { CatalogQuery } from '../../services/catalog/catalog-query';
 import { Dialogs } from '../../shared/dialogs';
 import { ListExporter } from '../../shared/list-exporter';
@@ -6,8 +8,26 @@ import { ListExporter } from '../../shared/list-exporter';
 /** Exports the books in view. It is loaded by the first tap that needs it. */
 @Component({
   selector: 'app-view-export',
-  imports: [ListExporter],
-  template: '<app-list-exporter />',
+  imports: [IonButton, ListExporter, TranslatePipe],
+  template: `
+    <app-list-exporter #exporting>
+      <ion-button fill="clear" (click)="exporting.clear()">{{
+        'actions.ok' | translate
+      }}</ion-button>
+    </app-list-exporter>
+  `,
+  styles: `
+    :host {
+      display: block;
+      max-height: 40vh;
+      overflow-y: auto;
+    }
+    ion-button {
+      grid-area: 1 / 2;
+      justify-self: end;
+      margin-block: -11px;
+    }
+  `,
 })
 export class ViewExport {
   private readonly catalogQuery = inject(CatalogQuery);

@@ -1,6 +1,7 @@
 import { computed, inject, Injectable, signal } from '@angular/core';
 import { toObservable, toSignal } from '@angular/core/rxjs-interop';
 import { catchError, EMPTY, from, map, type Observable, of, switchMap } from 'rxjs';
+import { isSame } from '../../models/book/book-change';
 import type { ListChoices } from '../../models/lists/list-preview';
 import { describeFailure, type Message } from '../../models/text/problem';
 import { Catalog } from '../catalog/catalog';
@@ -47,6 +48,15 @@ export class ListDraft {
   readonly fileName = computed(() => this.request()?.name ?? null);
   readonly choices = computed(() => this.request()?.choices ?? {});
   readonly list = computed(() => this.shown()?.list ?? null);
+  /** Equal messages are no news, so that another choice does not scroll back to them. */
+  readonly obstacle = computed(() => this.list()?.preview.obstacle ?? null, { equal: isSame });
+  readonly damage = computed(
+    () => {
+      const params = this.list()?.preview.damage;
+      return params ? { key: 'lists.damaged', params } : null;
+    },
+    { equal: isSame },
+  );
   readonly failure = computed(() => this.shown()?.failure ?? null);
   readonly isReading = computed(() => {
     const [request, result] = [this.request(), this.result()];

@@ -1,4 +1,5 @@
 import { inject, Injectable } from '@angular/core';
+import { isSame } from '../../models/book/book-change';
 import { editsOf } from '../../models/lists/list-addition';
 import { batches } from '../../models/storage/batches';
 import { Problem } from '../../models/text/problem';
@@ -30,7 +31,7 @@ export class ListImport {
       await followErasures(db, head);
       // Another window may just have added the same list.
       const present = { bookCount: head.bookCount, collections: await collectionsInOrder(db) };
-      if (!addition || JSON.stringify(present) !== JSON.stringify(basis)) {
+      if (!addition || !isSame(present, basis)) {
         throw new Problem('lists.changedMeanwhile');
       }
       await db.collections.bulkAdd(addition.newCollections);

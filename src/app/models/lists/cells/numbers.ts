@@ -1,12 +1,13 @@
-import { BOOK_LIMITS } from '../book/book';
-import { parseWholeNumber } from '../book/book-schema';
-import { parseIsbn } from '../book/isbn';
+import { BOOK_LIMITS } from '../../book/book';
+import { parseWholeNumber } from '../../book/book-schema';
+import { parseIsbn } from '../../book/isbn';
 
 // Each reader gives null for a cell that says "none", and undefined for one that it cannot read.
 
 const ZERO_DECIMALS = /[.,]00?$/;
 /** A spreadsheet took the ISBN for a number, and kept only its first digits. */
 export const ROUNDED_ISBN = /^\d[.,]\d{1,11}E\+?\d+$|^97\d{5}0{6}$/i;
+const OTHER_BARCODE = /^(?!97[89])\d{13}$/;
 
 function wholeNumber(text: string, max: number): number | null | undefined {
   const number = parseWholeNumber(text.replace(ZERO_DECIMALS, '').replace(/['’]/g, ' '));
@@ -26,7 +27,7 @@ export function readYear(text: string): number | null | undefined {
 
 /** "4,25", "4 stars", "8/10" or "★★★½", to the nearest half. */
 export function readRating(text: string): number | undefined {
-  const plain = /^[★⭐*½☆\ufe0f ]+$/u.test(text)
+  const plain = /^(?:[★⭐*½☆ ]\ufe0f?)+$/u.test(text)
     ? String((text.match(/[★⭐*]/gu)?.length ?? 0) + (text.includes('½') ? 0.5 : 0))
     : text.normalize('NFKC').replace(',', '.').replace(/ ?1⁄2/, '.5');
   const [, value, scale = BOOK_LIMITS.rating] =
@@ -43,7 +44,7 @@ export function readRating(text: string): number | undefined {
 export function readIsbn(text: string): string | null | undefined {
   const bare = text.replace(/[="'[\]]/g, '').replace(ZERO_DECIMALS, '');
   if (!bare) return null;
-  if (ROUNDED_ISBN.test(bare)) return undefined;
+  if (ROUNDED_ISBN.test(bare) || OTHER_BARCODE.test(bare)) return undefined;
   const whole = bare.replace(/E\+?12$|,|\(.*\)/gi, '');
   return (
     parseIsbn(whole) ??

@@ -1,6 +1,6 @@
-import { timeOnDay } from '../book/reading-dates';
-import { UI_LANGUAGES } from '../settings/language';
-import { fold } from '../text/text';
+import { timeOnDay } from '../../book/reading-dates';
+import { UI_LANGUAGES } from '../../settings/language';
+import { fold } from '../../text/text';
 
 export const DAY_ORDERS = ['dayFirst', 'monthFirst'] as const;
 export type DayOrder = (typeof DAY_ORDERS)[number];
@@ -14,8 +14,8 @@ const DAY_COUNT = /^([2-6]\d{4})([.,]\d+)?$/;
 const DAY_MS = 24 * 3600 * 1000;
 
 const MONTH_NAMES = UI_LANGUAGES.flatMap((language) => {
-  const { format } = new Intl.DateTimeFormat(language, { month: 'long' });
-  return Array.from({ length: 12 }, (_, month) => fold(format(new Date(2000, month))));
+  const names = new Intl.DateTimeFormat(language, { month: 'long' });
+  return Array.from({ length: 12 }, (_, month) => fold(names.format(new Date(2000, month))));
 });
 
 function monthOf(word: string): number {

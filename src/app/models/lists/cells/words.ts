@@ -1,5 +1,5 @@
-import { bookLanguages, toIso6391, UI_LANGUAGES } from '../settings/language';
-import { keyOf, meanings } from './columns';
+import { bookLanguages, toIso6391, UI_LANGUAGES } from '../../settings/language';
+import { keyOf, meanings } from '../columns';
 
 const ANSWERS = meanings({
   yes: 'yes, y, true, x, ✓, ✔, ✔️, ✅, ja, j, wahr, oui, vrai, sí, s, verdadero',
