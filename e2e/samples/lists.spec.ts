@@ -1,4 +1,5 @@
 import { readdirSync, readFileSync } from 'node:fs';
+import { BLANK_BOOK } from '../../src/app/models/book/book';
 import { expect, test } from '../support/app';
 import { addButton, booksOf, chooseList, exportedFields, importList } from '../support/lists';
 import { SAMPLES } from './replies';
@@ -6,25 +7,7 @@ import { SAMPLES } from './replies';
 const EXPORTS = `${SAMPLES}/../exports`;
 const WITHOUT_TITLES = 'openlibrary-reading-log.csv';
 
-const BLANK = {
-  subtitle: null,
-  isbn13: null,
-  publisher: null,
-  publishedYear: null,
-  language: null,
-  pageCount: null,
-  description: null,
-  owned: true,
-  wishlist: false,
-  readingStatus: 'read',
-  rating: null,
-  shelfLocation: null,
-  notes: null,
-  startedAt: null,
-  finishedAt: null,
-  earlierReadings: [],
-  collections: [],
-};
+const BLANK = exportedFields({ ...BLANK_BOOK, readingStatus: 'read', collections: [] });
 /** The samples' reviews and descriptions are masked. */
 const MASKED = expect.stringMatching(/^[x\W]+$/);
 const WISH = { owned: false, wishlist: true, readingStatus: 'unread' };

@@ -11,8 +11,8 @@ import type { ListedBook } from './row-reader';
 
 /** A list's new books, checked and ready to store. */
 export interface ListAddition {
-  /** Checked edits as JSON arrays. As objects, their arrival from a worker would freeze the screen. */
-  pieces: string[];
+  /** Checked edits as JSON arrays. As bytes, they leave a worker without freezing the screen. */
+  pieces: ArrayBuffer[];
   bookIds: string[];
   newCollections: Collection[];
 }
@@ -39,8 +39,9 @@ export function prepareAddition(books: ListedBook[], present: readonly Collectio
     const record = blankRecord(addedAt ?? now, bookIds[at]);
     return checkEdit({ record, change: { fields, joinCollectionIds } }, now);
   };
-  const pieces = Array.from(batches(books.entries(), BOOKS_PER_PIECE), (piece) =>
-    JSON.stringify(piece.map(check)),
+  const pieces = Array.from(
+    batches(books.entries(), BOOKS_PER_PIECE),
+    (piece) => new TextEncoder().encode(JSON.stringify(piece.map(check))).buffer,
   );
   return { pieces, bookIds, newCollections };
 }
@@ -51,6 +52,6 @@ export function* editsOf(
 ): Generator<CheckedEdit> {
   for (const [done, piece] of pieces.entries()) {
     onProgress?.(done / pieces.length);
-    yield* JSON.parse(piece) as CheckedEdit[];
+    yield* JSON.parse(new TextDecoder().decode(piece)) as CheckedEdit[];
   }
 }

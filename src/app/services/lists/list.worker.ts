@@ -17,14 +17,16 @@ export type ListAnswer =
   { preview: ListPreview } | { addition: ListAddition } | { problem: Message };
 
 const library: KnownBook[] = [];
-const answer = (message: ListAnswer): void => postMessage(message);
+const answer = (message: ListAnswer, transfer: Transferable[] = []): void =>
+  postMessage(message, { transfer });
 
 async function read({ file, choices, collections, notFinishedName }: ListJob): Promise<void> {
   try {
     const bytes = new Uint8Array(await file.arrayBuffer());
     const { books, preview } = readList(bytes, choices, { library, notFinishedName });
     answer({ preview });
-    answer({ addition: prepareAddition(books, collections) });
+    const addition = prepareAddition(books, collections);
+    answer({ addition }, addition.pieces);
   } catch (error) {
     const { key, params } = describeFailure(error);
     answer({ problem: { key, params } });
