@@ -34,6 +34,7 @@ test('without the unlock, the menu shows locks that lead to it', async ({ app, p
   await expect(links).toHaveText([
     /Library/,
     /Collections/,
+    /Shelves/,
     /Discover/,
     /Achievements/,
     /Settings/,

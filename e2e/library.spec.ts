@@ -34,6 +34,7 @@ test('check 2: a wished book that is being read is under both filters', async ({
     All: 1,
     Unread: 0,
   })) {
+    await app.button('All').click();
     await app.button(filter).click();
     await expect(app.books).toHaveCount(count);
   }
@@ -178,6 +179,7 @@ test('wishes and books being read are marked, and a row tells editions apart', a
 test('a book added under the wishlist or a collection starts out in it', async ({ app }) => {
   await app.seed({ books: [book(1)], collections: [collection(2, 'A')] });
   for (const filter of ['Wishlist', 'A']) {
+    await app.button('All').click();
     await app.button(filter).click();
     await expect(app.heading('No books here yet')).toBeVisible();
     await app.screen.getByRole('link', { name: 'Add book' }).click();

@@ -29,14 +29,14 @@ const source = globSync('src/app/**/*.{ts,html}')
   .join('\n');
 const sections = [...new Set(Object.keys(english).map((key) => key.split('.')[0]))].join('|');
 const literalKey = new RegExp(
-  `(?:'|\\s(?:label|clearLabel|action)=")((?:${sections})(?:\\.\\w+)+)['"]`,
+  `(?:'|\\s(?:label|clearLabel|action|noMatch)=")((?:${sections})(?:\\.\\w+)+)['"]`,
   'g',
 );
 const computedKeys = Object.entries({
   'achievements.name': BADGE_IDS,
   'achievements.goal': BADGE_IDS,
   status: READING_STATUSES,
-  filter: FIXED_FILTERS,
+  filter: FIXED_FILTERS.map(({ value }) => value),
   view: VIEW_MODES,
   store: STORE_OUTCOMES,
   'library.show': VIEW_MODES,

@@ -3,12 +3,15 @@
     <ion-split-pane
       contentId="screen"
       when="(min-width: 960px), (min-width: 768px) and (min-height: 500px)"
+      (ionSplitPaneVisible)="isMenuBeside.set($event.detail.visible)"
     >
       <ion-menu
         #menu
         contentId="screen"
         type="overlay"
         [swipeGesture]="false"
+        (ionWillOpen)="isMenuOpen.set(true)"
+        (ionDidClose)="isMenuOpen.set(false)"
         [attr.aria-label]="'app.menu' | translate"
       >
         <div class="menu">
@@ -29,6 +32,10 @@
               }
             </a>
           }
+          <!-- eslint-disable-next-line @angular-eslint/template/click-events-have-key-events, @angular-eslint/template/interactive-supports-focus -- The clicks are those of its buttons. -->
+          <div class="places" (click)="menu.close()">
+            <ng-container *ngComponentOutlet="places()" />
+          </div>
         </div>
       </ion-menu>
       <ion-router-outlet id="screen" appPageFocus />
@@ -47,6 +54,9 @@
   } @else if (notice(); as message) {
     <div class="banner" role="alert">
       <p>{{ message | message }}</p>
+      @if (message.undo; as undo) {
+        <button type="button" (click)="undo()">{{ 'actions.undo' | translate }}</button>
+      }
       <button type="button" (click)="notice.set(null)">{{ 'actions.ok' | translate }}</button>
     </div>
   }

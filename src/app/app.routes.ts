@@ -25,6 +25,7 @@ export const routes: Routes = [
     loadComponent: () => import('./pages/book-detail/book-detail-page'),
   },
   { path: 'collections', loadComponent: () => import('./pages/collections/collections-page') },
+  { path: 'shelves', loadComponent: () => import('./pages/shelves/shelves-page') },
   { path: 'settings', loadComponent: () => import('./pages/settings/settings-page') },
   { path: 'import', loadChildren: () => import('./pages/import/import.routes') },
   { path: 'unlock', loadChildren: () => import('./pages/unlock/unlock.routes') },

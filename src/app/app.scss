@@ -21,7 +21,7 @@ ion-menu {
   background: var(--wash);
   overflow-wrap: anywhere;
 
-  > * {
+  > :not(.places) {
     display: flex;
     align-items: center;
     gap: 12px;

@@ -1,4 +1,6 @@
-import { Component, inject } from '@angular/core';
+import { NgComponentOutlet } from '@angular/common';
+import { Component, inject, signal } from '@angular/core';
+import { toSignal } from '@angular/core/rxjs-interop';
 import { RouterLink, RouterLinkActive } from '@angular/router';
 import { IonApp } from '@ionic/angular/ion-app';
 import { IonIcon } from '@ionic/angular/ion-icon';
@@ -7,11 +9,14 @@ import { IonRouterLinkWithHref } from '@ionic/angular/ion-router-link';
 import { IonRouterOutlet } from '@ionic/angular/ion-router-outlet';
 import { IonSplitPane } from '@ionic/angular/ion-split-pane';
 import { TranslatePipe } from '@ngx-translate/core';
-import { albumsOutline, libraryOutline, optionsOutline } from 'ionicons/icons';
+import { albumsOutline, libraryOutline, locationOutline, optionsOutline } from 'ionicons/icons';
+import { map, timer } from 'rxjs';
+import { SETTLE_MS } from './services/platform/startup';
 import { Database } from './services/storage/database';
 import { LibrarySummary } from './services/storage/library-summary';
 import { Notices } from './services/text/notices';
 import { DoubleTapGuard } from './shared/double-tap-guard';
+import { lazyComponent } from './shared/lazy-component';
 import { LockBadge } from './shared/lock-badge';
 import { MessagePipe } from './shared/message-pipe';
 import { PageFocus } from './shared/page-focus';
@@ -29,6 +34,7 @@ import { compassIcon, rosetteIcon } from './shared/unlock-icons';
     IonSplitPane,
     LockBadge,
     MessagePipe,
+    NgComponentOutlet,
     PageFocus,
     RouterLink,
     RouterLinkActive,
@@ -41,9 +47,18 @@ export class App {
   protected readonly database = inject(Database);
   protected readonly failure = inject(LibrarySummary).failure;
   protected readonly notice = inject(Notices).current;
+  protected readonly isMenuOpen = signal(false);
+  protected readonly isMenuBeside = signal(false);
+  private readonly hasSettled = toSignal(timer(SETTLE_MS).pipe(map(() => true)));
+  /** A closed menu does not count the shelves, and a tablet's waits for the first screen. */
+  protected readonly places = lazyComponent(
+    () => this.isMenuOpen() || (this.isMenuBeside() && this.hasSettled() === true),
+    () => import('./shared/menu-places').then(({ MenuPlaces }) => MenuPlaces),
+  );
   protected readonly links = [
     { path: '/library', label: 'library.title', icon: libraryOutline },
     { path: '/collections', label: 'collections.title', icon: albumsOutline },
+    { path: '/shelves', label: 'shelves.title', icon: locationOutline },
     { path: '/discover', label: 'discover.title', icon: compassIcon, needsUnlock: true },
     { path: '/achievements', label: 'achievements.title', icon: rosetteIcon, needsUnlock: true },
     { path: '/settings', label: 'settings.title', icon: optionsOutline },

@@ -127,3 +127,10 @@ p {
   clip-path: inset(50%);
   white-space: nowrap;
 }
+
+@keyframes untouchable {
+  from,
+  to {
+    pointer-events: none;
+  }
+}

@@ -1,7 +1,9 @@
-import { Component, computed, input, output } from '@angular/core';
+import { Component, computed, inject, input, output } from '@angular/core';
 import { TranslatePipe } from '@ngx-translate/core';
+import { isOnlyWished } from '../models/book/book';
 import { type Edition, imprintOf } from '../models/lookup/edition';
 import { authorLine } from '../models/catalog/catalog-entry';
+import { OwnWorks } from '../services/authors/own-books';
 import { BookCover } from './book-cover';
 
 @Component({
@@ -21,6 +23,12 @@ import { BookCover } from './book-cover';
         <span>{{ authors() }}</span>
         <span class="hint">{{ imprint() }}</span>
         <span class="hint">{{ book.isbn13 }}</span>
+        @if (ownEdition(); as own) {
+          <strong class="source">
+            {{ (isOnlyWished(own) ? 'copies.otherWished' : 'copies.otherOwned') | translate }}
+            {{ own.shelfLocation }}
+          </strong>
+        }
         <span class="source">{{
           'lookup.source' | translate: { source: edition().sources.join(', ') }
         }}</span>
@@ -61,9 +69,21 @@ import { BookCover } from './book-cover';
   `,
 })
 export class EditionCard {
+  private readonly ownWorks = inject(OwnWorks);
+
   readonly edition = input.required<Edition>();
+  /** The book that is being edited is not another edition. */
+  readonly exceptId = input<string>();
   readonly picked = output();
 
+  protected readonly isOnlyWished = isOnlyWished;
+  protected readonly ownEdition = computed(() => {
+    const { fields } = this.edition();
+    const own = this.ownWorks.find(fields);
+    const isThisOne =
+      own?.id === this.exceptId() || (fields.isbn13 !== null && own?.isbn13 === fields.isbn13);
+    return isThisOne ? undefined : own;
+  });
   protected readonly authors = computed(() => authorLine(this.edition().fields.authors));
   protected readonly imprint = computed(() => imprintOf(this.edition()));
 }

@@ -1,41 +1,32 @@
 @let fields = work().fields;
-<!-- eslint-disable-next-line @angular-eslint/template/click-events-have-key-events, @angular-eslint/template/interactive-supports-focus -- Escape does what a tap on the backdrop does. -->
-<dialog
-  #dialog
-  aria-labelledby="preview-title"
-  (close)="closed.emit()"
-  (click)="$event.target === dialog && close()"
->
-  <div class="card stack">
-    <div class="summary">
-      <app-work-cover [work]="work()" />
-      <div class="facts">
-        <h2 #heading id="preview-title" tabindex="-1">{{ fields.title }}</h2>
-        @if (fields.subtitle) {
-          <p class="subtitle">{{ fields.subtitle }}</p>
-        }
-        <p>{{ authors() }}</p>
-        <p class="hint">{{ languageName() }}</p>
-        @if (fields.publishedYear; as year) {
-          <p class="hint">{{ 'author.firstPublished' | translate: { year: '' + year } }}</p>
-        }
-      </div>
-    </div>
-    @if (bookId(); as id) {
-      <app-outcome [message]="added">
-        @if (lacksCover()) {
-          <p class="hint">{{ 'author.coverFailed' | translate }}</p>
-        }
-      </app-outcome>
-      <ion-button class="settling" fill="outline" [routerLink]="['/books', id]">{{
-        'author.openBook' | translate
-      }}</ion-button>
-    } @else {
-      @if (failure(); as failure) {
-        <app-outcome [message]="failure" [isFailure]="true" />
+<dialog [appModal]="fields.title" (close)="closed.emit()">
+  <div class="summary">
+    <app-work-cover [work]="work()" />
+    <div class="facts">
+      <h2 #heading tabindex="-1">{{ fields.title }}</h2>
+      @if (fields.subtitle) {
+        <p class="subtitle">{{ fields.subtitle }}</p>
       }
-      <ion-button (click)="add()">{{ 'author.addToWishlist' | translate }}</ion-button>
-    }
-    <button [appIcon]="closeIcon" [label]="'author.close' | translate" (click)="close()"></button>
+      <p>{{ authors() }}</p>
+      <p class="hint">{{ languageName() }}</p>
+      @if (fields.publishedYear; as year) {
+        <p class="hint">{{ 'author.firstPublished' | translate: { year: '' + year } }}</p>
+      }
+    </div>
   </div>
+  @if (bookId(); as id) {
+    <app-outcome [message]="added">
+      @if (lacksCover()) {
+        <p class="hint">{{ 'author.coverFailed' | translate }}</p>
+      }
+    </app-outcome>
+    <ion-button class="settling" fill="outline" [routerLink]="['/books', id]">{{
+      'author.openBook' | translate
+    }}</ion-button>
+  } @else {
+    @if (failure(); as failure) {
+      <app-outcome [message]="failure" [isFailure]="true" />
+    }
+    <ion-button (click)="add()">{{ 'author.addToWishlist' | translate }}</ion-button>
+  }
 </dialog>

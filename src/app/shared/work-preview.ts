@@ -1,5 +1,4 @@
 import {
-  afterNextRender,
   afterRenderEffect,
   Component,
   computed,
@@ -10,39 +9,34 @@ import {
   signal,
   viewChild,
 } from '@angular/core';
-import { takeUntilDestroyed } from '@angular/core/rxjs-interop';
-import { NavigationStart, Router, RouterLink } from '@angular/router';
+import { RouterLink } from '@angular/router';
 import { IonButton } from '@ionic/angular/ion-button';
 import { TranslatePipe } from '@ngx-translate/core';
-import { closeOutline } from 'ionicons/icons';
 import type { Work } from '../models/authors/work';
 import { authorLine } from '../models/catalog/catalog-entry';
 import { languageName } from '../models/settings/language';
 import { describeFailure, type Message } from '../models/text/problem';
 import { Wishlist } from '../services/authors/wishlist';
 import { Language } from '../services/settings/language';
-import { takeBackButton } from './dialog-back';
-import { IconButton } from './icon-button';
+import { Modal } from './modal';
 import { Outcome } from './outcome';
 import { WorkCover } from './work-cover';
 
 /** A work's catalogue card, from which it goes onto the wishlist. */
 @Component({
   selector: 'app-work-preview',
-  imports: [IconButton, IonButton, Outcome, RouterLink, TranslatePipe, WorkCover],
+  imports: [IonButton, Modal, Outcome, RouterLink, TranslatePipe, WorkCover],
   templateUrl: './work-preview.html',
   styleUrl: './work-preview.scss',
 })
 export class WorkPreview {
   private readonly wishlist = inject(Wishlist);
   private readonly locale = inject(Language).locale;
-  private readonly dialog = viewChild.required<ElementRef<HTMLDialogElement>>('dialog');
   private readonly heading = viewChild.required<ElementRef<HTMLElement>>('heading');
 
   readonly work = input.required<Work>();
   readonly closed = output();
 
-  protected readonly closeIcon = closeOutline;
   protected readonly added: Message = { key: 'author.added' };
   protected readonly bookId = signal<string | null>(null);
   protected readonly failure = signal<Message | null>(null);
@@ -53,21 +47,10 @@ export class WorkPreview {
   );
 
   constructor() {
-    afterNextRender(() => this.dialog().nativeElement.showModal());
-    // Also once the button that had the focus has gone.
+    // The button that had the focus has gone by then.
     afterRenderEffect(() => {
-      this.bookId();
-      this.heading().nativeElement.focus({ preventScroll: true });
+      if (this.bookId()) this.heading().nativeElement.focus({ preventScroll: true });
     });
-    takeBackButton(() => this.close());
-    // Left open on a screen that is hidden, it would block the next one.
-    inject(Router)
-      .events.pipe(takeUntilDestroyed())
-      .subscribe((event) => event instanceof NavigationStart && this.close());
-  }
-
-  protected close(): void {
-    this.dialog().nativeElement.close();
   }
 
   protected async add(): Promise<void> {

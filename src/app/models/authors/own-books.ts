@@ -24,9 +24,13 @@ export interface MarkedWork {
   book: CatalogEntry | null;
 }
 
-/** `books` are the reader's by the author of the works. One on the shelf goes before a wish. */
-export function markOwnWorks(works: readonly Work[], books: readonly CatalogEntry[]): MarkedWork[] {
+/** For the reader's books by one author. One on the shelf goes before a wish. */
+export function titleIndexOf(books: readonly CatalogEntry[]): TitleIndex<CatalogEntry> {
   const ownedFirst = books.toSorted((a, b) => Number(b.owned) - Number(a.owned));
-  const index = new TitleIndex(ownedFirst, ({ title }) => [title]);
+  return new TitleIndex(ownedFirst, ({ title }) => [title]);
+}
+
+export function markOwnWorks(works: readonly Work[], books: readonly CatalogEntry[]): MarkedWork[] {
+  const index = titleIndexOf(books);
   return works.map((work) => ({ work, book: index.find(work.titles) ?? null }));
 }

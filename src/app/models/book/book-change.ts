@@ -1,4 +1,4 @@
-import type { Book, BookFields } from './book';
+import { type Book, type BookFields, BOUGHT } from './book';
 import type { NewCover } from '../covers/cover';
 
 /**
@@ -43,6 +43,19 @@ export function conflicts(
     ([key]) =>
       key !== 'mainCoverId' && ![...known, edits].some((state) => isSame(state[key], stored[key])),
   );
+}
+
+/** Turns a wish into the owned book, with what the reader has just typed for a second copy. */
+export function boughtWith(wish: BookFields, typed: BookFields): Partial<BookFields> {
+  const { shelfLocation, rating, readingStatus } = typed;
+  return {
+    ...fieldsToFill(wish, typed),
+    ...BOUGHT,
+    ...(readingStatus !== 'unread' && { readingStatus }),
+    shelfLocation: shelfLocation ?? wish.shelfLocation,
+    rating: rating ?? wish.rating,
+    notes: [wish.notes, typed.notes].filter(Boolean).join('\n\n') || null,
+  };
 }
 
 export function without<T>(items: readonly T[], unwanted: readonly T[] = []): T[] {

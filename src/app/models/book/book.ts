@@ -84,3 +84,9 @@ export const BLANK_BOOK: BookFields = {
   finishedAt: null,
   earlierReadings: [],
 };
+
+export const BOUGHT = { owned: true, wishlist: false } as const;
+
+export function isOnlyWished({ owned, wishlist }: Pick<Book, 'owned' | 'wishlist'>): boolean {
+  return wishlist && !owned;
+}

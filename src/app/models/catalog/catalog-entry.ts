@@ -1,5 +1,6 @@
 import type { Book, ReadingStatus } from '../book/book';
 import { UI_LANGUAGES, type UiLanguage } from '../settings/language';
+import type { SortKey } from '../settings/settings';
 import { authorSortKey, titleSortKey, withoutArticle } from './sort-keys';
 import { hash } from '../text/text';
 import { searchableText } from './search-text';
@@ -23,6 +24,8 @@ export interface CatalogEntry {
   rating: number | null;
   year: number | null;
   added: number;
+  /** The end of its last finished reading. */
+  finished: number | null;
   /** May still name a deleted collection, which then matches nothing. */
   collectionIds: string[];
   titleKey: string;
@@ -40,6 +43,15 @@ const PACK_COUNT = 256;
 
 export function packOf(bookId: string): number {
   return hash(bookId) % PACK_COUNT;
+}
+
+export function sortValue(
+  entry: CatalogEntry,
+  sortKey: SortKey,
+  language: UiLanguage,
+): string | number | null {
+  if (sortKey === 'title') return entry.titleKeyIn?.[language] ?? entry.titleKey;
+  return sortKey === 'author' ? entry.authorKey : entry[sortKey];
 }
 
 export function authorLine(authors: readonly string[]): string {
@@ -60,6 +72,7 @@ export function toCatalogEntry(
 ): CatalogEntry {
   const { title, subtitle, authors, isbn13, publisher, notes, shelfLocation } = book;
   const searched = [title, subtitle, ...authors, publisher, shelfLocation, notes];
+  const finishedAt = [...book.earlierReadings, book].findLast((one) => one.finishedAt)?.finishedAt;
   return {
     id: book.id,
     revision,
@@ -77,6 +90,7 @@ export function toCatalogEntry(
     rating: book.rating,
     year: book.publishedYear,
     added: Date.parse(book.createdAt),
+    finished: finishedAt ? Date.parse(finishedAt) : null,
     collectionIds,
     titleKey: titleSortKey(title, book.language ?? ''),
     titleKeyIn: book.language ? null : titleKeysByUiLanguage(title),

@@ -1,7 +1,7 @@
 import type { UiLanguage } from '../settings/language';
 import type { EntryTest } from './search';
 import type { Sort, SortKey } from '../settings/settings';
-import type { CatalogEntry } from './catalog-entry';
+import { type CatalogEntry, sortValue } from './catalog-entry';
 
 type Value = string | number | null | undefined;
 
@@ -95,7 +95,7 @@ export class CatalogIndex {
   private insert(entry: CatalogEntry): void {
     const slot = this.entries.push(entry) - 1;
     for (const [sortKey, order] of this.orders)
-      order.valueBySlot.push(this.valueOf(entry, sortKey));
+      order.valueBySlot.push(sortValue(entry, sortKey, this.language));
     const byTitle = this.byTitle(this.orderBy('title').valueBySlot);
     for (const { valueBySlot, slots } of this.orders.values()) {
       let [low, high] = [0, slots.length];
@@ -112,7 +112,7 @@ export class CatalogIndex {
   private orderBy(sortKey: SortKey): Order {
     const known = this.orders.get(sortKey);
     if (known) return known;
-    const valueBySlot = this.entries.map((entry) => this.valueOf(entry, sortKey));
+    const valueBySlot = this.entries.map((entry) => sortValue(entry, sortKey, this.language));
     // Sorting is stable, so starting from the title order breaks ties by title.
     const slots =
       sortKey === 'title'
@@ -128,10 +128,5 @@ export class CatalogIndex {
     return (a, b) =>
       compareValues(titles[a], titles[b]) ||
       compareValues(this.entries[a]?.id, this.entries[b]?.id);
-  }
-
-  private valueOf(entry: CatalogEntry, sortKey: SortKey): Value {
-    if (sortKey === 'title') return entry.titleKeyIn?.[this.language] ?? entry.titleKey;
-    return sortKey === 'author' ? entry.authorKey : entry[sortKey];
   }
 }

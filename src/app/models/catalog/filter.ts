@@ -1,23 +1,27 @@
-import { READING_STATUSES } from '../book/book';
-import type { EntryTest } from './search';
+import { READING_STATUSES, type ReadingStatus } from '../book/book';
+import { allOf, type EntryTest } from './search';
+import { shelfTest } from './shelves';
 
-export const FIXED_FILTERS = ['all', 'owned', 'wishlist', ...READING_STATUSES] as const;
+/** Its parts combine. One that is left out lets every book pass. */
+export interface Filter {
+  ownership?: 'owned' | 'wishlist';
+  status?: ReadingStatus;
+  collectionId?: string;
+  /** A shelf's name. The empty one stands for the owned books that have none. */
+  shelf?: string;
+}
 
-export type Filter = (typeof FIXED_FILTERS)[number] | { collectionId: string };
+export const FIXED_FILTERS = [
+  ...(['owned', 'wishlist'] as const).map((value) => ({ part: 'ownership', value }) as const),
+  ...READING_STATUSES.map((value) => ({ part: 'status', value }) as const),
+];
 
 /** Null when every book passes. */
-export function filterTest(filter: Filter): EntryTest | null {
-  if (typeof filter === 'object') {
-    return (entry) => entry.collectionIds.includes(filter.collectionId);
-  }
-  switch (filter) {
-    case 'all':
-      return null;
-    case 'owned':
-      return (entry) => entry.owned;
-    case 'wishlist':
-      return (entry) => entry.wishlist;
-    default:
-      return (entry) => entry.status === filter;
-  }
+export function filterTest({ ownership, status, collectionId, shelf }: Filter): EntryTest | null {
+  return allOf([
+    ownership ? (entry): boolean => entry[ownership] : null,
+    status ? (entry): boolean => entry.status === status : null,
+    collectionId ? (entry): boolean => entry.collectionIds.includes(collectionId) : null,
+    shelf === undefined ? null : shelfTest(shelf),
+  ]);
 }

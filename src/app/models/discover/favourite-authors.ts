@@ -1,4 +1,6 @@
+import { isOnlyWished } from '../book/book';
 import type { CatalogEntry } from '../catalog/catalog-entry';
+import { byFrequency } from '../catalog/shelves';
 
 export interface FavouriteAuthor {
   name: string;
@@ -25,13 +27,6 @@ function isRatedBadly(books: CatalogEntry[]): boolean {
   return ratings.length > 0 && ratings.reduce((a, b) => a + b) <= BAD_RATING * ratings.length;
 }
 
-function commonestLanguage(books: CatalogEntry[]): string | null {
-  const counts = new Map<string, number>();
-  for (const { language } of books)
-    if (language) counts.set(language, (counts.get(language) ?? 0) + 1);
-  return [...counts].sort(([, a], [, b]) => b - a)[0]?.[0] ?? null;
-}
-
 /** The first authors of the library's books, best liked first. Lazy, since few are ever needed. */
 export function* favouriteAuthors(entries: readonly CatalogEntry[]): Generator<FavouriteAuthor> {
   const groups = new Map<string, { books: CatalogEntry[]; score: number }>();
@@ -45,7 +40,8 @@ export function* favouriteAuthors(entries: readonly CatalogEntry[]): Generator<F
     const book = books.reduce((best, other) => (liking(other) > liking(best) ? other : best));
     const [name = ''] = book.authors;
     if (NOBODY.test(name) || isRatedBadly(books)) continue;
-    const count = books.filter(({ owned, wishlist }) => owned || !wishlist).length;
-    yield { name, language: commonestLanguage(books), count, book };
+    const count = books.filter((entry) => !isOnlyWished(entry)).length;
+    const language = byFrequency(books, (entry) => entry.language)[0]?.[0] ?? null;
+    yield { name, language, count, book };
   }
 }

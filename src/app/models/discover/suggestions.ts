@@ -1,3 +1,4 @@
+import { titleIndexOf } from '../authors/own-books';
 import { samePerson } from '../authors/same-person';
 import { TitleIndex } from '../authors/same-work';
 import type { Work } from '../authors/work';
@@ -22,7 +23,7 @@ export function unknownWorks(
   ownBooks: readonly CatalogEntry[],
   dismissed: readonly DismissedWork[],
 ): Work[] {
-  const own = new TitleIndex(ownBooks, ({ title }) => [title]);
+  const own = titleIndexOf(ownBooks);
   const names = [...new Set(works.flatMap(({ fields }) => fields.authors))];
   const unwanted = new TitleIndex(
     dismissed.filter(({ author }) => names.some((name) => samePerson(author, name))),

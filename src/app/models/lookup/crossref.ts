@@ -1,11 +1,12 @@
 import * as v from 'valibot';
 import type { BookSource } from './book-source';
-import { type Edition, loose, toEditionFields } from './edition';
+import { type Edition, firstIsbn, loose, toEditionFields } from './edition';
 import { plainText } from '../text/markup';
 
 const NAME = 'Crossref';
 const ROWS = 20;
-const BOOK_TYPES = ['book', 'monograph', 'edited-book', 'reference-book', 'book-set'];
+const WORKS = 'https://api.crossref.org/works';
+const BOOK_TYPES = 'type:book,type:monograph,type:edited-book,type:reference-book,type:book-set';
 /** Parts of a book carry its ISBN too. */
 const PART_TYPE = /^(?:book-(?:chapter|part|section|track)|reference-entry|.*-article|component)$/;
 
@@ -16,6 +17,7 @@ const people = loose(v.array(v.object({ given: text, family: text, suffix: text,
 const workSchema = v.object({
   DOI: text,
   type: text,
+  ISBN: texts,
   title: texts,
   subtitle: texts,
   author: people,
@@ -27,7 +29,7 @@ const workSchema = v.object({
 });
 const replySchema = v.object({ message: v.object({ items: v.array(loose(workSchema)) }) });
 
-function toEdition(work: v.InferOutput<typeof workSchema>, isbn13: string): Edition[] {
+function toEdition(work: v.InferOutput<typeof workSchema>, isbn13: string | null): Edition[] {
   if (PART_TYPE.test(work.type ?? '')) return [];
   const names = (work.author?.length ? work.author : (work.editor ?? [])).map(
     ({ given, family, suffix, name }) => name ?? [given, family, suffix].join(' '),
@@ -36,7 +38,7 @@ function toEdition(work: v.InferOutput<typeof workSchema>, isbn13: string): Edit
     title: plainText(work.title?.[0] ?? ''),
     subtitle: plainText(work.subtitle?.[0] ?? ''),
     authors: names.map(plainText),
-    isbn13,
+    isbn13: isbn13 ?? firstIsbn(work.ISBN),
     publisher: plainText(work.publisher ?? ''),
     publishedYear: work.issued?.['date-parts'][0]?.[0] ?? null,
     language: work.language,
@@ -48,9 +50,10 @@ function toEdition(work: v.InferOutput<typeof workSchema>, isbn13: string): Edit
 
 export const crossref: BookSource = {
   name: NAME,
-  searchUrl(isbn13) {
-    const types = BOOK_TYPES.map((type) => `type:${type}`).join(',');
-    return `https://api.crossref.org/works?filter=isbn:${isbn13},${types}&rows=${ROWS}`;
+  searchUrl: (isbn13) => `${WORKS}?filter=isbn:${isbn13},${BOOK_TYPES}&rows=${ROWS}`,
+  titleUrl({ title, author }) {
+    const words = { 'query.bibliographic': title, ...(author && { 'query.author': author }) };
+    return `${WORKS}?${new URLSearchParams(words)}&filter=${BOOK_TYPES}&rows=${ROWS}`;
   },
   readEditions(reply, isbn13) {
     const works = v.parse(replySchema, reply).message.items.slice(0, ROWS);

@@ -1,6 +1,8 @@
 import * as v from 'valibot';
 import { BOOK_LIMITS, type BookFields } from '../book/book';
 import { bookFieldRules } from '../book/book-schema';
+import { parseIsbn } from '../book/isbn';
+import { searchableText } from '../catalog/search-text';
 import { toIso6391 } from '../settings/language';
 import { clip, fold, tidyLine, tidyParagraphs } from '../text/text';
 
@@ -46,6 +48,17 @@ function catalogueLine(text: string | null, max: number): string | null {
   return clip(/^[^[]*\]$/.test(line) ? line.slice(0, -1) : line, max) || null;
 }
 
+export function firstIsbn(codes: string[] | null): string | null {
+  return codes?.map(parseIsbn).find(Boolean) ?? null;
+}
+
+/** Crossref answers a title with whatever shares one word, or only the author. */
+export function fitsTitle({ fields }: Edition, title: string): boolean {
+  const known = searchableText(`${fields.title} ${fields.subtitle ?? ''}`);
+  const words = fold(title).split(' ');
+  return words.filter((word) => known.includes(word)).length > words.length / 2;
+}
+
 export function fitDescription(text: string | null): string | null {
   return clip(tidyParagraphs(text ?? '').trim(), BOOK_LIMITS.description) || null;
 }
@@ -79,7 +92,9 @@ function areDoubles({ fields: a }: Edition, { fields: b }: Edition): boolean {
   };
   return (
     fold(a.title) === fold(b.title) &&
-    (['subtitle', 'authors', 'publisher', 'publishedYear', 'language'] as const).every(agree)
+    (['subtitle', 'isbn13', 'authors', 'publisher', 'publishedYear', 'language'] as const).every(
+      agree,
+    )
   );
 }
 

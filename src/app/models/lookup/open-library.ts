@@ -3,11 +3,18 @@ import * as v from 'valibot';
 import type { BookFields } from '../book/book';
 import { bookFieldRules } from '../book/book-schema';
 import type { BookSource } from './book-source';
-import { type Edition, fitDescription, loose, toEditionFields, withinRule } from './edition';
+import {
+  type Edition,
+  firstIsbn,
+  fitDescription,
+  loose,
+  toEditionFields,
+  withinRule,
+} from './edition';
 
 const NAME = 'Open Library';
 const HOST = 'https://openlibrary.org';
-const LIMIT = 5;
+const LIMITS = { byIsbn: 5, byTitle: 15 };
 const FIELDS =
   'key,title,subtitle,author_name,description,editions,editions.key,editions.title,' +
   'editions.subtitle,editions.publisher,editions.publish_date,editions.language,' +
@@ -26,6 +33,7 @@ const editionSchema = v.object({
   subtitle: text,
   publisher: texts,
   publish_date: texts,
+  isbn: texts,
   language: texts,
 });
 const workSchema = v.object({
@@ -59,7 +67,7 @@ export function coverUrls(id: number | null): Edition['cover'] {
   return id ? { cardUrl: url('M'), fullUrl: url('L') } : null;
 }
 
-function toEdition(work: v.InferOutput<typeof workSchema>, isbn13: string): Edition[] {
+function toEdition(work: v.InferOutput<typeof workSchema>, isbn13: string | null): Edition[] {
   // Without an edition, the work still gives a title and authors. Its cover may be another's.
   const edition = work.editions?.docs[0] ?? v.parse(editionSchema, {});
   const { key } = edition;
@@ -68,7 +76,7 @@ function toEdition(work: v.InferOutput<typeof workSchema>, isbn13: string): Edit
     title: edition.title ?? work.title ?? '',
     subtitle: edition.subtitle,
     authors: work.author_name ?? [],
-    isbn13,
+    isbn13: isbn13 ?? firstIsbn(edition.isbn),
     publisher: edition.publisher?.[0] ?? null,
     publishedYear: year ? Number(year) : null,
     language: edition.language?.[0] ?? null,
@@ -82,12 +90,20 @@ function toEdition(work: v.InferOutput<typeof workSchema>, isbn13: string): Edit
 
 export const openLibrary: BookSource = {
   name: NAME,
-  searchUrl: (isbn13) => `${HOST}/search.json?isbn=${isbn13}&limit=${LIMIT}&fields=${FIELDS}`,
+  searchUrl: (isbn13) =>
+    `${HOST}/search.json?isbn=${isbn13}&limit=${LIMITS.byIsbn}&fields=${FIELDS}`,
+  titleUrl: ({ title, author }) =>
+    openLibraryUrl('/search.json', {
+      title,
+      ...(author && { author }),
+      limit: String(LIMITS.byTitle),
+      fields: FIELDS,
+    }),
   readEditions(reply, isbn13) {
     const works = v.parse(replySchema, reply).docs.filter((work) => work !== null);
     const withEdition = works.filter((work) => work.editions?.docs.length);
     return (withEdition.length > 0 ? withEdition : works)
-      .slice(0, LIMIT)
+      .slice(0, isbn13 ? LIMITS.byIsbn : LIMITS.byTitle)
       .flatMap((work) => toEdition(work, isbn13));
   },
 };

@@ -1,4 +1,4 @@
-import type { Book } from '../book/book';
+import { type Book, isOnlyWished } from '../book/book';
 import type { Edition } from '../lookup/edition';
 import type { Message } from '../text/problem';
 
@@ -61,8 +61,7 @@ export function describeCopies(copies: readonly Copy[]): Message | null {
   if (copies.length === 0) return null;
   const shelves = [...new Set(copies.flatMap(({ shelfLocation }) => shelfLocation ?? []))];
   if (shelves.length > 0) return { key: 'scan.onShelf', params: { shelf: shelves.join(' · ') } };
-  const isOnlyWished = copies.every(({ owned, wishlist }) => wishlist && !owned);
-  return { key: isOnlyWished ? 'scan.onWishlist' : 'scan.inLibrary' };
+  return { key: copies.every(isOnlyWished) ? 'scan.onWishlist' : 'scan.inLibrary' };
 }
 
 export function titleOf({ editions, copies, isbn13 }: ScanRow): string {

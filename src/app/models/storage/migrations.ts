@@ -7,7 +7,11 @@ export type StoredRecord = Record<string, unknown>;
 type Migration = Record<string, (record: StoredRecord) => StoredRecord>;
 
 /** Append only. Each entry is a format version, from 2 on, and also rebuilds the derived tables. */
-const MIGRATIONS: Migration[] = [{ books: (book) => ({ earlierReadings: [], ...book }) }];
+const MIGRATIONS: Migration[] = [
+  { books: (book) => ({ earlierReadings: [], ...book }) },
+  // Sorting by the day finished.
+  {},
+];
 
 /** Of the database, the backup and the safety copy alike. */
 export const FORMAT_VERSION = MIGRATIONS.length + 1;

@@ -16,7 +16,7 @@
             inputmode="numeric"
             spellcheck="false"
             enterkeyhint="search"
-            (input)="error.set(null)"
+            (input)="error.set(null); typed.set(control.value)"
           />
           <button [appFinalX]="control"></button>
           <ion-button type="submit">{{ 'lookup.lookUp' | translate }}</ion-button>
@@ -25,33 +25,9 @@
       <p class="hint">{{ 'add.isbnHint' | translate }}</p>
     </form>
 
+    <app-own-copies [isbn13]="isbn13()" />
     @if (result(); as result) {
-      @if (result.editions.length > 0) {
-        <h2>{{ 'lookup.choose' | translate }}</h2>
-        @for (edition of result.editions; track $index) {
-          <app-edition-card [edition]="edition" (picked)="pick(edition)" />
-        }
-      }
-      @if (result.pending > 0) {
-        <p class="busy" role="status">
-          <ion-spinner aria-hidden="true" />{{ 'lookup.searching' | translate }}
-        </p>
-      } @else if (result.editions.length > 0) {
-        @for (failure of result.failures; track $index) {
-          <p class="hint">{{ failure | message }}</p>
-        }
-      } @else if (result.isOffline) {
-        <p class="callout error" role="alert">{{ 'lookup.offline' | translate }}</p>
-      } @else if (result.failures.length > 0) {
-        <p class="callout error" role="alert">
-          {{ 'lookup.failed' | translate }}
-          @for (failure of result.failures; track $index) {
-            {{ failure | message }}
-          }
-        </p>
-      } @else {
-        <p class="callout" role="status">{{ 'lookup.noMatch' | translate }}</p>
-      }
+      <app-lookup-results [state]="result" (picked)="pick($event)" />
     }
 
     <div class="stack ruled">
@@ -59,10 +35,16 @@
         <ion-icon slot="start" [icon]="scanIcon" aria-hidden="true" />
         {{ 'scan.title' | translate }}<app-lock-badge />
       </ion-button>
+      <ion-button fill="outline" (click)="isFindingTitle.set(true)">{{
+        'lookup.byTitle' | translate
+      }}</ion-button>
       <p class="hint">{{ 'add.manualHint' | translate }}</p>
       <ion-button fill="outline" (click)="addManually()">{{ 'add.manual' | translate }}</ion-button>
       <p class="hint">{{ 'add.listHint' | translate }}</p>
       <ion-button fill="outline" routerLink="/import">{{ 'lists.import' | translate }}</ion-button>
     </div>
   </div>
+  @if (isFindingTitle()) {
+    <app-title-lookup (picked)="pick($event)" (closed)="isFindingTitle.set(false)" />
+  }
 </ion-content>

@@ -1,11 +1,10 @@
-import { Component, type ElementRef, inject, signal, viewChild } from '@angular/core';
+import { Component, computed, type ElementRef, inject, signal, viewChild } from '@angular/core';
 import { takeUntilDestroyed, toSignal } from '@angular/core/rxjs-interop';
 import { RouterLink } from '@angular/router';
 import { IonButton } from '@ionic/angular/ion-button';
 import { IonContent } from '@ionic/angular/ion-content';
 import { IonHeader } from '@ionic/angular/ion-header';
 import { IonIcon } from '@ionic/angular/ion-icon';
-import { IonSpinner } from '@ionic/angular/ion-spinner';
 import { NavController } from '@ionic/angular/nav-controller';
 import { TranslatePipe } from '@ngx-translate/core';
 import { of, Subject, switchMap } from 'rxjs';
@@ -18,27 +17,28 @@ import { Trail } from '../../services/platform/trail';
 import { ScannedIsbn } from '../../services/scanner/scanned-isbn';
 import { Field } from '../../shared/field';
 import { LockBadge } from '../../shared/lock-badge';
-import { MessagePipe } from '../../shared/message-pipe';
 import { TitleBar } from '../../shared/title-bar';
 import { barcodeIcon } from '../../shared/unlock-icons';
-import { EditionCard } from '../../shared/edition-card';
 import { FinalX } from '../../shared/final-x';
+import { LookupResults } from '../../shared/lookup-results';
+import { OwnCopies } from '../../shared/own-copies';
+import { TitleLookup } from '../../shared/title-lookup';
 
 @Component({
   selector: 'app-add-book-page',
   imports: [
-    EditionCard,
     Field,
     FinalX,
     IonButton,
     IonContent,
     IonHeader,
     IonIcon,
-    IonSpinner,
     LockBadge,
-    MessagePipe,
+    LookupResults,
+    OwnCopies,
     RouterLink,
     TitleBar,
+    TitleLookup,
     TranslatePipe,
   ],
   templateUrl: './add-book-page.html',
@@ -58,6 +58,9 @@ export default class AddBookPage {
   protected readonly trail = inject(Trail);
 
   protected readonly scanIcon = barcodeIcon;
+  protected readonly typed = signal('');
+  protected readonly isbn13 = computed(() => parseIsbn(this.typed()));
+  protected readonly isFindingTitle = signal(false);
   protected readonly error = signal<Message | null>(null);
   /** A new request drops the earlier one, so a late reply to that is never seen. */
   protected readonly result = toSignal(
@@ -107,6 +110,7 @@ export default class AddBookPage {
 
   private startOver(isbn13: string | null): void {
     this.isbnInput().nativeElement.value = isbn13 ?? '';
+    this.typed.set(isbn13 ?? '');
     this.error.set(null);
     this.requests.next(isbn13);
   }

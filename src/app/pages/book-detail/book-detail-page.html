@@ -26,8 +26,8 @@
         <div class="board"></div>
         <p class="shelf">
           <span class="caption">{{ 'book.shelfLocation' | translate }}</span>
-          @if (book.shelfLocation) {
-            <strong>{{ book.shelfLocation }}</strong>
+          @if (book.shelfLocation; as shelf) {
+            <button type="button" (click)="openLibrary({ shelf })">{{ shelf }}</button>
           } @else {
             <span class="hint">{{ 'detail.noShelf' | translate }}</span>
           }
@@ -79,7 +79,11 @@
             <h2>{{ 'collections.title' | translate }}</h2>
             <div class="chips">
               @for (collection of collections(); track collection.id) {
-                <button type="button" class="chip" (click)="openCollection(collection.id)">
+                <button
+                  type="button"
+                  class="chip"
+                  (click)="openLibrary({ collectionId: collection.id })"
+                >
                   {{ collection.name }}
                 </button>
               }

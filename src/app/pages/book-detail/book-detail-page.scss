@@ -39,6 +39,7 @@ app-book-cover {
 }
 
 .shelf {
+  position: relative;
   z-index: 1;
   display: grid;
   min-width: min(11rem, 100%);
@@ -51,8 +52,22 @@ app-book-cover {
   text-align: center;
   overflow-wrap: anywhere;
 
-  strong {
+  &:has(:active) {
+    background: var(--wash);
+  }
+
+  button {
+    padding: 0;
+    background: none;
+    color: inherit;
     font: 600 1.1875rem / 1.25 var(--serif);
+
+    // The whole label leads to the shelf.
+    &::after {
+      content: '';
+      position: absolute;
+      inset: -4px;
+    }
   }
 }
 

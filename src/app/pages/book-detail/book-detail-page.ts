@@ -8,6 +8,7 @@ import { TranslatePipe } from '@ngx-translate/core';
 import type { Book, BookFields, ReadingStatus } from '../../models/book/book';
 import { withStatus } from '../../models/book/reading-dates';
 import { authorLine } from '../../models/catalog/catalog-entry';
+import type { Filter } from '../../models/catalog/filter';
 import { clip } from '../../models/text/text';
 import { Books } from '../../services/book/books';
 import { CatalogQuery } from '../../services/catalog/catalog-query';
@@ -93,8 +94,8 @@ export default class BookDetailPage {
   protected readonly set = (fields: Partial<BookFields>): Promise<boolean> =>
     this.save(() => fields);
 
-  protected openCollection(collectionId: string): void {
-    this.catalogQuery.showOnly({ collectionId });
+  protected openLibrary(filter: Filter): void {
+    this.catalogQuery.showOnly(filter);
     void this.trail.onward('/library');
   }
 
@@ -105,7 +106,7 @@ export default class BookDetailPage {
       yes: 'actions.delete',
       isDestructive: true,
     });
-    if (isSure) await this.dialogs.attempt(this.books.delete(this.id), 'errors.notDeleted');
+    if (isSure) await this.dialogs.attempt(this.books.deleteAll([this.id]), 'errors.notDeleted');
   }
 
   private async save(edit: Edit): Promise<boolean> {

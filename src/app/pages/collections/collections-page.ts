@@ -13,14 +13,14 @@ import { CatalogQuery } from '../../services/catalog/catalog-query';
 import { Collections } from '../../services/book/collections';
 import { Catalog } from '../../services/catalog/catalog';
 import { Trail } from '../../services/platform/trail';
+import { ActionMenu, type MenuItem } from '../../shared/action-menu';
 import { BookCover } from '../../shared/book-cover';
 import { Dialogs } from '../../shared/dialogs';
 import { EmptyState } from '../../shared/empty-state';
 import { IconButton } from '../../shared/icon-button';
 import { MessagePipe } from '../../shared/message-pipe';
+import { NameForm } from '../../shared/name-form';
 import { TitleBar } from '../../shared/title-bar';
-import { CollectionMenu, type MenuItem } from './collection-menu';
-import { NameForm } from './name-form';
 
 @Component({
   selector: 'app-collections-page',
@@ -45,7 +45,7 @@ export default class CollectionsPage {
   private readonly catalogQuery = inject(CatalogQuery);
   private readonly dialogs = inject(Dialogs);
   private readonly injector = inject(Injector);
-  private readonly menu = inject(CollectionMenu);
+  private readonly menu = inject(ActionMenu);
   private readonly trail = inject(Trail);
   private readonly entries = inject(Catalog).entries;
 

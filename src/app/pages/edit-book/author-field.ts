@@ -6,12 +6,13 @@ import { guessedSurname } from '../../models/catalog/surname';
 import { controlState } from '../../shared/control-state';
 import { Field } from '../../shared/field';
 import { IconButton } from '../../shared/icon-button';
+import { Suggest } from '../../shared/suggest';
 import { BookEditor } from './book-editor';
 import { allAuthors } from './book-form';
 
 @Component({
   selector: 'app-author-field',
-  imports: [Field, IconButton, ReactiveFormsModule, TranslatePipe],
+  imports: [Field, IconButton, ReactiveFormsModule, Suggest, TranslatePipe],
   template: `
     <app-field [label]="'book.authors' | translate" [error]="draftState().error">
       <div class="chips">
@@ -40,6 +41,7 @@ import { allAuthors } from './book-form';
           type="text"
           autocomplete="off"
           autocapitalize="words"
+          appSuggest="authors"
           [formControl]="fields.authorDraft"
           (keydown.enter)="$event.preventDefault(); add()"
         />

@@ -1,14 +1,29 @@
-import { inject, Injectable } from '@angular/core';
+import { computed, inject, Injectable } from '@angular/core';
 import { toSignal } from '@angular/core/rxjs-interop';
 import { map } from 'rxjs';
-import { BLANK_BOOK, type BookRecord } from '../../models/book/book';
-import { type BookChange, changedFields, conflicts, without } from '../../models/book/book-change';
+import { BLANK_BOOK, type BookFields, type BookRecord } from '../../models/book/book';
+import {
+  type BookChange,
+  boughtWith,
+  changedFields,
+  conflicts,
+  without,
+} from '../../models/book/book-change';
+import { parseIsbn } from '../../models/book/isbn';
 import { Problem } from '../../models/text/problem';
 import { Books } from '../../services/book/books';
 import { LateArrivals } from '../../services/lookup/late-arrivals';
 import type { Draft } from '../../services/lookup/prefill';
 import { Dialogs } from '../../shared/dialogs';
-import { createBookForm, fingerprint, type FormValue, toFields, toFormValue } from './book-form';
+import {
+  blanksFilled,
+  createBookForm,
+  fingerprint,
+  type FormValue,
+  toFields,
+  toFormValue,
+} from './book-form';
+import { CopyQuestion, type SaveTarget } from './copy-question';
 import { CoverDraft } from './cover-draft';
 import { ReadingDraft } from './reading-draft';
 
@@ -18,6 +33,7 @@ const CONFLICT = new Problem('edit.conflictMessage');
 @Injectable()
 export class BookEditor {
   private readonly books = inject(Books);
+  private readonly copies = inject(CopyQuestion);
   private readonly dialogs = inject(Dialogs);
   private readonly late = inject(LateArrivals);
   private stored: BookRecord | null = null;
@@ -33,6 +49,11 @@ export class BookEditor {
   readonly value = toSignal(this.form.valueChanges.pipe(map(() => this.form.getRawValue())), {
     initialValue: this.untouched,
   });
+  /** The typed ISBN, if it is valid and not the one that the book was stored with. */
+  readonly newIsbn = computed(() => {
+    const isbn13 = parseIsbn(this.value().isbn13 ?? '');
+    return isbn13 === this.stored?.book.isbn13 ? null : isbn13;
+  });
 
   edit(record: BookRecord): void {
     this.stored = record;
@@ -45,6 +66,19 @@ export class BookEditor {
     this.begin(toFormValue({ ...BLANK_BOOK, ...fields }, collectionIds));
     if (details) void this.receiveDetails(details);
     if (cover) void this.receiveCover(cover);
+  }
+
+  /** Takes from an edition what the form lacks, and changes nothing that it has. */
+  fillBlanks({ fields, details, cover }: Draft): void {
+    const fill = (offered: Partial<BookFields> | null): void =>
+      this.form.patchValue(blanksFilled(this.value(), offered ?? {}));
+    fill(fields);
+    void details?.then(async (late) => {
+      const id = await this.written;
+      if (id && late) await this.late.addDetails(id, late);
+      else fill(late);
+    });
+    if (cover) void this.receiveCover(cover, true);
   }
 
   hasUnsavedChanges(): boolean {
@@ -60,18 +94,11 @@ export class BookEditor {
     const photos = await Promise.allSettled(this.covers.preparing());
     if (this.isStopped || photos.some(({ status }) => status === 'rejected')) return null;
     if (!(await this.reading.maySave())) return null;
-    const { isbn13 } = toFields(this.value());
-    const isSecondCopy =
-      isbn13 && isbn13 !== this.stored?.book.isbn13 && (await this.books.hasIsbn(isbn13));
-    const question = {
-      title: 'edit.duplicateTitle',
-      message: 'edit.duplicateMessage',
-      yes: 'edit.addCopy',
-    };
-    if (isSecondCopy && !(await this.dialogs.confirm(question))) return null;
+    const target = await this.copies.settle(this.newIsbn(), !this.stored);
+    if (target === null) return null;
     if (this.isStopped) return null;
 
-    const write = this.write().then((id) => {
+    const write = this.write(target).then((id) => {
       this.isSaved = id !== null;
       return id;
     });
@@ -90,7 +117,7 @@ export class BookEditor {
     this.untouched = this.form.getRawValue();
   }
 
-  private async write(): Promise<string | null> {
+  private async write(target: SaveTarget): Promise<string | null> {
     const { collectionIds } = this.value();
     const fields = { ...toFields(this.value()), mainCoverId: this.covers.mainId() };
     const storedIds = this.stored?.collectionIds ?? [];
@@ -99,6 +126,10 @@ export class BookEditor {
       joinCollectionIds: without(collectionIds, storedIds),
       leaveCollectionIds: without(storedIds, collectionIds),
     };
+    if (target !== 'itself') {
+      await this.books.update(target.id, { ...change, fields: (wish) => boughtWith(wish, fields) });
+      return target.id;
+    }
     if (!this.stored) return this.books.create({ ...change, fields });
 
     const before = this.stored.book;
@@ -141,12 +172,16 @@ export class BookEditor {
     }
   }
 
-  private async receiveCover(arriving: NonNullable<Draft['cover']>): Promise<void> {
+  private async receiveCover(
+    arriving: NonNullable<Draft['cover']>,
+    isOwnWork = false,
+  ): Promise<void> {
     this.covers.isFetching.set(true);
     const cover = await arriving;
     const id = await this.written;
     this.covers.isFetching.set(false);
     if (id) await this.late.addCover(id, cover);
+    else if (cover && isOwnWork) await this.covers.prepare(Promise.resolve(cover));
     else if (cover) this.covers.add(cover);
     else this.covers.error.set({ key: 'covers.fetchFailed' });
   }

@@ -55,6 +55,14 @@ export function fingerprint(value: FormValue): string {
   return JSON.stringify(settled, (_, field: unknown) => field ?? '');
 }
 
+export function blanksFilled(value: FormValue, offered: Partial<BookFields>): Partial<FormValue> {
+  const typed = { ...value, authors: allAuthors(value) };
+  const asTyped = toFormValue({ ...BLANK_BOOK, ...offered }, []);
+  const keys = Object.keys(offered) as (keyof BookFields)[];
+  const blank = keys.filter((key) => !String(typed[key] ?? '').trim());
+  return Object.fromEntries(blank.map((key) => [key, asTyped[key]]));
+}
+
 function unchecked(value: FormValue): BookFields {
   return {
     ...value,

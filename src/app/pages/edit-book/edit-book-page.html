@@ -4,7 +4,9 @@
     [heading]="(id ? 'edit.title' : 'edit.newTitle') | translate"
     (leave)="cancel()"
   >
-    <ion-button class="bar-action" (click)="save()">{{ 'actions.save' | translate }}</ion-button>
+    <ion-button class="bar-action" (click)="save('show')">{{
+      'actions.save' | translate
+    }}</ion-button>
   </app-title-bar>
   @if (isSaving() && editor.covers.preparing().length > 0) {
     <p class="callout busy" role="status">
@@ -31,7 +33,7 @@
       <app-text-field label="book.title" [field]="fields.title" />
       <app-text-field label="book.subtitle" [field]="fields.subtitle" />
       <app-author-field />
-      <app-text-field label="book.shelfLocation" [field]="fields.shelfLocation" />
+      <app-text-field label="book.shelfLocation" suggest="shelves" [field]="fields.shelfLocation" />
 
       <section class="stack ruled">
         <h2>{{ 'edit.myCopy' | translate }}</h2>
@@ -50,8 +52,12 @@
 
       <section class="stack ruled">
         <h2>{{ 'book.edition' | translate }}</h2>
+        <ion-button fill="outline" (click)="findByTitle()">{{
+          'lookup.byTitle' | translate
+        }}</ion-button>
         <app-text-field label="book.isbn" kind="isbn" [field]="fields.isbn13" />
-        <app-text-field label="book.publisher" [field]="fields.publisher" />
+        <app-own-copies [isbn13]="editor.newIsbn()" [offersBuying]="false" />
+        <app-text-field label="book.publisher" suggest="publishers" [field]="fields.publisher" />
         <div class="pair">
           <app-text-field label="book.year" kind="number" [field]="fields.publishedYear" />
           <app-text-field label="book.pages" kind="number" [field]="fields.pageCount" />
@@ -61,4 +67,20 @@
       </section>
     </div>
   </form>
+  @if (titleQuery(); as query) {
+    <app-title-lookup
+      [start]="query"
+      [exceptId]="id"
+      (picked)="fillFrom($event)"
+      (closed)="titleQuery.set(null)"
+    />
+  }
 </ion-content>
+
+@if (!id) {
+  <footer>
+    <ion-button fill="outline" (click)="save('next')">{{
+      'edit.saveAndNext' | translate
+    }}</ion-button>
+  </footer>
+}

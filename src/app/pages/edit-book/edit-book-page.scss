@@ -18,6 +18,19 @@ section {
   gap: 16px 12px;
 }
 
+footer {
+  display: grid;
+  grid-template-columns: minmax(0, 24rem);
+  justify-content: center;
+  padding: 6px var(--gutter-right) calc(var(--ion-safe-area-bottom, 0px) + 6px) var(--gutter-left);
+  border-top: 1px solid var(--rule);
+  background: var(--paper);
+
+  ion-button {
+    font-size: min(1rem, 19px);
+  }
+}
+
 @container (min-width: 46rem) {
   form {
     grid-template-columns: repeat(2, minmax(0, 1fr));

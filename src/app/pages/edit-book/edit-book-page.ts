@@ -14,10 +14,11 @@ import { IonContent } from '@ionic/angular/ion-content';
 import { IonHeader } from '@ionic/angular/ion-header';
 import { IonRouterOutlet } from '@ionic/angular/ion-router-outlet';
 import { IonSpinner } from '@ionic/angular/ion-spinner';
-import { NavController } from '@ionic/angular/nav-controller';
 import { TranslatePipe } from '@ngx-translate/core';
 import type { HasUnsavedChanges } from '../../guards/unsaved-changes';
 import type { BookRecord } from '../../models/book/book';
+import type { TitleQuery } from '../../models/lookup/book-source';
+import type { Edition } from '../../models/lookup/edition';
 import { describeFailure, type Message } from '../../models/text/problem';
 import { Prefill } from '../../services/lookup/prefill';
 import { Trail } from '../../services/platform/trail';
@@ -28,9 +29,12 @@ import { TitleBar } from '../../shared/title-bar';
 import { AuthorField } from './author-field';
 import { BookEditor } from './book-editor';
 import { CollectionPicker } from '../../shared/collection-picker';
+import { OwnCopies } from '../../shared/own-copies';
 import { CoverEditor } from './cover-editor';
 import { TextField } from '../../shared/text-field';
-import type { FormValue } from './book-form';
+import { TitleLookup } from '../../shared/title-lookup';
+import { AfterSave } from './after-save';
+import { allAuthors, type FormValue } from './book-form';
 import { FormParking } from './form-parking';
 import { LanguageField } from './language-field';
 import { ReadingSection } from './reading-section';
@@ -47,15 +51,17 @@ import { ReadingSection } from './reading-section';
     IonSpinner,
     LanguageField,
     MessagePipe,
+    OwnCopies,
     OwnershipToggles,
     RatingInput,
     ReactiveFormsModule,
     ReadingSection,
     TextField,
     TitleBar,
+    TitleLookup,
     TranslatePipe,
   ],
-  providers: [BookEditor, FormParking],
+  providers: [AfterSave, BookEditor, FormParking],
   templateUrl: './edit-book-page.html',
   styleUrl: './edit-book-page.scss',
   host: { '(window:beforeunload)': 'askBeforeClosing($event)' },
@@ -63,7 +69,7 @@ import { ReadingSection } from './reading-section';
 export class EditBookPage implements HasUnsavedChanges {
   private readonly page = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
   private readonly injector = inject(Injector);
-  private readonly navigation = inject(NavController);
+  private readonly afterSave = inject(AfterSave);
   private readonly trail = inject(Trail);
   private readonly outlet = inject(IonRouterOutlet);
   private readonly prefill = inject(Prefill);
@@ -76,6 +82,7 @@ export class EditBookPage implements HasUnsavedChanges {
   protected readonly id = this.record?.book.id;
   protected readonly fields = this.editor.form.controls;
   protected readonly failure = signal<Message | null>(null);
+  protected readonly titleQuery = signal<TitleQuery | null>(null);
   protected readonly isSaving = signal(false);
   protected readonly patch = (fields: Partial<FormValue>): boolean => {
     this.editor.form.patchValue(fields);
@@ -92,6 +99,8 @@ export class EditBookPage implements HasUnsavedChanges {
     this.parking.release();
     // The swipe would slide the form away before the guard could ask.
     this.outlet.swipeGesture = false;
+    if (this.afterSave.isContinued)
+      this.page.querySelector<HTMLElement>('app-text-field input')?.focus();
   }
 
   ionViewWillLeave(): void {
@@ -114,14 +123,27 @@ export class EditBookPage implements HasUnsavedChanges {
     void this.trail.back(this.id && `/books/${this.id}`);
   }
 
-  protected async save(): Promise<void> {
+  protected findByTitle(): void {
+    const value = this.editor.value();
+    this.titleQuery.set({ title: value.title, author: allAuthors(value)[0] ?? '' });
+  }
+
+  protected fillFrom(edition: Edition): void {
+    const hasCover = this.editor.covers.covers().length > 0;
+    this.editor.fillBlanks(this.prefill.draftOf(hasCover ? { ...edition, cover: null } : edition));
+  }
+
+  protected async save(then: 'show' | 'next'): Promise<void> {
     if (this.isSaving()) return;
     this.isSaving.set(true);
     this.failure.set(null);
     try {
       const id = (await this.validate()) && (await this.editor.save());
       // From here on the form stays locked, so that a second tap cannot save it again.
-      if (id) return await this.showBook(id);
+      if (id)
+        return await (then === 'next'
+          ? this.afterSave.addNext()
+          : this.afterSave.showBook(id, !this.id));
     } catch (error) {
       this.failure.set(describeFailure(error));
     }
@@ -140,13 +162,5 @@ export class EditBookPage implements HasUnsavedChanges {
       injector: this.injector,
     });
     return false;
-  }
-
-  private async showBook(id: string): Promise<void> {
-    const [url, options] = [`/books/${id}`, { replaceUrl: true }];
-    if (this.id) return void (await this.navigation.navigateBack(url, options));
-    this.prefill.saved$.next();
-    this.trail.forget('/add');
-    await this.navigation.navigateForward(url, options);
   }
 }

@@ -19,7 +19,7 @@
           <ion-button
             routerLink="/library"
             routerDirection="root"
-            (click)="catalogQuery.showOnly('all')"
+            (click)="catalogQuery.showOnly({})"
           >
             {{ 'lists.toLibrary' | translate }}
           </ion-button>

@@ -8,7 +8,12 @@ interface BookcaseLayout {
 }
 
 /** Virtual scrolling needs the height of a row before it is drawn. `em` is the reader's text size. */
-export function bookcaseLayout(viewMode: ViewMode, width: number, em: number): BookcaseLayout {
+export function bookcaseLayout(
+  viewMode: ViewMode,
+  width: number,
+  em: number,
+  isHeaded: boolean,
+): BookcaseLayout {
   if (viewMode === 'list') {
     const columns = Math.max(1, Math.floor(width / (24 * em)));
     return { columns, gap: 24, coverHeight: 72, rowHeight: Math.ceil(Math.max(72, 4.3 * em) + 17) };
@@ -16,5 +21,10 @@ export function bookcaseLayout(viewMode: ViewMode, width: number, em: number): B
   const [narrowestTile, gap] = width < 560 ? [6.2 * em, 14] : [8.5 * em, 24];
   const columns = Math.max(2, Math.floor((width + gap) / (narrowestTile + gap)));
   const coverHeight = Math.round(((width - gap * (columns - 1)) / columns) * 1.5);
-  return { columns, gap, coverHeight, rowHeight: Math.ceil(coverHeight + 2.3 * em + 36) };
+  return {
+    columns,
+    gap,
+    coverHeight,
+    rowHeight: Math.ceil(coverHeight + (isHeaded ? 4.3 : 2.3) * em + 36),
+  };
 }

@@ -3,6 +3,7 @@
   <cdk-virtual-scroll-viewport
     class="ion-content-scroll-host"
     [class]="viewMode()"
+    [class.headed]="sections()"
     [itemSize]="layout.rowHeight"
     [minBufferPx]="200"
     [maxBufferPx]="200"
@@ -10,18 +11,38 @@
     [style.--column-gap.px]="layout.gap"
     [style.--cover-height.px]="layout.coverHeight"
     [style.--row-height.px]="layout.rowHeight"
-    (scrolledIndexChange)="noteTopRow($event, layout.columns)"
+    (scrolledIndexChange)="noteTopRow($event)"
   >
-    <div *cdkVirtualFor="let _ of rows(); let row = index; trackBy: rowNumber" class="row">
-      @if (viewMode() === 'grid') {
-        @for (entry of entriesIn(row, layout.columns); track $index) {
-          <app-book-tile [entry]="entry" />
-        }
-      } @else {
-        @for (entry of entriesIn(row, layout.columns); track $index) {
-          <app-book-row [entry]="entry" />
-        }
+    <div *cdkVirtualFor="let _ of slots(); let index = index; trackBy: rowNumber" class="row">
+      @let row = rows().at(index);
+      @if (row.heading; as section) {
+        <h2>
+          {{ section.year ?? ('library.notFinished' | translate) }}
+          <span class="hint">{{ 'library.count' | translate: section }}</span>
+        </h2>
+      }
+      @for (entry of entries().slice(row.start, row.end); track $index) {
+        <div class="cell" (appLongPress)="selection.add([entry.id])">
+          @if (viewMode() === 'grid') {
+            <app-book-tile [entry]="entry" [inert]="selection.isActive()" />
+          } @else {
+            <app-book-row [entry]="entry" [inert]="selection.isActive()" />
+          }
+          @if (selection.ids(); as ids) {
+            <input
+              type="checkbox"
+              [attr.aria-label]="entry.title"
+              [checked]="ids.has(entry.id)"
+              (change)="
+                ids.has(entry.id) ? selection.remove([entry.id]) : selection.add([entry.id])
+              "
+            />
+          }
+        </div>
       }
     </div>
   </cdk-virtual-scroll-viewport>
+  @if (longList(); as list) {
+    <app-fast-scroll [list]="list" [label]="topLabel()" />
+  }
 }

@@ -17,11 +17,20 @@ import {
   untracked,
   viewChild,
 } from '@angular/core';
-import type { ViewMode } from '../../models/settings/settings';
+import { TranslatePipe } from '@ngx-translate/core';
+import type { SortKey, ViewMode } from '../../models/settings/settings';
 import type { CatalogEntry } from '../../models/catalog/catalog-entry';
+import { indexLabel, yearSections } from '../../models/catalog/sections';
+import { Selection } from '../../services/catalog/selection';
+import { Language } from '../../services/settings/language';
 import { BookRow } from './book-row';
 import { BookTile } from './book-tile';
 import { bookcaseLayout } from './bookcase-layout';
+import { BookcaseRows } from './bookcase-rows';
+import { FastScroll } from './fast-scroll';
+import { LongPress } from './long-press';
+
+const LONG_LIST_ROWS = 40;
 
 /** The grid and the list. Only the rows near the screen exist in the page. */
 @Component({
@@ -32,6 +41,9 @@ import { bookcaseLayout } from './bookcase-layout';
     CdkFixedSizeVirtualScroll,
     CdkVirtualForOf,
     CdkVirtualScrollViewport,
+    FastScroll,
+    LongPress,
+    TranslatePipe,
   ],
   templateUrl: './bookcase.html',
   styleUrl: './bookcase.scss',
@@ -40,55 +52,69 @@ export class Bookcase {
   readonly entries = input.required<readonly CatalogEntry[]>();
   readonly viewMode = input.required<ViewMode>();
   /** When this changes, the bookcase scrolls to the top. */
-  readonly selection = input.required<unknown>();
+  readonly request = input.required<unknown>();
+  readonly sortKey = input.required<SortKey>();
 
+  private readonly language = inject(Language).current;
+  protected readonly selection = inject(Selection);
   private readonly viewport = viewChild(CdkVirtualScrollViewport);
   private readonly ruler = viewChild.required<ElementRef<HTMLElement>>('ruler');
   private readonly width = signal(0);
   private readonly em = signal(0);
-  private topBook = 0;
+  private readonly topBook = signal(0);
   private isRewindDue = false;
   private isCovered = false;
 
   protected readonly layout = computed(() =>
-    this.width() > 0 ? bookcaseLayout(this.viewMode(), this.width(), this.em()) : null,
+    this.width() > 0
+      ? bookcaseLayout(this.viewMode(), this.width(), this.em(), this.sortKey() === 'finished')
+      : null,
   );
-  /** One empty row more, so that the last books can scroll clear of the add button. */
+  protected readonly sections = computed(() =>
+    this.sortKey() === 'finished' ? yearSections(this.entries()) : null,
+  );
   protected readonly rows = computed(
     () =>
-      new Array<undefined>(Math.ceil(this.entries().length / (this.layout()?.columns ?? 1)) + 1),
+      new BookcaseRows(
+        this.entries().length,
+        this.sections(),
+        this.layout()?.columns ?? 1,
+        this.viewMode() === 'list',
+      ),
   );
+  protected readonly slots = computed(() => new Array<undefined>(this.rows().count));
+  protected readonly longList = computed(() =>
+    this.rows().count > LONG_LIST_ROWS ? this.viewport()?.elementRef.nativeElement : undefined,
+  );
+  protected readonly topLabel = computed(() => {
+    const entry = this.entries()[this.topBook()];
+    return entry ? indexLabel(entry, this.sortKey(), this.language()) : '';
+  });
 
   constructor() {
     const observer = new ResizeObserver(() => this.measure());
     inject(DestroyRef).onDestroy(() => observer.disconnect());
     afterNextRender(() => observer.observe(this.ruler().nativeElement));
     afterRenderEffect(() => {
-      this.selection();
-      this.topBook = 0;
+      this.request();
+      this.topBook.set(0);
       this.isRewindDue = true;
       untracked(() => this.rewind());
     });
     // Keeps the reader's place when the view changes or the device turns.
     effect(() => {
-      const [layout, book] = [this.layout(), this.topBook];
+      const [layout, book] = [this.layout(), untracked(this.topBook)];
       if (!layout || book === 0) return;
-      requestAnimationFrame(() =>
-        this.viewport()?.scrollToIndex(Math.floor(book / layout.columns)),
-      );
+      requestAnimationFrame(() => this.viewport()?.scrollToIndex(this.rows().rowOf(book)));
     });
-  }
-
-  protected entriesIn(row: number, columns: number): readonly CatalogEntry[] {
-    return this.entries().slice(row * columns, (row + 1) * columns);
   }
 
   protected rowNumber(index: number): number {
     return index;
   }
 
-  protected noteTopRow(row: number, columns: number): void {
-    this.topBook = row * columns;
+  protected noteTopRow(row: number): void {
+    this.topBook.set(this.rows().at(row).start);
   }
 
   private measure(): void {

@@ -1,6 +1,6 @@
 import { Component, computed, effect, ElementRef, inject } from '@angular/core';
 import { translate, TranslatePipe } from '@ngx-translate/core';
-import { FIXED_FILTERS } from '../../models/catalog/filter';
+import { type Filter, FIXED_FILTERS } from '../../models/catalog/filter';
 import { CatalogQuery } from '../../services/catalog/catalog-query';
 import { LibrarySummary } from '../../services/storage/library-summary';
 
@@ -8,22 +8,41 @@ import { LibrarySummary } from '../../services/storage/library-summary';
   selector: 'app-filter-chips',
   imports: [TranslatePipe],
   template: `
-    @for (filter of fixed; track filter) {
+    @let filter = query.filter();
+    @if (filter.shelf !== undefined) {
+      <button
+        type="button"
+        class="chip place"
+        aria-pressed="true"
+        (click)="toggle('shelf', filter.shelf)"
+      >
+        {{ filter.shelf || ('shelves.none' | translate) }}
+      </button>
+    }
+    <button
+      type="button"
+      class="chip"
+      [attr.aria-pressed]="!query.isFiltered()"
+      (click)="query.filterBy({})"
+    >
+      {{ 'filter.all' | translate }}
+    </button>
+    @for (option of fixed; track option) {
       <button
         type="button"
         class="chip"
-        [attr.aria-pressed]="filter === chosen()"
-        (click)="catalogQuery.filterBy(filter)"
+        [attr.aria-pressed]="filter[option.part] === option.value"
+        (click)="toggle(option.part, option.value)"
       >
-        {{ 'filter.' + filter | translate }}
+        {{ 'filter.' + option.value | translate }}
       </button>
     }
     @for (collection of collections(); track collection.id) {
       <button
         type="button"
-        class="chip collection"
-        [attr.aria-pressed]="collection.id === chosen()"
-        (click)="catalogQuery.filterBy({ collectionId: collection.id })"
+        class="chip place collection"
+        [attr.aria-pressed]="collection.id === filter.collectionId"
+        (click)="toggle('collectionId', collection.id)"
       >
         {{ collection.name }}
       </button>
@@ -46,7 +65,12 @@ import { LibrarySummary } from '../../services/storage/library-summary';
       flex: none;
       max-width: min(18rem, 80vw);
     }
-    .collection {
+    // An open collection or shelf stands first, with the filters that narrow it right behind.
+    .place[aria-pressed='true'] {
+      order: -1;
+      max-width: min(18rem, 60vw);
+    }
+    .place {
       display: block;
       overflow: hidden;
       text-overflow: ellipsis;
@@ -57,28 +81,29 @@ import { LibrarySummary } from '../../services/storage/library-summary';
   host: { role: 'group', '[attr.aria-label]': 'label()' },
 })
 export class FilterChips {
-  protected readonly catalogQuery = inject(CatalogQuery);
+  protected readonly query = inject(CatalogQuery);
   protected readonly collections = inject(LibrarySummary).collections;
   protected readonly fixed = FIXED_FILTERS;
   protected readonly label = translate('library.filter');
-  protected readonly chosen = computed(() => {
-    const filter = this.catalogQuery.filter();
-    return typeof filter === 'object' ? filter.collectionId : filter;
-  });
-
   private readonly row = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
+  private readonly place = computed(
+    () => `${this.query.filter().collectionId}/${this.query.filter().shelf}`,
+  );
 
   constructor() {
     effect(() => {
-      this.chosen();
-      requestAnimationFrame(() => this.revealChosen());
+      this.place();
+      requestAnimationFrame(() => this.revealPlace());
     });
   }
 
-  /** A collection that was opened from another screen may have its chip far to the right. */
-  revealChosen(): void {
-    const chip = this.row.querySelector<HTMLElement>('[aria-pressed=true]');
-    const left = chip ? chip.offsetLeft - (this.row.clientWidth - chip.offsetWidth) / 2 : 0;
-    this.row.scrollTo({ left });
+  revealPlace(): void {
+    if (this.row.querySelector('.place[aria-pressed=true]')) this.row.scrollTo({ left: 0 });
+  }
+
+  /** A second tap on a chip takes its part of the filter away. */
+  protected toggle<Part extends keyof Filter>(part: Part, value: Filter[Part]): void {
+    const filter = this.query.filter();
+    this.query.filterBy({ ...filter, [part]: filter[part] === value ? undefined : value });
   }
 }

@@ -7,6 +7,12 @@
         }
       </span>
       <button
+        [appIcon]="icons.select"
+        [label]="'bulk.select' | translate"
+        [attr.aria-pressed]="selection.isActive()"
+        (click)="selection.isActive() ? selection.end() : selection.add()"
+      ></button>
+      <button
         [appIcon]="icons[otherView()]"
         [label]="'library.show.' + otherView() | translate"
         (click)="prefer({ viewMode: otherView() })"
@@ -58,6 +64,7 @@
       </div>
       <app-filter-chips />
     </div>
+    <app-shelf-offers />
   }
   <ng-container #exporting />
   <app-export-reminder />
@@ -69,7 +76,8 @@
       <app-bookcase
         [entries]="catalogQuery.results()"
         [viewMode]="preferences.viewMode()"
-        [selection]="selection()"
+        [sortKey]="preferences.sort().sortKey"
+        [request]="request()"
       />
     }
     @case ('empty') {
@@ -91,7 +99,12 @@
         [heading]="(catalogQuery.query() ? 'library.noMatch' : 'library.noneHere') | translate"
         [hint]="(catalogQuery.query() ? 'library.noMatchHint' : noneHereHint()) | translate"
       >
-        <ion-button fill="outline" (click)="catalogQuery.showOnly('all')">{{
+        @if (catalogQuery.unfilteredCount(); as count) {
+          <ion-button (click)="catalogQuery.filterBy({})">{{
+            'library.outside' | translate: { count }
+          }}</ion-button>
+        }
+        <ion-button fill="outline" (click)="catalogQuery.showOnly({})">{{
           'library.showAll' | translate
         }}</ion-button>
       </app-empty-state>
@@ -100,7 +113,15 @@
       <p class="loading" role="status">{{ 'library.loading' | translate }}</p>
     }
   }
-  <a class="add" slot="fixed" routerLink="/add" [attr.aria-label]="'add.title' | translate">
+  <a
+    class="add"
+    slot="fixed"
+    [class.away]="selection.isActive()"
+    routerLink="/add"
+    [attr.aria-label]="'add.title' | translate"
+  >
     <ion-icon [icon]="icons.add" aria-hidden="true" />
   </a>
 </ion-content>
+
+<ng-container *ngComponentOutlet="selectionBar()" />

@@ -2,6 +2,15 @@
   color: var(--ink-soft);
   font-size: min(0.875rem, 17px);
   white-space: nowrap;
+
+  // The word goes under the number, so that the title keeps its line.
+  @media (max-width: 25em) {
+    width: min-content;
+    font-size: min(0.75rem, 14px);
+    line-height: 1.15;
+    text-align: end;
+    white-space: normal;
+  }
 }
 
 .tools {
@@ -102,6 +111,10 @@ app-empty-state {
     0 4px 12px 2px var(--shadow);
   color: var(--on-accent);
   font-size: 28px;
+
+  &.away {
+    display: none;
+  }
 
   &:active {
     scale: 0.94;

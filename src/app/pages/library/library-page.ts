@@ -1,3 +1,4 @@
+import { NgComponentOutlet } from '@angular/common';
 import { Component, computed, inject, viewChild, ViewContainerRef } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { IonButton } from '@ionic/angular/ion-button';
@@ -7,6 +8,7 @@ import { IonIcon } from '@ionic/angular/ion-icon';
 import { TranslatePipe } from '@ngx-translate/core';
 import {
   add,
+  checkmarkCircleOutline,
   closeOutline,
   gridOutline,
   listOutline,
@@ -14,19 +16,23 @@ import {
   shareOutline,
   swapVerticalOutline,
 } from 'ionicons/icons';
+import { filterTest } from '../../models/catalog/filter';
 import { describeFailure } from '../../models/text/problem';
 import type { Settings } from '../../models/settings/settings';
 import { CatalogQuery } from '../../services/catalog/catalog-query';
+import { Selection } from '../../services/catalog/selection';
 import { LibrarySummary } from '../../services/storage/library-summary';
 import { Notices } from '../../services/text/notices';
 import { Preferences } from '../../services/settings/preferences';
 import { EmptyState } from '../../shared/empty-state';
 import { IconButton } from '../../shared/icon-button';
+import { lazyComponent } from '../../shared/lazy-component';
 import { SortSelect } from '../../shared/sort-select';
 import { TitleBar } from '../../shared/title-bar';
 import { Bookcase } from './bookcase';
 import { ExportReminder } from './export-reminder';
 import { FilterChips } from './filter-chips';
+import { ShelfOffers } from './shelf-offers';
 import type { ViewExport } from './view-export';
 
 @Component({
@@ -41,7 +47,9 @@ import type { ViewExport } from './view-export';
     IonContent,
     IonHeader,
     IonIcon,
+    NgComponentOutlet,
     RouterLink,
+    ShelfOffers,
     SortSelect,
     TitleBar,
     TranslatePipe,
@@ -56,6 +64,10 @@ export default class LibraryPage {
   private readonly exporting = viewChild.required('exporting', { read: ViewContainerRef });
   private viewExport?: ViewExport;
   protected readonly catalogQuery = inject(CatalogQuery);
+  protected readonly selection = inject(Selection);
+  protected readonly selectionBar = lazyComponent(this.selection.isActive, () =>
+    import('./selection-bar').then(({ SelectionBar }) => SelectionBar),
+  );
   protected readonly preferences = inject(Preferences);
 
   protected readonly icons = {
@@ -65,6 +77,7 @@ export default class LibraryPage {
     grid: gridOutline,
     list: listOutline,
     search: searchOutline,
+    select: checkmarkCircleOutline,
     sort: swapVerticalOutline,
   };
   protected readonly otherView = computed(() =>
@@ -76,25 +89,24 @@ export default class LibraryPage {
     if (this.catalogQuery.results().length > 0) return 'books';
     return this.catalogQuery.isComplete() ? 'noMatch' : 'loading';
   });
-  protected readonly noneHereHint = computed(() =>
-    typeof this.catalogQuery.filter() === 'object'
-      ? 'library.fillCollection'
-      : 'library.otherFilter',
-  );
+  protected readonly noneHereHint = computed(() => {
+    const { collectionId, ...others } = this.catalogQuery.filter();
+    return collectionId && !filterTest(others) ? 'library.fillCollection' : 'library.otherFilter';
+  });
   protected readonly hasBooks = computed(() => this.summary.bookCount() > 0);
   /** The whole library is exported in Settings. */
   protected readonly isNarrowed = computed(
-    () => this.catalogQuery.filter() !== 'all' || this.catalogQuery.query() !== '',
+    () => this.catalogQuery.isFiltered() || this.catalogQuery.query() !== '',
   );
-  /** A new value means that the reader asked for another selection, which starts at the top. */
-  protected readonly selection = computed(() => [
+  /** A new value means that the reader asked for other books, which start at the top. */
+  protected readonly request = computed(() => [
     this.catalogQuery.query(),
     this.catalogQuery.filter(),
     this.preferences.sort(),
   ]);
 
   ionViewDidEnter(): void {
-    this.chips()?.revealChosen();
+    this.chips()?.revealPlace();
   }
 
   protected async exportView(): Promise<void> {

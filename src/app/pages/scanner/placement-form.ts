@@ -1,25 +1,23 @@
 import { Component, computed, type ElementRef, inject, viewChild } from '@angular/core';
-import { FormControl, FormGroup, type ValidatorFn } from '@angular/forms';
+import { FormControl, FormGroup } from '@angular/forms';
 import { TranslatePipe } from '@ngx-translate/core';
-import * as v from 'valibot';
-import { bookFieldRules, describeIssue } from '../../models/book/book-schema';
 import type { Placement } from '../../models/scanner/scan-row';
 import { Collections } from '../../services/book/collections';
 import { ScanList } from '../../services/scanner/scan-list';
 import { CollectionPicker } from '../../shared/collection-picker';
+import { shelfControl, shelfIn } from '../../shared/shelf-control';
 import { TextField } from '../../shared/text-field';
-
-const shelfRule: ValidatorFn = ({ value }) => {
-  const issue = v.safeParse(bookFieldRules.shelfLocation, value).issues?.[0];
-  return issue ? { message: describeIssue(issue) } : null;
-};
 
 /** The shelf and the collections, set once for every book of the list. */
 @Component({
   selector: 'app-placement-form',
   imports: [CollectionPicker, TextField, TranslatePipe],
   template: `
-    <app-text-field label="book.shelfLocation" [field]="form.controls.shelfLocation" />
+    <app-text-field
+      label="book.shelfLocation"
+      suggest="shelves"
+      [field]="form.controls.shelfLocation"
+    />
     <details #details>
       <summary>
         <span class="label">{{ 'collections.title' | translate }}</span>
@@ -49,7 +47,7 @@ export class PlacementForm {
 
   protected readonly collectionDraft = new FormControl('', { nonNullable: true });
   protected readonly form = new FormGroup({
-    shelfLocation: new FormControl(this.list.placement().shelfLocation, shelfRule),
+    shelfLocation: shelfControl(this.list.placement().shelfLocation),
     collectionIds: new FormControl(this.list.placement().collectionIds, { nonNullable: true }),
   });
   protected readonly collectionNames = computed(() =>
@@ -68,8 +66,8 @@ export class PlacementForm {
   async confirm(): Promise<Placement | null> {
     await this.picker().addDraft();
     if (this.form.valid && this.collectionDraft.valid) {
-      const { shelfLocation, collectionIds } = this.form.getRawValue();
-      return { shelfLocation: v.parse(bookFieldRules.shelfLocation, shelfLocation), collectionIds };
+      const { shelfLocation, collectionIds } = this.form.controls;
+      return { shelfLocation: shelfIn(shelfLocation), collectionIds: collectionIds.value };
     }
     const details = this.details().nativeElement;
     details.open ||= this.collectionDraft.invalid;

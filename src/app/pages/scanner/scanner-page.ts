@@ -59,10 +59,12 @@ export class ScannerPage {
 
   constructor() {
     if (this.list.rows().length > 0) return;
-    // A new list starts in the collection that the reader was looking at, and on no earlier shelf.
-    const filter = inject(CatalogQuery).filter();
-    const collectionIds = typeof filter === 'object' ? [filter.collectionId] : [];
-    this.list.place({ shelfLocation: null, collectionIds });
+    // A new list starts in the collection that the reader was looking at, or on its shelf.
+    const { collectionId, shelf } = inject(CatalogQuery).filter();
+    this.list.place({
+      shelfLocation: shelf || null,
+      collectionIds: collectionId ? [collectionId] : [],
+    });
   }
 
   ionViewDidEnter(): void {

@@ -1,21 +1,19 @@
 import { inject, Injectable } from '@angular/core';
 import { toSignal } from '@angular/core/rxjs-interop';
-import { ToastController } from '@ionic/angular/toast-controller';
 import { shareReplay } from 'rxjs';
 import { type Badge, badgesOf } from '../../models/achievements/badges';
 import { Language } from '../settings/language';
 import { Database } from '../storage/database';
 import { watch } from '../storage/watch';
+import { Toasts } from '../text/toasts';
 import { Entitlements } from '../unlock/entitlements';
 import { countsOf } from './award-badges';
-
-const NOTICE_MS = 4000;
 
 @Injectable({ providedIn: 'root' })
 export class Achievements {
   private readonly entitlements = inject(Entitlements);
   private readonly language = inject(Language);
-  private readonly toasts = inject(ToastController);
+  private readonly toasts = inject(Toasts);
   private readonly badges$ = watch(inject(Database), async (db, head) =>
     badgesOf(await countsOf(db, head), await db.badges.toArray()),
   ).pipe(shareReplay(1));
@@ -39,10 +37,6 @@ export class Achievements {
     if (!(await this.entitlements.read())?.active) return;
     const names = badges.map(({ id }) => this.language.text(`achievements.name.${id}`)).join(', ');
     const params = { names, count: badges.length };
-    const toast = await this.toasts.create({
-      message: this.language.text({ key: 'achievements.earned', params }),
-      duration: NOTICE_MS,
-    });
-    await toast.present();
+    await this.toasts.show({ key: 'achievements.earned', params });
   }
 }

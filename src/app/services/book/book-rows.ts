@@ -25,6 +25,28 @@ export async function readRecord(db: LibraryDb, id: string): Promise<BookRecord 
   return { book, covers, collectionIds: links.map((link) => link.collectionId) };
 }
 
+/** Passes over the books that are gone. */
+export async function readRecords(
+  db: LibraryDb,
+  head: Head,
+  ids: readonly string[],
+): Promise<BookRecord[]> {
+  // For a good part of the library, two whole tables are read sooner than two rows a book.
+  if (ids.length < head.bookCount / 50) {
+    return (await Promise.all(ids.map((id) => readRecord(db, id)))).filter((one) => one !== null);
+  }
+  const [books, covers, links] = await Promise.all([
+    db.books.bulkGet([...ids]),
+    db.covers.toArray(),
+    db.bookCollections.toCollection().primaryKeys(),
+  ]);
+  const records = new Map<string, BookRecord>();
+  for (const book of books) if (book) records.set(book.id, { book, covers: [], collectionIds: [] });
+  for (const cover of covers) records.get(cover.bookId)?.covers.push(cover);
+  for (const [bookId, id] of links) records.get(bookId)?.collectionIds.push(id);
+  return [...records.values()];
+}
+
 function idsOf(records: { id: string }[]): string[] {
   return records.map(({ id }) => id);
 }

@@ -13,7 +13,9 @@ import {
   deleteCovers,
   followDeletion,
   followErasures,
+  forgetBooks,
   readRecord,
+  readRecords,
 } from './book-rows';
 
 /** A book, its covers and its collection links are saved, and deleted, in one transaction. */
@@ -30,8 +32,8 @@ export class Books {
     return watch(this.database, (db) => readRecord(db, id));
   }
 
-  async hasIsbn(isbn13: string): Promise<boolean> {
-    return (await this.withIsbn(isbn13)).length > 0;
+  watchIsbn(isbn13: string): Observable<Book[]> {
+    return watch(this.database, (db) => db.books.where({ isbn13 }).toArray());
   }
 
   withIsbn(isbn13: string): Promise<Book[]> {
@@ -59,6 +61,20 @@ export class Books {
     });
   }
 
+  /** Changes all the books or none. One that is gone, or that gets no change, is passed over. */
+  updateAll(
+    ids: readonly string[],
+    changeFor: (record: BookRecord) => BookChange | null,
+  ): Promise<void> {
+    return this.write(async (db, head) => {
+      const edits = (await readRecords(db, head, ids)).flatMap((record) => {
+        const change = changeFor(record);
+        return change ? { record, change } : [];
+      });
+      await applyChanges(db, head, edits);
+    });
+  }
+
   /** Gives the cover to each copy with that ISBN that still has none. */
   fillCover(isbn13: string, cover: NewCover): Promise<void> {
     return this.write(async (db, head) => {
@@ -72,18 +88,24 @@ export class Books {
     });
   }
 
-  delete(id: string): Promise<void> {
-    return this.erase(id, (db) => deleteBooks(db, [id]));
+  deleteAll(ids: string[]): Promise<void> {
+    return this.erase(
+      (db) => deleteBooks(db, ids),
+      (db, head) => forgetBooks(db, head, ids),
+    );
   }
 
   deleteCover(id: string, coverId: string): Promise<void> {
-    return this.erase(id, (db) => deleteCovers(db, [coverId]));
+    return this.erase(
+      (db) => deleteCovers(db, [coverId]),
+      (db, head) => followDeletion(db, head, id),
+    );
   }
 
-  private erase(id: string, deleteRows: Work<void>): Promise<void> {
+  private erase(deleteRows: Work<void>, followUp: Work<void>): Promise<void> {
     return this.database.erase(deleteRows, async (db, head) => {
       await followErasures(db, head);
-      await followDeletion(db, head, id);
+      await followUp(db, head);
     });
   }
 

@@ -16,24 +16,25 @@ export class CatalogQuery {
   private readonly collections = inject(LibrarySummary).collections;
   private readonly sort = inject(Preferences).sort;
   private readonly typing = new Subject<string>();
-  private readonly chosenFilter = signal<Filter>('all');
+  private readonly chosenFilter = signal<Filter>({});
 
   readonly typed = toSignal(this.typing, { initialValue: '' });
   readonly query = toSignal(
     this.typing.pipe(debounce((text) => (text ? timer(SEARCH_DEBOUNCE_MS) : of(0)))),
     { initialValue: '' },
   );
-  readonly filter = computed(() => {
-    const filter = this.chosenFilter();
-    const isGone =
-      typeof filter === 'object' &&
-      !this.collections().some(({ id }) => id === filter.collectionId);
-    return isGone ? 'all' : filter;
-  });
-
-  private readonly test = computed(() =>
-    allOf([filterTest(this.filter()), searchTest(this.query(), this.collections())]),
+  readonly filter = computed(
+    (): Filter => {
+      const { collectionId, ...rest } = this.chosenFilter();
+      const isThere = this.collections().some(({ id }) => id === collectionId);
+      return isThere ? this.chosenFilter() : rest;
+    },
+    { equal: (a, b) => JSON.stringify(a) === JSON.stringify(b) },
   );
+  readonly isFiltered = computed(() => filterTest(this.filter()) !== null);
+
+  private readonly searchTest = computed(() => searchTest(this.query(), this.collections()));
+  private readonly test = computed(() => allOf([filterTest(this.filter()), this.searchTest()]));
   private readonly matches = computed(() => {
     const test = this.test();
     return test && this.catalog.index()?.matches(test);
@@ -50,13 +51,17 @@ export class CatalogQuery {
     );
   });
 
+  /** How many books the search finds without the filter. */
+  readonly unfilteredCount = computed(() => {
+    const test = this.searchTest();
+    return test && this.isFiltered() ? (this.catalog.entries()?.filter(test).length ?? 0) : 0;
+  });
+
   constructor() {
-    // A search or filter belongs to the books that it was made for.
-    const summary = inject(LibrarySummary);
-    const libraryId = computed(() => (summary.bookCount() > 0 ? summary.head()?.id : null));
+    const libraryId = inject(LibrarySummary).filledLibraryId;
     let known = libraryId();
     effect(() => {
-      if (known && known !== libraryId()) untracked(() => this.showOnly('all'));
+      if (known && known !== libraryId()) untracked(() => this.showOnly({}));
       known = libraryId();
     });
   }

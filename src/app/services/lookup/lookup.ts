@@ -1,8 +1,8 @@
 import { inject, Injectable } from '@angular/core';
 import { catchError, map, merge, type Observable, of, scan, startWith } from 'rxjs';
-import type { BookSource } from '../../models/lookup/book-source';
+import type { BookSource, TitleQuery } from '../../models/lookup/book-source';
 import { crossref } from '../../models/lookup/crossref';
-import { addEditions, type Edition } from '../../models/lookup/edition';
+import { addEditions, type Edition, fitsTitle } from '../../models/lookup/edition';
 import { openLibrary } from '../../models/lookup/open-library';
 import type { Message } from '../../models/text/problem';
 import { Remote } from './remote';
@@ -11,8 +11,8 @@ import type { Urgency } from './request-queue';
 
 const SOURCES = [crossref, openLibrary];
 
-interface LookupState {
-  isbn13: string;
+export interface LookupState {
+  isbn13: string | null;
   editions: Edition[];
   failures: Message[];
   /** How many sources have yet to answer. */
@@ -26,11 +26,34 @@ type Answer = Pick<LookupState, 'editions' | 'failures' | 'isOffline'>;
 export class Lookup {
   private readonly remote = inject(Remote);
 
-  /** Asks every source at once, and emits again as each one answers. */
   byIsbn(isbn13: string, urgency?: Urgency): Observable<LookupState> {
+    return this.askAll(isbn13, (source) =>
+      this.remote
+        .json(source.searchUrl(isbn13), urgency)
+        .pipe(map((reply) => source.readEditions(reply, isbn13))),
+    );
+  }
+
+  byTitle(query: TitleQuery): Observable<LookupState> {
+    return this.askAll(null, (source) =>
+      this.remote
+        .json(source.titleUrl(query))
+        .pipe(
+          map((reply) =>
+            source.readEditions(reply, null).filter((one) => fitsTitle(one, query.title)),
+          ),
+        ),
+    );
+  }
+
+  /** Asks every source at once, and emits again as each one answers. */
+  private askAll(
+    isbn13: string | null,
+    ask: (source: BookSource) => Observable<Edition[]>,
+  ): Observable<LookupState> {
     const start = { isbn13, editions: [], failures: [], pending: SOURCES.length, isOffline: false };
     if (!navigator.onLine) return of({ ...start, pending: 0, isOffline: true });
-    return merge(...SOURCES.map((source) => this.ask(source, isbn13, urgency))).pipe(
+    return merge(...SOURCES.map((source) => this.answerOf(source, ask(source)))).pipe(
       scan<Answer, LookupState>(
         (state, answer) => ({
           isbn13,
@@ -46,13 +69,9 @@ export class Lookup {
     );
   }
 
-  private ask(source: BookSource, isbn13: string, urgency?: Urgency): Observable<Answer> {
-    return this.remote.json(source.searchUrl(isbn13), urgency).pipe(
-      map((reply) => ({
-        editions: source.readEditions(reply, isbn13),
-        failures: [],
-        isOffline: false,
-      })),
+  private answerOf(source: BookSource, arriving: Observable<Edition[]>): Observable<Answer> {
+    return arriving.pipe(
+      map((editions) => ({ editions, failures: [], isOffline: false })),
       catchError((error) =>
         of({
           editions: [],

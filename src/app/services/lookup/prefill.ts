@@ -1,9 +1,11 @@
 import { inject, Injectable } from '@angular/core';
+import { NavigationEnd, Router } from '@angular/router';
 import { firstValueFrom, Subject } from 'rxjs';
 import type { BookFields } from '../../models/book/book';
 import type { NewCover } from '../../models/covers/cover';
 import type { Edition } from '../../models/lookup/edition';
 import { readEditionDetails } from '../../models/lookup/open-library';
+import type { Placement } from '../../models/scanner/scan-row';
 import { CatalogQuery } from '../catalog/catalog-query';
 import { Remote } from './remote';
 import { RemoteCovers } from './remote-covers';
@@ -28,6 +30,16 @@ export class Prefill {
   /** Emits when a new book has been saved. */
   readonly saved$ = new Subject<void>();
 
+  /** Set by "Save and add next", for as long as the reader goes on adding. */
+  kept: Placement | null = null;
+
+  constructor() {
+    inject(Router).events.subscribe((event) => {
+      if (event instanceof NavigationEnd && event.urlAfterRedirects === '/library')
+        this.kept = null;
+    });
+  }
+
   offer(draft: Draft): void {
     this.draft = draft;
   }
@@ -44,13 +56,16 @@ export class Prefill {
     return draft;
   }
 
-  /** A book starts out on the wishlist or in the collection that the reader was looking at. */
+  /** A book starts out where the last one went, or else in the part of the Library that is open. */
   take(): Draft {
-    const draft = this.draft ?? { fields: {} };
+    const { ownership, collectionId, shelf } = this.filter();
+    const { shelfLocation, collectionIds } = this.kept ?? {
+      shelfLocation: shelf || null,
+      collectionIds: collectionId ? [collectionId] : [],
+    };
+    const draft = this.draft;
     this.draft = null;
-    const filter = this.filter();
-    if (filter === 'wishlist') draft.fields = { wishlist: true, owned: false, ...draft.fields };
-    if (typeof filter === 'object') draft.collectionIds ??= [filter.collectionId];
-    return draft;
+    const wish = ownership === 'wishlist' && { wishlist: true, owned: false };
+    return { collectionIds, ...draft, fields: { ...wish, shelfLocation, ...draft?.fields } };
   }
 }

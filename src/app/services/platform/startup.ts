@@ -18,7 +18,7 @@ import { deleteUnusedLibraries } from '../storage/registry';
 import { LibrarySummary } from '../storage/library-summary';
 
 /** What is not needed at once waits until the first screen has had the device to itself. */
-const SETTLE_MS = 1500;
+export const SETTLE_MS = 1500;
 const PATIENCE_MS = 8000;
 
 @Injectable({ providedIn: 'root' })

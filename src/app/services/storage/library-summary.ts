@@ -13,6 +13,8 @@ export class LibrarySummary {
 
   readonly head = computed(() => this.stored()?.head ?? null);
   readonly bookCount = computed(() => this.head()?.bookCount ?? 0);
+  /** Changes with an import, and when the last book goes. What refers to books ends then. */
+  readonly filledLibraryId = computed(() => (this.bookCount() > 0 ? this.head()?.id : null));
   readonly collections = computed(() => this.stored()?.collections ?? [], {
     equal: (a, b) => JSON.stringify(a) === JSON.stringify(b),
   });

@@ -1,18 +1,19 @@
 import { inject, Injectable } from '@angular/core';
 import { ActionSheetController } from '@ionic/angular/action-sheet-controller';
-import { Language } from '../../services/settings/language';
+import type { Message } from '../models/text/problem';
+import { Language } from '../services/settings/language';
 
 /** The key of a menu item's text, and what the item does. */
 export type MenuItem = [key: string, act: () => unknown];
 
 @Injectable({ providedIn: 'root' })
-export class CollectionMenu {
+export class ActionMenu {
   private readonly sheets = inject(ActionSheetController);
   private readonly language = inject(Language);
 
-  async open(header: string, items: MenuItem[]): Promise<void> {
+  async open(header: Message | string, items: MenuItem[]): Promise<void> {
     const sheet = await this.sheets.create({
-      header,
+      header: typeof header === 'string' ? header : this.language.text(header),
       buttons: [
         ...items.map(([key, act]) => ({
           text: this.language.text(key),

@@ -9,13 +9,15 @@ import {
 } from '@angular/core';
 import { IonButton } from '@ionic/angular/ion-button';
 import { TranslatePipe } from '@ngx-translate/core';
-import { describeFailure, type Message } from '../../models/text/problem';
-import { Field } from '../../shared/field';
+import { describeFailure, type Message } from '../models/text/problem';
+import type { KnownKind } from '../services/catalog/known-values';
+import { Field } from './field';
+import { Suggest } from './suggest';
 
-/** Names a new collection or renames one. A name that is refused stays in the field. */
+/** Takes a new name for a collection or a shelf. A name that is refused stays in the field. */
 @Component({
   selector: 'app-name-form',
-  imports: [Field, IonButton, TranslatePipe],
+  imports: [Field, IonButton, Suggest, TranslatePipe],
   template: `
     <form (submit)="submit($event)">
       <app-field [label]="label() | translate" [error]="error()">
@@ -26,6 +28,7 @@ import { Field } from '../../shared/field';
             type="text"
             autocomplete="off"
             enterkeyhint="done"
+            [appSuggest]="suggest()"
             [value]="currentName()"
             (input)="error.set(null)"
             (keydown.escape)="cancelled.emit()"
@@ -45,6 +48,7 @@ export class NameForm {
   readonly label = input.required<string>();
   readonly action = input.required<string>();
   readonly currentName = input('');
+  readonly suggest = input<KnownKind | null>(null);
   readonly save = input.required<(name: string) => Promise<unknown>>();
   readonly cancelled = output();
 
@@ -54,7 +58,9 @@ export class NameForm {
 
   constructor() {
     afterNextRender(() => {
-      if (this.currentName()) this.nameInput().nativeElement.focus();
+      if (!this.currentName()) return;
+      this.nameInput().nativeElement.focus();
+      this.nameInput().nativeElement.select();
     });
   }
 
@@ -66,7 +72,7 @@ export class NameForm {
     const name = input.value;
     try {
       await this.save()(name);
-      if (input.value === name) input.value = '';
+      if (input.value === name && !this.currentName()) input.value = '';
     } catch (error) {
       this.error.set(describeFailure(error));
     }

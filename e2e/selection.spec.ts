@@ -1,0 +1,134 @@
+import { App, expect, test } from './support/app';
+import { picture } from './support/images';
+import { book, collection, cover, link, manyBooks, TIME, uuid } from './support/records';
+import { fillStorage, stallWrite, storedRows } from './support/storage';
+
+const box = (app, number) =>
+  app.screen.getByRole('checkbox', { name: `Book ${number}`, exact: true });
+const banner = (page) => page.locator('.banner');
+const withoutTimes = (books) => books.map((record) => ({ ...record, updatedAt: TIME }));
+
+async function selectAll(app) {
+  await app.button('Select').click();
+  await app.button('Select all').click();
+}
+
+async function mark(app, name) {
+  await app.button('Mark as').click();
+  await app.page.locator('ion-action-sheet').getByRole('button', { name, exact: true }).click();
+}
+
+test('a long press starts a selection, and opens no book', async ({ app, page }) => {
+  await app.seed({ books: manyBooks(3) });
+  await app.books.nth(1).hover();
+  await page.mouse.down();
+  await expect(box(app, 2)).toBeChecked();
+  await page.mouse.up();
+  await box(app, 3).check();
+  await expect(app.text('2 selected')).toBeVisible();
+  await app.button('Stop selecting').click();
+  await app.books.first().click();
+  await expect(app.heading('Book 1')).toBeVisible();
+});
+
+test('30 scattered books join a collection in 34 taps, and leave it', async ({ app, page }) => {
+  await app.seed({ books: manyBooks(1500), collections: [collection(1, 'Club')] });
+  await page.evaluate(() => {
+    window.taps = 0;
+    addEventListener('pointerdown', () => window.taps++);
+  });
+  await app.button('Select').click();
+  const list = app.screen.locator('cdk-virtual-scroll-viewport');
+  for (let number = 40; number <= 1200; number += 40) {
+    await list.evaluate(
+      (rows, at) => (rows.scrollTop = (rows.scrollHeight * at) / 1503),
+      number - 4,
+    );
+    await box(app, number).check();
+  }
+  await app.button('Collection').click();
+  await app.field('Club').check();
+  await app.button('Add to collection').click();
+  await expect(banner(page)).toContainText('30 books changed');
+  expect(await page.evaluate(() => window.taps)).toBe(34);
+
+  await app.button('Club').click();
+  await selectAll(app);
+  await app.button('Collection').click();
+  await app.button('Remove from collection').click();
+  await expect(app.text('Choose a collection first')).toBeVisible();
+  await app.field('Club').check();
+  await app.button('Remove from collection').click();
+  await expect(app.heading('No books here yet')).toBeVisible();
+  await page.getByRole('button', { name: 'Undo' }).click();
+  await expect(app.text('30 books')).toBeVisible();
+});
+
+test('each change is undone exactly, and Read stamps no date', async ({ app, page }) => {
+  const books = [
+    book(1, { shelfLocation: 'Hall', readingStatus: 'reading', startedAt: TIME }),
+    book(2, { owned: false, wishlist: true, mainCoverId: uuid(9) }),
+  ];
+  const covers = [cover(8, 2, await picture(page)), cover(9, 2, await picture(page))];
+  await app.seed({
+    books,
+    covers,
+    collections: [collection(3, 'A')],
+    bookCollections: [link(1, 3)],
+  });
+  const setShelf = async () => {
+    await app.button('Shelf').click();
+    await app.fill({ 'Shelf location': 'Attic' });
+    await app.field('Shelf location').press('Enter');
+  };
+  for (const [change, fields] of [
+    [setShelf, { shelfLocation: 'Attic' }],
+    [() => mark(app, 'Read'), { readingStatus: 'read' }],
+    [() => mark(app, 'Owned'), { owned: true, wishlist: false }],
+    [() => mark(app, 'On the wishlist'), { wishlist: true }],
+  ]) {
+    await selectAll(app);
+    await change();
+    await expect(banner(page)).toContainText('changed');
+    const stored = async () => withoutTimes((await storedRows(page)).books);
+    expect(await stored()).toEqual(books.map((record) => ({ ...record, ...fields })));
+    await page.getByRole('button', { name: 'Undo' }).click();
+    await expect.poll(stored).toEqual(books);
+  }
+  await app.button('A').click();
+  await expect(app.titles).toHaveText(['Book 1']);
+});
+
+test('Select all takes the books in view, and deleting asks with the count', async ({ app }) => {
+  await app.seed({ books: manyBooks(12) });
+  await app.field('Search').fill('book 1');
+  await expect(app.text('4 books')).toBeVisible();
+  await app.button('Select').press('Enter');
+  await app.button('Select all').press('Enter');
+  await expect(box(app, 1)).toBeChecked();
+  await box(app, 1).press('Space');
+  await app.button('Delete').press('Enter');
+  await expect(app.dialog).toContainText('Delete 3 books?');
+  await app.answer('Delete');
+  await expect(app.titles).toHaveText(['Book 1']);
+});
+
+test('a bulk write that fails or is killed changes no book', async ({ app, page, context }) => {
+  const books = manyBooks(600);
+  await app.seed({ books });
+  await fillStorage(page, 'books', 400);
+  await selectAll(app);
+  await mark(app, 'Read');
+  await expect(app.dialog).toContainText('storage is full');
+  await app.answer('OK');
+  await expect(app.text('600 selected')).toBeVisible();
+
+  await page.reload();
+  await stallWrite(page, 'books', 599);
+  const stalled = page.waitForEvent('console', (message) => message.text() === 'stalled');
+  await selectAll(app);
+  await mark(app, 'Read');
+  await stalled;
+  await page.close();
+  expect((await new App(await context.newPage()).exportBackup()).books).toEqual(books);
+});

@@ -1,0 +1,61 @@
+import fc from 'fast-check';
+import { expect, it } from 'vitest';
+import { anyBooks } from '../../../../e2e/support/arbitraries';
+import { book } from '../../../../e2e/support/records';
+import { toCatalogEntry } from './catalog-entry';
+import { CatalogIndex } from './catalog-index';
+import { filterTest } from './filter';
+import { yearSections } from './sections';
+import { shelvesNamed, shelvesOf } from './shelves';
+
+const entriesOf = (books) => books.map((record) => toCatalogEntry(record, [], 0));
+const onShelves = (...names) => entriesOf(names.map((shelfLocation) => book(1, { shelfLocation })));
+
+it('lists shelves in natural order, whatever their case and spacing', () => {
+  const entries = onShelves('Room 10', 'room7', 'Room 7', 'Room 7', 'A 1 12', 'A 11 2', null);
+  expect(shelvesOf(entries, 'en')).toEqual([
+    { name: 'A 1 12', count: 1 },
+    { name: 'A 11 2', count: 1 },
+    { name: 'Room 7', count: 3 },
+    { name: 'Room 10', count: 1 },
+  ]);
+});
+
+it('opens exactly as many books as a shelf counts', () => {
+  fc.assert(
+    fc.property(fc.array(fc.stringMatching(/^[aA1][aA12 ]{0,3}$/)), (names) => {
+      const entries = onShelves(...names);
+      for (const { name, count } of shelvesOf(entries, 'en')) {
+        expect(entries.filter(filterTest({ shelf: name }))).toHaveLength(count);
+      }
+    }),
+  );
+});
+
+it.each([
+  ['living room 7', ['Living room 7']],
+  ['liv', ['Living room 7', 'Living room 70']],
+  ['buro', ['Büro']],
+  ['oom', []],
+])('%j offers %j', (query, names) => {
+  const shelves = shelvesOf(onShelves('Living room 7', 'Living room 70', 'Büro'), 'en');
+  expect(shelvesNamed(query, shelves).map(({ name }) => name)).toEqual(names);
+});
+
+it('puts each book under the year of its last finish, and counts each year once', () => {
+  fc.assert(
+    fc.property(anyBooks, fc.constantFrom('asc', 'desc'), (books, sortDir) => {
+      const index = new CatalogIndex('en');
+      index.change([], entriesOf(books));
+      const counts = new Map();
+      for (const { finishedAt, earlierReadings } of books) {
+        const last = finishedAt ?? earlierReadings.at(-1)?.finishedAt;
+        const year = last ? new Date(last).getFullYear() : null;
+        counts.set(year, (counts.get(year) ?? 0) + 1);
+      }
+      const sections = yearSections(index.list({ sortKey: 'finished', sortDir }));
+      expect(new Map(sections.map(({ year, count }) => [year, count]))).toEqual(counts);
+      expect(sections).toHaveLength(counts.size);
+    }),
+  );
+});

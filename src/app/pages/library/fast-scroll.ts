@@ -1,0 +1,82 @@
+import { Component, effect, type ElementRef, input, signal, viewChild } from '@angular/core';
+import { TranslatePipe } from '@ngx-translate/core';
+
+const LINGER_MS = 2000;
+/** The share of the list that each key moves. */
+const KEY_STEPS: Record<string, number> = { ArrowUp: -0.02, ArrowDown: 0.02, Home: -1, End: 1 };
+
+/** A handle that shows while a long list scrolls, and names the place that it is dragged to. */
+@Component({
+  selector: 'app-fast-scroll',
+  imports: [TranslatePipe],
+  template: `
+    <div
+      #handle
+      class="handle"
+      role="slider"
+      tabindex="0"
+      aria-orientation="vertical"
+      aria-valuenow="0"
+      [class.held]="isHeld()"
+      [attr.aria-label]="'library.jump' | translate"
+      [attr.aria-valuetext]="label()"
+      [attr.data-label]="label()"
+      (pointerdown)="handle.setPointerCapture($event.pointerId); isHeld.set(true)"
+      (pointermove)="isHeld() && drag($event)"
+      (lostpointercapture)="isHeld.set(false)"
+      (keydown)="step($event)"
+    ></div>
+  `,
+  styleUrl: './fast-scroll.scss',
+})
+export class FastScroll {
+  readonly list = input.required<HTMLElement>();
+  /** The letter or year at the top of the list. */
+  readonly label = input.required<string>();
+
+  private readonly handle = viewChild.required<ElementRef<HTMLElement>>('handle');
+  private lingering?: Animation;
+  protected readonly isHeld = signal(false);
+
+  constructor() {
+    effect((onCleanup) => {
+      const [list, follow] = [this.list(), (): void => this.follow()];
+      list.addEventListener('scroll', follow, { passive: true });
+      onCleanup(() => list.removeEventListener('scroll', follow));
+    });
+  }
+
+  protected drag({ clientY }: PointerEvent): void {
+    const { top, height } = this.track().getBoundingClientRect();
+    this.list().scrollTop = ((clientY - top) / height) * this.range();
+  }
+
+  protected step(event: KeyboardEvent): void {
+    const share = KEY_STEPS[event.key];
+    if (!share) return;
+    event.preventDefault();
+    this.list().scrollTop += share * this.range();
+  }
+
+  /** Runs at every frame of a scroll, so it goes past Angular. */
+  private follow(): void {
+    const handle = this.handle().nativeElement;
+    const percent = (100 * this.list().scrollTop) / this.range();
+    handle.style.translate = `0 ${percent}cqh`;
+    handle.ariaValueNow = percent.toFixed();
+    this.lingering ??= handle.animate(
+      { opacity: [1, 1], pointerEvents: ['auto', 'auto'] },
+      LINGER_MS,
+    );
+    this.lingering.currentTime = 0;
+    this.lingering.play();
+  }
+
+  private track(): HTMLElement {
+    return this.handle().nativeElement.parentElement as HTMLElement;
+  }
+
+  private range(): number {
+    return this.list().scrollHeight - this.list().clientHeight;
+  }
+}

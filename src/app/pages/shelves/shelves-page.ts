@@ -1,0 +1,73 @@
+import { afterNextRender, Component, computed, inject, Injector, signal } from '@angular/core';
+import { IonContent } from '@ionic/angular/ion-content';
+import { IonHeader } from '@ionic/angular/ion-header';
+import { TranslatePipe } from '@ngx-translate/core';
+import { createOutline } from 'ionicons/icons';
+import { type Shelf, shelfKey, shelfTest } from '../../models/catalog/shelves';
+import { Problem } from '../../models/text/problem';
+import { tidyLine } from '../../models/text/text';
+import { BulkChanges } from '../../services/book/bulk-changes';
+import { Catalog } from '../../services/catalog/catalog';
+import { CatalogQuery } from '../../services/catalog/catalog-query';
+import { Shelves } from '../../services/catalog/shelves';
+import { Trail } from '../../services/platform/trail';
+import { Dialogs } from '../../shared/dialogs';
+import { EmptyState } from '../../shared/empty-state';
+import { IconButton } from '../../shared/icon-button';
+import { NameForm } from '../../shared/name-form';
+import { TitleBar } from '../../shared/title-bar';
+
+@Component({
+  selector: 'app-shelves-page',
+  imports: [EmptyState, IconButton, IonContent, IonHeader, NameForm, TitleBar, TranslatePipe],
+  templateUrl: './shelves-page.html',
+  styleUrl: './shelves-page.scss',
+})
+export default class ShelvesPage {
+  private readonly bulk = inject(BulkChanges);
+  private readonly query = inject(CatalogQuery);
+  private readonly dialogs = inject(Dialogs);
+  private readonly injector = inject(Injector);
+  private readonly trail = inject(Trail);
+  protected readonly entries = inject(Catalog).entries;
+  protected readonly shelves = inject(Shelves).all;
+
+  protected readonly renameIcon = createOutline;
+  protected readonly renaming = signal<Shelf | null>(null);
+  protected readonly unshelved = computed(() => this.entries()?.filter(shelfTest('')).length ?? 0);
+
+  protected readonly rename = async (typed: string): Promise<void> => {
+    const [shelf, name] = [this.renaming(), tidyLine(typed)];
+    if (!shelf) return;
+    if (!name) throw new Problem('invalid.nameRequired');
+    const other = this.shelves().find(
+      (known) => known.name !== shelf.name && shelfKey(known.name) === shelfKey(name),
+    );
+    if (other && !(await this.confirmMerge(shelf, other))) return;
+    const ids = (this.entries() ?? []).filter(shelfTest(shelf.name)).map(({ id }) => id);
+    await this.bulk.apply(ids, { fields: { shelfLocation: other?.name ?? name } });
+    this.endRenaming();
+  };
+
+  protected endRenaming(): void {
+    const index = this.shelves().findIndex(({ name }) => name === this.renaming()?.name);
+    this.renaming.set(null);
+    // The form that had the focus is gone.
+    afterNextRender(() => document.getElementById(`rename-${Math.max(0, index)}`)?.focus(), {
+      injector: this.injector,
+    });
+  }
+
+  protected open(shelf: string): void {
+    this.query.showOnly({ shelf });
+    void this.trail.onward('/library');
+  }
+
+  private confirmMerge(shelf: Shelf, other: Shelf): Promise<boolean> {
+    return this.dialogs.confirm({
+      title: { key: 'shelves.mergeTitle', params: { name: other.name } },
+      message: { key: 'shelves.mergeMessage', params: { ...shelf } },
+      yes: 'shelves.merge',
+    });
+  }
+}

@@ -1,0 +1,21 @@
+import { inject, Injectable } from '@angular/core';
+import { ToastController } from '@ionic/angular/toast-controller';
+import type { Message } from '../../models/text/problem';
+import { Language } from '../settings/language';
+
+const SHOWN_MS = 4000;
+
+/** Good news that asks for nothing, and goes by itself. */
+@Injectable({ providedIn: 'root' })
+export class Toasts {
+  private readonly toasts = inject(ToastController);
+  private readonly language = inject(Language);
+
+  async show(message: Message): Promise<void> {
+    const toast = await this.toasts.create({
+      message: this.language.text(message),
+      duration: SHOWN_MS,
+    });
+    await toast.present();
+  }
+}

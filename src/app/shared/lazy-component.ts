@@ -1,0 +1,15 @@
+import { computed, effect, inject, type Signal, signal, type Type } from '@angular/core';
+import { Notices } from '../services/text/notices';
+
+/** A component while it is wanted, loaded the first time. `@defer` would add its runtime to the start. */
+export function lazyComponent(
+  isWanted: () => boolean,
+  load: () => Promise<Type<unknown>>,
+): Signal<Type<unknown> | null> {
+  const [notices, loaded] = [inject(Notices), signal<Type<unknown> | null>(null)];
+  effect(() => {
+    if (!isWanted() || loaded()) return;
+    load().then(loaded.set, () => notices.current.set({ key: 'errors.notLoaded' }));
+  });
+  return computed(() => (isWanted() ? loaded() : null));
+}
