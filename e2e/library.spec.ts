@@ -231,3 +231,18 @@ test('at 320 px, the add button covers no other, and a long chip fits', async ({
   const add = await app.screen.getByRole('link', { name: 'Add book' }).boundingBox();
   expect(button.y + button.height).toBeLessThan(add.y);
 });
+
+test('a search without an exact hit shows the near ones, and says so', async ({ app }) => {
+  await app.seed({
+    books: [book(1, { authors: ['Friedrich Nietzsche'] }), book(2, { authors: ['Hans Nitsche'] })],
+  });
+  for (const [query, titles, lines] of [
+    ['Nietsche', ['Book 1', 'Book 2'], 1],
+    ['Nitsche', ['Book 2'], 0],
+    ['Xqzvwk', [], 0],
+  ]) {
+    await app.field('Search').fill(query);
+    await expect(app.text('No exact match')).toHaveCount(lines);
+    await expect(app.titles).toHaveText(titles);
+  }
+});

@@ -9,7 +9,10 @@ export function lazyComponent(
   const [notices, loaded] = [inject(Notices), signal<Type<unknown> | null>(null)];
   effect(() => {
     if (!isWanted() || loaded()) return;
-    load().then(loaded.set, () => notices.current.set({ key: 'errors.notLoaded' }));
+    load().then(
+      (component) => loaded.set(component),
+      () => notices.current.set({ key: 'errors.notLoaded' }),
+    );
   });
   return computed(() => (isWanted() ? loaded() : null));
 }

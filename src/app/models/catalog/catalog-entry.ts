@@ -2,7 +2,7 @@ import type { Book, ReadingStatus } from '../book/book';
 import { UI_LANGUAGES, type UiLanguage } from '../settings/language';
 import type { SortKey } from '../settings/settings';
 import { authorSortKey, titleSortKey, withoutArticle } from './sort-keys';
-import { hash } from '../text/text';
+import { fold, hash } from '../text/text';
 import { searchableText } from './search-text';
 
 /** What the Library needs to show, sort, filter and search one book. Computed on save. */
@@ -33,6 +33,8 @@ export interface CatalogEntry {
   titleKeyIn: Partial<Record<UiLanguage, string>> | null;
   authorKey: string | null;
   searchText: string;
+  /** So much of `searchText` is the title and the authors. */
+  namesLength: number;
 }
 
 /**
@@ -71,7 +73,7 @@ export function toCatalogEntry(
   revision: number,
 ): CatalogEntry {
   const { title, subtitle, authors, isbn13, publisher, notes, shelfLocation } = book;
-  const searched = [title, subtitle, ...authors, publisher, shelfLocation, notes];
+  const names = [title, subtitle, ...authors].join(' ');
   const finishedAt = [...book.earlierReadings, book].findLast((one) => one.finishedAt)?.finishedAt;
   return {
     id: book.id,
@@ -95,6 +97,7 @@ export function toCatalogEntry(
     titleKey: titleSortKey(title, book.language ?? ''),
     titleKeyIn: book.language ? null : titleKeysByUiLanguage(title),
     authorKey: authors[0] ? authorSortKey(authors[0]) : null,
-    searchText: searchableText(searched.join(' ')),
+    searchText: searchableText([names, publisher, shelfLocation, notes].join(' ')),
+    namesLength: fold(names).length,
   };
 }

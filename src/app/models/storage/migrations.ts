@@ -9,7 +9,7 @@ type Migration = Record<string, (record: StoredRecord) => StoredRecord>;
 /** Append only. Each entry is a format version, from 2 on, and also rebuilds the derived tables. */
 const MIGRATIONS: Migration[] = [
   { books: (book) => ({ earlierReadings: [], ...book }) },
-  // Sorting by the day finished.
+  // Sorting by the day finished, and near matches.
   {},
 ];
 

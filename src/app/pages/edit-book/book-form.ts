@@ -55,11 +55,16 @@ export function fingerprint(value: FormValue): string {
   return JSON.stringify(settled, (_, field: unknown) => field ?? '');
 }
 
+function isBlank(value: unknown): boolean {
+  if (typeof value === 'string') return !value.trim();
+  return Array.isArray(value) ? value.length === 0 : value === null;
+}
+
 export function blanksFilled(value: FormValue, offered: Partial<BookFields>): Partial<FormValue> {
   const typed = { ...value, authors: allAuthors(value) };
   const asTyped = toFormValue({ ...BLANK_BOOK, ...offered }, []);
   const keys = Object.keys(offered) as (keyof BookFields)[];
-  const blank = keys.filter((key) => !String(typed[key] ?? '').trim());
+  const blank = keys.filter((key) => isBlank(typed[key]));
   return Object.fromEntries(blank.map((key) => [key, asTyped[key]]));
 }
 

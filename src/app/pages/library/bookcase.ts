@@ -53,7 +53,8 @@ export class Bookcase {
   readonly viewMode = input.required<ViewMode>();
   /** When this changes, the bookcase scrolls to the top. */
   readonly request = input.required<unknown>();
-  readonly sortKey = input.required<SortKey>();
+  /** Null for books that are in no order of their own. */
+  readonly sortKey = input.required<SortKey | null>();
 
   private readonly language = inject(Language).current;
   protected readonly selection = inject(Selection);
@@ -84,11 +85,13 @@ export class Bookcase {
   );
   protected readonly slots = computed(() => new Array<undefined>(this.rows().count));
   protected readonly longList = computed(() =>
-    this.rows().count > LONG_LIST_ROWS ? this.viewport()?.elementRef.nativeElement : undefined,
+    this.sortKey() && this.rows().count > LONG_LIST_ROWS
+      ? this.viewport()?.elementRef.nativeElement
+      : undefined,
   );
   protected readonly topLabel = computed(() => {
-    const entry = this.entries()[this.topBook()];
-    return entry ? indexLabel(entry, this.sortKey(), this.language()) : '';
+    const [entry, sortKey] = [this.entries()[this.topBook()], this.sortKey()];
+    return entry && sortKey ? indexLabel(entry, sortKey, this.language()) : '';
   });
 
   constructor() {

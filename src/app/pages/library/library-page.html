@@ -65,6 +65,9 @@
       <app-filter-chips />
     </div>
     <app-shelf-offers />
+    @if (catalogQuery.isNear()) {
+      <p class="near hint" role="status">{{ 'library.near' | translate }}</p>
+    }
   }
   <ng-container #exporting />
   <app-export-reminder />
@@ -76,7 +79,7 @@
       <app-bookcase
         [entries]="catalogQuery.results()"
         [viewMode]="preferences.viewMode()"
-        [sortKey]="preferences.sort().sortKey"
+        [sortKey]="catalogQuery.isNear() ? null : preferences.sort().sortKey"
         [request]="request()"
       />
     }

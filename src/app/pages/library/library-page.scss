@@ -91,6 +91,10 @@ app-empty-state {
   padding-block: 16px 4px;
 }
 
+.near {
+  padding: 0 var(--gutter-right) 8px var(--gutter-left);
+}
+
 .loading {
   padding: 48px 16px;
   color: var(--ink-soft);

@@ -2,6 +2,7 @@ import { computed, effect, inject, Injectable, signal, untracked } from '@angula
 import { toSignal } from '@angular/core/rxjs-interop';
 import { debounce, of, Subject, timer } from 'rxjs';
 import { type Filter, filterTest } from '../../models/catalog/filter';
+import type { nearMatches } from '../../models/catalog/near-search';
 import { allOf, searchTest } from '../../models/catalog/search';
 import { LibrarySummary } from '../storage/library-summary';
 import { Preferences } from '../settings/preferences';
@@ -16,6 +17,7 @@ export class CatalogQuery {
   private readonly collections = inject(LibrarySummary).collections;
   private readonly sort = inject(Preferences).sort;
   private readonly typing = new Subject<string>();
+  private readonly nearMatches = signal<typeof nearMatches | null>(null);
   private readonly chosenFilter = signal<Filter>({});
 
   readonly typed = toSignal(this.typing, { initialValue: '' });
@@ -42,7 +44,7 @@ export class CatalogQuery {
 
   /** False while books are still loading, when `results` may lack some. */
   readonly isComplete = computed(() => this.catalog.index() !== null);
-  readonly results = computed(() => {
+  private readonly exact = computed(() => {
     const [index, matches] = [this.catalog.index(), this.matches()];
     if (index && matches) return index.list(this.sort(), matches);
     return (
@@ -50,6 +52,24 @@ export class CatalogQuery {
       this.catalog.firstScreen().filter((entry) => this.test()?.(entry) ?? true)
     );
   });
+
+  private readonly near = computed(() => {
+    const [nearMatches, index, filter] = [
+      this.nearMatches(),
+      this.catalog.index(),
+      filterTest(this.filter()),
+    ];
+    // An exact hit outside the filter means that the words were spelt right.
+    const isWanted = this.searchTest() && this.exact().length === 0 && this.unfilteredCount() === 0;
+    if (!nearMatches || !index || !isWanted) return [];
+    const entries = filter
+      ? index.list(this.sort(), index.matches(filter))
+      : (this.catalog.entries() ?? []);
+    return nearMatches(this.query(), entries, this.collections());
+  });
+  /** Whether the results are only near the search, which had no exact hit. */
+  readonly isNear = computed(() => this.near().length > 0);
+  readonly results = computed(() => (this.isNear() ? this.near() : this.exact()));
 
   /** How many books the search finds without the filter. */
   readonly unfilteredCount = computed(() => {
@@ -68,6 +88,11 @@ export class CatalogQuery {
 
   search(text: string): void {
     this.typing.next(text);
+    // It loads during the pause after the first key, and so costs the start nothing.
+    if (!text || this.nearMatches()) return;
+    import('../../models/catalog/near-search')
+      .then((module) => this.nearMatches.set(module.nearMatches))
+      .catch(console.warn);
   }
 
   filterBy(filter: Filter): void {
