@@ -4,7 +4,7 @@ import { type CatalogEntry, packOf, toCatalogEntry } from '../../models/catalog/
 import { batches } from '../../models/storage/batches';
 import type { Head } from '../../models/storage/library-head';
 import { awardBadges } from '../achievements/award-badges';
-import { entriesIn, type LibraryDb, ONLY_ROW } from './tables';
+import { idOnLine, type LibraryDb, linesIn, ONLY_ROW, toPack } from './tables';
 
 const PACKS_PER_WRITE = 16;
 
@@ -32,11 +32,7 @@ export class DerivedTables {
     const { entriesByPack, head } = this;
     for (const numbers of batches(Object.keys(entriesByPack).map(Number), PACKS_PER_WRITE)) {
       await db.packs.bulkAdd(
-        numbers.map((number) => ({
-          number,
-          revision: head.revision,
-          json: `[${entriesByPack[number]?.join()}]`,
-        })),
+        numbers.map((number) => toPack(number, head.revision, entriesByPack[number])),
       );
     }
     await awardBadges(db, head);
@@ -60,11 +56,16 @@ export async function writeEntries(
     const packs = await db.packs.bulkGet(numbers);
     await db.packs.bulkPut(
       numbers.map((number, at) => {
-        const [before, added] = [entriesIn(packs[at]), addedByPack[number] ?? []];
-        for (const old of before) if (entryByBook.has(old.id)) count(head, old, -1);
-        for (const entry of added) count(head, entry, 1);
-        const after = before.filter(({ id }) => !entryByBook.has(id)).concat(added);
-        return { number, revision: head.revision, json: JSON.stringify(after) };
+        const lines: string[] = [];
+        for (const line of linesIn(packs[at])) {
+          if (entryByBook.has(idOnLine(line))) count(head, JSON.parse(line) as CatalogEntry, -1);
+          else lines.push(line);
+        }
+        for (const entry of addedByPack[number] ?? []) {
+          count(head, entry, 1);
+          lines.push(JSON.stringify(entry));
+        }
+        return toPack(number, head.revision, lines);
       }),
     );
   }

@@ -9,7 +9,7 @@ import type { ListKind, RecordOf } from '../../models/storage/record-kinds';
 import { Problem } from '../../models/text/problem';
 import { newConnection } from './connection';
 
-/** The catalog entries of some of the books, as one JSON array. */
+/** The catalog entries of some of the books, as one JSON array with an entry a line. */
 export interface Pack {
   number: number;
   revision: number;
@@ -80,6 +80,19 @@ export async function openLibraryDb(libraryId: string): Promise<LibraryDb | unde
 
 export function entriesIn(pack: Pack | undefined): CatalogEntry[] {
   return pack ? (JSON.parse(pack.json) as CatalogEntry[]) : [];
+}
+
+/** A save changes few of a pack's entries, and need not parse or write out the others. */
+export function linesIn(pack: Pack | undefined): string[] {
+  return pack?.json.slice(1, -1).split(',\n').filter(Boolean) ?? [];
+}
+
+export function idOnLine(line: string): string {
+  return /"id":"([^"]+)"/.exec(line)?.[1] ?? '';
+}
+
+export function toPack(number: number, revision: number, lines: string[] = []): Pack {
+  return { number, revision, json: `[${lines.join(',\n')}]` };
 }
 
 export async function arePacksExact(db: LibraryDb): Promise<boolean> {
