@@ -12,7 +12,7 @@ const SLACK_PX = 10;
     '(pointerup)': 'release()',
     '(pointercancel)': 'release()',
     '(pointerleave)': 'release()',
-    '(keydown)': 'hasFired = false',
+    '(keydown)': 'forget()',
     '(contextmenu)': 'hideTouchMenu($event)',
   },
 })
@@ -21,12 +21,12 @@ export class LongPress {
 
   private start?: PointerEvent;
   private timer?: ReturnType<typeof setTimeout>;
-  protected hasFired = false;
+  private hasFired = false;
 
   constructor() {
     const swallow = (click: Event): void => {
       if (!this.hasFired) return;
-      this.hasFired = false;
+      this.forget();
       click.preventDefault();
       click.stopPropagation();
     };
@@ -40,7 +40,7 @@ export class LongPress {
 
   protected press(event: PointerEvent): void {
     this.release();
-    this.hasFired = false;
+    this.forget();
     this.start = event;
     if (event.button !== 0) return;
     this.timer = setTimeout(() => {
@@ -55,6 +55,10 @@ export class LongPress {
 
   protected release(): void {
     clearTimeout(this.timer);
+  }
+
+  protected forget(): void {
+    this.hasFired = false;
   }
 
   protected hideTouchMenu(event: Event): void {
