@@ -31,6 +31,22 @@ test('a long press starts a selection, and opens no book', async ({ app, page })
   await expect(app.heading('Book 1')).toBeVisible();
 });
 
+test.describe('by touch', () => {
+  test.use({ hasTouch: true, isMobile: true });
+
+  test('a long press selects, and lifting the finger leaves it so', async ({ app, page }) => {
+    await app.seed({ books: manyBooks(3) });
+    const { x, y } = await app.books.nth(1).boundingBox();
+    const device = await page.context().newCDPSession(page);
+    const touchPoints = [{ x: x + 30, y: y + 30 }];
+    await device.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints });
+    await expect(box(app, 2)).toBeChecked();
+    await device.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+    await box(app, 1).tap();
+    await expect(app.text('2 selected')).toBeVisible();
+  });
+});
+
 test('30 scattered books join a collection in 34 taps, and leave it', async ({ app, page }) => {
   await app.seed({ books: manyBooks(1500), collections: [collection(1, 'Club')] });
   await page.evaluate(() => {

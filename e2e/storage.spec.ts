@@ -13,15 +13,15 @@ test('the library is adopted when only the registry is lost', async ({ app, page
   await expect(app.titles).toHaveText(['Book 1']);
 });
 
-test('with the storage full, a book and a collection are deleted all the same', async ({
+test('with the storage full, a book, a photo and a collection are deleted all the same', async ({
   app,
   page,
   context,
   baseURL,
 }) => {
   const library = {
-    books: [book(1, { mainCoverId: uuid(5) }), book(2)],
-    covers: [cover(5, 1, await picture(page))],
+    books: [book(1, { mainCoverId: uuid(5) }), book(2, { mainCoverId: uuid(6) })],
+    covers: [cover(5, 1, await picture(page)), cover(6, 2, await picture(page))],
     collections: [collection(3, 'A')],
     bookCollections: [link(1, 3), link(2, 3)],
   };
@@ -42,7 +42,11 @@ test('with the storage full, a book and a collection are deleted all the same', 
   await app.button('Delete').click();
   await app.answer('Delete');
   await expect(app.titles).toHaveText(['Book 2']);
-  await app.menu('Collections');
+  await page.goto(`/books/${uuid(2)}/media`);
+  await app.button('Delete photo').click();
+  await app.answer('Delete');
+  await expect(app.heading('Book 2')).toBeVisible();
+  await page.goto('/collections');
   await app.deleteCollection('A');
   await expect(app.heading('No collections yet')).toBeVisible();
   expect(await storedRows(page)).toMatchObject({ images: [], thumbnails: [] });
