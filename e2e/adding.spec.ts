@@ -7,15 +7,9 @@ const OTHER_ISBN = '9791032305690';
 const card = (app, title) => app.screen.locator('app-edition-card').filter({ hasText: title });
 const WISH = book(1, { isbn13: ISBN, owned: false, wishlist: true, notes: 'Heard of it' });
 
-test('a typed ISBN names its book and shelf at once, offline too', async ({ app, context }) => {
-  await app.seed({ books: [book(1, { isbn13: ISBN, shelfLocation: 'Hall 2' })] });
-  // Without a service worker, both screens have to load first.
-  await app.books.click();
-  await expect(app.heading('Book 1')).toBeVisible();
-  await app.back();
-  await app.screen.getByRole('link', { name: 'Add book' }).click();
-  await expect(app.field('ISBN')).toBeVisible();
-  await context.setOffline(true);
+test('a typed ISBN names its book and shelf at once, offline too', async ({ app }) => {
+  await app.seed({ books: [book(1, { isbn13: ISBN, shelfLocation: 'Hall 2' })] }, '/add');
+  await app.setOffline(true);
   await app.fill({ ISBN: '0-306-40615-2' });
   await expect(app.screen.getByRole('status')).toHaveText(/You have this book.*Book 1.*Hall 2/);
   await app.screen.getByRole('link', { name: 'Book 1' }).click();

@@ -112,36 +112,30 @@ test('the cache is used at 6 days, and renewed at 8', async ({ app, page }) => {
   await expect(works(app)).toHaveText(['Sanditon', 'Emma', 'Persuasion']);
 });
 
-test('an older profile stands in when the sources fail, and offline', async ({
-  app,
-  page,
-  context,
-}) => {
+test('an older profile stands in when the sources fail, and offline', async ({ app, page }) => {
   await visitOnce(app);
   await fakeSources(page, { gutendex: DOWN, people: DOWN });
   await setClockAhead(page, 8);
   await page.reload();
   await expect(alert(app)).toContainText(/Gutendex is not.+Open Library is not/);
   await expect(works(app)).toHaveText(ALL);
-  await context.setOffline(true);
+  await app.setOffline(true);
   await app.button('Try again').click();
   await expect(alert(app).locator('p')).toHaveText('Looking up works needs a connection.');
   await expect(works(app)).toHaveText(ALL);
   await expect(app.text('1775 – 1817')).toBeVisible();
 });
 
-test('offline with no cache shows the own books and the notice', async ({ app, page, context }) => {
+test('offline with no cache shows the own books and the notice', async ({ app, page }) => {
   await fakeSources(page, AUSTEN_SOURCES);
   await app.seed(EMMA, DETAIL);
   await expect(app.button('Show works')).toBeVisible();
-  // With no service worker here, the other screens must have been loaded ahead.
-  await page.waitForLoadState('networkidle');
-  await context.setOffline(true);
+  await app.setOffline(true);
   await app.screen.getByRole('link', { name: 'Jane Austen' }).click();
   await expect(alert(app)).toContainText('needs a connection');
   await expect(ownTitles(app)).toHaveText(['Emma']);
   await expect(app.text(NOTHING)).toBeHidden();
-  await context.setOffline(false);
+  await app.setOffline(false);
   await app.button('Try again').click();
   await expect(works(app)).toHaveText(ALL);
 });

@@ -17,7 +17,6 @@ const OLD = backup({
 test('export, wipe and import offline gives back every field and image byte', async ({
   app,
   page,
-  context,
 }) => {
   await page.goto('/books/new');
   await app.fill({ Title: 'Été', Notes: 'a\n"b"', 'New collection': 'A' });
@@ -36,7 +35,7 @@ test('export, wipe and import offline gives back every field and image byte', as
   await evict(page);
   await page.goto('/settings');
   await expect(app.text('No export yet')).toBeVisible();
-  await context.setOffline(true);
+  await app.setOffline(true);
   await app.chooseBackup(exported);
   await expect(app.dialog).toContainText(
     /0 books, 0 collections, 0 covers[^]*backup of \w+ \d+, \d{4}:\s1 book, 1 collection, 1 cover[^]*settings/,

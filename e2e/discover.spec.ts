@@ -151,14 +151,14 @@ test.describe('with the unlock', () => {
     await expect(titles(app)).toHaveText(['Sanditon']);
   });
 
-  test('offline shows the notice, with the cached cards', async ({ app, page, context }) => {
+  test('offline shows the notice, with the cached cards', async ({ app, page }) => {
     const requests = await fakeSources(page, AUSTEN_SOURCES);
     await app.seed(EMMA, '/discover');
     await find(app);
     await page.reload();
     requests.length = 0;
     await expect(titles(app)).toHaveCount(2);
-    await context.setOffline(true);
+    await app.setOffline(true);
     await expect(footer(app)).toContainText('needs a connection');
     await expect(titles(app)).toHaveCount(2);
     expect(requests).toEqual([]);

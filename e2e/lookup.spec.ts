@@ -87,12 +87,11 @@ for (const [message, replies] of Object.entries({
   });
 }
 
-test('offline, a lookup says that it needs a connection', async ({ app, context }) => {
-  await app.page.waitForLoadState('networkidle');
-  await context.setOffline(true);
+test('offline, a lookup says that it needs a connection', async ({ app }) => {
+  await app.setOffline(true);
   await app.lookUp(ISBN);
   await expect(app.text('Lookup needs a connection')).toBeVisible();
-  await context.setOffline(false);
+  await app.setOffline(false);
   await expectManualKeepsIsbn(app);
 });
 

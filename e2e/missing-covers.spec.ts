@@ -90,7 +90,6 @@ test('a photo is never replaced, not even one added while the reply was under wa
 test('a source that is down ends the run, and its books are asked for again, last', async ({
   app,
   page,
-  context,
 }) => {
   const requests = await fakeSources(page, { openLibrary: { status: 503 } });
   await app.seed({ books: BOOKS }, '/settings');
@@ -99,6 +98,6 @@ test('a source that is down ends the run, and its books are asked for again, las
   await expect(app.text('4 covers to look for')).toBeVisible();
   await fetchCovers(app);
   await expect.poll(() => asked(requests).slice(0, 4)).toEqual(ISBNS);
-  await context.setOffline(true);
+  await app.setOffline(true);
   await expect(app.screen.getByRole('alert')).toContainText('needs a connection');
 });

@@ -117,17 +117,16 @@ test('a book in the library says so with its shelf, and is saved only on request
 test('rows scanned offline or without a match stay, for a retry or for Manual', async ({
   app,
   page,
-  context,
 }) => {
   await fakeShelf(page, { [ONE]: ['Sea Glass'] });
   await app.seed({ collections: [collection(11, 'Club')] });
   await openMany(app);
   await scanAll(app, [TWO]);
   await expect(app.text('No match found')).toBeVisible();
-  await context.setOffline(true);
+  await app.setOffline(true);
   await scanAll(app, [ONE]);
   await expect(app.text('Lookup needs a connection')).toBeVisible();
-  await context.setOffline(false);
+  await app.setOffline(false);
   await hold(page);
   await app.button('Retry 2').click();
   await app.fill({ 'Shelf location': 'Hall' });

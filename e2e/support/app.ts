@@ -34,6 +34,17 @@ export class App {
   toggle = (name) => this.screen.getByRole('switch', { name });
   heading = (name) => this.screen.getByRole('heading', { name, exact: true });
 
+  /**
+   * The app's own files stay within reach, as they do on a phone. Cutting the real network would fail
+   * whichever of them is still loading; offline.spec.ts does that, with the service worker.
+   */
+  setOffline(isOffline) {
+    return this.page.evaluate((isOnline) => {
+      Object.defineProperty(navigator, 'onLine', { value: isOnline, configurable: true });
+      dispatchEvent(new Event(isOnline ? 'online' : 'offline'));
+    }, !isOffline);
+  }
+
   async answer(name) {
     await this.dialog.getByRole('button', { name, exact: true }).click();
     await expect(this.page.locator('ion-alert')).toHaveCount(0);
