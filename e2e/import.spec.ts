@@ -49,6 +49,7 @@ test('a Goodreads library moves in from the empty Library, and nothing is sent',
     ['Not finished', 'Reef'],
     ['club', 'Sea Glass'],
   ]) {
+    await app.button('All').click();
     await app.button(chip).click();
     await expect(app.titles).toHaveText([title]);
   }

@@ -55,6 +55,8 @@ test('30 scattered books join a collection in 34 taps, and leave it', async ({ a
   });
   await app.button('Select').click();
   const list = app.screen.locator('cdk-virtual-scroll-viewport');
+  // The list gets its height a frame after its first rows.
+  await expect.poll(() => list.evaluate((rows) => rows.scrollHeight)).toBeGreaterThan(20_000);
   for (let number = 40; number <= 1200; number += 40) {
     await list.evaluate(
       (rows, at) => (rows.scrollTop = (rows.scrollHeight * at) / 1503),
