@@ -28,7 +28,10 @@ function authorKey({ name, language }: AuthorQuery): string {
 }
 
 /** Tells whether any source's answer about an author is fresh. Undefined if there is none at all. */
-export async function cachedAuthorTest(): Promise<(query: AuthorQuery) => boolean | undefined> {
+type FreshnessTest = (query: AuthorQuery) => boolean | undefined;
+
+/** Null if the cache is empty. */
+export async function cachedAuthorTest(): Promise<FreshnessTest | null> {
   const freshness = new Map<string, boolean>();
   await deviceDb.cache
     .orderBy('fetchedAt')
@@ -36,7 +39,7 @@ export async function cachedAuthorTest(): Promise<(query: AuthorQuery) => boolea
       freshness.set(primaryKey.slice(primaryKey.indexOf('/') + 1), isRecent(fetchedAt as number));
     })
     .catch(console.warn);
-  return (query) => freshness.get(authorKey(query));
+  return freshness.size === 0 ? null : (query) => freshness.get(authorKey(query));
 }
 
 /** One source's answer about one author. A cache that fails counts as empty. */

@@ -37,6 +37,8 @@ export class AuthorRound implements OnDestroy {
   /** Brings back what earlier visits found, and sends nothing. */
   async recall(): Promise<void> {
     const freshness = await cachedAuthorTest();
+    // Ranking goes through the whole library.
+    if (!freshness) return;
     for (const author of this.ranked(RECALL.depth)) {
       const isFresh = freshness(this.queryAbout(author));
       if (isFresh === undefined || this.consulted().length >= RECALL.authors) continue;
