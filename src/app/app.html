@@ -25,7 +25,7 @@
               ariaCurrentWhenActive="page"
               (click)="menu.close()"
             >
-              <ion-icon [icon]="link.icon" aria-hidden="true" />
+              <app-icon [icon]="link.icon" />
               {{ link.label | translate }}
               @if (link.needsUnlock) {
                 <app-lock-badge />

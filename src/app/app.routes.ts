@@ -1,11 +1,12 @@
 import type { Routes } from '@angular/router';
 import { bookExists } from './guards/book-exists';
+import { LibraryPage } from './pages/library/library-page';
 
 const editBook = (): Promise<Routes> =>
   import('./pages/edit-book/edit-book.routes').then((module) => module.routes);
 
 export const routes: Routes = [
-  { path: 'library', loadComponent: () => import('./pages/library/library-page') },
+  { path: 'library', component: LibraryPage },
   { path: 'add', loadComponent: () => import('./pages/add-book/add-book-page') },
   { path: 'books/new', loadChildren: editBook },
   { path: 'books/:id/edit', resolve: { record: bookExists }, loadChildren: editBook },

@@ -43,8 +43,7 @@ ion-menu {
     font-weight: 600;
   }
 
-  ion-icon {
-    flex: none;
+  app-icon {
     font-size: 22px;
   }
 }

@@ -3,7 +3,6 @@ import { Component, inject, signal } from '@angular/core';
 import { toSignal } from '@angular/core/rxjs-interop';
 import { RouterLink, RouterLinkActive } from '@angular/router';
 import { IonApp } from '@ionic/angular/ion-app';
-import { IonIcon } from '@ionic/angular/ion-icon';
 import { IonMenu } from '@ionic/angular/ion-menu';
 import { IonRouterLinkWithHref } from '@ionic/angular/ion-router-link';
 import { IonRouterOutlet } from '@ionic/angular/ion-router-outlet';
@@ -16,6 +15,7 @@ import { Database } from './services/storage/database';
 import { LibrarySummary } from './services/storage/library-summary';
 import { Notices } from './services/text/notices';
 import { DoubleTapGuard } from './shared/double-tap-guard';
+import { Icon } from './shared/icon';
 import { lazyComponent } from './shared/lazy-component';
 import { LockBadge } from './shared/lock-badge';
 import { MessagePipe } from './shared/message-pipe';
@@ -27,7 +27,7 @@ import { compassIcon, rosetteIcon } from './shared/unlock-icons';
   imports: [
     DoubleTapGuard,
     IonApp,
-    IonIcon,
+    Icon,
     IonMenu,
     IonRouterLinkWithHref,
     IonRouterOutlet,

@@ -176,3 +176,24 @@ progress {
     }
   }
 }
+
+app-icon {
+  display: block;
+  flex: none;
+  width: 1em;
+  height: 1em;
+  fill: currentColor;
+  stroke: currentColor;
+
+  svg {
+    display: block;
+  }
+
+  .ionicon-fill-none {
+    fill: none;
+  }
+
+  .ionicon-stroke-width {
+    stroke-width: 32px;
+  }
+}

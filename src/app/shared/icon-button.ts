@@ -1,10 +1,10 @@
 import { Component, input } from '@angular/core';
-import { IonIcon } from '@ionic/angular/ion-icon';
+import { Icon } from './icon';
 
 @Component({
   selector: 'button[appIcon]',
-  imports: [IonIcon],
-  template: `<ion-icon [icon]="appIcon()" aria-hidden="true" />`,
+  imports: [Icon],
+  template: `<app-icon [icon]="appIcon()" />`,
   styles: `
     :host {
       display: grid;

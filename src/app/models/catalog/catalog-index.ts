@@ -2,6 +2,7 @@ import type { UiLanguage } from '../settings/language';
 import type { EntryTest } from './search';
 import type { Sort, SortKey } from '../settings/settings';
 import { type CatalogEntry, sortValue } from './catalog-entry';
+import { Scan } from './scan';
 
 type Value = string | number | null | undefined;
 
@@ -9,6 +10,8 @@ type Value = string | number | null | undefined;
 interface Order {
   valueBySlot: Value[];
   slots: number[];
+  /** The same, descending. It is made when it is first needed after a change. */
+  turned?: number[];
 }
 
 /** Up to this many changed books are moved one by one; past it, sorting anew is quicker. */
@@ -39,20 +42,22 @@ function descending({ valueBySlot, slots }: Order): number[] {
  * of slots: visiting 100,000 entries in sorted order would mostly be waiting for memory.
  */
 export class CatalogIndex {
-  private entries: CatalogEntry[] = [];
+  private entries: (CatalogEntry | null)[] = [];
   private readonly orders = new Map<SortKey, Order>();
 
   constructor(private language: UiLanguage) {}
 
-  /** A removed entry keeps its slot, but is in no order. */
+  /** A removed entry leaves an empty slot, which is in no order. */
   change(removed: readonly CatalogEntry[], added: readonly CatalogEntry[]): void {
     if (removed.length + added.length > MOVE_LIMIT) return this.reset(removed, added);
     this.orderBy('title');
     for (const entry of removed) {
       const slot = this.entries.lastIndexOf(entry);
+      this.entries[slot] = null;
       for (const { slots } of this.orders.values()) slots.splice(slots.indexOf(slot), 1);
     }
     for (const entry of added) this.insert(entry);
+    for (const order of this.orders.values()) order.turned = undefined;
   }
 
   setLanguage(language: UiLanguage): void {
@@ -63,31 +68,39 @@ export class CatalogIndex {
 
   /** Sorts by a key ahead of its first use. */
   prepare(sortKey: SortKey): void {
-    this.orderBy(sortKey);
+    this.slotsIn({ sortKey, sortDir: 'desc' });
   }
 
-  /** For each slot, whether its entry passes. */
-  matches(test: EntryTest): Uint8Array {
-    const { entries } = this;
-    const matches = new Uint8Array(entries.length);
-    for (let slot = 0; slot < entries.length; slot++) {
-      if (test(entries[slot] as CatalogEntry)) matches[slot] = 1;
+  /** In no order, but quick to go through. */
+  all(): CatalogEntry[] {
+    return this.entries.filter((entry) => entry !== null);
+  }
+
+  /** It holds until the next change. */
+  scan(test: EntryTest): Scan {
+    return new Scan(this.entries, test);
+  }
+
+  /** The entries that every scan finds. */
+  list(sort: Sort, ...scans: (Scan | null)[]): CatalogEntry[] {
+    let slots: ArrayLike<number> = this.slotsIn(sort);
+    for (const scan of scans) slots = scan?.narrow(slots) ?? slots;
+    const listed = new Array<CatalogEntry>(slots.length);
+    for (let at = 0; at < slots.length; at++) {
+      listed[at] = this.entries[slots[at] as number] as CatalogEntry;
     }
-    return matches;
+    return listed;
   }
 
-  list({ sortKey, sortDir }: Sort, matches?: Uint8Array | null): CatalogEntry[] {
+  private slotsIn({ sortKey, sortDir }: Sort): number[] {
     const order = this.orderBy(sortKey);
-    const slots = sortDir === 'asc' ? order.slots : descending(order);
-    const shown = matches ? slots.filter((slot) => matches[slot]) : slots;
-    return shown.map((slot) => this.entries[slot] as CatalogEntry);
+    return sortDir === 'asc' ? order.slots : (order.turned ??= descending(order));
   }
 
   private reset(removed: readonly CatalogEntry[], added: readonly CatalogEntry[]): void {
     const gone = new Set(removed);
-    const isLive = this.orders.has('title') ? new Set(this.orderBy('title').slots) : null;
-    this.entries = this.entries
-      .filter((entry, slot) => (isLive?.has(slot) ?? true) && !gone.has(entry))
+    this.entries = this.all()
+      .filter((entry) => !gone.has(entry))
       .concat(added);
     this.orders.clear();
   }
@@ -112,7 +125,7 @@ export class CatalogIndex {
   private orderBy(sortKey: SortKey): Order {
     const known = this.orders.get(sortKey);
     if (known) return known;
-    const valueBySlot = this.entries.map((entry) => sortValue(entry, sortKey, this.language));
+    const valueBySlot = this.entries.map((entry) => entry && sortValue(entry, sortKey, this.language));
     // Sorting is stable, so starting from the title order breaks ties by title.
     const slots =
       sortKey === 'title'
@@ -120,8 +133,9 @@ export class CatalogIndex {
         : this.orderBy('title').slots.toSorted((a, b) =>
             compareValues(valueBySlot[a], valueBySlot[b]),
           );
-    this.orders.set(sortKey, { valueBySlot, slots });
-    return { valueBySlot, slots };
+    const order = { valueBySlot, slots };
+    this.orders.set(sortKey, order);
+    return order;
   }
 
   private byTitle(titles: Value[]): (a: number, b: number) => number {

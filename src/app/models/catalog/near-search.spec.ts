@@ -14,7 +14,7 @@ const LIBRARY = entriesOf([
   { title: '1984' },
 ]);
 const titlesFor = (query, entries = LIBRARY) =>
-  nearMatches(query, entries, []).map(({ title }) => title);
+  nearMatches(query, [], (test) => entries.filter(test)).map(({ title }) => title);
 
 it.each([
   ['Nietsche', ['Ecce homo']],

@@ -2,7 +2,7 @@ import { distance } from 'fastest-levenshtein';
 import type { Collection } from '../book/collection';
 import { fold } from '../text/text';
 import type { CatalogEntry } from './catalog-entry';
-import { searchTest } from './search';
+import { type EntryTest, searchTest } from './search';
 
 type Closeness = (entry: CatalogEntry) => number;
 
@@ -45,19 +45,16 @@ function closenessTo(word: string, collections: readonly Collection[]): Closenes
  */
 export function nearMatches(
   query: string,
-  entries: readonly CatalogEntry[],
   collections: readonly Collection[],
+  entriesPassing: (test: EntryTest) => CatalogEntry[],
 ): CatalogEntry[] {
   const measures = [...new Set(fold(query).split(' '))].map((word) =>
     closenessTo(word, collections),
   );
   const bySlips: CatalogEntry[][] = [];
-  for (const entry of entries) {
-    const slips = measures.reduce(
-      (sum, measure) => (sum === Infinity ? sum : sum + measure(entry)),
-      0,
-    );
-    if (slips < Infinity) (bySlips[slips] ??= []).push(entry);
+  const isNear: EntryTest = (entry) => measures.every((measure) => measure(entry) < Infinity);
+  for (const entry of entriesPassing(isNear)) {
+    (bySlips[measures.reduce((sum, measure) => sum + measure(entry), 0)] ??= []).push(entry);
   }
   return bySlips.flat();
 }

@@ -44,7 +44,7 @@ import { SuggestionCard } from './suggestion-card';
   host: { '(window:online)': 'isOnline.set(true)', '(window:offline)': 'isOnline.set(false)' },
 })
 export class DiscoverPage {
-  private readonly entries = inject(Catalog).entries;
+  private readonly entries = inject(Catalog).unsorted;
   private readonly cardElements = viewChildren<SuggestionCard, ElementRef<HTMLElement>>(
     SuggestionCard,
     { read: ElementRef },

@@ -29,7 +29,7 @@ import { Field } from '../../shared/field';
 })
 export class LanguageField {
   private readonly language = inject(Language);
-  private readonly entries = inject(Catalog).entries;
+  private readonly entries = inject(Catalog).unsorted;
   private readonly all = computed(() => bookLanguages(this.language.locale()));
 
   readonly field = input.required<FormControl<string | null>>();

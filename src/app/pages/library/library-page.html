@@ -22,7 +22,7 @@
   @if (hasBooks()) {
     <div class="tools">
       <div class="search" role="search">
-        <ion-icon [icon]="icons.search" aria-hidden="true" />
+        <app-icon [icon]="icons.search" />
         <input
           #search
           class="control"
@@ -54,7 +54,7 @@
         ></button>
       }
       <div class="sort">
-        <ion-icon [icon]="icons.sort" aria-hidden="true" />
+        <app-icon [icon]="icons.sort" />
         <select
           class="control"
           [attr.aria-label]="'library.sort' | translate"
@@ -123,7 +123,7 @@
     routerLink="/add"
     [attr.aria-label]="'add.title' | translate"
   >
-    <ion-icon [icon]="icons.add" aria-hidden="true" />
+    <app-icon [icon]="icons.add" />
   </a>
 </ion-content>
 

@@ -24,7 +24,7 @@
 .sort {
   position: relative;
 
-  > ion-icon {
+  > app-icon {
     position: absolute;
     top: calc(50% - 10px);
     left: 12px;

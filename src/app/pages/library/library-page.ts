@@ -4,7 +4,6 @@ import { RouterLink } from '@angular/router';
 import { IonButton } from '@ionic/angular/ion-button';
 import { IonContent } from '@ionic/angular/ion-content';
 import { IonHeader } from '@ionic/angular/ion-header';
-import { IonIcon } from '@ionic/angular/ion-icon';
 import { TranslatePipe } from '@ngx-translate/core';
 import {
   add,
@@ -25,6 +24,7 @@ import { LibrarySummary } from '../../services/storage/library-summary';
 import { Notices } from '../../services/text/notices';
 import { Preferences } from '../../services/settings/preferences';
 import { EmptyState } from '../../shared/empty-state';
+import { Icon } from '../../shared/icon';
 import { IconButton } from '../../shared/icon-button';
 import { lazyComponent } from '../../shared/lazy-component';
 import { SortSelect } from '../../shared/sort-select';
@@ -46,7 +46,7 @@ import type { ViewExport } from './view-export';
     IonButton,
     IonContent,
     IonHeader,
-    IonIcon,
+    Icon,
     NgComponentOutlet,
     RouterLink,
     ShelfOffers,
@@ -57,7 +57,7 @@ import type { ViewExport } from './view-export';
   templateUrl: './library-page.html',
   styleUrl: './library-page.scss',
 })
-export default class LibraryPage {
+export class LibraryPage {
   private readonly summary = inject(LibrarySummary);
   private readonly notices = inject(Notices);
   private readonly chips = viewChild(FilterChips);

@@ -29,7 +29,7 @@ export default class ShelvesPage {
   private readonly dialogs = inject(Dialogs);
   private readonly injector = inject(Injector);
   private readonly trail = inject(Trail);
-  protected readonly entries = inject(Catalog).entries;
+  protected readonly entries = inject(Catalog).unsorted;
   protected readonly shelves = inject(Shelves).all;
 
   protected readonly renameIcon = createOutline;

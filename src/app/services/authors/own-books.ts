@@ -8,7 +8,7 @@ import { Catalog } from '../catalog/catalog';
 /** Tells whether the reader has a work in any edition. Cards often share their author. */
 @Injectable({ providedIn: 'root' })
 export class OwnWorks {
-  private readonly entries = inject(Catalog).entries;
+  private readonly entries = inject(Catalog).unsorted;
   private readonly indexOf = computed(() => {
     const [entries, byAuthor] = [this.entries() ?? [], new Map<string, TitleIndex<CatalogEntry>>()];
     return (name: string): TitleIndex<CatalogEntry> => {

@@ -1,14 +1,17 @@
 import { computed, effect, inject, Injectable, signal, untracked } from '@angular/core';
 import { toSignal } from '@angular/core/rxjs-interop';
-import { debounce, of, Subject, timer } from 'rxjs';
+import { debounce, interval, type Observable, of, Subject, switchMap, takeWhile, timer } from 'rxjs';
 import { type Filter, filterTest } from '../../models/catalog/filter';
 import type { nearMatches } from '../../models/catalog/near-search';
+import type { Scan } from '../../models/catalog/scan';
 import { allOf, searchTest } from '../../models/catalog/search';
 import { LibrarySummary } from '../storage/library-summary';
 import { Preferences } from '../settings/preferences';
 import { Catalog } from './catalog';
 
 const SEARCH_DEBOUNCE_MS = 200;
+/** Few enough that the next key is not kept waiting. */
+const BOOKS_PER_STEP = 10_000;
 
 /** What the reader is looking at in the Library. It lives in memory only. */
 @Injectable({ providedIn: 'root' })
@@ -36,48 +39,54 @@ export class CatalogQuery {
   readonly isFiltered = computed(() => filterTest(this.filter()) !== null);
 
   private readonly searchTest = computed(() => searchTest(this.query(), this.collections()));
-  private readonly test = computed(() => allOf([filterTest(this.filter()), this.searchTest()]));
-  private readonly matches = computed(() => {
-    const test = this.test();
-    return test && this.catalog.index()?.matches(test);
+  private readonly filterScan = computed(() => {
+    const test = filterTest(this.filter());
+    return (test && this.catalog.index()?.scan(test)) ?? null;
   });
+  /** Keeps its last scan, which the pause after a key may already have finished. */
+  private readonly scanner = computed(() => {
+    const [index, collections] = [this.catalog.index(), this.collections()];
+    let last: { text: string; scan: Scan | null } | undefined;
+    return (text: string): Scan | null => {
+      if (last?.text === text) return last.scan;
+      const test = searchTest(text, collections);
+      return (last = { text, scan: test && index && index.scan(test) }).scan;
+    };
+  });
+  private readonly searchScan = computed(() => this.scanner()(this.query()));
 
   /** False while books are still loading, when `results` may lack some. */
   readonly isComplete = computed(() => this.catalog.index() !== null);
   private readonly exact = computed(() => {
-    const [index, matches] = [this.catalog.index(), this.matches()];
-    if (index && matches) return index.list(this.sort(), matches);
+    const [index, scans] = [this.catalog.index(), [this.searchScan(), this.filterScan()]];
+    if (index && scans.some(Boolean)) return index.list(this.sort(), ...scans);
+    const test = allOf([filterTest(this.filter()), this.searchTest()]);
     return (
-      this.catalog.entries() ??
-      this.catalog.firstScreen().filter((entry) => this.test()?.(entry) ?? true)
+      this.catalog.entries() ?? this.catalog.firstScreen().filter((entry) => test?.(entry) ?? true)
     );
   });
-
   private readonly near = computed(() => {
-    const [nearMatches, index, filter] = [
-      this.nearMatches(),
-      this.catalog.index(),
-      filterTest(this.filter()),
-    ];
+    const [nearMatches, index] = [this.nearMatches(), this.catalog.index()];
     // An exact hit outside the filter means that the words were spelt right.
-    const isWanted = this.searchTest() && this.exact().length === 0 && this.unfilteredCount() === 0;
-    if (!nearMatches || !index || !isWanted) return [];
-    const entries = filter
-      ? index.list(this.sort(), index.matches(filter))
-      : (this.catalog.entries() ?? []);
-    return nearMatches(this.query(), entries, this.collections());
+    if (!nearMatches || !index || this.searchScan()?.count() !== 0) return [];
+    return nearMatches(this.query(), this.collections(), (test) =>
+      index.list(this.sort(), index.scan(test), this.filterScan()),
+    );
   });
   /** Whether the results are only near the search, which had no exact hit. */
   readonly isNear = computed(() => this.near().length > 0);
   readonly results = computed(() => (this.isNear() ? this.near() : this.exact()));
 
   /** How many books the search finds without the filter. */
-  readonly unfilteredCount = computed(() => {
-    const test = this.searchTest();
-    return test && this.isFiltered() ? (this.catalog.entries()?.filter(test).length ?? 0) : 0;
-  });
+  readonly unfilteredCount = computed(() =>
+    this.isFiltered() ? (this.searchScan()?.count() ?? 0) : 0,
+  );
 
   constructor() {
+    const scanAhead = (text: string): Observable<unknown> =>
+      interval(0).pipe(takeWhile(() => this.scanner()(text)?.advance(BOOKS_PER_STEP) === true));
+    this.typing.pipe(switchMap(scanAhead)).subscribe();
+
     const libraryId = inject(LibrarySummary).filledLibraryId;
     let known = libraryId();
     effect(() => {

@@ -40,6 +40,8 @@ export class Catalog {
   );
   /** All books in the saved order. */
   readonly entries = computed(() => this.index()?.list(this.sort()) ?? null);
+  /** The same books in no order, for counting. Sorting anew does not change them. */
+  readonly unsorted = computed(() => this.index()?.all() ?? null);
   /** How `entries` will begin, if that is known. */
   readonly firstScreen = signal<readonly CatalogEntry[]>([]);
 

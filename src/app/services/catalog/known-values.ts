@@ -11,7 +11,7 @@ const MOST_OFFERED = 12;
 /** What the library already holds, for a field to suggest. */
 @Injectable({ providedIn: 'root' })
 export class KnownValues {
-  private readonly entries = inject(Catalog).entries;
+  private readonly entries = inject(Catalog).unsorted;
   private readonly shelves = inject(Shelves).all;
   private readonly known = {
     shelves: computed(() => this.shelves().map(({ name }) => name)),

@@ -5,7 +5,7 @@ import { Catalog } from './catalog';
 
 @Injectable({ providedIn: 'root' })
 export class Shelves {
-  private readonly entries = inject(Catalog).entries;
+  private readonly entries = inject(Catalog).unsorted;
   private readonly locale = inject(Language).locale;
 
   /** Empty until the library has loaded. */

@@ -21,7 +21,7 @@ export interface Consulted {
 @Injectable()
 export class AuthorRound implements OnDestroy {
   private readonly remote = inject(Remote);
-  private readonly entries = inject(Catalog).entries;
+  private readonly entries = inject(Catalog).unsorted;
   private readonly askedNames = new Set<string>();
   private readonly batch = signal<Consulted[]>([]);
   private running?: Subscription;

@@ -26,7 +26,7 @@ export class Suggestions {
   private readonly round = inject(AuthorRound);
   private readonly dismissals = inject(Dismissals);
   private readonly wishlist = inject(Wishlist);
-  private readonly entries = inject(Catalog).entries;
+  private readonly entries = inject(Catalog).unsorted;
   private readonly worksPerAuthor = signal(WORKS_PER_AUTHOR);
   private readonly idsBeforeTap = signal<Set<string> | null>(null);
 
