@@ -16,7 +16,11 @@ export default defineConfig({
     locale: 'en-US',
     reducedMotion: 'reduce',
     serviceWorkers: 'block',
-    launchOptions: { executablePath: installedBrowser() },
+    launchOptions: {
+      executablePath: installedBrowser(),
+      // What a test has not faked cannot leave the machine. A route for that would slow every file.
+      args: ['--no-proxy-server', '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost'],
+    },
   },
   projects: [
     { name: 'app', testDir: 'e2e', testIgnore: ['samples/**', 'sandbox.spec.ts'] },
