@@ -14,29 +14,31 @@
         (ionDidClose)="isMenuOpen.set(false)"
         [attr.aria-label]="'app.menu' | translate"
       >
-        <div class="menu">
-          <p class="brand"><img src="icon.svg" alt="" />{{ 'app.name' | translate }}</p>
-          <!-- Going forward keeps the Library beneath, as the reader left it. -->
-          @for (link of links; track link.path) {
-            <a
-              [routerLink]="link.path"
-              [routerDirection]="$first ? 'back' : 'forward'"
-              routerLinkActive="current"
-              ariaCurrentWhenActive="page"
-              (click)="menu.close()"
-            >
-              <app-icon [icon]="link.icon" />
-              {{ link.label | translate }}
-              @if (link.needsUnlock) {
-                <app-lock-badge />
-              }
-            </a>
-          }
-          <!-- eslint-disable-next-line @angular-eslint/template/click-events-have-key-events, @angular-eslint/template/interactive-supports-focus -- The clicks are those of its buttons. -->
-          <div class="places" (click)="menu.close()">
-            <ng-container *ngComponentOutlet="places()" />
+        @if (hasMenu()) {
+          <div class="menu">
+            <p class="brand"><img src="icon.svg" alt="" />{{ 'app.name' | translate }}</p>
+            <!-- Going forward keeps the Library beneath, as the reader left it. -->
+            @for (link of links; track link.path) {
+              <a
+                [routerLink]="link.path"
+                [routerDirection]="$first ? 'back' : 'forward'"
+                routerLinkActive="current"
+                ariaCurrentWhenActive="page"
+                (click)="menu.close()"
+              >
+                <app-icon [icon]="link.icon" />
+                {{ link.label | translate }}
+                @if (link.needsUnlock) {
+                  <app-lock-badge />
+                }
+              </a>
+            }
+            <!-- eslint-disable-next-line @angular-eslint/template/click-events-have-key-events, @angular-eslint/template/interactive-supports-focus -- The clicks are those of its buttons. -->
+            <div class="places" (click)="menu.close()">
+              <ng-container *ngComponentOutlet="places()" />
+            </div>
           </div>
-        </div>
+        }
       </ion-menu>
       <ion-router-outlet id="screen" appPageFocus />
     </ion-split-pane>

@@ -1,5 +1,5 @@
 import { NgComponentOutlet } from '@angular/common';
-import { Component, inject, signal } from '@angular/core';
+import { Component, computed, inject, signal } from '@angular/core';
 import { toSignal } from '@angular/core/rxjs-interop';
 import { RouterLink, RouterLinkActive } from '@angular/router';
 import { IonApp } from '@ionic/angular/ion-app';
@@ -50,6 +50,10 @@ export class App {
   protected readonly isMenuOpen = signal(false);
   protected readonly isMenuBeside = signal(false);
   private readonly hasSettled = toSignal(timer(SETTLE_MS).pipe(map(() => true)));
+  /** A phone's menu is not drawn until the first screen has been. */
+  protected readonly hasMenu = computed(
+    () => this.isMenuBeside() || this.isMenuOpen() || this.hasSettled() === true,
+  );
   /** A closed menu does not count the shelves, and a tablet's waits for the first screen. */
   protected readonly places = lazyComponent(
     () => this.isMenuOpen() || (this.isMenuBeside() && this.hasSettled() === true),

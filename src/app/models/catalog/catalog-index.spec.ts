@@ -125,9 +125,7 @@ it('gives the same lists after changes as an index made anew', () => {
         );
         for (const sort of sorts) {
           expect(index.list(sort)).toEqual(fresh.list(sort));
-          expect(index.list(sort, index.scan(isOwned))).toEqual(
-            fresh.list(sort).filter(isOwned),
-          );
+          expect(index.list(sort, index.scan(isOwned))).toEqual(fresh.list(sort).filter(isOwned));
         }
       },
     ),

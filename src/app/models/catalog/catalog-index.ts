@@ -125,7 +125,9 @@ export class CatalogIndex {
   private orderBy(sortKey: SortKey): Order {
     const known = this.orders.get(sortKey);
     if (known) return known;
-    const valueBySlot = this.entries.map((entry) => entry && sortValue(entry, sortKey, this.language));
+    const valueBySlot = this.entries.map(
+      (entry) => entry && sortValue(entry, sortKey, this.language),
+    );
     // Sorting is stable, so starting from the title order breaks ties by title.
     const slots =
       sortKey === 'title'

@@ -126,11 +126,14 @@ export async function applyChanges(
   // Another window may have deleted a collection since it was ticked.
   const live = new Set(await db.collections.toCollection().primaryKeys());
   const now = new Date().toISOString();
-  const checked = edits.map(({ record, change }) => {
-    const joinCollectionIds = change.joinCollectionIds?.filter((id) => live.has(id));
-    return checkEdit({ record, change: { ...change, joinCollectionIds } }, now);
-  });
-  await storeEdits(db, head, checked);
+  // Each batch is checked just before it is written, so the screen answers in between.
+  function* checked(): Generator<CheckedEdit> {
+    for (const { record, change } of edits) {
+      const joinCollectionIds = change.joinCollectionIds?.filter((id) => live.has(id));
+      yield checkEdit({ record, change: { ...change, joinCollectionIds } }, now);
+    }
+  }
+  await storeEdits(db, head, checked());
 }
 
 /** Brings a book's entry in line with its rows, after some or all of them were deleted. */

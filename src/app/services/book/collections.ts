@@ -55,7 +55,7 @@ export class Collections {
     });
     return this.shown.change(
       moved,
-      saving.then(() => this.summary.refresh()),
+      saving.then(() => this.summary.upToDate()),
     );
   }
 

@@ -1,6 +1,15 @@
 import { computed, effect, inject, Injectable, signal, untracked } from '@angular/core';
 import { toSignal } from '@angular/core/rxjs-interop';
-import { debounce, interval, type Observable, of, Subject, switchMap, takeWhile, timer } from 'rxjs';
+import {
+  debounce,
+  interval,
+  type Observable,
+  of,
+  Subject,
+  switchMap,
+  takeWhile,
+  timer,
+} from 'rxjs';
 import { type Filter, filterTest } from '../../models/catalog/filter';
 import type { nearMatches } from '../../models/catalog/near-search';
 import type { Scan } from '../../models/catalog/scan';
@@ -8,6 +17,7 @@ import { allOf, searchTest } from '../../models/catalog/search';
 import { LibrarySummary } from '../storage/library-summary';
 import { Preferences } from '../settings/preferences';
 import { Catalog } from './catalog';
+import { FirstScreen } from './first-screen';
 
 const SEARCH_DEBOUNCE_MS = 200;
 /** Few enough that the next key is not kept waiting. */
@@ -17,6 +27,7 @@ const BOOKS_PER_STEP = 10_000;
 @Injectable({ providedIn: 'root' })
 export class CatalogQuery {
   private readonly catalog = inject(Catalog);
+  private readonly firstScreen = inject(FirstScreen).entries;
   private readonly collections = inject(LibrarySummary).collections;
   private readonly sort = inject(Preferences).sort;
   private readonly typing = new Subject<string>();
@@ -61,9 +72,7 @@ export class CatalogQuery {
     const [index, scans] = [this.catalog.index(), [this.searchScan(), this.filterScan()]];
     if (index && scans.some(Boolean)) return index.list(this.sort(), ...scans);
     const test = allOf([filterTest(this.filter()), this.searchTest()]);
-    return (
-      this.catalog.entries() ?? this.catalog.firstScreen().filter((entry) => test?.(entry) ?? true)
-    );
+    return this.catalog.entries() ?? this.firstScreen().filter((entry) => test?.(entry) ?? true);
   });
   private readonly near = computed(() => {
     const [nearMatches, index] = [this.nearMatches(), this.catalog.index()];

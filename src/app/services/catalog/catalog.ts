@@ -8,12 +8,11 @@ import { CatalogIndex } from '../../models/catalog/catalog-index';
 import type { Head } from '../../models/storage/library-head';
 import { Database } from '../storage/database';
 import { Language } from '../settings/language';
-import { arePacksExact, entriesIn, ONLY_ROW } from '../storage/tables';
+import { arePacksExact, entriesIn } from '../storage/tables';
 import { LibrarySummary } from '../storage/library-summary';
 import { Preferences } from '../settings/preferences';
+import { FirstScreen } from './first-screen';
 
-/** Enough to fill a large tablet. */
-const FIRST_SCREEN_BOOKS = 60;
 /** Few enough that the screen keeps answering while 100,000 books load. */
 const PACKS_PER_READ = 16;
 const PAUSE_BETWEEN_SORTS_MS = 300;
@@ -42,16 +41,13 @@ export class Catalog {
   readonly entries = computed(() => this.index()?.list(this.sort()) ?? null);
   /** The same books in no order, for counting. Sorting anew does not change them. */
   readonly unsorted = computed(() => this.index()?.all() ?? null);
-  /** How `entries` will begin, if that is known. */
-  readonly firstScreen = signal<readonly CatalogEntry[]>([]);
 
   constructor() {
-    void this.readFirstScreen()
-      .catch(console.warn)
-      .then(() => this.database.changes$.pipe(concatMap(() => this.catchUp())).subscribe());
+    this.database.changes$.pipe(concatMap(() => this.catchUp())).subscribe();
+    const firstScreen = inject(FirstScreen);
     effect(() => {
       const [head, entries] = [this.loadedHead(), this.entries()];
-      if (head && entries) this.saveFirstScreen(head, entries).catch(console.warn);
+      if (head && entries) firstScreen.save(head, entries);
     });
     effect((onCleanup) => {
       const index = this.index();
@@ -59,25 +55,6 @@ export class Catalog {
         setTimeout(() => index?.prepare(key), (turn + 1) * PAUSE_BETWEEN_SORTS_MS),
       );
       onCleanup(() => timers.forEach(clearTimeout));
-    });
-  }
-
-  private stampOf({ id, revision }: Head): string {
-    return [id, revision, this.sort().sortKey, this.sort().sortDir, this.language()].join();
-  }
-
-  private async readFirstScreen(): Promise<void> {
-    await this.database.read(async (db, head) => {
-      const saved = await db.firstScreen.get(ONLY_ROW);
-      if (saved?.stamp === this.stampOf(head)) this.firstScreen.set(saved.entries);
-    });
-  }
-
-  private async saveFirstScreen(head: Head, all: readonly CatalogEntry[]): Promise<void> {
-    const firstScreen = { stamp: this.stampOf(head), entries: all.slice(0, FIRST_SCREEN_BOOKS) };
-    await this.database.writeDerived(async (db, { id, revision }) => {
-      if (id === head.id && revision === head.revision)
-        await db.firstScreen.put(firstScreen, ONLY_ROW);
     });
   }
 
@@ -124,7 +101,6 @@ export class Catalog {
       this.loadedIndex.set(index);
     }
     this.loadedHead.set(head);
-    this.firstScreen.set([]);
   }
 
   /** Notes how a pack differs from what is in memory. */

@@ -12,6 +12,7 @@ import {
   take,
   timer,
 } from 'rxjs';
+import { FirstScreen } from '../catalog/first-screen';
 import { Language } from '../settings/language';
 import { Database } from '../storage/database';
 import { deleteUnusedLibraries } from '../storage/registry';
@@ -26,11 +27,14 @@ export class Startup implements PreloadingStrategy {
   private readonly injector = inject(Injector);
   private readonly database = inject(Database);
   private readonly summary = inject(LibrarySummary);
+  private readonly firstScreen = inject(FirstScreen);
   private readonly language = inject(Language);
 
   /** Resolves when the first screen can be drawn in the reader's language, or a slow start must show. */
   async run(): Promise<void> {
-    await Promise.race([this.summary.refresh(), new Promise((go) => setTimeout(go, SETTLE_MS))]);
+    // The texts load meanwhile, in the device's language, which most readers keep.
+    const reads = [this.summary.upToDate(), this.firstScreen.read(), this.language.apply()];
+    await Promise.race([Promise.all(reads), new Promise((go) => setTimeout(go, SETTLE_MS))]);
     setTimeout(() => this.reportIfStuck(), PATIENCE_MS);
     await this.language.apply();
     if (Capacitor.isNativePlatform()) {

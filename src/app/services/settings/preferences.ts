@@ -24,7 +24,7 @@ export class Preferences {
       (settings) => ({ ...settings, ...change }),
       this.database
         .write((_, head) => Object.assign(head.settings, change))
-        .then(() => this.summary.refresh()),
+        .then(() => this.summary.upToDate()),
     );
   }
 }

@@ -10,6 +10,7 @@ import { arePacksExact, collectionsInOrder } from './tables';
 export class LibrarySummary {
   private readonly database = inject(Database);
   private readonly stored = signal<{ head: Head; collections: Collection[] } | null>(null);
+  private lastRead = Promise.resolve();
 
   readonly head = computed(() => this.stored()?.head ?? null);
   readonly bookCount = computed(() => this.head()?.bookCount ?? 0);
@@ -22,16 +23,27 @@ export class LibrarySummary {
   readonly failure = signal<Message | null>(null);
 
   constructor() {
-    this.database.changes$.subscribe(() => void this.refresh());
+    this.database.changes$.subscribe(() => (this.lastRead = this.read()));
   }
 
-  async refresh(): Promise<void> {
+  /** Resolves once this shows every write that has ended. */
+  upToDate(): Promise<void> {
+    return this.lastRead;
+  }
+
+  private async read(): Promise<void> {
     try {
       this.stored.set(
-        await this.database.read(async (db, head) => ({
-          head: (await arePacksExact(db)) ? head : { ...head, bookCount: await db.books.count() },
-          collections: await collectionsInOrder(db),
-        })),
+        await this.database.read(async (db, head) => {
+          const [isExact, collections] = await Promise.all([
+            arePacksExact(db),
+            collectionsInOrder(db),
+          ]);
+          return {
+            head: isExact ? head : { ...head, bookCount: await db.books.count() },
+            collections,
+          };
+        }),
       );
       this.failure.set(null);
     } catch (error) {

@@ -16,8 +16,7 @@ export interface Pack {
   json: string;
 }
 
-/** The first books in the saved order, to show while the rest load. */
-interface FirstScreen {
+export interface SavedScreen {
   stamp: string;
   entries: CatalogEntry[];
 }
@@ -39,7 +38,7 @@ export type LibraryDb = Dexie & { [Kind in ListKind]: Table<RecordOf<Kind>, stri
   packs: Table<Pack, number>;
   /** Its row is absent while the packs may name what a full storage let only be erased. */
   packsAreExact: Table<true, typeof ONLY_ROW>;
-  firstScreen: Table<FirstScreen, typeof ONLY_ROW>;
+  firstScreen: Table<SavedScreen, typeof ONLY_ROW>;
 };
 
 export const ONLY_ROW = 0;
@@ -99,8 +98,8 @@ export async function arePacksExact(db: LibraryDb): Promise<boolean> {
   return (await db.packsAreExact.get(ONLY_ROW)) ?? false;
 }
 
-export function collectionsInOrder(db: LibraryDb): Promise<Collection[]> {
-  return db.collections.toCollection().sortBy('sortIndex');
+export async function collectionsInOrder(db: LibraryDb): Promise<Collection[]> {
+  return (await db.collections.toArray()).sort((a, b) => a.sortIndex - b.sortIndex);
 }
 
 export async function coversOf(db: LibraryDb, bookId: string): Promise<Cover[]> {
