@@ -1,3 +1,4 @@
+import { DEVICES, expectAccessible } from './support/access';
 import { expect, test } from './support/app';
 import { book, collection, link, manyBooks, uuid } from './support/records';
 
@@ -103,4 +104,101 @@ test('a collection opened from a book starts at its top', async ({ app }) => {
   await expect(app.heading('Book 150')).toBeVisible();
   await app.button('A').click();
   await expect(app.screen.getByRole('link', { name: 'Book 2', exact: true })).toBeInViewport();
+});
+
+// Every third name wraps on a phone, so rows grow as they are drawn.
+const nameOf = (number) =>
+  number % 3 === 1 ? `Long ${number} ${'name '.repeat(8)}x` : `Set ${number}`;
+const MANY = {
+  books: [book(1), book(2)],
+  collections: Array.from({ length: 2000 }, (_, at) => collection(at + 11, nameOf(at + 1))),
+  bookCollections: [link(1, 1510)],
+};
+const scrollToRow = (app, number) =>
+  app.screen
+    .getByRole('listitem')
+    .nth(number - 1)
+    .evaluate((row) => row.scrollIntoView({ block: 'center' }));
+
+for (const [device, options] of Object.entries(DEVICES)) {
+  test.describe(`2,000 collections, ${device}`, () => {
+    test.use(options);
+
+    test('only rows near the screen are drawn, and a new one comes into view', async ({
+      app,
+      page,
+    }) => {
+      await app.seed(MANY, '/collections');
+      await expect(app.button('Set 2 0 books')).toBeInViewport();
+      expect(await rows(app).count()).toBeLessThan(50);
+      await app.fill({ 'New collection': 'Fresh' });
+      await app.field('New collection').press('Enter');
+      await expect(app.button('Fresh 0 books')).toBeInViewport({ ratio: 1 });
+      await expect(app.field('New collection')).toBeFocused();
+      expect(await rows(app).count()).toBeLessThan(100);
+
+      await app.collectionMenu('Fresh', 'Rename');
+      await app.fill({ Name: 'Last' });
+      await app.field('Name').press('Enter');
+      await expect(app.button('Options for Last')).toBeFocused();
+      await app.deleteCollection('Set 2000');
+      await expect(rows(app).nth(-2)).toContainText('Long 1999');
+      await expectAccessible(page);
+    });
+
+    test('a row far down moves by dragging, keyboard and menu', async ({ app, page }) => {
+      await app.seed(MANY, '/collections');
+      await scrollToRow(app, 1500);
+      await handle(app, 'Set 1500').hover();
+      const to = await handle(app, 'Set 1502').boundingBox();
+      await page.mouse.down();
+      await expect(app.screen.locator('.reorder-selected')).toContainText('Set 1500');
+      await page.mouse.move(to.x + 20, to.y + 20, { steps: 10 });
+      await expect(app.screen.getByRole('listitem').nth(1501)).toHaveCSS('transform', /matrix/);
+      await page.mouse.up();
+      await expect(app.text('Set 1500 is now number 1,502')).toBeAttached();
+
+      // Past the rows that were drawn at first.
+      for (let number = 1503; number <= 1530; number++) {
+        await page.keyboard.press('ArrowDown');
+        await expect(app.screen.getByRole('listitem').nth(number - 1)).toContainText('Set 1500');
+      }
+      await expect(handle(app, 'Set 1500')).toBeFocused();
+      await expect(handle(app, 'Set 1500')).toBeInViewport();
+      await app.collectionMenu('Set 1500', 'Move up');
+      await expect(app.screen.getByRole('listitem').nth(1528)).toContainText('Set 1500');
+    });
+  });
+}
+
+test('the Library has chips for the first 30 collections and the open one', async ({ app }) => {
+  await app.seed(MANY);
+  const chips = app.screen.locator('.collection');
+  await expect(chips).toHaveCount(30);
+  await app.menu('Collections');
+  await scrollToRow(app, 1500);
+  await app.button('Set 1500 1 book').click();
+  await expect(app.titles).toHaveText(['Book 1']);
+  await expect(chips).toHaveCount(31);
+  await expect(app.button('Set 1500')).toBeInViewport();
+});
+
+test('Edit offers 30 collections and the ticked ones, and a search finds the rest', async ({
+  app,
+  page,
+}) => {
+  await app.seed(MANY, `/books/${uuid(1)}/edit`);
+  const chips = app.screen.locator('app-collection-picker .chip');
+  await expect(chips).toHaveCount(31);
+  await app.field('Set 1500').uncheck();
+  await expect(app.field('Set 1500')).toBeFocused();
+  await app.fill({ Search: 'SET 1998' });
+  await app.field('Search').press('Enter');
+  await expect(chips).toHaveText(['Set 1500', 'Set 1998']);
+  await app.field('Set 1998').check();
+  await app.fill({ Search: '' });
+  await expect(chips).toHaveCount(32);
+  await expectAccessible(page);
+  await app.save();
+  await expect(app.screen.locator('button.chip')).toHaveText(['Set 1998']);
 });

@@ -47,6 +47,24 @@ test('a shelf of 100 moves in four taps and its name, and moves back', async ({ 
   await expect(app.button('S3 100 books')).toBeVisible();
 });
 
+test('of 2,000 shelves only those near the screen are drawn, and the last can be renamed', async ({
+  app,
+}) => {
+  const books = manyBooks(2000).map((record, at) => ({ ...record, shelfLocation: `S${at + 1}` }));
+  await app.seed({ books: [...books, book(2001)] }, '/shelves');
+  await expect(app.button('S1 1 book')).toBeInViewport();
+  expect(await rows(app).count()).toBeLessThan(50);
+  await app.button('No shelf yet 1 book').scrollIntoViewIfNeeded();
+  await app.button('Rename S2000').click();
+  await app.field('Name').press('Escape');
+  await expect(app.button('Rename S2000')).toBeFocused();
+  await app.button('Rename S2000').click();
+  await app.fill({ Name: 'Top' });
+  await app.button('Save').click();
+  await app.button('Top 1 book').click();
+  await expect(app.titles).toHaveText(['Book 2000']);
+});
+
 test('renaming to a shelf that exists merges after a question', async ({ app }) => {
   await app.seed(LIBRARY, '/shelves');
   await app.button('Rename Room 10').click();

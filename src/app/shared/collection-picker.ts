@@ -1,23 +1,41 @@
-import { Component, inject, input } from '@angular/core';
+import { Component, computed, inject, input, linkedSignal, signal } from '@angular/core';
 import { type FormControl, ReactiveFormsModule } from '@angular/forms';
 import { TranslatePipe } from '@ngx-translate/core';
 import { add } from 'ionicons/icons';
 import { without } from '../models/book/book-change';
 import { collectionNameKey, collectionWithKey } from '../models/book/collection';
 import { describeFailure } from '../models/text/problem';
-import { tidyLine } from '../models/text/text';
+import { fold, tidyLine } from '../models/text/text';
 import { Collections } from '../services/book/collections';
 import { Field } from './field';
 import { IconButton } from './icon-button';
 import { controlState } from './control-state';
 
+/** With more collections than this, a search finds the rest. */
+const MOST_OFFERED = 30;
+
 @Component({
   selector: 'app-collection-picker',
   imports: [Field, IconButton, ReactiveFormsModule, TranslatePipe],
   template: `
-    @if (collections.all().length > 0) {
+    @let count = collections.all().length;
+    @if (count > mostOffered) {
+      <app-field [label]="'library.search' | translate">
+        <input
+          #control
+          #search
+          class="control"
+          type="search"
+          autocomplete="off"
+          [placeholder]="'collections.count' | translate: { count }"
+          (input)="searched.set(search.value)"
+          (keydown.enter)="$event.preventDefault()"
+        />
+      </app-field>
+    }
+    @if (offered().length > 0) {
       <div class="chips" role="group" [attr.aria-label]="'collections.title' | translate">
-        @for (collection of collections.all(); track collection.id) {
+        @for (collection of offered(); track collection.id) {
           <label class="chip">
             <input
               #box
@@ -60,6 +78,20 @@ export class CollectionPicker {
   protected readonly chosenState = controlState(this.chosen);
   protected readonly draftState = controlState(this.draft);
   protected readonly addIcon = add;
+  protected readonly mostOffered = MOST_OFFERED;
+  protected readonly searched = signal('');
+  /** A chip that is unticked stays, so that it keeps the focus and can be ticked again. */
+  private readonly everChosen = linkedSignal<string[], Set<string>>({
+    source: () => this.chosenState().value,
+    computation: (ids, previous) => new Set([...(previous?.value ?? []), ...ids]),
+  });
+  protected readonly offered = computed(() => {
+    const [part, kept] = [fold(this.searched()), this.everChosen()];
+    let room = MOST_OFFERED;
+    return this.collections
+      .all()
+      .filter(({ id, name }) => (room > 0 && fold(name).includes(part) && room--) || kept.has(id));
+  });
   private adding?: Promise<void>;
 
   /** Ticks the collection whose name is typed, and creates it first if it is new. */

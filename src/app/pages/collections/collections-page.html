@@ -12,20 +12,26 @@
         [hint]="'collections.emptyHint' | translate"
       />
     } @else {
-      <ion-reorder-group role="list" [disabled]="false" (ionReorderEnd)="drop($event.detail)">
+      <ion-reorder-group
+        #rows="nearRows"
+        role="list"
+        [appNearRows]="list()"
+        [disabled]="false"
+        (ionReorderEnd)="drop($event.detail)"
+      >
         @for (collection of list(); track collection.id) {
-          @let name = collection.name;
-          @let content = contents()?.get(collection.id);
           <div class="row" role="listitem">
             @if (renamingId() === collection.id) {
               <app-name-form
                 label="collections.name"
                 action="actions.save"
-                [currentName]="name"
+                [currentName]="collection.name"
                 [save]="rename"
                 (cancelled)="endRenaming()"
               />
-            } @else {
+            } @else if (rows.has($index)) {
+              @let name = collection.name;
+              @let content = contents()?.get(collection.id);
               <ion-reorder>
                 <button
                   [appIcon]="icons.move"

@@ -1,9 +1,12 @@
 .row {
   display: flex;
   align-items: center;
+  // That of a filled row with a short name.
+  min-height: 81px;
   padding: 10px 0;
   border-bottom: 1px solid var(--rule);
   background: var(--paper);
+  scroll-margin-bottom: calc(var(--ion-safe-area-bottom, 0px) + 32px);
 }
 
 app-name-form {
@@ -44,6 +47,10 @@ app-name-form {
   overflow-wrap: anywhere;
 }
 
+// It takes its room before Ionic draws it, or the name would wrap anew and move the rows below.
 ion-reorder {
+  display: block;
+  flex: none;
+  width: 44px;
   margin-left: -10px;
 }

@@ -1,4 +1,13 @@
-import { afterNextRender, Component, computed, inject, Injector, signal } from '@angular/core';
+import {
+  afterNextRender,
+  Component,
+  computed,
+  effect,
+  inject,
+  Injector,
+  signal,
+  viewChild,
+} from '@angular/core';
 import { IonContent } from '@ionic/angular/ion-content';
 import { IonHeader } from '@ionic/angular/ion-header';
 import { IonReorder } from '@ionic/angular/ion-reorder';
@@ -20,6 +29,7 @@ import { EmptyState } from '../../shared/empty-state';
 import { IconButton } from '../../shared/icon-button';
 import { MessagePipe } from '../../shared/message-pipe';
 import { NameForm } from '../../shared/name-form';
+import { NearRows } from '../../shared/near-rows';
 import { TitleBar } from '../../shared/title-bar';
 
 @Component({
@@ -34,6 +44,7 @@ import { TitleBar } from '../../shared/title-bar';
     IonReorderGroup,
     MessagePipe,
     NameForm,
+    NearRows,
     TitleBar,
     TranslatePipe,
   ],
@@ -48,6 +59,8 @@ export default class CollectionsPage {
   private readonly menu = inject(ActionMenu);
   private readonly trail = inject(Trail);
   private readonly entries = inject(Catalog).entries;
+  private readonly rows = viewChild(NearRows);
+  private readonly createdId = signal<string | null>(null);
 
   protected readonly icons = { move: reorderTwoOutline, menu: ellipsisVertical };
   protected readonly list = this.collections.all;
@@ -66,7 +79,19 @@ export default class CollectionsPage {
     return this.entries() && contents;
   });
 
-  protected readonly create = (name: string): Promise<unknown> => this.collections.create(name);
+  constructor() {
+    // A new collection joins the end of the list, a moment after it is stored.
+    effect(() => {
+      const [rows, createdId] = [this.rows(), this.createdId()];
+      const index = this.list().findIndex(({ id }) => id === createdId);
+      if (!rows || index < 0) return;
+      this.createdId.set(null);
+      rows.reveal(index);
+    });
+  }
+
+  protected readonly create = async (name: string): Promise<void> =>
+    this.createdId.set(await this.collections.create(name));
 
   protected readonly rename = async (name: string): Promise<void> => {
     await this.collections.rename(this.renamingId() ?? '', name);
@@ -104,6 +129,7 @@ export default class CollectionsPage {
 
   protected async move(collection: Collection, position: number): Promise<void> {
     if (position < 0 || position >= this.list().length) return;
+    this.rows()?.reveal(position);
     this.focusSoon(`move-${collection.id}`);
     if (await this.dialogs.attempt(this.collections.move(collection.id, position))) {
       const params = { name: collection.name, position: position + 1 };

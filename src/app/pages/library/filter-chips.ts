@@ -4,6 +4,9 @@ import { type Filter, FIXED_FILTERS } from '../../models/catalog/filter';
 import { CatalogQuery } from '../../services/catalog/catalog-query';
 import { LibrarySummary } from '../../services/storage/library-summary';
 
+/** The Collections screen has the rest. */
+const MOST_COLLECTIONS = 30;
+
 @Component({
   selector: 'app-filter-chips',
   imports: [TranslatePipe],
@@ -82,7 +85,13 @@ import { LibrarySummary } from '../../services/storage/library-summary';
 })
 export class FilterChips {
   protected readonly query = inject(CatalogQuery);
-  protected readonly collections = inject(LibrarySummary).collections;
+  private readonly summary = inject(LibrarySummary);
+  protected readonly collections = computed(() => {
+    const openId = this.query.filter().collectionId;
+    return this.summary
+      .collections()
+      .filter(({ id }, at) => at < MOST_COLLECTIONS || id === openId);
+  });
   protected readonly fixed = FIXED_FILTERS;
   protected readonly label = translate('library.filter');
   private readonly row = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;

@@ -12,7 +12,7 @@
         [hint]="'shelves.emptyHint' | translate"
       />
     }
-    <ul>
+    <ul #rows="nearRows" [appNearRows]="shelves()">
       @for (shelf of shelves(); track $index) {
         <li>
           @if (renaming()?.name === shelf.name) {
@@ -24,7 +24,7 @@
               [save]="rename"
               (cancelled)="endRenaming()"
             />
-          } @else {
+          } @else if (rows.has($index)) {
             <button type="button" class="open" (click)="open(shelf.name)">
               <span class="name">{{ shelf.name }}</span>&ngsp;
               <span class="hint">{{ 'library.count' | translate: shelf }}</span>

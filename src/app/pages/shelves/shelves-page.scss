@@ -8,6 +8,8 @@ ul {
 li {
   display: flex;
   align-items: end;
+  // That of a filled row with a short name.
+  min-height: 61px;
   padding: 10px 0 7px;
   background: linear-gradient(var(--board) 5px, var(--board-edge) 0) bottom / 100% 7px no-repeat;
 }

@@ -15,11 +15,21 @@ import { Dialogs } from '../../shared/dialogs';
 import { EmptyState } from '../../shared/empty-state';
 import { IconButton } from '../../shared/icon-button';
 import { NameForm } from '../../shared/name-form';
+import { NearRows } from '../../shared/near-rows';
 import { TitleBar } from '../../shared/title-bar';
 
 @Component({
   selector: 'app-shelves-page',
-  imports: [EmptyState, IconButton, IonContent, IonHeader, NameForm, TitleBar, TranslatePipe],
+  imports: [
+    EmptyState,
+    IconButton,
+    IonContent,
+    IonHeader,
+    NameForm,
+    NearRows,
+    TitleBar,
+    TranslatePipe,
+  ],
   templateUrl: './shelves-page.html',
   styleUrl: './shelves-page.scss',
 })
