@@ -1,3 +1,5 @@
+import { chromium } from '@playwright/test';
+import { imageSize } from 'image-size';
 import { expect, test } from './support/app';
 import { book } from './support/records';
 import { captionOf, hold, openScanner } from './support/scanner';
@@ -6,14 +8,13 @@ import { crossrefReply, fakeSources, ISBN, SEA_GLASS } from './support/sources';
 test.use({ serviceWorkers: 'allow' });
 
 async function waitUntilCached(page) {
-  const { hashTable } = await (await page.request.get('/ngsw.json')).json();
+  const { assetGroups } = await (await page.request.get('/ngsw.json')).json();
+  const prefetched = assetGroups.find(({ installMode }) => installMode === 'prefetch').urls;
   const countMissing = (urls) =>
     Promise.all(urls.map((url) => caches.match(url, { ignoreVary: true }))).then(
       (hits) => hits.filter((hit) => !hit).length,
     );
-  await expect
-    .poll(() => page.evaluate(countMissing, Object.keys(hashTable)), { timeout: 30_000 })
-    .toBe(0);
+  await expect.poll(() => page.evaluate(countMissing, prefetched), { timeout: 30_000 }).toBe(0);
 }
 
 test('checks 1 and 6: after one visit, the app starts offline and finds a book by its note', async ({
@@ -60,6 +61,37 @@ test('lookups pass the service worker by', async ({ app, page }) => {
   await fakeSources(page, { crossref: crossrefReply(SEA_GLASS) });
   await app.lookUp(ISBN);
   await expect(app.text('Sea Glass')).toBeVisible();
+});
+
+test('Chromium can install the app, and each icon has its stated size', async ({
+  baseURL,
+  launchOptions,
+}) => {
+  // A test's own context is incognito, where nothing can be installed.
+  const context = await chromium.launchPersistentContext('', {
+    ...launchOptions,
+    baseURL,
+    channel: 'chromium',
+  });
+  try {
+    const page = await context.newPage();
+    await page.goto('/books/new');
+    await expect(page.locator('link[rel=manifest]')).toHaveAttribute('href');
+    const session = await context.newCDPSession(page);
+    const { errors, data } = await session.send('Page.getAppManifest');
+    expect(errors).toEqual([]);
+    expect(await session.send('Page.getInstallabilityErrors')).toEqual({
+      installabilityErrors: [],
+    });
+
+    const apple = await page.locator('link[rel=apple-touch-icon]').getAttribute('href');
+    for (const { src, sizes } of [...JSON.parse(data).icons, { src: apple, sizes: '180x180' }]) {
+      const { width, height } = imageSize(await (await page.request.get(src)).body());
+      expect(`${width}x${height}`).toBe(sizes);
+    }
+  } finally {
+    await context.close();
+  }
 });
 
 test('the security policy stops a request to any other origin', async ({ app, page, baseURL }) => {

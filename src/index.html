@@ -15,6 +15,8 @@
     <meta name="theme-color" content="#f6efe2" media="(prefers-color-scheme: light)" />
     <meta name="theme-color" content="#1d1813" media="(prefers-color-scheme: dark)" />
     <link rel="icon" href="icon.svg" type="image/svg+xml" />
+    <link rel="apple-touch-icon" href="icons/apple-touch-icon.png" />
+    <link rel="manifest" href="manifest.webmanifest" />
   </head>
   <body>
     <app-root><progress class="starting"></progress></app-root>
