@@ -125,6 +125,20 @@ test('the grid holds only the thumbnails in view', async ({ app, page }) => {
   expect(await page.evaluate(() => window.liveUrls.size)).toBeLessThan(30);
 });
 
+test('a resizer that cannot be loaded says so, and the next photo starts another', async ({
+  app,
+  page,
+  context,
+}) => {
+  await context.route('**/worker-*.js', (route) => route.abort());
+  await app.seed({ books: [book(1)] }, EDIT);
+  await app.addPhoto(await paint(page));
+  await expect(app.text('could not be loaded')).toBeVisible();
+  await context.unroute('**/worker-*.js');
+  await app.addPhoto(await paint(page));
+  await expect(app.button('Main cover')).toBeVisible();
+});
+
 test('a save that waits for a photo says so, and Discard calls it off', async ({ app, page }) => {
   await page.addInitScript(() => {
     const { postMessage } = Worker.prototype;

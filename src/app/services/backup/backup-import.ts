@@ -2,8 +2,8 @@ import { inject, Injectable } from '@angular/core';
 import type { Counts } from '../../models/backup/backup-checker';
 import { BackupParser } from '../../models/backup/backup-parser';
 import { emptyHead } from '../../models/storage/library-head';
-import { Problem } from '../../models/text/problem';
 import { ImageResizer } from '../covers/image-resizer';
+import { bytesOf } from '../platform/file-bytes';
 import { Database, type OnProgress } from '../storage/database';
 import { LibraryBuilder } from '../storage/library-builder';
 import { LibrarySummary } from '../storage/library-summary';
@@ -24,19 +24,11 @@ interface ImportSteps {
   onWriting: OnProgress;
 }
 
-async function readPiece(file: Blob, start: number): Promise<Uint8Array> {
-  try {
-    return new Uint8Array(await file.slice(start, start + PIECE_BYTES).arrayBuffer());
-  } catch {
-    throw new Problem('backup.unreadable');
-  }
-}
-
 async function check(file: Blob, builder: LibraryBuilder, onProgress: OnProgress): Promise<void> {
   const parser = new BackupParser();
   for (let start = 0; start < file.size; start += PIECE_BYTES) {
     onProgress(start / file.size);
-    const items = parser.write(await readPiece(file, start));
+    const items = parser.write(await bytesOf(file.slice(start, start + PIECE_BYTES)));
     if (builder.problems.length === 0) await builder.add(items);
     if (start + PIECE_BYTES >= file.size) await builder.imagesStored;
     // Until the format is known, a bad record may only mean another app's file or a newer version.

@@ -1,13 +1,16 @@
-import { asyncScheduler, Observable, scheduled } from 'rxjs';
+import type { Remote } from 'comlink';
+import { defer, finalize, type Observable } from 'rxjs';
 import type { Collection } from '../../models/book/collection';
 import type { CatalogEntry } from '../../models/catalog/catalog-entry';
+import type { KnownBook } from '../../models/lists/already-here';
 import type { ListAddition } from '../../models/lists/list-addition';
 import { checkListFile, decode, START_BYTES } from '../../models/lists/list-file';
 import type { ListPreview } from '../../models/lists/list-preview';
 import { hasTitleColumn } from '../../models/lists/table';
 import { batches } from '../../models/storage/batches';
-import { Problem } from '../../models/text/problem';
-import type { ListAnswer, ListJob } from './list.worker';
+import { bytesOf } from '../platform/file-bytes';
+import { withWorker } from '../platform/workers';
+import type { ListJob, ListReader } from './list.worker';
 
 export interface ReadList {
   preview: ListPreview;
@@ -18,14 +21,6 @@ export interface ReadList {
 }
 
 const BOOKS_PER_MESSAGE = 4000;
-
-async function bytesOf(file: Blob): Promise<Uint8Array<ArrayBuffer>> {
-  try {
-    return new Uint8Array(await file.arrayBuffer());
-  } catch {
-    throw new Problem('backup.unreadable');
-  }
-}
 
 /** For a file that was taken for a backup. */
 export async function isList(file: Blob): Promise<boolean> {
@@ -39,37 +34,26 @@ export async function openList(file: Blob): Promise<Blob> {
   return new Blob([await bytesOf(file)]);
 }
 
+function toKnownBook({ title, authors, isbn13, searchText }: CatalogEntry): KnownBook {
+  return { title, authors, isbn13, searchText };
+}
+
 /** Reads in a worker of its own, which unsubscribing ends. */
 export function readInWorker(job: ListJob, library: readonly CatalogEntry[]): Observable<ReadList> {
-  return new Observable((subscriber) => {
-    const worker = new Worker(new URL('./list.worker', import.meta.url), { type: 'module' });
-    subscriber.add(() => worker.terminate());
-    let settle: (addition: ListAddition | null) => void;
-    const addition = new Promise<ListAddition | null>((resolve) => (settle = resolve));
-    subscriber.add(() => settle(null));
-    worker.onerror = (): void => subscriber.error(new Problem('errors.notLoaded'));
-    worker.onmessage = ({ data }: MessageEvent<ListAnswer>): void => {
-      if ('problem' in data) {
-        subscriber.error(new Problem(data.problem.key, data.problem.params));
-      } else if ('preview' in data) {
-        const basis = { bookCount: library.length, collections: job.collections };
-        subscriber.next({ preview: data.preview, addition, basis });
-      } else {
-        settle(data.addition);
-        subscriber.complete();
-      }
-    };
-    return scheduled(batches(library, BOOKS_PER_MESSAGE), asyncScheduler).subscribe({
-      next: (part) =>
-        worker.postMessage(
-          part.map(({ title, authors, isbn13, searchText }) => ({
-            title,
-            authors,
-            isbn13,
-            searchText,
-          })),
-        ),
-      complete: () => worker.postMessage(job),
-    });
-  });
+  const basis = { bookCount: library.length, collections: job.collections };
+  return withWorker(
+    () => new Worker(new URL('./list.worker', import.meta.url), { type: 'module' }),
+    (reader: Remote<ListReader>) => {
+      let settle: (addition: ListAddition | null) => void;
+      const addition = new Promise<ListAddition | null>((resolve) => (settle = resolve));
+      return defer(async function* () {
+        for (const part of batches(library, BOOKS_PER_MESSAGE)) {
+          await reader.addToLibrary(part.map(toKnownBook));
+        }
+        yield { preview: await reader.preview(job), addition, basis };
+        // The books are checked while the reader looks at the preview.
+        settle(await reader.prepare(job.collections));
+      }).pipe(finalize(() => settle(null)));
+    },
+  );
 }

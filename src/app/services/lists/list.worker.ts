@@ -1,9 +1,11 @@
+import { transfer } from 'comlink';
 import type { Collection } from '../../models/book/collection';
 import type { KnownBook } from '../../models/lists/already-here';
 import { type ListAddition, prepareAddition } from '../../models/lists/list-addition';
 import type { ListChoices, ListPreview } from '../../models/lists/list-preview';
 import { readList } from '../../models/lists/list-reader';
-import { describeFailure, type Message } from '../../models/text/problem';
+import type { ListedBook } from '../../models/lists/row-reader';
+import { expose } from '../platform/workers';
 
 export interface ListJob {
   file: Blob;
@@ -12,29 +14,26 @@ export interface ListJob {
   notFinishedName: string;
 }
 
-/** The books are checked while the reader looks at the preview. */
-export type ListAnswer =
-  { preview: ListPreview } | { addition: ListAddition } | { problem: Message };
-
 const library: KnownBook[] = [];
-const answer = (message: ListAnswer, transfer: Transferable[] = []): void =>
-  postMessage(message, { transfer });
+let newBooks: ListedBook[] = [];
 
-async function read({ file, choices, collections, notFinishedName }: ListJob): Promise<void> {
-  try {
+/** Reads one list. Its methods are called in this order. */
+const reader = {
+  addToLibrary(part: KnownBook[]): void {
+    library.push(...part);
+  },
+  async preview({ file, choices, notFinishedName }: ListJob): Promise<ListPreview> {
     const bytes = new Uint8Array(await file.arrayBuffer());
     const { books, preview } = readList(bytes, choices, { library, notFinishedName });
-    answer({ preview });
-    const addition = prepareAddition(books, collections);
-    answer({ addition }, addition.pieces);
-  } catch (error) {
-    const { key, params } = describeFailure(error);
-    answer({ problem: { key, params } });
-  }
-}
+    newBooks = books;
+    return preview;
+  },
+  prepare(collections: Collection[]): ListAddition {
+    const addition = prepareAddition(newBooks, collections);
+    return transfer(addition, addition.pieces);
+  },
+};
 
-// The library comes in parts, and then the job.
-addEventListener('message', ({ data }: MessageEvent<KnownBook[] | ListJob>) => {
-  if (Array.isArray(data)) library.push(...data);
-  else void read(data);
-});
+export type ListReader = typeof reader;
+
+expose(reader);
