@@ -1,22 +1,21 @@
-import { Component, inject, signal } from '@angular/core';
+import { Component, inject } from '@angular/core';
 import type { CatalogEntry } from '../models/catalog/catalog-entry';
-import { describeFailure, type Message } from '../models/text/problem';
 import { ListExport } from '../services/lists/list-export';
-import type { Progress } from '../services/storage/database';
 import { Outcome } from './outcome';
 import { ProgressDialog } from './progress-dialog';
+import { Task } from './task';
 
 /** Shows the export of a list, and what came of it. */
 @Component({
   selector: 'app-list-exporter',
   imports: [Outcome, ProgressDialog],
   template: `
-    @if (outcome(); as outcome) {
+    @if (task.outcome(); as outcome) {
       <app-outcome [message]="outcome.message" [isFailure]="outcome.isFailure"
         ><ng-content
       /></app-outcome>
     }
-    @if (progress(); as progress) {
+    @if (task.progress(); as progress) {
       <app-progress-dialog [progress]="progress" />
     }
   `,
@@ -29,27 +28,18 @@ import { ProgressDialog } from './progress-dialog';
 export class ListExporter {
   private readonly listExport = inject(ListExport);
 
-  protected readonly progress = signal<Progress | null>(null);
-  protected readonly outcome = signal<{ message: Message; isFailure: boolean } | null>(null);
+  protected readonly task = new Task();
 
-  async run(entries: readonly CatalogEntry[], withNotes: boolean): Promise<void> {
-    if (this.progress()) return;
-    const onProgress = (fraction: number): void =>
-      this.progress.set({ label: 'lists.exporting', fraction });
-    this.clear();
-    onProgress(0);
-    try {
+  run(entries: readonly CatalogEntry[], withNotes: boolean): Promise<void> {
+    return this.task.run(async () => {
+      const onProgress = this.task.showProgress('lists.exporting');
       const delivery = await this.listExport.run(entries, withNotes, onProgress);
       const key = delivery === 'taken' ? 'lists.exported' : 'lists.handedOver';
-      const message = { key, params: { count: entries.length } };
-      if (delivery !== 'refused') this.outcome.set({ message, isFailure: false });
-    } catch (error) {
-      this.outcome.set({ message: describeFailure(error), isFailure: true });
-    }
-    this.progress.set(null);
+      if (delivery !== 'refused') this.task.succeed({ key, params: { count: entries.length } });
+    });
   }
 
   clear(): void {
-    this.outcome.set(null);
+    this.task.clear();
   }
 }

@@ -4,15 +4,14 @@ import {
   type ElementRef,
   input,
   output,
-  signal,
   viewChild,
 } from '@angular/core';
 import { IonButton } from '@ionic/angular/ion-button';
 import { TranslatePipe } from '@ngx-translate/core';
-import { describeFailure, type Message } from '../models/text/problem';
 import type { KnownKind } from '../services/catalog/known-values';
 import { Field } from './field';
 import { Suggest } from './suggest';
+import { Task } from './task';
 
 /** Takes a new name for a collection or a shelf. A name that is refused stays in the field. */
 @Component({
@@ -20,7 +19,7 @@ import { Suggest } from './suggest';
   imports: [Field, IonButton, Suggest, TranslatePipe],
   template: `
     <form (submit)="submit($event)">
-      <app-field [label]="label() | translate" [error]="error()">
+      <app-field [label]="label() | translate" [error]="task.failure()">
         <div class="with-button wrapping">
           <input
             #control
@@ -30,7 +29,7 @@ import { Suggest } from './suggest';
             enterkeyhint="done"
             [appSuggest]="suggest()"
             [value]="currentName()"
-            (input)="error.set(null)"
+            (input)="task.clear()"
             (keydown.escape)="cancelled.emit()"
           />
           @if (currentName()) {
@@ -53,8 +52,7 @@ export class NameForm {
   readonly cancelled = output();
 
   private readonly nameInput = viewChild.required<ElementRef<HTMLInputElement>>('control');
-  private isSaving = false;
-  protected readonly error = signal<Message | null>(null);
+  protected readonly task = new Task();
 
   constructor() {
     afterNextRender(() => {
@@ -64,18 +62,13 @@ export class NameForm {
     });
   }
 
-  protected async submit(event: Event): Promise<void> {
+  protected submit(event: Event): Promise<void> {
     event.preventDefault();
-    if (this.isSaving) return;
-    this.isSaving = true;
     const input = this.nameInput().nativeElement;
     const name = input.value;
-    try {
+    return this.task.run(async () => {
       await this.save()(name);
       if (input.value === name && !this.currentName()) input.value = '';
-    } catch (error) {
-      this.error.set(describeFailure(error));
-    }
-    this.isSaving = false;
+    });
   }
 }

@@ -24,7 +24,7 @@
       'author.openBook' | translate
     }}</ion-button>
   } @else {
-    @if (failure(); as failure) {
+    @if (task.failure(); as failure) {
       <app-outcome [message]="failure" [isFailure]="true" />
     }
     <ion-button (click)="add()">{{ 'author.addToWishlist' | translate }}</ion-button>

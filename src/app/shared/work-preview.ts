@@ -15,11 +15,12 @@ import { TranslatePipe } from '@ngx-translate/core';
 import type { Work } from '../models/authors/work';
 import { authorLine } from '../models/catalog/catalog-entry';
 import { languageName } from '../models/settings/language';
-import { describeFailure, type Message } from '../models/text/problem';
+import type { Message } from '../models/text/problem';
 import { Wishlist } from '../services/authors/wishlist';
 import { Language } from '../services/settings/language';
 import { Modal } from './modal';
 import { Outcome } from './outcome';
+import { Task } from './task';
 import { WorkCover } from './work-cover';
 
 /** A work's catalogue card, from which it goes onto the wishlist. */
@@ -39,7 +40,7 @@ export class WorkPreview {
 
   protected readonly added: Message = { key: 'author.added' };
   protected readonly bookId = signal<string | null>(null);
-  protected readonly failure = signal<Message | null>(null);
+  protected readonly task = new Task();
   protected readonly lacksCover = signal(false);
   protected readonly authors = computed(() => authorLine(this.work().fields.authors));
   protected readonly languageName = computed(() =>
@@ -55,13 +56,10 @@ export class WorkPreview {
 
   protected async add(): Promise<void> {
     if (this.bookId()) return;
-    this.failure.set(null);
-    try {
+    await this.task.run(async () => {
       const { bookId, coverSaved } = await this.wishlist.add(this.work());
       this.bookId.set(bookId);
       this.lacksCover.set(!(await coverSaved));
-    } catch (error) {
-      this.failure.set(describeFailure(error));
-    }
+    });
   }
 }

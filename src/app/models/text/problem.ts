@@ -4,6 +4,12 @@ export interface Message {
   params?: Record<string, string | number | Message>;
 }
 
+/** What came of something that the reader asked for. */
+export interface Report {
+  message: Message;
+  isFailure: boolean;
+}
+
 /** A failure whose cause the reader can be told. */
 export class Problem extends Error implements Message {
   constructor(

@@ -4,7 +4,7 @@
 
 <ion-content>
   <div class="sheet stack">
-    @if (failure(); as failure) {
+    @if (task.failure(); as failure) {
       <app-outcome [message]="failure" [isFailure]="true">
         <p class="hint">{{ 'backup.unchanged' | translate }}</p>
       </app-outcome>
@@ -87,6 +87,6 @@
     }}</ion-button>
   </div>
 }
-@if (progress(); as progress) {
+@if (task.progress(); as progress) {
   <app-progress-dialog [progress]="progress" />
 }

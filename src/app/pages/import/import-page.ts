@@ -8,18 +8,18 @@ import { TranslatePipe } from '@ngx-translate/core';
 import type { HasUnsavedChanges } from '../../guards/unsaved-changes';
 import { APP_NAMES } from '../../models/lists/apps';
 import type { Remark } from '../../models/lists/list-preview';
-import { describeFailure, type Message, Problem } from '../../models/text/problem';
+import { Problem } from '../../models/text/problem';
 import { CatalogQuery } from '../../services/catalog/catalog-query';
 import { ListDraft } from '../../services/lists/list-draft';
 import { type Added, ListImport } from '../../services/lists/list-import';
 import { MissingCovers } from '../../services/lists/missing-covers';
 import { Trail } from '../../services/platform/trail';
-import type { OnProgress, Progress } from '../../services/storage/database';
 import { EmptyState } from '../../shared/empty-state';
 import { FetchCovers } from '../../shared/fetch-covers';
 import { FileButton } from '../../shared/file-button';
 import { Outcome } from '../../shared/outcome';
 import { ProgressDialog } from '../../shared/progress-dialog';
+import { Task } from '../../shared/task';
 import { TitleBar } from '../../shared/title-bar';
 import { FileSettings } from './file-settings';
 import { ListQuestions } from './list-questions';
@@ -53,17 +53,15 @@ import { RemarkList } from './remark-list';
 export class ImportPage implements HasUnsavedChanges {
   private readonly listImport = inject(ListImport);
   private readonly missingCovers = inject(MissingCovers);
-  private working = Promise.resolve();
   private isLeaving = false;
   protected readonly catalogQuery = inject(CatalogQuery);
   protected readonly draft = inject(ListDraft);
   protected readonly trail = inject(Trail);
 
   protected readonly appNames = APP_NAMES.join(' · ');
-  protected readonly progress = signal<Progress | null>(null);
+  protected readonly task = new Task();
   protected readonly added = signal<{ books: Added; remarks: Remark[] } | null>(null);
   protected readonly isUndone = signal(false);
-  protected readonly failure = signal<Message | null>(null);
   /** The reader has asked to add this file's books. */
   protected readonly hasTried = signal(false);
   protected readonly addable = computed(() => {
@@ -77,7 +75,7 @@ export class ImportPage implements HasUnsavedChanges {
 
   async stopSaving(): Promise<void> {
     this.isLeaving = true;
-    await this.working;
+    await this.task.running;
     this.isLeaving = false;
   }
 
@@ -96,7 +94,8 @@ export class ImportPage implements HasUnsavedChanges {
     if (!list || this.draft.isReading()) return;
     this.hasTried.set(true);
     if (list.preview.ambiguousDate && !this.draft.choices().dayOrder) return;
-    this.work('lists.adding', async (onProgress) => {
+    void this.task.run(async () => {
+      const onProgress = this.task.showProgress('lists.adding');
       const books = await this.listImport.add(list, (fraction) => {
         if (this.isLeaving) throw new Problem('lists.stopped');
         onProgress(fraction);
@@ -107,7 +106,8 @@ export class ImportPage implements HasUnsavedChanges {
   }
 
   protected undo(books: Added): void {
-    this.work('lists.undoing', async (onProgress) => {
+    void this.task.run(async () => {
+      const onProgress = this.task.showProgress('lists.undoing');
       await this.missingCovers.stop();
       await this.listImport.undo(books, onProgress);
       this.added.set(null);
@@ -118,18 +118,8 @@ export class ImportPage implements HasUnsavedChanges {
   private startOver(): void {
     this.draft.close();
     this.added.set(null);
-    this.failure.set(null);
+    this.task.clear();
     this.isUndone.set(false);
     this.hasTried.set(false);
-  }
-
-  private work(label: string, task: (onProgress: OnProgress) => Promise<void>): void {
-    if (this.progress()) return;
-    const onProgress = (fraction: number): void => this.progress.set({ label, fraction });
-    this.failure.set(null);
-    onProgress(0);
-    this.working = task(onProgress)
-      .catch((error: unknown) => this.failure.set(describeFailure(error)))
-      .finally(() => this.progress.set(null));
   }
 }

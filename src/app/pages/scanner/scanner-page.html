@@ -50,9 +50,9 @@
 </ion-content>
 
 @let count = list.chosenEditions().length;
-@if (isMany() && (count > 0 || outcome())) {
+@if (isMany() && (count > 0 || task.outcome())) {
   <div class="foot">
-    @if (outcome(); as outcome) {
+    @if (task.outcome(); as outcome) {
       <app-outcome [message]="outcome.message" [isFailure]="outcome.isFailure" />
     }
     @if (count > 0) {

@@ -6,7 +6,6 @@ import { IonHeader } from '@ionic/angular/ion-header';
 import { NavController } from '@ionic/angular/nav-controller';
 import { TranslatePipe } from '@ngx-translate/core';
 import { describeScan, isUnresolved, type ScanRow } from '../../models/scanner/scan-row';
-import { describeFailure, type Message } from '../../models/text/problem';
 import { CatalogQuery } from '../../services/catalog/catalog-query';
 import { Prefill } from '../../services/lookup/prefill';
 import { Trail } from '../../services/platform/trail';
@@ -14,6 +13,7 @@ import { ScanList } from '../../services/scanner/scan-list';
 import { ScannedIsbn } from '../../services/scanner/scanned-isbn';
 import { Dialogs } from '../../shared/dialogs';
 import { Outcome } from '../../shared/outcome';
+import { Task } from '../../shared/task';
 import { TitleBar } from '../../shared/title-bar';
 import { PlacementForm } from './placement-form';
 import { ScannedBook } from './scanned-book';
@@ -44,12 +44,11 @@ export class ScannerPage {
   private readonly viewfinder = viewChild.required(Viewfinder);
   private readonly placementForm = viewChild.required(PlacementForm);
   private readonly lastScan = signal<{ isbn13: string; isNew: boolean } | null>(null);
-  private isSaving = false;
   protected readonly trail = inject(Trail);
   protected readonly list = inject(ScanList);
 
   protected readonly isMany = signal(this.list.rows().length > 0);
-  protected readonly outcome = signal<{ message: Message; isFailure: boolean } | null>(null);
+  protected readonly task = new Task();
   protected readonly unresolved = computed(() => this.list.rows().filter(isUnresolved));
   protected readonly news = computed(() => {
     const scan = this.lastScan();
@@ -83,7 +82,7 @@ export class ScannerPage {
       this.scannedIsbn.offer(isbn13);
       return this.showAddBook();
     }
-    await this.attempt(async () => {
+    await this.task.attempt(async () => {
       this.lastScan.set({ isbn13, isNew: await this.list.add(isbn13) });
     });
   }
@@ -107,24 +106,11 @@ export class ScannerPage {
     }
   }
 
-  protected async save(): Promise<void> {
-    if (this.isSaving) return;
-    this.isSaving = true;
-    await this.attempt(async () => {
+  protected save(): Promise<void> {
+    return this.task.run(async () => {
       const placement = await this.placementForm().confirm();
       if (!placement) return;
-      const count = await this.list.save(placement);
-      this.outcome.set({ message: { key: 'scan.saved', params: { count } }, isFailure: false });
+      this.task.succeed({ key: 'scan.saved', params: { count: await this.list.save(placement) } });
     });
-    this.isSaving = false;
-  }
-
-  private async attempt(work: () => Promise<void>): Promise<void> {
-    this.outcome.set(null);
-    try {
-      await work();
-    } catch (error) {
-      this.outcome.set({ message: describeFailure(error), isFailure: true });
-    }
   }
 }

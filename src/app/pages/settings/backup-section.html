@@ -12,7 +12,7 @@
   <ion-button (click)="export()">{{ 'backup.export' | translate }}</ion-button>
   <app-file-button (chosen)="import($event)">{{ 'backup.import' | translate }}</app-file-button>
 </div>
-@if (outcome(); as outcome) {
+@if (task.outcome(); as outcome) {
   <app-outcome [message]="outcome.message" [isFailure]="outcome.isFailure">
     @if (outcome.isFailure) {
       <p class="hint">{{ 'backup.unchanged' | translate }}</p>
@@ -22,6 +22,6 @@
     }
   </app-outcome>
 }
-@if (progress(); as progress) {
+@if (task.progress(); as progress) {
   <app-progress-dialog [progress]="progress" />
 }

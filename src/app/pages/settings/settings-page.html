@@ -58,7 +58,7 @@
           'cache.clear' | translate
         }}</ion-button>
       </div>
-      @if (cacheOutcome(); as outcome) {
+      @if (clearing.outcome(); as outcome) {
         <app-outcome [message]="outcome.message" [isFailure]="outcome.isFailure" />
       }
     </section>

@@ -1,11 +1,11 @@
-import { Component, inject, signal } from '@angular/core';
+import { Component, inject } from '@angular/core';
 import { IonButton } from '@ionic/angular/ion-button';
 import { IonContent } from '@ionic/angular/ion-content';
 import { IonHeader } from '@ionic/angular/ion-header';
 import { TranslatePipe } from '@ngx-translate/core';
 import { languageName, UI_LANGUAGES } from '../../models/settings/language';
 import { type Settings, VIEW_MODES } from '../../models/settings/settings';
-import { describeFailure, type Message } from '../../models/text/problem';
+import { describeFailure, Problem } from '../../models/text/problem';
 import { Cache } from '../../services/storage/cache';
 import { Preferences } from '../../services/settings/preferences';
 import { Dialogs } from '../../shared/dialogs';
@@ -13,6 +13,7 @@ import { FetchCovers } from '../../shared/fetch-covers';
 import { Field } from '../../shared/field';
 import { Outcome } from '../../shared/outcome';
 import { SortSelect } from '../../shared/sort-select';
+import { Task } from '../../shared/task';
 import { TitleBar } from '../../shared/title-bar';
 import { BackupSection } from './backup-section';
 import { ListsSection } from './lists-section';
@@ -50,7 +51,7 @@ export default class SettingsPage {
     name: languageName(code, code),
   }));
   protected readonly viewModes = VIEW_MODES;
-  protected readonly cacheOutcome = signal<{ message: Message; isFailure: boolean } | null>(null);
+  protected readonly clearing = new Task();
 
   protected change(change: Partial<Settings>): void {
     void this.dialogs.attempt(this.preferences.change(change));
@@ -60,14 +61,12 @@ export default class SettingsPage {
     this.change({ [setting]: (target as HTMLSelectElement).value });
   }
 
-  protected async clearCache(): Promise<void> {
-    this.cacheOutcome.set(null);
-    try {
-      await this.cache.clear();
-      this.cacheOutcome.set({ message: { key: 'cache.cleared' }, isFailure: false });
-    } catch (error) {
-      const message = { key: 'cache.notCleared', params: { reason: describeFailure(error) } };
-      this.cacheOutcome.set({ message, isFailure: true });
-    }
+  protected clearCache(): Promise<void> {
+    return this.clearing.attempt(async () => {
+      await this.cache.clear().catch((error: unknown) => {
+        throw new Problem('cache.notCleared', { reason: describeFailure(error) });
+      });
+      this.clearing.succeed({ key: 'cache.cleared' });
+    });
   }
 }

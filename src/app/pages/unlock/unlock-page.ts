@@ -6,11 +6,12 @@ import { IonHeader } from '@ionic/angular/ion-header';
 import { NavController } from '@ionic/angular/nav-controller';
 import { TranslatePipe } from '@ngx-translate/core';
 import type { HasUnsavedChanges } from '../../guards/unsaved-changes';
+import type { Report } from '../../models/text/problem';
 import { ParkedForm } from '../../services/book/parked-form';
 import { Trail } from '../../services/platform/trail';
 import { Language } from '../../services/settings/language';
 import { Entitlements } from '../../services/unlock/entitlements';
-import { type Answer, type Offer, Purchases } from '../../services/unlock/purchases';
+import { type Offer, Purchases } from '../../services/unlock/purchases';
 import { Outcome } from '../../shared/outcome';
 import { TitleBar } from '../../shared/title-bar';
 import { Bookplate } from './bookplate';
@@ -33,7 +34,7 @@ export class UnlockPage implements HasUnsavedChanges {
   protected readonly isAsking = this.purchases.isAsking;
   /** Undefined until the store has answered. */
   protected readonly offer = signal<Offer | null | undefined>(undefined);
-  protected readonly answer = signal<Answer | null>(null);
+  protected readonly answer = signal<Report | null>(null);
 
   constructor() {
     void this.loadOffer();

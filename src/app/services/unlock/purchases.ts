@@ -1,5 +1,5 @@
 import { inject, Injectable, signal } from '@angular/core';
-import { describeFailure, type Message } from '../../models/text/problem';
+import { describeFailure, type Report } from '../../models/text/problem';
 import { confirmed, missed, PRODUCT_ID } from '../../models/unlock/entitlement';
 import {
   type Store,
@@ -12,11 +12,6 @@ import { Notices } from '../text/notices';
 import { Entitlements } from './entitlements';
 import { openStore } from './open-store';
 
-export interface Answer {
-  message: Message;
-  isFailure: boolean;
-}
-
 export interface Offer {
   price: string;
   warning: Store['warning'];
@@ -26,7 +21,7 @@ function isAmong(outcomes: readonly StoreOutcome[], outcome: StoreOutcome): bool
   return outcomes.includes(outcome);
 }
 
-function answerTo(outcome: StoreOutcome): Answer {
+function answerTo(outcome: StoreOutcome): Report {
   return { message: { key: `store.${outcome}` }, isFailure: isAmong(STORE_FAILURES, outcome) };
 }
 
@@ -60,7 +55,7 @@ export class Purchases {
   }
 
   /** Gives null once the app is unlocked, which a notice tells on whatever screen comes next. */
-  async ask(request: 'buy' | 'restore'): Promise<Answer | null> {
+  async ask(request: 'buy' | 'restore'): Promise<Report | null> {
     this.isAsking.set(true);
     try {
       const outcome = await (await this.store())[request]();
