@@ -109,12 +109,12 @@ export default class BookDetailPage {
     if (isSure) await this.dialogs.attempt(this.books.deleteAll([this.id]), 'errors.notDeleted');
   }
 
-  private async save(edit: Edit): Promise<boolean> {
+  private save(edit: Edit): Promise<boolean> {
+    const edited = (book: Book): Book => ({ ...book, ...edit(book) });
+    // The edit stands in the record until the read that follows every write has replaced it.
     const saving = this.books
       .update(this.id, { fields: edit })
-      .then(async () => this.record.set(await this.books.find(this.id)));
-    return this.dialogs.attempt(
-      this.shown.change((book) => book && { ...book, ...edit(book) }, saving),
-    );
+      .then(() => this.record.update((old) => old && { ...old, book: edited(old.book) }));
+    return this.dialogs.attempt(this.shown.change((book) => book && edited(book), saving));
   }
 }
