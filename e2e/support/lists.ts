@@ -35,6 +35,9 @@ const risky = fc.constantFrom(
   'Kel, Mira',
 );
 
+/** A description is stored with the white space around it. */
+const edge = fc.constantFrom('', ' ', '  ', '\t', '\n', '\u00a0');
+
 export const anyListedBooks = fc.array(
   fc
     .tuple(
@@ -43,6 +46,7 @@ export const anyListedBooks = fc.array(
         {
           title: risky,
           authors: fc.array(risky, { maxLength: 3 }),
+          description: fc.tuple(edge, risky, edge).map((parts) => parts.join('')),
           notes: risky.map((text) => ` ${text}\n`),
         },
         { requiredKeys: [] },

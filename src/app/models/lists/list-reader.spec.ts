@@ -186,6 +186,13 @@ describe('a file', () => {
     ]);
   });
 
+  it('takes no code fence for a book', () => {
+    const titles = (text, choices) => readText(text, choices).books.map(({ title }) => title);
+    expect(titles('```csv\nTitle,Author\nSalt,Kel\n```\n')).toEqual(['Salt']);
+    expect(titles('```\nSalt\n``` ', { roles: ['title'], hasNoHeader: true })).toEqual(['Salt']);
+    expect(titles('Title,Author\n```,Kel')).toEqual(['```']);
+  });
+
   it('keeps the commas of a single column, and joins first and last names', () => {
     expect(readText('Title\nEat, Pray, Love').books[0].title).toBe('Eat, Pray, Love');
     expect(readText('Nachname;Vorname;Titel\nRuiz;Ana;Salz').books[0].authors).toEqual([

@@ -34,6 +34,16 @@ it('gives every exported field back, and nothing more the second time', () => {
   );
 }, 30_000);
 
+it('gives a description’s leading space back, which any other table loses', () => {
+  const descriptions = ['Salt', ' Salt', '=Salt', ' =Salt', "' Salt"];
+  const books = descriptions.map((description) => ({
+    ...book(1, { description }),
+    collections: [],
+  }));
+  expect(readText(write(books)).books.map((one) => one.description)).toEqual(descriptions);
+  expect(readText('Title,Description\nTide, Salt').books[0].description).toBe('Salt');
+});
+
 it('writes no cell that a spreadsheet would run', () => {
   fc.assert(
     fc.property(anyListedBooks, locales, (books, locale) => {

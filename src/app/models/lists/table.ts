@@ -21,7 +21,16 @@ const DELIMITERS = ['\t', ',', ';', '|'];
 const QUOTED_CELL = '"((?:[^"]|"")*)"';
 const HEADER_WITHIN = { characters: 2 ** 16, rows: 20, columns: 250 };
 
+/** A table that was copied from a chat or a wiki has one above it and one below. */
+const CODE_FENCE = /^`{3,}\w*$/;
+
 const isFilled = (cell: string): boolean => cell.trim() !== '';
+
+function saysSomething(cells: string[]): boolean {
+  return cells.some(
+    (cell, column) => isFilled(cell) && (column > 0 || !CODE_FENCE.test(cell.trim())),
+  );
+}
 
 /** Reads one row whose quotes do not pair up. Such a quote is text, and swallows no other cell. */
 function mendRow(text: string, delimiter: string): { cells: string[]; length: number } {
@@ -40,7 +49,7 @@ function parseRows(text: string, delimiter: string, limit: number, hasQuotes = t
   let number = 0;
   const add = (cells: string[]): void => {
     number++;
-    if (cells.some(isFilled)) rows.push({ number, cells });
+    if (saysSomething(cells)) rows.push({ number, cells });
   };
   for (let rest = text; rest && rows.length < limit;) {
     let [done, isBroken] = [0, false];
