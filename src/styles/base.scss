@@ -87,6 +87,10 @@ p {
   display: flex;
   flex-wrap: wrap;
   gap: 10px;
+
+  &.wide > * {
+    flex: 1 1 auto;
+  }
 }
 
 .hint {

@@ -15,7 +15,6 @@ import { Outcome } from './outcome';
       display: block;
       width: 100%;
       margin-top: 6px;
-      accent-color: var(--accent);
     }
   `,
 })

@@ -2,6 +2,7 @@ import { Component, input, output } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { TranslatePipe } from '@ngx-translate/core';
 import type { Work } from '../models/authors/work';
+import { isOnlyWished } from '../models/book/book';
 import { authorLine, type CatalogEntry } from '../models/catalog/catalog-entry';
 import { BookCover } from './book-cover';
 import { WorkCover } from './work-cover';
@@ -21,7 +22,7 @@ import { WorkCover } from './work-cover';
           />
         </span>
         <span class="title">{{ work()?.fields?.title ?? book.title }}</span>
-        @if (book.wishlist && !book.owned) {
+        @if (isOnlyWished(book)) {
           <span class="mark">{{ 'author.onWishlist' | translate }}</span>
         } @else if (work()) {
           <span class="mark">{{ 'author.inLibrary' | translate }}</span>
@@ -43,4 +44,5 @@ export class WorkCard {
   readonly picked = output();
 
   protected readonly authorLine = authorLine;
+  protected readonly isOnlyWished = isOnlyWished;
 }

@@ -1,6 +1,4 @@
-import * as v from 'valibot';
 import type { Book } from '../book/book';
-import { loose } from '../lookup/edition';
 import type { Life } from './life';
 import { isEditionOf, type Work } from './work';
 
@@ -36,17 +34,6 @@ export const NOTHING_FOUND: Findings = { people: [], match: null, nextUrl: null 
 
 /** Bounds what one author takes in the cache. */
 const MAX_PAGES = 15;
-
-/** A record that cannot be read is skipped. If none can, the reply is malformed and not empty. */
-export function records<Item>(
-  record: v.GenericSchema<unknown, Item>,
-): v.GenericSchema<unknown, Item[]> {
-  return v.pipe(
-    v.array(loose(record)),
-    v.check((items) => items.length === 0 || items.some((item) => item !== null)),
-    v.transform((items) => items.filter((item) => item !== null) as Item[]),
-  );
-}
 
 export function pageAfter(url: string): string | null {
   const next = new URL(url);

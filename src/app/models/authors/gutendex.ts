@@ -1,6 +1,6 @@
 import * as v from 'valibot';
-import { loose } from '../lookup/edition';
-import { type AuthorQuery, type Findings, type Page, pageAfter, records } from './findings';
+import { loose, records } from '../lookup/reply-schema';
+import { type AuthorQuery, type Findings, type Page, pageAfter } from './findings';
 import { toLife } from './life';
 import { naturalName, samePerson } from './same-person';
 import { toWork, type Work } from './work';

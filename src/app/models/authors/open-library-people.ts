@@ -1,7 +1,7 @@
 import * as v from 'valibot';
-import { loose } from '../lookup/edition';
-import { openLibraryUrl, text, texts } from '../lookup/open-library';
-import { type AuthorQuery, type Findings, NOTHING_FOUND, type Person, records } from './findings';
+import { openLibraryUrl } from '../lookup/open-library';
+import { loose, records, text, texts } from '../lookup/reply-schema';
+import { type AuthorQuery, type Findings, NOTHING_FOUND, type Person } from './findings';
 import { toLife, yearIn } from './life';
 import { naturalName, personKey, samePerson } from './same-person';
 import { sameTitle } from './same-work';

@@ -1,15 +1,8 @@
 import * as v from 'valibot';
-import { loose } from '../lookup/edition';
-import { coverId, coverUrls, openLibraryUrl, text, texts } from '../lookup/open-library';
+import { coverId, coverUrls, openLibraryUrl } from '../lookup/open-library';
+import { loose, records, text, texts } from '../lookup/reply-schema';
 import { toIso6391 } from '../settings/language';
-import {
-  type AuthorQuery,
-  type Findings,
-  type Page,
-  pageAfter,
-  type Person,
-  records,
-} from './findings';
+import { type AuthorQuery, type Findings, type Page, pageAfter, type Person } from './findings';
 import { toMarc } from './marc-languages';
 import { naturalName, personKey } from './same-person';
 import { toWork, type Work } from './work';

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import type { BookSource } from './book-source';
-import { type Edition, firstIsbn, loose, toEditionFields } from './edition';
+import { type Edition, firstIsbn, toEditionFields } from './edition';
+import { loose, text, texts } from './reply-schema';
 import { plainText } from '../text/markup';
 
 const NAME = 'Crossref';
@@ -10,8 +11,6 @@ const BOOK_TYPES = 'type:book,type:monograph,type:edited-book,type:reference-boo
 /** Parts of a book carry its ISBN too. */
 const PART_TYPE = /^(?:book-(?:chapter|part|section|track)|reference-entry|.*-article|component)$/;
 
-const text = loose(v.string());
-const texts = loose(v.array(v.string()));
 const people = loose(v.array(v.object({ given: text, family: text, suffix: text, name: text })));
 
 const workSchema = v.object({

@@ -1,10 +1,10 @@
-import * as v from 'valibot';
 import { BOOK_LIMITS, type BookFields } from '../book/book';
 import { bookFieldRules } from '../book/book-schema';
 import { parseIsbn } from '../book/isbn';
 import { searchableText } from '../catalog/search-text';
 import { toIso6391 } from '../settings/language';
 import { clip, fold, tidyLine, tidyParagraphs } from '../text/text';
+import { withinRule } from './reply-schema';
 
 type EditionFields = Pick<
   BookFields,
@@ -25,18 +25,6 @@ export interface Edition {
   sources: string[];
   cover: { cardUrl: string; fullUrl: string } | null;
   detailsUrl: string | null;
-}
-
-/** A source may leave out any field, or send it in another shape. */
-export function loose<Schema extends v.GenericSchema>(
-  schema: Schema,
-): v.OptionalSchema<v.SchemaWithFallback<v.NullableSchema<Schema, undefined>, null>, null> {
-  return v.optional(v.fallback(v.nullable(schema), null), null);
-}
-
-export function withinRule<T>(rule: v.GenericSchema<unknown, T>, value: unknown): T | null {
-  const result = v.safeParse(rule, value);
-  return result.success ? result.output : null;
 }
 
 /** How catalogues say that they do not know, folded. */

@@ -3,14 +3,8 @@ import * as v from 'valibot';
 import type { BookFields } from '../book/book';
 import { bookFieldRules } from '../book/book-schema';
 import type { BookSource } from './book-source';
-import {
-  type Edition,
-  firstIsbn,
-  fitDescription,
-  loose,
-  toEditionFields,
-  withinRule,
-} from './edition';
+import { type Edition, firstIsbn, fitDescription, toEditionFields } from './edition';
+import { loose, text, texts, withinRule } from './reply-schema';
 
 const NAME = 'Open Library';
 const HOST = 'https://openlibrary.org';
@@ -20,8 +14,6 @@ const FIELDS =
   'editions.subtitle,editions.publisher,editions.publish_date,editions.language,' +
   'editions.isbn,editions.cover_i';
 
-export const text = loose(v.string());
-export const texts = loose(v.array(v.string()));
 /** It goes into URLs, as an edition's key does, so nothing but its documented form is accepted. */
 export const coverId = loose(v.pipe(v.number(), v.safeInteger(), v.minValue(1)));
 const markdown = loose(v.union([v.string(), v.object({ value: v.string() })]));

@@ -17,12 +17,6 @@ export interface ScanRow {
   failures: Message[];
 }
 
-/** Where all the books of a list go. */
-export interface Placement {
-  shelfLocation: string | null;
-  collectionIds: string[];
-}
-
 type LookupResult = Pick<ScanRow, 'editions' | 'failures'> & { isOffline: boolean };
 
 export function newRow(isbn13: string, copies: Copy[]): ScanRow {

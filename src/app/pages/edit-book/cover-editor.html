@@ -35,7 +35,7 @@
 @if (draft().error(); as error) {
   <app-outcome [message]="error" [isFailure]="true" />
 }
-<div class="actions">
+<div class="actions wide">
   <ion-button fill="outline" (click)="addPhoto('gallery')">
     <ion-icon slot="start" [icon]="icons.add" aria-hidden="true" />
     {{ 'covers.add' | translate }}

@@ -18,7 +18,9 @@
   flex: 1 1 11rem;
 
   > * {
-    flex: 1 1 auto;
+    --padding-start: 6px;
+    --padding-end: 6px;
+    font-size: 0.875rem;
   }
 }
 
@@ -58,11 +60,4 @@ app-outcome {
   right: 0;
   background: radial-gradient(circle, var(--ink) 14px, transparent 15px);
   color: var(--paper);
-}
-
-.actions > * {
-  --padding-start: 6px;
-  --padding-end: 6px;
-  flex: 1 1 auto;
-  font-size: 0.875rem;
 }

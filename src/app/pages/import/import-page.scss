@@ -14,10 +14,6 @@
   }
 }
 
-.wide > * {
-  flex: 1 1 auto;
-}
-
 app-empty-state {
   padding: 20px 0 8px;
 }

@@ -29,7 +29,7 @@
       <li>
         <div class="board">
           <app-book-cover
-            [class.wished]="book.wishlist && !book.owned"
+            [class.wished]="isOnlyWished(book)"
             [bookTitle]="book.title"
             [authors]="authorLine(book.authors)"
           />

@@ -1,5 +1,6 @@
 import { Component, input } from '@angular/core';
 import { TranslatePipe } from '@ngx-translate/core';
+import { isOnlyWished } from '../../models/book/book';
 import { authorLine } from '../../models/catalog/catalog-entry';
 import type { ListPreview } from '../../models/lists/list-preview';
 import { BookCover } from '../../shared/book-cover';
@@ -17,4 +18,5 @@ export class ListSummary {
   readonly preview = input.required<ListPreview>();
 
   protected readonly authorLine = authorLine;
+  protected readonly isOnlyWished = isOnlyWished;
 }

@@ -1,7 +1,7 @@
 import { Component, computed, type ElementRef, inject, viewChild } from '@angular/core';
 import { FormControl, FormGroup } from '@angular/forms';
 import { TranslatePipe } from '@ngx-translate/core';
-import type { Placement } from '../../models/scanner/scan-row';
+import type { Placement } from '../../models/lookup/placement';
 import { Collections } from '../../services/book/collections';
 import { ScanList } from '../../services/scanner/scan-list';
 import { CollectionPicker } from '../../shared/collection-picker';

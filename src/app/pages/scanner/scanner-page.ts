@@ -5,6 +5,7 @@ import { IonContent } from '@ionic/angular/ion-content';
 import { IonHeader } from '@ionic/angular/ion-header';
 import { NavController } from '@ionic/angular/nav-controller';
 import { TranslatePipe } from '@ngx-translate/core';
+import { placementIn } from '../../models/lookup/placement';
 import { describeScan, isUnresolved, type ScanRow } from '../../models/scanner/scan-row';
 import { CatalogQuery } from '../../services/catalog/catalog-query';
 import { Prefill } from '../../services/lookup/prefill';
@@ -57,13 +58,7 @@ export class ScannerPage {
   });
 
   constructor() {
-    if (this.list.rows().length > 0) return;
-    // A new list starts in the collection that the reader was looking at, or on its shelf.
-    const { collectionId, shelf } = inject(CatalogQuery).filter();
-    this.list.place({
-      shelfLocation: shelf || null,
-      collectionIds: collectionId ? [collectionId] : [],
-    });
+    if (this.list.rows().length === 0) this.list.place(placementIn(inject(CatalogQuery).filter()));
   }
 
   ionViewDidEnter(): void {

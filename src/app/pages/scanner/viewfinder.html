@@ -32,7 +32,7 @@
       <path d="M31 14v28M45 14v28M64 14v28M71 14v28" stroke="var(--outline)" stroke-width="4" />
     </svg>
     <p role="alert">{{ key | translate }}</p>
-    <div class="actions">
+    <div class="actions wide">
       @if (scanner.state() === 'denied') {
         <ion-button (click)="openSettings()">{{ 'settings.title' | translate }}</ion-button>
       } @else {

@@ -79,7 +79,6 @@ video {
   }
 
   .actions > * {
-    flex: 1 1 auto;
     font-size: min(1rem, 26px);
   }
 }

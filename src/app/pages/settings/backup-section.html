@@ -8,7 +8,7 @@
     {{ 'backup.neverExported' | translate }}
   }
 </p>
-<div class="actions">
+<div class="actions wide">
   <ion-button (click)="export()">{{ 'backup.export' | translate }}</ion-button>
   <app-file-button (chosen)="import($event)">{{ 'backup.import' | translate }}</app-file-button>
 </div>

@@ -31,11 +31,6 @@ function summary({ books, collections, covers }: Counts): Message {
   selector: 'app-backup-section',
   imports: [FileButton, IonButton, Outcome, ProgressDialog, RouterLink, TranslatePipe],
   templateUrl: './backup-section.html',
-  styles: `
-    .actions > * {
-      flex: 1 1 auto;
-    }
-  `,
 })
 export class BackupSection {
   private readonly backupExport = inject(BackupExport);

@@ -11,7 +11,7 @@ import { ListExporter } from '../../shared/list-exporter';
   template: `
     <h2>{{ 'lists.title' | translate }}</h2>
     <p>{{ 'lists.hint' | translate }}</p>
-    <div class="actions">
+    <div class="actions wide">
       <ion-button
         fill="outline"
         [disabled]="!entries()?.length"
@@ -22,11 +22,6 @@ import { ListExporter } from '../../shared/list-exporter';
       <ion-button fill="outline" routerLink="/import">{{ 'lists.import' | translate }}</ion-button>
     </div>
     <app-list-exporter #exporter />
-  `,
-  styles: `
-    .actions > * {
-      flex: 1 1 auto;
-    }
   `,
 })
 export class ListsSection {

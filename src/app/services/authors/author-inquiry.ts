@@ -2,6 +2,7 @@ import { computed, effect, inject, type Signal, untracked } from '@angular/core'
 import type { AuthorQuery } from '../../models/authors/findings';
 import { toProfile } from '../../models/authors/profile';
 import type { Book } from '../../models/book/book';
+import { isSame } from '../../models/book/book-change';
 import { baseLanguage } from '../../models/settings/language';
 import { Remote } from '../lookup/remote';
 import type { Urgency } from '../lookup/request-queue';
@@ -68,7 +69,7 @@ export function toAuthorQuery(
 /** An inquiry that lasts while its component does, and while the query says the same. */
 export function inquiryAbout(query: () => AuthorQuery): Signal<AuthorInquiry> {
   const remote = inject(Remote);
-  const steady = computed(query, { equal: (a, b) => JSON.stringify(a) === JSON.stringify(b) });
+  const steady = computed(query, { equal: isSame });
   const inquiry = computed(() => {
     const current = steady();
     return untracked(() => new AuthorInquiry(current, remote));

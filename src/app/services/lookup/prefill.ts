@@ -5,7 +5,7 @@ import type { BookFields } from '../../models/book/book';
 import type { NewCover } from '../../models/covers/cover';
 import type { Edition } from '../../models/lookup/edition';
 import { readEditionDetails } from '../../models/lookup/open-library';
-import type { Placement } from '../../models/scanner/scan-row';
+import { type Placement, placementIn } from '../../models/lookup/placement';
 import { CatalogQuery } from '../catalog/catalog-query';
 import { Remote } from './remote';
 import { RemoteCovers } from './remote-covers';
@@ -58,14 +58,10 @@ export class Prefill {
 
   /** A book starts out where the last one went, or else in the part of the Library that is open. */
   take(): Draft {
-    const { ownership, collectionId, shelf } = this.filter();
-    const { shelfLocation, collectionIds } = this.kept ?? {
-      shelfLocation: shelf || null,
-      collectionIds: collectionId ? [collectionId] : [],
-    };
+    const { shelfLocation, collectionIds } = this.kept ?? placementIn(this.filter());
     const draft = this.draft;
     this.draft = null;
-    const wish = ownership === 'wishlist' && { wishlist: true, owned: false };
+    const wish = this.filter().ownership === 'wishlist' && { wishlist: true, owned: false };
     return { collectionIds, ...draft, fields: { ...wish, shelfLocation, ...draft?.fields } };
   }
 }

@@ -1,9 +1,9 @@
 import { computed, inject, Injectable, signal } from '@angular/core';
 import { filter, last, Subject, takeUntil } from 'rxjs';
 import type { Edition } from '../../models/lookup/edition';
+import type { Placement } from '../../models/lookup/placement';
 import {
   newRow,
-  type Placement,
   type ScanRow,
   withCopies,
   withEdition,

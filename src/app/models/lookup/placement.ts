@@ -1,0 +1,12 @@
+import type { Filter } from '../catalog/filter';
+
+/** Where new books go. */
+export interface Placement {
+  shelfLocation: string | null;
+  collectionIds: string[];
+}
+
+/** The shelf and the collection that the reader is looking at. */
+export function placementIn({ shelf, collectionId }: Filter): Placement {
+  return { shelfLocation: shelf || null, collectionIds: collectionId ? [collectionId] : [] };
+}
