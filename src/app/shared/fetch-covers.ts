@@ -1,7 +1,7 @@
 import { Component, computed, inject, signal } from '@angular/core';
 import { IonButton } from '@ionic/angular/ion-button';
 import { TranslatePipe } from '@ngx-translate/core';
-import { MissingCovers } from '../services/lists/missing-covers';
+import { MissingCovers } from '../services/covers/missing-covers';
 import { MessagePipe } from './message-pipe';
 import { Outcome } from './outcome';
 

@@ -12,7 +12,7 @@ import { Problem } from '../../models/text/problem';
 import { CatalogQuery } from '../../services/catalog/catalog-query';
 import { ListDraft } from '../../services/lists/list-draft';
 import { type Added, ListImport } from '../../services/lists/list-import';
-import { MissingCovers } from '../../services/lists/missing-covers';
+import { MissingCovers } from '../../services/covers/missing-covers';
 import { Trail } from '../../services/platform/trail';
 import { EmptyState } from '../../shared/empty-state';
 import { FetchCovers } from '../../shared/fetch-covers';

@@ -7,7 +7,7 @@ import { type Message, Problem } from '../../models/text/problem';
 import { BackupExport } from '../../services/backup/backup-export';
 import { BackupImport, type Replacement } from '../../services/backup/backup-import';
 import { isList } from '../../services/lists/list-files';
-import { MissingCovers } from '../../services/lists/missing-covers';
+import { MissingCovers } from '../../services/covers/missing-covers';
 import { Language } from '../../services/settings/language';
 import { LibrarySummary } from '../../services/storage/library-summary';
 import { Dialogs } from '../../shared/dialogs';
