@@ -3,12 +3,12 @@ import { expect, test } from './app';
 
 const IPHONE = 'Mozilla/5.0 (iPhone; CPU iPhone OS 18_0 like Mac OS X)';
 
-export const DEVICES = {
+const DEVICES = {
   iPhone: { userAgent: IPHONE },
   tablet: { viewport: { width: 1180, height: 820 } },
 };
 
-export async function expectAccessible(page) {
+async function expectAccessible(page) {
   const { violations } = await new AxeBuilder({ page })
     .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'])
     .analyze();
@@ -17,13 +17,13 @@ export async function expectAccessible(page) {
     .toEqual([]);
 }
 
-export async function useLargeText(page) {
+async function useLargeText(page) {
   await page.addInitScript(() =>
     addEventListener('DOMContentLoaded', () => (document.documentElement.style.fontSize = '200%')),
   );
 }
 
-export async function expectNoOverflow(app) {
+async function expectNoOverflow(app) {
   const overflowing = await app.screen.evaluate((screen) =>
     [
       ...screen.querySelectorAll(

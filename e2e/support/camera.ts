@@ -1,4 +1,4 @@
-export interface Scene {
+interface Scene {
   /** EAN-13 codes, one above the other. */
   codes: string[];
   degrees?: number;
@@ -7,7 +7,7 @@ export interface Scene {
   shift?: number;
 }
 
-export interface FakeCamera {
+interface FakeCamera {
   /** The name of the error with which `getUserMedia` rejects. */
   error: string | null;
   hasTorch: boolean;

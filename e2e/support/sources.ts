@@ -17,7 +17,7 @@ export const SEA_GLASS = {
   issued: { 'date-parts': [[2004]] },
 };
 
-export const AUSTEN = { name: 'Austen, Jane', birth_year: 1775, death_year: 1817 };
+const AUSTEN = { name: 'Austen, Jane', birth_year: 1775, death_year: 1817 };
 
 export const gutendexBook = (id, title, fields = {}) => ({
   id,

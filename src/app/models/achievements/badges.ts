@@ -16,7 +16,7 @@ const GOALS = {
 export type BadgeId = keyof typeof GOALS;
 export const BADGE_IDS = Object.keys(GOALS) as BadgeId[];
 
-export interface EarnedBadge {
+interface EarnedBadge {
   id: BadgeId;
   earnedAt: string;
 }

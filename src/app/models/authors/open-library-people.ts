@@ -25,7 +25,7 @@ const authorsSchema = v.object({ docs: records(authorSchema) });
 type Author = v.InferOutput<typeof authorSchema>;
 
 /** One of the people whom Open Library names for the reader's own book. */
-export interface Credit {
+interface Credit {
   id: string;
   name: string;
   workId: string | null;

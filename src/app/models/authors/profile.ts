@@ -4,7 +4,7 @@ import { personKey } from './same-person';
 import { TitleIndex } from './same-work';
 import { withoutDoubles, type Work } from './work';
 
-export interface Profile {
+interface Profile {
   life: Life | null;
   works: Work[];
   /** The works may be those of several people with one name. */

@@ -7,7 +7,7 @@ import { givenNameFirst, splitAtCommas, splitPeople } from './cells/names';
 export type CellOf = (column: string) => string;
 
 /** How a list differs from a plain table. */
-export interface ListApp {
+interface ListApp {
   /** Null for a table from anywhere else. */
   name: string | null;
   /** The app is known by any one of these sets of columns. */

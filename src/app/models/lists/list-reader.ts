@@ -11,7 +11,7 @@ import { type ListedBook, type Possession, RowReader } from './row-reader';
 import { excerpt, Sheet } from './sheet';
 import { readTable, type Row } from './table';
 
-export interface ListContext {
+interface ListContext {
   library: readonly KnownBook[];
   /** The collection for books that were not finished, in the reader's language. */
   notFinishedName: string;

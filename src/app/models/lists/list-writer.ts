@@ -2,7 +2,7 @@ import Papa from 'papaparse';
 import type { Book, ReadingDates } from '../book/book';
 import { localDay } from '../book/reading-dates';
 
-export interface ExportedBook extends Book {
+interface ExportedBook extends Book {
   collections: string[];
 }
 

@@ -23,7 +23,7 @@ export interface Possession {
   isToRead: boolean;
 }
 
-export interface RowRules {
+interface RowRules {
   sheet: Sheet;
   orderByColumn: Map<number, DayOrder>;
   notFinishedName: string;

@@ -100,7 +100,7 @@ export const openLibrary: BookSource = {
   },
 };
 
-export type EditionDetails = Pick<BookFields, 'pageCount' | 'description'>;
+type EditionDetails = Pick<BookFields, 'pageCount' | 'description'>;
 
 /** Reads the reply to an edition's `detailsUrl`. */
 export function readEditionDetails(reply: unknown): EditionDetails {

@@ -6,7 +6,7 @@ import type { Message } from '../text/problem';
 export type Copy = Pick<Book, 'title' | 'shelfLocation' | 'owned' | 'wishlist' | 'mainCoverId'>;
 
 /** `inLibrary` is not looked up or saved, unless the reader asks for another copy. */
-export type ScanState = 'inLibrary' | 'waiting' | 'found' | 'noMatch' | 'offline' | 'failed';
+type ScanState = 'inLibrary' | 'waiting' | 'found' | 'noMatch' | 'offline' | 'failed';
 
 export interface ScanRow {
   isbn13: string;

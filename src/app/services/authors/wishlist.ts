@@ -6,7 +6,7 @@ import { Books } from '../book/books';
 import { Catalog } from '../catalog/catalog';
 import { RemoteCovers } from '../lookup/remote-covers';
 
-export interface Wish {
+interface Wish {
   bookId: string;
   /** The book does not wait for its cover. False if that could not be fetched after all. */
   coverSaved: Promise<boolean>;

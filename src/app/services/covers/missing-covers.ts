@@ -11,7 +11,7 @@ import { DeviceValue } from '../storage/device-db';
 /** After this many, the source is taken to be down. */
 const FAILURES_IN_A_ROW = 3;
 
-export interface CoverRun {
+interface CoverRun {
   total: number;
   fetched: number;
   notFound: number;

@@ -67,7 +67,7 @@ export function readDay(text: string, order: DayOrder): string | undefined {
   return timeOnDay(date.toISOString().slice(0, 10)) ?? undefined;
 }
 
-export interface OrderClues {
+interface OrderClues {
   /** The order that the dates show, if they show one. */
   order: DayOrder | null;
   /** A date that can be read both ways. */
