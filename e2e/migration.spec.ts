@@ -19,7 +19,7 @@ const wholeContentOf = ({ badges, dismissedWorks = [], ...file }) => ({
   ...(badges && { badges }),
 });
 
-/** What a frozen database holds, as an export must show it. The safety copy is of the same library. */
+/** What a frozen database and its safety copy hold, as an export must show it. */
 function contentOfVersion(version) {
   const rows = (name) => tableOf(frozen('database', version), name)?.rows ?? [];
   const jpegOf = (id) => rows('images').find((image) => image.id === id).jpeg.base64;

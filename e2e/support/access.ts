@@ -36,7 +36,7 @@ async function expectNoOverflow(app) {
   expect.soft(overflowing).toEqual([]);
 }
 
-/** Runs axe on phone and tablet, light and dark, and looks for overflow at 320 px, all in German. */
+/** Runs axe on phone and tablet, light and dark, and checks overflow at 320 px, in German. */
 export function checkEverywhere(visitScreens) {
   for (const colorScheme of ['light', 'dark']) {
     for (const [device, options] of Object.entries(DEVICES)) {

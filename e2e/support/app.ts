@@ -35,8 +35,8 @@ export class App {
   heading = (name) => this.screen.getByRole('heading', { name, exact: true });
 
   /**
-   * The app's own files stay within reach, as they do on a phone. Cutting the real network would fail
-   * whichever of them is still loading; offline.spec.ts does that, with the service worker.
+   * The app's own files stay within reach, as they do on a phone. Cutting the real network would
+   * fail whichever of them is still loading; offline.spec.ts does that, with the service worker.
    */
   setOffline(isOffline) {
     return this.page.evaluate((isOnline) => {
@@ -128,7 +128,7 @@ export class App {
     await expect(this.screen.locator('app-backup-section [role=status]')).toBeVisible({
       timeout: 60_000,
     });
-    // The old library is deleted after the outcome shows. A test must not take that for its own doing.
+    // The old library is deleted after the outcome shows. No test must take that for its own.
     await expect.poll(() => countLibraries(this.page)).toBe(1);
   }
 

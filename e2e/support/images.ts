@@ -1,4 +1,4 @@
-/** An image whose left half has a colour, and whose right half is blue or, in a PNG, transparent. */
+/** The image's left half has a colour. Its right half is blue or, in a PNG, transparent. */
 export async function paint(
   page,
   { width = 60, height = 90, colour = 'red', type = 'image/jpeg' } = {},

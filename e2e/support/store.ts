@@ -9,7 +9,7 @@ export const PRICE = '4,99 €';
 export const unlock = (page) =>
   writeDeviceValue(page, 'entitlement', confirmed(new Date().toISOString()));
 
-/** The native side of the store's plugin, with the answers and events of its Java and Swift source. */
+/** The native side of the store's plugin, with the answers and events of its Java and Swift. */
 class FakeStore {
   /** What the account holds: null, 'pending' or 'bought'. */
   purchase = null;

@@ -9,7 +9,7 @@ interface ControlState<T> {
   error: Message | null;
 }
 
-/** A control as a signal. Text that is too long is flagged at once, the rest on leaving the field. */
+/** A control as a signal. Too long a text is flagged at once, the rest on leaving the field. */
 export function controlState<T>(control: Signal<FormControl<T>>): Signal<ControlState<T>> {
   const lastEvent = toSignal(toObservable(control).pipe(switchMap(({ events }) => events)));
   return computed(() => {

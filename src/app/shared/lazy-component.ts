@@ -1,7 +1,7 @@
 import { computed, effect, inject, type Signal, signal, type Type } from '@angular/core';
 import { Notices } from '../services/text/notices';
 
-/** A component while it is wanted, loaded the first time. `@defer` would add its runtime to the start. */
+/** A component while it is wanted, loaded lazily. `@defer` would add its runtime to the start. */
 export function lazyComponent(
   isWanted: () => boolean,
   load: () => Promise<Type<unknown>>,

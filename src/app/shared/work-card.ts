@@ -7,7 +7,7 @@ import { authorLine, type CatalogEntry } from '../models/catalog/catalog-entry';
 import { BookCover } from './book-cover';
 import { WorkCover } from './work-cover';
 
-/** A link to the reader's book, or else a button for the work's preview. With both, it is marked. */
+/** A link to the reader's book, else a button for the work's preview. With both, it is marked. */
 @Component({
   selector: 'app-work-card',
   imports: [BookCover, RouterLink, TranslatePipe, WorkCover],

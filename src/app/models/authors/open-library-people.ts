@@ -65,7 +65,7 @@ function namedLike(name: string, authors: Author[]): Author[] {
     .map((author) => ({ ...author, name }));
 }
 
-/** The author of the reader's book if the ISBN or the title shows who it is, else all of that name. */
+/** The author of the reader's book if its ISBN or title shows who, else all of that name. */
 export function readPeople(reply: unknown, query: AuthorQuery, credits: Credit[]): Findings {
   const { title } = query.book;
   const authors = v.parse(authorsSchema, reply).docs;

@@ -68,7 +68,7 @@ function worksOf(people: Person[], { name }: AuthorQuery): Work[] {
 
 function profileAround(author: Person, sources: Findings[], query: AuthorQuery): Profile {
   const certain = sources.flatMap(({ people }) => people).filter((one) => areOne(author, one));
-  // Another source's only person of that name is taken for the author until something speaks against it.
+  // Another source's only person of that name is the author, unless something speaks against it.
   const likely = sources
     .filter(({ people }) => !people.some((one) => certain.includes(one)))
     .map((source) => candidates(source, query))
@@ -98,8 +98,8 @@ function profileByName(sources: Findings[], query: AuthorQuery, isFinal: boolean
 }
 
 /**
- * Decides who is meant. Whoever wrote the reader's book is certain. Failing that, a name counts only
- * if one person has it, which is open until every source has had its say (`isFinal`).
+ * Decides who is meant. Whoever wrote the reader's book is certain. Failing that, a name counts
+ * only if one person has it, which is open until every source has had its say (`isFinal`).
  */
 export function toProfile(found: Findings[], query: AuthorQuery, isFinal: boolean): Profile {
   const sources = found.toSorted((a, b) => Number(b.match !== null) - Number(a.match !== null));

@@ -38,7 +38,7 @@ export class BackupParser {
     };
   }
 
-  /** Whether the file has shown itself to be a backup that this release reads. Keys come in any order. */
+  /** Whether the file has proved to be a backup that this release reads. Keys come in any order. */
   get isRecognized(): boolean {
     return this.header.format === BACKUP_FORMAT && isKnownVersion(this.header.version);
   }

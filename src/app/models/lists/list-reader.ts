@@ -39,7 +39,7 @@ function settleDayOrders(sheet: Sheet, chosen?: DayOrder): [Map<number, DayOrder
   ];
 }
 
-/** Fills in owned and wishlist, from the rows where they say, and else from the reader's answers. */
+/** Fills in owned and wishlist, from the rows where they say, else from the reader's answers. */
 function settlePossession(
   sheet: Sheet,
   rows: ReadRow[],

@@ -17,7 +17,7 @@ interface Sighting {
 export class Sightings {
   private readonly inView = new Map<string, Sighting>();
 
-  /** Gives the ISBNs that are new. Each needs two frames, since a misread can have a valid checksum. */
+  /** Gives the new ISBNs. Each needs two frames, since a misread can have a valid checksum. */
   see(codes: readonly string[], now: number): string[] {
     for (const [code, { last }] of this.inView) if (now - last > GONE_MS) this.inView.delete(code);
     return [...new Set(codes)].filter((code) => {

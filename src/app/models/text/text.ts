@@ -11,7 +11,7 @@ const PLAIN_LETTERS: Record<string, string> = {
   ı: 'i',
   ς: 'σ',
 };
-/** Accents, Hebrew points, and Arabic vowel signs and lengthening. Other scripts need their marks. */
+/** Accents, Hebrew points, and Arabic vowel signs and lengthening. Other scripts need theirs. */
 const IGNORED_MARKS = /(?=\p{Mn})[\u0300-\u036f\u0591-\u06ff]|[\u0640\p{Cf}]/gu;
 const INVISIBLE = /^[\p{Cf} ]*$/u;
 const foldedCharacters = new Map<string, string>();
@@ -31,7 +31,7 @@ function foldCharacter(character: string): string {
   return folded;
 }
 
-/** Reduces text to what search and sort compare: no case, accents or punctuation. C# keeps its sign. */
+/** Text as search and sort compare it: no case, accents or punctuation. C# keeps its sign. */
 export function fold(text: string): string {
   return text
     .toLowerCase()

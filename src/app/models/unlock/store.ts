@@ -28,7 +28,7 @@ export class StoreFailure extends Error {
 /** Stores the entitlement. A store finishes a purchase only after this has resolved. */
 export type Grant = () => Promise<void>;
 
-/** Each call ends in time, with a `StoreFailure` if need be, and grants any purchase that it finds. */
+/** Each call ends in time, with a `StoreFailure` if need be, and grants any purchase it finds. */
 export interface Store {
   /** Shown on the Unlock screen by a store that is not real. */
   readonly warning?: Record<UiLanguage, string>;

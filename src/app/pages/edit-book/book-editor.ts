@@ -88,7 +88,7 @@ export class BookEditor {
     return isFormChanged || this.covers.hasChanges() || Boolean(isMainCoverChanged);
   }
 
-  /** Saves a valid form. Gives the book's id, or null if the reader has something to settle first. */
+  /** Saves a valid form. Gives the book's id, or null if the reader must settle something first. */
   async save(): Promise<string | null> {
     this.isStopped = false;
     const photos = await Promise.allSettled(this.covers.preparing());

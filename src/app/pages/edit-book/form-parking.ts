@@ -15,7 +15,7 @@ interface Content {
   covers: CoverSnapshot;
 }
 
-/** Keeps the form while the reader steps out to the Unlock screen, the camera or the photo picker. */
+/** Keeps the form while the reader is away at the Unlock screen, the camera or the photo picker. */
 @Injectable()
 export class FormParking {
   private readonly editor = inject(BookEditor);

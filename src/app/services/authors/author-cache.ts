@@ -27,7 +27,7 @@ function authorKey({ name, language }: AuthorQuery): string {
   return `${personKey(name)}/${language}`;
 }
 
-/** Tells whether any source's answer about an author is fresh. Undefined if there is none at all. */
+/** Whether any source's answer about an author is fresh. Undefined if there is none at all. */
 type FreshnessTest = (query: AuthorQuery) => boolean | undefined;
 
 /** Null if the cache is empty. */

@@ -9,7 +9,7 @@ import type { Urgency } from '../lookup/request-queue';
 import { AUTHOR_SOURCES } from './author-sources';
 import { SourceInquiry } from './source-inquiry';
 
-/** What all sources say about one author. It shows the cache, and sends nothing until it is asked. */
+/** What all sources say about one author. It shows the cache, and sends nothing until asked. */
 export class AuthorInquiry {
   private readonly sources: SourceInquiry[];
 

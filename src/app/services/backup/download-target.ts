@@ -1,6 +1,6 @@
 import type { ExportTarget } from '../../models/backup/export-target';
 
-/** A browser may refuse to hold more than 500 MB of blobs, so a larger backup goes through a file. */
+/** A browser may refuse more than 500 MB of blobs, so a larger backup goes through a file. */
 const IN_MEMORY_BYTES = 200e6;
 const FOLDER = 'exports';
 /** The browser reads the backup from its URL for some time after the click. */

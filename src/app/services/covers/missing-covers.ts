@@ -20,7 +20,7 @@ interface CoverRun {
   failure: Message | null;
 }
 
-/** Fetches a cover for each book that has an ISBN and no image. It goes on while other screens show. */
+/** Fetches a cover for each book with an ISBN and no image. It goes on while other screens show. */
 @Injectable({ providedIn: 'root' })
 export class MissingCovers {
   private readonly books = inject(Books);

@@ -7,7 +7,7 @@ function plainPath(uri: string): string {
   return new URL(uri, 'file:///').pathname.replace(/^\/private\b|\/+$/g, '');
 }
 
-/** Deletes the plugin's copy of a photo, which still has its EXIF data. Never the reader's original. */
+/** Deletes the plugin's copy of a photo, which still has its EXIF data. Never the original. */
 export async function deleteCachedPhoto(uri: string): Promise<void> {
   const photo = plainPath(uri);
   for (const directory of OWN_FOLDERS) {

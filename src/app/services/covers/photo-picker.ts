@@ -25,7 +25,7 @@ async function isHeic(photo: Blob): Promise<boolean> {
 async function readPhoto({ webPath = '', uri, thumbnail }: MediaResult): Promise<Blob> {
   try {
     const photo = new Blob([await (await fetch(webPath)).arrayBuffer()]);
-    // Android hands over the original, and its web view cannot decode HEIC. The thumbnail is a JPEG.
+    // Android hands over HEIC, which its web view cannot decode. The thumbnail is a JPEG.
     const needsStandIn = Capacitor.getPlatform() === 'android' && (await isHeic(photo));
     return needsStandIn && thumbnail ? new Blob([fromBase64(thumbnail)]) : photo;
   } catch {
@@ -47,7 +47,7 @@ async function readAnswer(answer: CameraAnswer): Promise<Blob> {
 
 @Injectable({ providedIn: 'root' })
 export class PhotoPicker {
-  /** A way to read the photo that Android delivers after it ended the app behind the camera or picker. */
+  /** Reads the photo that Android delivers after it ended the app behind the camera or picker. */
   readonly restored$ = appEvents<RestoredListenerEvent>('appRestoredResult').pipe(
     filter(({ pluginId, success }) => pluginId === 'Camera' && success),
     map(

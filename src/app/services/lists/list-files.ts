@@ -28,7 +28,7 @@ export async function isList(file: Blob): Promise<boolean> {
   return !/^\s*[[{]/.test(start) && hasTitleColumn(start);
 }
 
-/** Gives a copy, since the reader may change the file, or a phone withdraw it, during the preview. */
+/** Gives a copy, since the file may be changed or withdrawn during the preview. */
 export async function openList(file: Blob): Promise<Blob> {
   checkListFile(await bytesOf(file.slice(0, START_BYTES)), file.size);
   return new Blob([await bytesOf(file)]);

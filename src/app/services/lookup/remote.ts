@@ -6,7 +6,7 @@ import { RequestQueue, type Urgency } from './request-queue';
 const TIMEOUT_MS = 10_000;
 const ANONYMOUS = { credentials: 'omit', referrerPolicy: 'no-referrer' } as const;
 
-/** Calls to other hosts: paced, with no cookies, referrer or retry, and ended within ten seconds. */
+/** Calls to other hosts: paced, with no cookies, referrer or retry, and ended within 10 s. */
 @Injectable({ providedIn: 'root' })
 export class Remote {
   private readonly http = inject(HttpClient);

@@ -31,7 +31,7 @@ export class Trail {
     return this.navigation.navigateBack(from ?? fallback, { replaceUrl: true });
   }
 
-  /** A screen that is already on the trail counts as a return to it, unless it is opened this way. */
+  /** A screen already on the trail counts as a return to it, unless it is opened this way. */
   onward(url: string): Promise<boolean> {
     return this.navigation.navigateForward(url, { info: ONWARD });
   }

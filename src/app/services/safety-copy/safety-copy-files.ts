@@ -5,7 +5,7 @@ import { FORMAT_VERSION } from '../../models/storage/migrations';
 import type { ListKind } from '../../models/storage/record-kinds';
 import { PrivateFiles } from '../platform/private-files';
 
-// <root>/<copyId>/head/<revision>.json    settings, short lists, and which packs make the copy whole
+// <root>/<copyId>/head/<revision>.json    settings, short lists, and the packs of a whole copy
 // <root>/<copyId>/<pack>/<revision>.json  the books of one pack
 // <root>/<copyId>/<pack>/<coverId>.jpg    their images
 

@@ -54,7 +54,7 @@ async function imageNamesByPack(db: LibraryDb): Promise<string[][]> {
   return names;
 }
 
-/** Keeps a second copy of the library in the phone's private files, in case IndexedDB is evicted. */
+/** Keeps a copy of the library in the phone's private files, in case IndexedDB is evicted. */
 @Injectable({ providedIn: 'root' })
 export class SafetyCopy {
   private readonly database = inject(Database);

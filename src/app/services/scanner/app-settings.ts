@@ -1,7 +1,7 @@
 import { Capacitor } from '@capacitor/core';
 import { AndroidSettings, NativeSettings } from 'capacitor-native-settings';
 
-/** Opens the app's page in the system's settings. Answers false where it cannot, as in a browser. */
+/** Opens the app's page in the system's settings. False where it cannot, as in a browser. */
 export async function openAppSettings(): Promise<boolean> {
   if (Capacitor.getPlatform() === 'ios') {
     // Capacitor hands this address to the system, so iOS needs no plugin.

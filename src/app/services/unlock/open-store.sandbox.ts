@@ -3,7 +3,7 @@ import type { Grant, Store, StoreOutcome } from '../../models/unlock/store';
 
 const BOUGHT = 'sandbox-purchase';
 
-/** Stands in for the store in `npm run sandbox`. Its texts are here, so that no other build has them. */
+/** Stands in for the store in `npm run sandbox`. Its texts are here, so no other build has them. */
 class SandboxStore implements Store {
   readonly warning = {
     de: 'Test-Store: Der Kauf kostet nichts und gilt nur in diesem Browser.',

@@ -25,7 +25,7 @@ function answerTo(outcome: StoreOutcome): Report {
   return { message: { key: `store.${outcome}` }, isFailure: isAmong(STORE_FAILURES, outcome) };
 }
 
-/** Buying, restoring and checking the unlock, and keeping the entitlement in step with the store. */
+/** Buys, restores and checks the unlock, and keeps the entitlement in step with the store. */
 @Injectable({ providedIn: 'root' })
 export class Purchases {
   private readonly entitlements = inject(Entitlements);

@@ -65,7 +65,7 @@ export class StoreConnection {
     return offer;
   }
 
-  /** `initialize` works once and never repeats a step that failed, so later tries take its steps. */
+  /** `initialize` works once and never repeats a failed step, so later tries take its steps. */
   private async load(): Promise<void> {
     const adapter = store.getAdapter(this.platform);
     if (!adapter) return void (await store.initialize([this.platform]));
