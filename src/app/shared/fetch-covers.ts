@@ -1,7 +1,7 @@
 import { Component, computed, inject, signal } from '@angular/core';
 import { IonButton } from '@ionic/angular/ion-button';
 import { TranslatePipe } from '@ngx-translate/core';
-import { MissingCovers } from '../services/lists/missing-covers';
+import { MissingCovers } from '../services/covers/missing-covers';
 import { MessagePipe } from './message-pipe';
 import { Outcome } from './outcome';
 
@@ -15,7 +15,6 @@ import { Outcome } from './outcome';
       display: block;
       width: 100%;
       margin-top: 6px;
-      accent-color: var(--accent);
     }
   `,
 })

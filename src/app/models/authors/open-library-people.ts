@@ -1,7 +1,7 @@
 import * as v from 'valibot';
-import { loose } from '../lookup/edition';
-import { openLibraryUrl, text, texts } from '../lookup/open-library';
-import { type AuthorQuery, type Findings, NOTHING_FOUND, type Person, records } from './findings';
+import { openLibraryUrl } from '../lookup/open-library';
+import { loose, records, text, texts } from '../lookup/reply-schema';
+import { type AuthorQuery, type Findings, NOTHING_FOUND, type Person } from './findings';
 import { toLife, yearIn } from './life';
 import { naturalName, personKey, samePerson } from './same-person';
 import { sameTitle } from './same-work';
@@ -25,7 +25,7 @@ const authorsSchema = v.object({ docs: records(authorSchema) });
 type Author = v.InferOutput<typeof authorSchema>;
 
 /** One of the people whom Open Library names for the reader's own book. */
-export interface Credit {
+interface Credit {
   id: string;
   name: string;
   workId: string | null;
@@ -65,7 +65,7 @@ function namedLike(name: string, authors: Author[]): Author[] {
     .map((author) => ({ ...author, name }));
 }
 
-/** The author of the reader's book if the ISBN or the title shows who it is, else all of that name. */
+/** The author of the reader's book if its ISBN or title shows who, else all of that name. */
 export function readPeople(reply: unknown, query: AuthorQuery, credits: Credit[]): Findings {
   const { title } = query.book;
   const authors = v.parse(authorsSchema, reply).docs;

@@ -11,7 +11,7 @@ import { type ListedBook, type Possession, RowReader } from './row-reader';
 import { excerpt, Sheet } from './sheet';
 import { readTable, type Row } from './table';
 
-export interface ListContext {
+interface ListContext {
   library: readonly KnownBook[];
   /** The collection for books that were not finished, in the reader's language. */
   notFinishedName: string;
@@ -39,7 +39,7 @@ function settleDayOrders(sheet: Sheet, chosen?: DayOrder): [Map<number, DayOrder
   ];
 }
 
-/** Fills in owned and wishlist, from the rows where they say, and else from the reader's answers. */
+/** Fills in owned and wishlist, from the rows where they say, else from the reader's answers. */
 function settlePossession(
   sheet: Sheet,
   rows: ReadRow[],

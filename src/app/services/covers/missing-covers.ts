@@ -11,7 +11,7 @@ import { DeviceValue } from '../storage/device-db';
 /** After this many, the source is taken to be down. */
 const FAILURES_IN_A_ROW = 3;
 
-export interface CoverRun {
+interface CoverRun {
   total: number;
   fetched: number;
   notFound: number;
@@ -20,7 +20,7 @@ export interface CoverRun {
   failure: Message | null;
 }
 
-/** Fetches a cover for each book that has an ISBN and no image. It goes on while other screens show. */
+/** Fetches a cover for each book with an ISBN and no image. It goes on while other screens show. */
 @Injectable({ providedIn: 'root' })
 export class MissingCovers {
   private readonly books = inject(Books);
