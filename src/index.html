@@ -16,7 +16,7 @@
     <meta name="theme-color" content="#1d1813" media="(prefers-color-scheme: dark)" />
     <link rel="icon" href="icon.svg" type="image/svg+xml" />
     <link rel="apple-touch-icon" href="icons/apple-touch-icon.png" />
-    <link rel="manifest" href="manifest.webmanifest" />
+    <link rel="manifest" />
   </head>
   <body>
     <app-root><progress class="starting"></progress></app-root>

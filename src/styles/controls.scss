@@ -124,9 +124,6 @@ select.control {
     color: var(--on-accent);
   }
 
-  ion-icon {
-    flex: none;
-  }
 }
 
 .overlay-host {
@@ -187,6 +184,11 @@ app-icon {
 
   svg {
     display: block;
+  }
+
+  &[slot='start'] {
+    margin-inline: -0.3em 0.3em;
+    font-size: 1.35em;
   }
 
   .ionicon-fill-none {

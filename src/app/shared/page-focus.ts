@@ -10,6 +10,7 @@ const VISIBLE_PAGE = ':scope > .ion-page:not(.ion-page-hidden)';
 export class PageFocus {
   private readonly outlet = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
   private readonly lastFocused = new WeakMap<Element, HTMLElement>();
+  private screensShown = 0;
 
   protected remember({ target }: Event): void {
     const page = (target as HTMLElement).closest('.ion-page');
@@ -17,6 +18,8 @@ export class PageFocus {
   }
 
   protected focusPage(): void {
+    // The first screen is read from its top anyway, and a focus would lay it out once more.
+    if (this.screensShown++ === 0) return;
     const page = this.outlet.querySelector(VISIBLE_PAGE);
     if (!page || page.contains(document.activeElement) || document.querySelector('ion-alert'))
       return;

@@ -32,7 +32,7 @@
 
     <div class="stack ruled">
       <ion-button fill="outline" (click)="scan()">
-        <ion-icon slot="start" [icon]="scanIcon" aria-hidden="true" />
+        <app-icon slot="start" [icon]="scanIcon" />
         {{ 'scan.title' | translate }}<app-lock-badge />
       </ion-button>
       <ion-button fill="outline" (click)="isFindingTitle.set(true)">{{

@@ -4,7 +4,6 @@ import { RouterLink } from '@angular/router';
 import { IonButton } from '@ionic/angular/ion-button';
 import { IonContent } from '@ionic/angular/ion-content';
 import { IonHeader } from '@ionic/angular/ion-header';
-import { IonIcon } from '@ionic/angular/ion-icon';
 import { NavController } from '@ionic/angular/nav-controller';
 import { TranslatePipe } from '@ngx-translate/core';
 import { of, Subject, switchMap } from 'rxjs';
@@ -20,6 +19,7 @@ import { LockBadge } from '../../shared/lock-badge';
 import { TitleBar } from '../../shared/title-bar';
 import { barcodeIcon } from '../../shared/unlock-icons';
 import { FinalX } from '../../shared/final-x';
+import { Icon } from '../../shared/icon';
 import { LookupResults } from '../../shared/lookup-results';
 import { OwnCopies } from '../../shared/own-copies';
 import { TitleLookup } from '../../shared/title-lookup';
@@ -32,7 +32,7 @@ import { TitleLookup } from '../../shared/title-lookup';
     IonButton,
     IonContent,
     IonHeader,
-    IonIcon,
+    Icon,
     LockBadge,
     LookupResults,
     OwnCopies,

@@ -37,16 +37,16 @@
 }
 <div class="actions wide">
   <ion-button fill="outline" (click)="addPhoto('gallery')">
-    <ion-icon slot="start" [icon]="icons.add" aria-hidden="true" />
+    <app-icon slot="start" [icon]="icons.add" />
     {{ 'covers.add' | translate }}
   </ion-button>
   <ion-button fill="outline" (click)="takePhoto()">
-    <ion-icon slot="start" [icon]="icons.take" aria-hidden="true" />
+    <app-icon slot="start" [icon]="icons.take" />
     {{ 'covers.take' | translate }}<app-lock-badge />
   </ion-button>
   @if (isbn13(); as isbn13) {
     <ion-button fill="outline" [disabled]="isBusy()" (click)="fetchCover(isbn13)">
-      <ion-icon slot="start" [icon]="icons.fetch" aria-hidden="true" />
+      <app-icon slot="start" [icon]="icons.fetch" />
       {{ 'covers.fetch' | translate }}
     </ion-button>
   }

@@ -1,7 +1,6 @@
 import { Component, computed, DestroyRef, inject, input, type OnInit } from '@angular/core';
 import { takeUntilDestroyed } from '@angular/core/rxjs-interop';
 import { IonButton } from '@ionic/angular/ion-button';
-import { IonIcon } from '@ionic/angular/ion-icon';
 import { IonSpinner } from '@ionic/angular/ion-spinner';
 import { TranslatePipe } from '@ngx-translate/core';
 import { closeOutline, cloudDownloadOutline, imageOutline } from 'ionicons/icons';
@@ -12,6 +11,7 @@ import { PhotoPicker, type PhotoSource } from '../../services/covers/photo-picke
 import { RemoteCovers } from '../../services/lookup/remote-covers';
 import { Entitlements } from '../../services/unlock/entitlements';
 import { BookCover } from '../../shared/book-cover';
+import { Icon } from '../../shared/icon';
 import { IconButton } from '../../shared/icon-button';
 import { LockBadge } from '../../shared/lock-badge';
 import { Outcome } from '../../shared/outcome';
@@ -25,7 +25,7 @@ import { FormParking } from './form-parking';
     BookCover,
     IconButton,
     IonButton,
-    IonIcon,
+    Icon,
     IonSpinner,
     LockBadge,
     Outcome,

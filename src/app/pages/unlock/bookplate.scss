@@ -57,7 +57,7 @@ li {
   border-top: 1px solid var(--rule);
 }
 
-ion-icon {
+app-icon {
   grid-row: span 2;
   color: var(--accent);
   font-size: 24px;

@@ -1,12 +1,12 @@
 import { Component } from '@angular/core';
-import { IonIcon } from '@ionic/angular/ion-icon';
 import { TranslatePipe } from '@ngx-translate/core';
+import { Icon } from '../../shared/icon';
 import { barcodeIcon, cameraIcon, compassIcon, rosetteIcon } from '../../shared/unlock-icons';
 
 /** What the unlock adds, set as an engraved bookplate. */
 @Component({
   selector: 'app-bookplate',
-  imports: [IonIcon, TranslatePipe],
+  imports: [Icon, TranslatePipe],
   template: `
     <p class="motto" lang="la">Ex libris</p>
     <svg viewBox="0 0 200 64" aria-hidden="true">
@@ -31,7 +31,7 @@ import { barcodeIcon, cameraIcon, compassIcon, rosetteIcon } from '../../shared/
     <ul>
       @for (feature of features; track feature.name) {
         <li>
-          <ion-icon [icon]="feature.icon" aria-hidden="true" />
+          <app-icon [icon]="feature.icon" />
           <h3>{{ feature.name | translate }}</h3>
           <p class="hint">{{ feature.text | translate }}</p>
         </li>

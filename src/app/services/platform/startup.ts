@@ -43,6 +43,7 @@ export class Startup implements PreloadingStrategy {
       navigator.serviceWorker?.register('offline-worker.js').catch(console.warn);
     }
     setTimeout(() => {
+      document.querySelector('link[rel=manifest]')?.setAttribute('href', 'manifest.webmanifest');
       navigator.storage?.persist().catch(console.warn);
       deleteUnusedLibraries().catch(console.warn);
       import('../achievements/achievements')
