@@ -123,7 +123,6 @@ select.control {
     background: var(--accent);
     color: var(--on-accent);
   }
-
 }
 
 .overlay-host {

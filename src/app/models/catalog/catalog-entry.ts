@@ -2,7 +2,7 @@ import type { Book, ReadingStatus } from '../book/book';
 import { UI_LANGUAGES, type UiLanguage } from '../settings/language';
 import type { SortKey } from '../settings/settings';
 import { authorSortKey, titleSortKey, withoutArticle } from './sort-keys';
-import { fold, hash } from '../text/text';
+import { fold } from '../text/text';
 import { searchableText } from './search-text';
 
 /** What the Library needs to show, sort, filter and search one book. Computed on save. */
@@ -35,16 +35,6 @@ export interface CatalogEntry {
   searchText: string;
   /** So much of `searchText` is the title and the authors. */
   namesLength: number;
-}
-
-/**
- * Entries are stored in this many packs. Reading them all is then a few large reads, not one a
- * book, while a save still rewrites only a small part of the library.
- */
-const PACK_COUNT = 256;
-
-export function packOf(bookId: string): number {
-  return hash(bookId) % PACK_COUNT;
 }
 
 export function sortValue(

@@ -11,6 +11,8 @@ const MIGRATIONS: Migration[] = [
   { books: (book) => ({ earlierReadings: [], ...book }) },
   // Sorting by the day finished, and near matches.
   {},
+  // Packs by column.
+  {},
 ];
 
 /** Of the database, the backup and the safety copy alike. */

@@ -21,16 +21,7 @@ import { FormParking } from './form-parking';
 
 @Component({
   selector: 'app-cover-editor',
-  imports: [
-    BookCover,
-    IconButton,
-    IonButton,
-    Icon,
-    IonSpinner,
-    LockBadge,
-    Outcome,
-    TranslatePipe,
-  ],
+  imports: [BookCover, IconButton, IonButton, Icon, IonSpinner, LockBadge, Outcome, TranslatePipe],
   templateUrl: './cover-editor.html',
   styleUrl: './cover-editor.scss',
 })

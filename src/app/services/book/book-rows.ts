@@ -1,12 +1,13 @@
 import { type BookRecord, MAX_BOOKS } from '../../models/book/book';
 import { type CheckedEdit, checkEdit, type Edit } from '../../models/book/book-edit';
 import type { CatalogEntry } from '../../models/catalog/catalog-entry';
+import { entriesIn } from '../../models/catalog/pack';
 import { mainCoverOf } from '../../models/covers/cover';
 import { batches } from '../../models/storage/batches';
 import type { Head } from '../../models/storage/library-head';
 import { Problem } from '../../models/text/problem';
 import { writeEntries } from '../storage/derived-tables';
-import { arePacksExact, coversOf, entriesIn, type LibraryDb, ONLY_ROW } from '../storage/tables';
+import { arePacksExact, coversOf, type LibraryDb, ONLY_ROW } from '../storage/tables';
 
 // The rows that make up a book. Each function runs inside its caller's transaction.
 

@@ -1,20 +1,23 @@
 import { computed, effect, inject, Injectable, signal } from '@angular/core';
-import { concatMap } from 'rxjs';
+import { animationFrames, concat, concatMap, from, ignoreElements, mergeAll, mergeMap, take } from 'rxjs';
 import { batches } from '../../models/storage/batches';
 import { describeFailure } from '../../models/text/problem';
 import { SORT_KEYS } from '../../models/settings/settings';
 import type { CatalogEntry } from '../../models/catalog/catalog-entry';
 import { CatalogIndex } from '../../models/catalog/catalog-index';
+import { entriesIn, type Pack } from '../../models/catalog/pack';
 import type { Head } from '../../models/storage/library-head';
 import { Database } from '../storage/database';
 import { Language } from '../settings/language';
-import { arePacksExact, entriesIn } from '../storage/tables';
+import { arePacksExact } from '../storage/tables';
 import { LibrarySummary } from '../storage/library-summary';
 import { Preferences } from '../settings/preferences';
 import { FirstScreen } from './first-screen';
 
 /** Few enough that the screen keeps answering while 100,000 books load. */
 const PACKS_PER_READ = 16;
+/** The first screen is drawn within these, and the other books must not compete with it. */
+const FIRST_FRAMES = 3;
 const PAUSE_BETWEEN_SORTS_MS = 300;
 
 /** Every book's catalog entry, in memory. After the first load, only changed packs are read. */
@@ -43,8 +46,11 @@ export class Catalog {
   readonly unsorted = computed(() => this.index()?.all() ?? null);
 
   constructor() {
-    this.database.changes$.pipe(concatMap(() => this.catchUp())).subscribe();
     const firstScreen = inject(FirstScreen);
+    const wait = animationFrames().pipe(take(firstScreen.entries().length > 0 ? FIRST_FRAMES : 0));
+    concat(wait.pipe(ignoreElements()), this.database.changes$)
+      .pipe(concatMap(() => this.catchUp()))
+      .subscribe();
     effect(() => {
       const [head, entries] = [this.loadedHead(), this.entries()];
       if (head && entries) firstScreen.save(head, entries);
@@ -89,12 +95,15 @@ export class Catalog {
 
     const removed: CatalogEntry[] = [];
     const added: CatalogEntry[] = [];
-    for (const batch of batches(ids, PACKS_PER_READ)) {
-      for (const pack of await this.database.read((db) => db.packs.bulkGet(batch))) {
+    const read = (batch: number[]): Promise<(Pack | undefined)[]> =>
+      this.database.read((db) => db.packs.bulkGet(batch));
+    // The database fetches the next packs while these are taken in.
+    await from(batches(ids, PACKS_PER_READ))
+      .pipe(mergeMap(read, 2), mergeAll())
+      .forEach((pack) => {
         const entries = entriesIn(pack).filter(({ id }) => liveIds?.has(id) ?? true);
         if (pack) this.takeIn(pack.number, entries, removed, added);
-      }
-    }
+      });
     if (!this.loadedIndex() || ids.length > 0) {
       const index = this.loadedIndex() ?? new CatalogIndex(this.language());
       index.change(removed, added);

@@ -1,14 +1,14 @@
 import { inject, Injectable } from '@angular/core';
 import { Encoding } from '@capacitor/filesystem';
 import type { BookRecord } from '../../models/book/book';
-import { packOf } from '../../models/catalog/catalog-entry';
+import { entriesIn, packOf } from '../../models/catalog/pack';
 import type { Head } from '../../models/storage/library-head';
 import { FORMAT_VERSION } from '../../models/storage/migrations';
 import { LIST_KINDS } from '../../models/storage/record-kinds';
 import { Problem } from '../../models/text/problem';
 import { toBase64 } from '../platform/base64';
 import { Database } from '../storage/database';
-import { coversOf, entriesIn, type LibraryDb } from '../storage/tables';
+import { coversOf, type LibraryDb } from '../storage/tables';
 import {
   allCopies,
   CopyFolder,

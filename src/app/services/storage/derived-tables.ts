@@ -1,10 +1,11 @@
 import { counted, EMPTY_TALLY } from '../../models/achievements/tally';
 import type { Book } from '../../models/book/book';
-import { type CatalogEntry, packOf, toCatalogEntry } from '../../models/catalog/catalog-entry';
+import { type CatalogEntry, toCatalogEntry } from '../../models/catalog/catalog-entry';
+import { entriesIn, packOf, toPack } from '../../models/catalog/pack';
 import { batches } from '../../models/storage/batches';
 import type { Head } from '../../models/storage/library-head';
 import { awardBadges } from '../achievements/award-badges';
-import { idOnLine, type LibraryDb, linesIn, ONLY_ROW, toPack } from './tables';
+import { type LibraryDb, ONLY_ROW } from './tables';
 
 const PACKS_PER_WRITE = 16;
 
@@ -15,7 +16,7 @@ function count(head: Head, entry: CatalogEntry, sign: 1 | -1): void {
 
 /** Computes the derived tables of a whole library, for a migration, an import and a restore alike. */
 export class DerivedTables {
-  private readonly entriesByPack: string[][] = [];
+  private readonly entriesByPack: CatalogEntry[][] = [];
 
   constructor(private readonly head: Head) {
     Object.assign(head, { bookCount: 0, tally: EMPTY_TALLY });
@@ -23,7 +24,7 @@ export class DerivedTables {
 
   add(book: Book, collectionIds: string[]): void {
     const entry = toCatalogEntry(book, collectionIds, this.head.revision);
-    (this.entriesByPack[packOf(book.id)] ??= []).push(JSON.stringify(entry));
+    (this.entriesByPack[packOf(book.id)] ??= []).push(entry);
     count(this.head, entry, 1);
   }
 
@@ -32,7 +33,7 @@ export class DerivedTables {
     const { entriesByPack, head } = this;
     for (const numbers of batches(Object.keys(entriesByPack).map(Number), PACKS_PER_WRITE)) {
       await db.packs.bulkAdd(
-        numbers.map((number) => toPack(number, head.revision, entriesByPack[number])),
+        numbers.map((number) => toPack(number, head.revision, entriesByPack[number] ?? [])),
       );
     }
     await awardBadges(db, head);
@@ -56,16 +57,11 @@ export async function writeEntries(
     const packs = await db.packs.bulkGet(numbers);
     await db.packs.bulkPut(
       numbers.map((number, at) => {
-        const lines: string[] = [];
-        for (const line of linesIn(packs[at])) {
-          if (entryByBook.has(idOnLine(line))) count(head, JSON.parse(line) as CatalogEntry, -1);
-          else lines.push(line);
-        }
-        for (const entry of addedByPack[number] ?? []) {
-          count(head, entry, 1);
-          lines.push(JSON.stringify(entry));
-        }
-        return toPack(number, head.revision, lines);
+        const [before, added] = [entriesIn(packs[at]), addedByPack[number] ?? []];
+        for (const entry of before) if (entryByBook.has(entry.id)) count(head, entry, -1);
+        for (const entry of added) count(head, entry, 1);
+        const kept = before.filter(({ id }) => !entryByBook.has(id));
+        return toPack(number, head.revision, [...kept, ...added]);
       }),
     );
   }

@@ -1,4 +1,5 @@
 import type { Book } from '../../models/book/book';
+import { isSame } from '../../models/book/book-change';
 import { emptyHead, type Head } from '../../models/storage/library-head';
 import { FORMAT_VERSION, migrated } from '../../models/storage/migrations';
 import { KINDS, RECORD_KINDS } from '../../models/storage/record-kinds';
@@ -27,7 +28,7 @@ async function migrateBooks(db: LibraryDb, onBooks: (books: Book[]) => void): Pr
     if (!last) return;
     after = last.id;
     const books = stored.map((book) => salvageBook(book).book);
-    await db.books.bulkPut(books);
+    await db.books.bulkPut(books.filter((book, at) => !isSame(book, stored[at])));
     onBooks(books);
   }
 }

@@ -2,19 +2,13 @@ import type { Dexie, Table } from 'dexie';
 import type { Book } from '../../models/book/book';
 import type { BookCollection, Collection } from '../../models/book/collection';
 import type { CatalogEntry } from '../../models/catalog/catalog-entry';
+import type { Pack } from '../../models/catalog/pack';
 import type { Cover } from '../../models/covers/cover';
 import type { Head } from '../../models/storage/library-head';
 import { FORMAT_VERSION } from '../../models/storage/migrations';
 import type { ListKind, RecordOf } from '../../models/storage/record-kinds';
 import { Problem } from '../../models/text/problem';
 import { newConnection } from './connection';
-
-/** The catalog entries of some of the books, as one JSON array with an entry a line. */
-export interface Pack {
-  number: number;
-  revision: number;
-  json: string;
-}
 
 export interface SavedScreen {
   stamp: string;
@@ -75,23 +69,6 @@ export async function openLibraryDb(libraryId: string): Promise<LibraryDb | unde
   }
   db.close();
   return undefined;
-}
-
-export function entriesIn(pack: Pack | undefined): CatalogEntry[] {
-  return pack ? (JSON.parse(pack.json) as CatalogEntry[]) : [];
-}
-
-/** A save changes few of a pack's entries, and need not parse or write out the others. */
-export function linesIn(pack: Pack | undefined): string[] {
-  return pack?.json.slice(1, -1).split(',\n').filter(Boolean) ?? [];
-}
-
-export function idOnLine(line: string): string {
-  return /"id":"([^"]+)"/.exec(line)?.[1] ?? '';
-}
-
-export function toPack(number: number, revision: number, lines: string[] = []): Pack {
-  return { number, revision, json: `[${lines.join(',\n')}]` };
 }
 
 export async function arePacksExact(db: LibraryDb): Promise<boolean> {
