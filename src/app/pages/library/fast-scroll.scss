@@ -15,6 +15,8 @@
   opacity: 0;
   cursor: grab;
   touch-action: none;
+  // Moving it must not repaint the list beneath.
+  will-change: translate;
 
   &::before {
     content: '';
@@ -27,11 +29,15 @@
   }
 }
 
+.shown,
 .held,
 .handle:focus-visible {
   opacity: 1;
   pointer-events: auto;
+}
 
+.held,
+.handle:focus-visible {
   &::after {
     content: attr(data-label);
     position: absolute;

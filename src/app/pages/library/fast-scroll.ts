@@ -35,7 +35,7 @@ export class FastScroll {
   readonly label = input.required<string>();
 
   private readonly handle = viewChild.required<ElementRef<HTMLElement>>('handle');
-  private lingering?: Animation;
+  private lingering?: ReturnType<typeof setTimeout>;
   protected readonly isHeld = signal(false);
 
   constructor() {
@@ -64,12 +64,9 @@ export class FastScroll {
     const percent = (100 * this.list().scrollTop) / this.range();
     handle.style.translate = `0 ${percent}cqh`;
     handle.ariaValueNow = percent.toFixed();
-    this.lingering ??= handle.animate(
-      { opacity: [1, 1], pointerEvents: ['auto', 'auto'] },
-      LINGER_MS,
-    );
-    this.lingering.currentTime = 0;
-    this.lingering.play();
+    handle.classList.add('shown');
+    clearTimeout(this.lingering);
+    this.lingering = setTimeout(() => handle.classList.remove('shown'), LINGER_MS);
   }
 
   private track(): HTMLElement {

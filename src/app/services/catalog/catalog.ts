@@ -1,5 +1,14 @@
 import { computed, effect, inject, Injectable, signal } from '@angular/core';
-import { animationFrames, concat, concatMap, from, ignoreElements, mergeAll, mergeMap, take } from 'rxjs';
+import {
+  animationFrames,
+  concat,
+  concatMap,
+  from,
+  ignoreElements,
+  mergeAll,
+  mergeMap,
+  take,
+} from 'rxjs';
 import { batches } from '../../models/storage/batches';
 import { describeFailure } from '../../models/text/problem';
 import { SORT_KEYS } from '../../models/settings/settings';
