@@ -1,4 +1,4 @@
-// Chromium then compiles the whole main bundle in the background, and not bit by bit during the start.
+// Chromium then compiles the main bundle in the background, and not bit by bit during the start.
 import { globSync, readFileSync, writeFileSync } from 'node:fs';
 
 for (const file of globSync('www/main-*.js')) {

@@ -2,7 +2,7 @@ import { Component, inject } from '@angular/core';
 import { TranslatePipe } from '@ngx-translate/core';
 import { Entitlements } from '../services/unlock/entitlements';
 
-/** Marks a link or button that leads to the Unlock screen. It goes once the reader has the unlock. */
+/** Marks a link or button that leads to the Unlock screen. It goes with the unlock. */
 @Component({
   selector: 'app-lock-badge',
   imports: [TranslatePipe],

@@ -1,24 +1,28 @@
 import type { CatalogEntry } from '../catalog/catalog-entry';
+import type { EntryTest } from '../catalog/search';
+import { fold } from '../text/text';
 import { samePerson, surnameOf } from './same-person';
 import { TitleIndex } from './same-work';
 import type { Work } from './work';
 
 /** The search text is folded already, so only the few names that it points to are compared. */
-export function booksBy(name: string, entries: readonly CatalogEntry[]): CatalogEntry[] {
+export function authorTest(name: string): EntryTest {
   const surname = surnameOf(name);
   const verdicts = new Map<string, boolean>();
   const isMeant = (other: string): boolean => {
     if (!verdicts.has(other)) verdicts.set(other, samePerson(name, other));
     return verdicts.get(other) === true;
   };
-  const mentions = ({ searchText }: CatalogEntry): boolean =>
-    searchText.includes(surname) && `${searchText} `.includes(` ${surname} `);
-  return entries.filter(
-    (entry) => entry.authors.includes(name) || (mentions(entry) && entry.authors.some(isMeant)),
-  );
+  const word = ` ${surname} `;
+  const isInText = ` ${fold(name)} `.includes(word) && isMeant(name);
+  return (entry) =>
+    (!isInText && entry.authors.includes(name)) ||
+    (entry.searchText.slice(0, entry.namesLength).includes(surname) &&
+      `${entry.searchText} `.includes(word) &&
+      entry.authors.some(isMeant));
 }
 
-export interface MarkedWork {
+interface MarkedWork {
   work: Work;
   /** The reader's edition of it, if there is one. */
   book: CatalogEntry | null;

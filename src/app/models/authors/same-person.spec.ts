@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { BLANK_BOOK } from '../book/book';
 import { toCatalogEntry } from '../catalog/catalog-entry';
-import { booksBy } from './own-books';
+import { authorTest } from './own-books';
 import { naturalName, personKey, samePerson } from './same-person';
 
 const SAME = [
@@ -57,6 +57,6 @@ it('finds the same books by their search text as by comparing every name', () =>
   );
   for (const name of SAME.flat()) {
     const expected = entries.filter(({ authors }) => samePerson(authors[1], name));
-    expect(booksBy(name, entries)).toEqual(expected);
+    expect(entries.filter(authorTest(name))).toEqual(expected);
   }
 });

@@ -6,7 +6,7 @@ import type { CatalogEntry } from '../catalog/catalog-entry';
 import type { FavouriteAuthor } from './favourite-authors';
 
 /** By author and titles, since each source has its own ids. */
-export interface DismissedWork {
+interface DismissedWork {
   id: string;
   author: string;
   titles: string[];

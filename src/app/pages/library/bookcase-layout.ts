@@ -7,7 +7,7 @@ interface BookcaseLayout {
   rowHeight: number;
 }
 
-/** Virtual scrolling needs the height of a row before it is drawn. `em` is the reader's text size. */
+/** Virtual scrolling needs a row's height before it is drawn. `em` is the reader's text size. */
 export function bookcaseLayout(
   viewMode: ViewMode,
   width: number,

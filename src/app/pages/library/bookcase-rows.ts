@@ -1,6 +1,6 @@
 import type { YearSection } from '../../models/catalog/sections';
 
-export interface Row {
+interface Row {
   /** The books from `start` up to `end`. */
   start: number;
   end: number;

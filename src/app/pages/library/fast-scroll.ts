@@ -62,9 +62,10 @@ export class FastScroll {
   private follow(): void {
     const handle = this.handle().nativeElement;
     const percent = (100 * this.list().scrollTop) / this.range();
-    handle.style.translate = `0 ${percent}cqh`;
+    // In a long list, most frames then leave it as it is.
+    handle.style.translate = `0 ${percent.toFixed(1)}cqh`;
     handle.ariaValueNow = percent.toFixed();
-    handle.classList.add('shown');
+    handle.classList.toggle('shown', true);
     clearTimeout(this.lingering);
     this.lingering = setTimeout(() => handle.classList.remove('shown'), LINGER_MS);
   }

@@ -10,6 +10,7 @@ import {
   takeWhile,
   timer,
 } from 'rxjs';
+import { isSame } from '../../models/book/book-change';
 import { type Filter, filterTest } from '../../models/catalog/filter';
 import type { nearMatches } from '../../models/catalog/near-search';
 import type { Scan } from '../../models/catalog/scan';
@@ -45,7 +46,7 @@ export class CatalogQuery {
       const isThere = this.collections().some(({ id }) => id === collectionId);
       return isThere ? this.chosenFilter() : rest;
     },
-    { equal: (a, b) => JSON.stringify(a) === JSON.stringify(b) },
+    { equal: isSame },
   );
   readonly isFiltered = computed(() => filterTest(this.filter()) !== null);
 

@@ -12,7 +12,7 @@ const AUTHORS_AT_ONCE = 3;
 /** So far down the ranking are cached authors looked for, and so many of them are shown. */
 const RECALL = { depth: 200, authors: 24 };
 
-export interface Consulted {
+interface Consulted {
   author: FavouriteAuthor;
   inquiry: AuthorInquiry;
 }

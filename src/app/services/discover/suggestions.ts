@@ -1,5 +1,5 @@
 import { computed, inject, Injectable, linkedSignal, signal } from '@angular/core';
-import { booksBy } from '../../models/authors/own-books';
+import { authorTest } from '../../models/authors/own-books';
 import { surnameOf } from '../../models/authors/same-person';
 import {
   mixed,
@@ -15,7 +15,7 @@ import { Dismissals } from './dismissals';
 const WORKS_PER_AUTHOR = 3;
 
 /** What the reader did with a card. It keeps its place and says so, until the screen is left. */
-export type Verdict =
+type Verdict =
   | { kind: 'pending' }
   | { kind: 'wished'; bookId: string }
   | { kind: 'dismissed'; dismissalId: string };
@@ -38,8 +38,10 @@ export class Suggestions {
     const surnames = names.map((name) => surnameOf(name).replace(/[^\p{L}\p{N}]/gu, '.'));
     const mentioned = new RegExp(surnames.join('|'), 'u');
     const entries = names.length > 0 ? (this.entries() ?? []) : [];
-    const likely = entries.filter(({ searchText }) => mentioned.test(searchText));
-    return new Map(names.map((name) => [name, booksBy(name, likely)]));
+    const likely = entries.filter(({ searchText, namesLength }) =>
+      mentioned.test(searchText.slice(0, namesLength)),
+    );
+    return new Map(names.map((name) => [name, likely.filter(authorTest(name))]));
   });
 
   private readonly byAuthor = computed(() => {

@@ -14,7 +14,7 @@ function count(head: Head, entry: CatalogEntry, sign: 1 | -1): void {
   head.tally = counted(head.tally, entry, sign);
 }
 
-/** Computes the derived tables of a whole library, for a migration, an import and a restore alike. */
+/** Computes the derived tables of a whole library, for a migration, an import or a restore. */
 export class DerivedTables {
   private readonly entriesByPack: CatalogEntry[][] = [];
 

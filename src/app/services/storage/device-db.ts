@@ -1,13 +1,13 @@
 import type { Dexie, Table } from 'dexie';
 import { newConnection } from './connection';
 
-export interface CacheRow {
+interface CacheRow {
   key: string;
   fetchedAt: number;
   payload: unknown;
 }
 
-/** What belongs to this device and not to the library. No backup holds it, and no import changes it. */
+/** What belongs to the device and not the library. No backup holds it, and no import changes it. */
 export const deviceDb = newConnection('book-library-device') as Dexie & {
   values: Table<unknown, string>;
   cache: Table<CacheRow, string>;

@@ -26,7 +26,7 @@ async function adoptSurvivor(): Promise<boolean> {
   return newest !== undefined;
 }
 
-/** Gives a reader who has no library the best that there is: a survivor, the safety copy, a new one. */
+/** Gives a reader with no library the best there is: a survivor, the safety copy, a new one. */
 export async function recoverLibrary(injector: Injector, onRestoring: OnProgress): Promise<void> {
   if (await adoptSurvivor()) return;
   if (Capacitor.isNativePlatform()) {

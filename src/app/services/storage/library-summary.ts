@@ -1,4 +1,5 @@
 import { computed, inject, Injectable, signal } from '@angular/core';
+import { isSame } from '../../models/book/book-change';
 import type { Collection } from '../../models/book/collection';
 import type { Head } from '../../models/storage/library-head';
 import { describeFailure, type Message } from '../../models/text/problem';
@@ -17,7 +18,7 @@ export class LibrarySummary {
   /** Changes with an import, and when the last book goes. What refers to books ends then. */
   readonly filledLibraryId = computed(() => (this.bookCount() > 0 ? this.head()?.id : null));
   readonly collections = computed(() => this.stored()?.collections ?? [], {
-    equal: (a, b) => JSON.stringify(a) === JSON.stringify(b),
+    equal: isSame,
   });
   /** Why the library could not be read, if it could not. */
   readonly failure = signal<Message | null>(null);
