@@ -3,12 +3,12 @@ import { expect, test } from './app';
 
 const IPHONE = 'Mozilla/5.0 (iPhone; CPU iPhone OS 18_0 like Mac OS X)';
 
-const DEVICES = {
+export const DEVICES = {
   iPhone: { userAgent: IPHONE },
   tablet: { viewport: { width: 1180, height: 820 } },
 };
 
-async function expectAccessible(page) {
+export async function expectAccessible(page) {
   const { violations } = await new AxeBuilder({ page })
     .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'])
     .analyze();
