@@ -30,7 +30,11 @@ export default defineConfig(
   { ignores: ['www*', 'android', 'ios', '.angular', 'test-results', 'playwright-report'] },
   js.configs.recommended,
   { files: ['public/*.js'], languageOptions: { globals: { self: 'readonly' } } },
-  { files: ['**/*.ts'], extends: [ts.configs.strict] },
+  {
+    files: ['**/*.ts'],
+    extends: [ts.configs.strict],
+    rules: { '@typescript-eslint/no-extraneous-class': ['error', { allowWithDecorator: true }] },
+  },
   {
     files: ['src/**/*.ts'],
     ignores: ['**/*.spec.ts'],

@@ -2,14 +2,15 @@ import type { Routes } from '@angular/router';
 import { bookExists } from './guards/book-exists';
 import { LibraryPage } from './pages/library/library-page';
 
-const editBook = (): Promise<Routes> =>
-  import('./pages/edit-book/edit-book.routes').then((module) => module.routes);
-
 export const routes: Routes = [
   { path: 'library', component: LibraryPage },
   { path: 'add', loadComponent: () => import('./pages/add-book/add-book-page') },
-  { path: 'books/new', loadChildren: editBook },
-  { path: 'books/:id/edit', resolve: { record: bookExists }, loadChildren: editBook },
+  { path: 'books/new', loadChildren: () => import('./pages/edit-book/edit-book.routes') },
+  {
+    path: 'books/:id/edit',
+    resolve: { record: bookExists },
+    loadChildren: () => import('./pages/edit-book/edit-book.routes'),
+  },
   {
     path: 'books/:id/media',
     resolve: { record: bookExists },

@@ -131,3 +131,22 @@ it('gives the same lists after changes as an index made anew', () => {
     ),
   );
 });
+
+it('finds the same books however far a scan was begun, and counts no removed one', () => {
+  const sort = { sortKey: 'year', sortDir: 'desc' };
+  const [isOwned, isRated] = [({ owned }) => owned, ({ rating }) => rating !== null];
+  fc.assert(
+    fc.property(anyBooks, fc.array(fc.nat(5)), (books, steps) => {
+      const entries = books.map((value) => toCatalogEntry(value, [], 0));
+      const index = indexOf(entries, 'en');
+      index.list(sort);
+      index.change(entries.slice(0, 1), []);
+      const scan = index.scan(isOwned);
+      for (const step of steps) scan.advance(step);
+      const owned = indexOf(entries.slice(1), 'en').list(sort).filter(isOwned);
+      expect(index.list(sort, scan, index.scan(isRated))).toEqual(owned.filter(isRated));
+      expect(scan.count()).toBe(owned.length);
+      expect(index.all()).toEqual(entries.slice(1));
+    }),
+  );
+});

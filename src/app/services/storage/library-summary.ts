@@ -24,7 +24,9 @@ export class LibrarySummary {
   readonly failure = signal<Message | null>(null);
 
   constructor() {
-    this.database.changes$.subscribe(() => (this.lastRead = this.read()));
+    this.database.changes$.subscribe(() => {
+      this.lastRead = this.read();
+    });
   }
 
   /** Resolves once this shows every write that has ended. */
