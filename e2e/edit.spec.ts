@@ -209,3 +209,13 @@ test("the library's own languages come first", async ({ app }) => {
   const own = app.field('Language').locator('optgroup').first().locator('option');
   await expect(own).toHaveText(['English', 'Swedish']);
 });
+
+test('the key for an ISBN’s X keeps its label on one line', async ({ app, page }) => {
+  await page.goto('/books/new');
+  const lines = await app.button('Type the final X').evaluate((key) => {
+    const label = document.createRange();
+    label.selectNodeContents(key);
+    return label.getClientRects().length;
+  });
+  expect(lines).toBe(1);
+});

@@ -226,3 +226,13 @@ test('Add book leads here, and a second visit starts afresh', async ({ app, page
   await expect(app.heading('Add book')).toBeVisible();
   await open();
 });
+
+test('the export reminder does not come between near results and their line', async ({ app }) => {
+  await importList(app, `${manyRows(30)}\nZarathustra,new`);
+  await app.text('Open the Library').click();
+  await app.field('Search').fill('Zaratustra');
+  await expect(app.text(/Export a backup|No exact match/)).toHaveText([
+    /Export a backup/,
+    /No exact match/,
+  ]);
+});

@@ -150,3 +150,11 @@ test('a bulk write that fails or is killed changes no book', async ({ app, page,
   await page.close();
   expect((await new App(await context.newPage()).exportBackup()).books).toEqual(books);
 });
+
+test('Undo and OK share a row on a phone', async ({ app, page }) => {
+  await app.seed({ books: manyBooks(3) });
+  await selectAll(app);
+  await mark(app, 'Read');
+  const topOf = async (name) => (await banner(page).getByRole('button', { name }).boundingBox()).y;
+  expect(await topOf('Undo')).toBe(await topOf('OK'));
+});

@@ -92,6 +92,11 @@ ion-menu {
     margin: 0;
   }
 
+  // A message with Undo is short, and leaves room for both buttons.
+  &:has(button + button) p {
+    flex-basis: 5rem;
+  }
+
   button {
     min-height: 44px;
     padding: 0 20px;

@@ -38,7 +38,7 @@ fieldset {
   }
 
   :root &:focus-visible {
-    outline-offset: -1px;
+    outline-offset: -2px;
   }
 
   &[aria-invalid='true'] {

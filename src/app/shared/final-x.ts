@@ -6,6 +6,7 @@ import { translate } from '@ngx-translate/core';
   selector: 'button[appFinalX]',
   // A lone X would look like a button that clears the field.
   template: '…X',
+  styles: ':host { flex: none; }',
   host: {
     type: 'button',
     class: 'chip',

@@ -65,12 +65,12 @@
       <app-filter-chips />
     </div>
     <app-shelf-offers />
-    @if (catalogQuery.isNear()) {
-      <p class="near hint" role="status">{{ 'library.near' | translate }}</p>
-    }
   }
   <ng-container #exporting />
   <app-export-reminder />
+  @if (catalogQuery.isNear()) {
+    <p class="near hint" role="status">{{ 'library.near' | translate }}</p>
+  }
 </ion-header>
 
 <ion-content [scrollY]="false">

@@ -92,7 +92,7 @@ app-empty-state {
 }
 
 .near {
-  padding: 0 var(--gutter-right) 8px var(--gutter-left);
+  padding: 8px var(--gutter-right) 8px var(--gutter-left);
 }
 
 .loading {
