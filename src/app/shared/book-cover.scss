@@ -2,7 +2,7 @@
   position: relative;
   display: block;
   aspect-ratio: 2 / 3;
-  overflow: hidden;
+  overflow: clip;
   border-radius: 2px 4px 4px 2px;
   background: var(--wash);
   box-shadow: 1px 1px 3px var(--shadow);

@@ -7,7 +7,7 @@ import { entriesIn, toPack } from './pack';
 it('gives back the entries that were packed', () => {
   fc.assert(
     fc.property(anyBooks, (books) => {
-      const entries = books.map((book, at) => toCatalogEntry(book, [`c${at}`], at));
+      const entries = books.map((book, at) => toCatalogEntry(book, [`c${at % 3}`], at));
       const unpacked = entriesIn(structuredClone(toPack(0, 0, entries)));
       expect(unpacked.sort((a, b) => a.revision - b.revision)).toStrictEqual(entries);
     }),

@@ -20,14 +20,21 @@ export function packOf(bookId: string): number {
   return hash(bookId) % PACK_COUNT;
 }
 
+/** The database stores an array once, however often it is named. */
+function withEqualsShared(lists: string[][]): (string[] | undefined)[] {
+  const byText = new Map(lists.map((list) => [list.join(), list]));
+  return lists.map((list) => byText.get(list.join()));
+}
+
 export function toPack(number: number, revision: number, entries: CatalogEntry[]): Pack {
   // Sorting the library then only has to merge the packs.
   const sorted = entries.toSorted((a, b) => (a.titleKey < b.titleKey ? -1 : 1));
-  const fields = Object.keys(sorted[0] ?? {}) as Field[];
+  if (!sorted[0]) return { number, revision, columns: null };
   const columns = Object.fromEntries(
-    fields.map((field) => [field, sorted.map((entry) => entry[field])]),
-  ) as Pack['columns'];
-  return { number, revision, columns: sorted.length > 0 ? columns : null };
+    Object.keys(sorted[0]).map((field) => [field, sorted.map((entry) => entry[field as Field])]),
+  ) as Record<Field, unknown[]>;
+  columns.collectionIds = withEqualsShared(columns.collectionIds as string[][]);
+  return { number, revision, columns };
 }
 
 /** The fields are spelt out, since a loop over them would be several times slower. */

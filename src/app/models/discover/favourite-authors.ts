@@ -12,6 +12,11 @@ export interface FavouriteAuthor {
   book: CatalogEntry;
 }
 
+interface Group {
+  books: CatalogEntry[];
+  score: number;
+}
+
 const NEUTRAL_RATING = 3;
 const BAD_RATING = 2;
 const NOBODY =
@@ -27,16 +32,25 @@ function isRatedBadly(books: CatalogEntry[]): boolean {
   return ratings.length > 0 && ratings.reduce((a, b) => a + b) <= BAD_RATING * ratings.length;
 }
 
+/** Authors are many and their scores few, so only the scores are sorted. */
+function* bestFirst(groups: Iterable<Group>): Generator<CatalogEntry[]> {
+  const byScore = new Map<number, CatalogEntry[][]>();
+  for (const { books, score } of groups) {
+    if (!byScore.get(score)?.push(books)) byScore.set(score, [books]);
+  }
+  for (const [, equals] of [...byScore].sort(([a], [b]) => b - a)) yield* equals;
+}
+
 /** The first authors of the library's books, best liked first. Lazy, since few are ever needed. */
 export function* favouriteAuthors(entries: readonly CatalogEntry[]): Generator<FavouriteAuthor> {
-  const groups = new Map<string, { books: CatalogEntry[]; score: number }>();
+  const groups = new Map<string, Group>();
   for (const entry of entries) {
     if (entry.authorKey === null) continue;
     const group = groups.get(entry.authorKey) ?? { books: [], score: 0 };
     if (group.books.push(entry) === 1) groups.set(entry.authorKey, group);
     group.score += liking(entry);
   }
-  for (const { books } of [...groups.values()].sort((a, b) => b.score - a.score)) {
+  for (const books of bestFirst(groups.values())) {
     const book = books.reduce((best, other) => (liking(other) > liking(best) ? other : best));
     const [name = ''] = book.authors;
     if (NOBODY.test(name) || isRatedBadly(books)) continue;

@@ -23,8 +23,10 @@ a {
   grid-area: 1 / 1 / span 3;
 }
 
+// Unlike `hidden`, `clip` makes no scroll container, and a row would have five.
 .line {
-  overflow: hidden;
+  min-width: 0;
+  overflow: clip;
   text-overflow: ellipsis;
   white-space: pre;
 }

@@ -41,7 +41,8 @@ export class ShelfOffers {
   protected readonly query = inject(CatalogQuery);
 
   protected readonly offers = computed(() => {
-    const text = this.query.query();
-    return text ? shelvesNamed(text, this.shelves()).slice(0, MOST_OFFERED) : [];
+    // The shelves are counted at the first key, so that the results need not wait for that.
+    const [shelves, text] = [this.query.typed() ? this.shelves() : [], this.query.query()];
+    return text ? shelvesNamed(text, shelves).slice(0, MOST_OFFERED) : [];
   });
 }
