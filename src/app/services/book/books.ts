@@ -18,6 +18,10 @@ import {
   readRecords,
 } from './book-rows';
 
+function booksWithIsbn(isbn13: string): Work<Book[]> {
+  return (db) => db.books.where({ isbn13 }).toArray();
+}
+
 /** A book, its covers and its collection links are saved, and deleted, in one transaction. */
 @Injectable({ providedIn: 'root' })
 export class Books {
@@ -33,11 +37,11 @@ export class Books {
   }
 
   watchIsbn(isbn13: string): Observable<Book[]> {
-    return watch(this.database, (db) => db.books.where({ isbn13 }).toArray());
+    return watch(this.database, booksWithIsbn(isbn13));
   }
 
   withIsbn(isbn13: string): Promise<Book[]> {
-    return this.database.read((db) => db.books.where({ isbn13 }).toArray());
+    return this.database.read(booksWithIsbn(isbn13));
   }
 
   /** Gives the id of the new book. */
