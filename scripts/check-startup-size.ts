@@ -4,8 +4,8 @@ import { gzipSync } from 'node:zlib';
 
 const BUDGET_KB = 250;
 const STATS = 'www/browser-stats.json';
-/** Ionic loads some helpers of its own at start; to be safe, all of them count. */
-const LOADED_AT_START = /src\/main\.ts$|@ionic\/core/;
+/** Phones load their own part too. Ionic loads some helpers; to be safe, all of them count. */
+const LOADED_AT_START = /src\/main\.ts$|platform\/phone\.ts$|@ionic\/core/;
 
 interface Output {
   entryPoint?: string;
