@@ -32,6 +32,10 @@ test('Shelves counts each place, and opens exactly its books', async ({ app }) =
   await app.menu('Shelves');
   await rows(app).last().click();
   await expect(app.titles).toHaveText(['Book 6']);
+  await app.button('Unread').click();
+  await app.field('Search').fill('Ruis');
+  await app.button('Show 1 book outside this filter').click();
+  await expect(app.titles).toHaveText(['Book 2']);
 });
 
 test('a shelf of 100 moves in four taps and its name, and moves back', async ({ app, page }) => {

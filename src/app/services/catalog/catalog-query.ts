@@ -11,6 +11,7 @@ import {
   timer,
 } from 'rxjs';
 import { isSame } from '../../models/book/book-change';
+import type { CatalogEntry } from '../../models/catalog/catalog-entry';
 import { type Filter, filterTest } from '../../models/catalog/filter';
 import type { nearMatches } from '../../models/catalog/near-search';
 import type { Scan } from '../../models/catalog/scan';
@@ -75,21 +76,14 @@ export class CatalogQuery {
     const test = allOf([filterTest(this.filter()), this.searchTest()]);
     return this.catalog.entries() ?? this.firstScreen().filter((entry) => test?.(entry) ?? true);
   });
-  private readonly near = computed(() => {
-    const [nearMatches, index] = [this.nearMatches(), this.catalog.index()];
-    // An exact hit outside the filter means that the words were spelt right.
-    if (!nearMatches || !index || this.searchScan()?.count() !== 0) return [];
-    return nearMatches(this.query(), this.collections(), (test) =>
-      index.list(this.sort(), index.scan(test), this.filterScan()),
-    );
-  });
+  private readonly near = computed(() => this.nearWithin(this.filterScan()));
   /** Whether the results are only near the search, which had no exact hit. */
   readonly isNear = computed(() => this.near().length > 0);
   readonly results = computed(() => (this.isNear() ? this.near() : this.exact()));
 
   /** How many books the search finds without the filter. */
   readonly unfilteredCount = computed(() =>
-    this.isFiltered() ? (this.searchScan()?.count() ?? 0) : 0,
+    this.isFiltered() ? this.searchScan()?.count() || this.nearWithin(null).length : 0,
   );
 
   constructor() {
@@ -122,5 +116,14 @@ export class CatalogQuery {
   showOnly(filter: Filter): void {
     this.search('');
     this.filterBy(filter);
+  }
+
+  private nearWithin(filter: Scan | null): CatalogEntry[] {
+    const [nearMatches, index] = [this.nearMatches(), this.catalog.index()];
+    // An exact hit outside the filter means that the words were spelt right.
+    if (!nearMatches || !index || this.searchScan()?.count() !== 0) return [];
+    return nearMatches(this.query(), this.collections(), (test) =>
+      index.list(this.sort(), index.scan(test), filter),
+    );
   }
 }
