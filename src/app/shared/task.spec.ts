@@ -18,3 +18,16 @@ it('starts nothing while it is running, and runs again after a failure', async (
   expect(task.outcome()).toEqual({ message: { key: 'lists.undone' }, isFailure: false });
   expect(task.failure()).toBeNull();
 });
+
+it('shows a few steps a second, and always the last', () => {
+  vi.useFakeTimers();
+  const task = new Task();
+  const onProgress = task.showProgress('lists.adding');
+  const shown = [0.1, 0.2, 0.3, 0.4, 1].map((fraction) => {
+    onProgress(fraction);
+    vi.advanceTimersByTime(100);
+    return task.progress().fraction;
+  });
+  vi.useRealTimers();
+  expect(shown).toEqual([0.1, 0.1, 0.1, 0.4, 1]);
+});

@@ -2,6 +2,9 @@ import { computed, signal } from '@angular/core';
 import { describeFailure, type Message, type Report } from '../models/text/problem';
 import type { OnProgress, Progress } from '../services/storage/database';
 
+/** Each step of the bar is a frame, which the work has to wait for. */
+const PROGRESS_STEP_MS = 250;
+
 /** Work that the reader starts on a screen: how far it is, and what came of it. */
 export class Task {
   running?: Promise<void>;
@@ -33,7 +36,12 @@ export class Task {
   /** Starts to show progress, under the text with that key. */
   showProgress(label: string): OnProgress {
     this.progress.set({ label, fraction: 0 });
-    return (fraction) => this.progress.set({ label, fraction });
+    let shownAt = -Infinity;
+    return (fraction) => {
+      if (fraction < 1 && performance.now() - shownAt < PROGRESS_STEP_MS) return;
+      shownAt = performance.now();
+      this.progress.set({ label, fraction });
+    };
   }
 
   succeed(message: Message): void {

@@ -1,5 +1,6 @@
 import type { CatalogEntry } from '../catalog/catalog-entry';
 import type { EntryTest } from '../catalog/search';
+import { memoized } from '../text/memoized';
 import { fold } from '../text/text';
 import { samePerson, surnameOf } from './same-person';
 import { TitleIndex } from './same-work';
@@ -8,11 +9,7 @@ import type { Work } from './work';
 /** The search text is folded already, so only the few names that it points to are compared. */
 export function authorTest(name: string): EntryTest {
   const surname = surnameOf(name);
-  const verdicts = new Map<string, boolean>();
-  const isMeant = (other: string): boolean => {
-    if (!verdicts.has(other)) verdicts.set(other, samePerson(name, other));
-    return verdicts.get(other) === true;
-  };
+  const isMeant = memoized((other) => samePerson(name, other));
   const word = ` ${surname} `;
   const isInText = ` ${fold(name)} `.includes(word) && isMeant(name);
   return (entry) =>

@@ -1,5 +1,6 @@
 import { distance } from 'fastest-levenshtein';
 import type { Collection } from '../book/collection';
+import { memoized } from '../text/memoized';
 import { fold } from '../text/text';
 import type { CatalogEntry } from './catalog-entry';
 import { type EntryTest, searchTest } from './search';
@@ -21,7 +22,7 @@ function slipsBetween(typed: string, known: string, allowed: number): number {
 
 function closenessTo(word: string, collections: readonly Collection[]): Closeness {
   const [isExact, allowed] = [searchTest(word, collections), slipsAllowedIn(word)];
-  const slipsByWord = new Map<string, number>();
+  const slipsTo = memoized((known) => slipsBetween(word, known, allowed));
   return (entry) => {
     if (isExact?.(entry)) return 0;
     const { searchText, namesLength } = entry;
@@ -31,9 +32,7 @@ function closenessTo(word: string, collections: readonly Collection[]): Closenes
       end = searchText.indexOf(' ', start);
       if (end < 0) end = searchText.length;
       if (Math.abs(end - start - word.length) > allowed) continue;
-      const known = searchText.slice(start, end);
-      if (!slipsByWord.has(known)) slipsByWord.set(known, slipsBetween(word, known, allowed));
-      fewest = Math.min(fewest, slipsByWord.get(known) as number);
+      fewest = Math.min(fewest, slipsTo(searchText.slice(start, end)));
     }
     return fewest;
   };

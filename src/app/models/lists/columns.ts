@@ -1,9 +1,8 @@
+import { memoized } from '../text/memoized';
 import { fold } from '../text/text';
 
 /** Equal for names and words that differ only in case, accents, spaces and punctuation. */
-export function keyOf(text: string): string {
-  return fold(text).replaceAll(' ', '');
-}
+export const keyOf = memoized((text) => fold(text).replaceAll(' ', ''));
 
 /** Turns comma lists of words into a table from each word's key to what it means. */
 export function meanings<Meaning extends string>(

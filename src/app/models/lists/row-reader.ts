@@ -48,7 +48,7 @@ export class RowReader {
     if (!title) return null;
     const { word, collections } = this.groups();
     const rating = this.value('rating', readRating);
-    const fields = {
+    const details = {
       title,
       subtitle: this.line('subtitle', BOOK_LIMITS.subtitle),
       authors: this.authors(),
@@ -63,8 +63,8 @@ export class RowReader {
       rating: rating === 0 && !this.isOwnExport ? null : rating,
       shelfLocation: this.line('shelf', BOOK_LIMITS.shelfLocation),
       notes: this.paragraphs('notes', BOOK_LIMITS.notes),
-      ...this.readings(word),
     };
+    const fields = Object.assign(details, this.readings(word));
     const possession = {
       owned: this.value('owned', readYesOrNo),
       wishlist: word === 'wished' || this.value('wishlist', readYesOrNo),

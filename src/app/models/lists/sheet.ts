@@ -33,6 +33,7 @@ export class Sheet {
   readonly app;
   readonly roles: (Role | null)[];
   private readonly keys: string[];
+  private readonly tidiers;
   private readonly columnsByRole: Record<Role, number[]>;
 
   constructor(
@@ -41,6 +42,8 @@ export class Sheet {
   ) {
     this.app = appOf(table.header);
     this.keys = table.header.map(keyOf);
+    const tidy = new Map(Object.entries(this.app.tidy ?? {}));
+    this.tidiers = this.keys.map((key) => tidy.get(key));
     this.roles =
       // Another encoding may have given other columns.
       (chosenRoles?.length === table.header.length ? chosenRoles : undefined) ??
@@ -83,10 +86,9 @@ export class Sheet {
   private text(row: Row, column: number): string {
     const raw = row.cells[column] ?? '';
     if (this.app.unescape) return this.app.unescape(raw);
-    const [text, key] = [raw.replaceAll('\0', '').trim(), this.keys[column] ?? ''];
+    const text = raw.replaceAll('\0', '').trim();
     if (this.roles[column] !== 'title' && NOTHING.test(text)) return '';
-    const { tidy = {} } = this.app;
-    return Object.hasOwn(tidy, key) ? (tidy[key]?.(text, this.cellOf(row)).trim() ?? '') : text;
+    return this.tidiers[column]?.(text, this.cellOf(row)).trim() ?? text;
   }
 
   private cellOf({ cells }: Row): CellOf {

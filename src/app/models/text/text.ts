@@ -1,3 +1,5 @@
+import { memoized } from './memoized';
+
 /** Letters that Unicode does not decompose into a base letter and an accent. */
 const PLAIN_LETTERS: Record<string, string> = {
   ß: 'ss',
@@ -14,22 +16,15 @@ const PLAIN_LETTERS: Record<string, string> = {
 /** Accents, Hebrew points, and Arabic vowel signs and lengthening. Other scripts need theirs. */
 const IGNORED_MARKS = /(?=\p{Mn})[\u0300-\u036f\u0591-\u06ff]|[\u0640\p{Cf}]/gu;
 const INVISIBLE = /^[\p{Cf} ]*$/u;
-const foldedCharacters = new Map<string, string>();
-
-function foldCharacter(character: string): string {
-  let folded = foldedCharacters.get(character);
-  if (folded === undefined) {
-    folded = character
-      .replace(/['’‘ʼ´`]/, '')
-      .normalize('NFKD')
-      .toLowerCase()
-      .replace(IGNORED_MARKS, '')
-      .replace(/[\s\p{P}]/gu, ' ')
-      .replace(/./gu, (letter) => PLAIN_LETTERS[letter] ?? letter);
-    foldedCharacters.set(character, folded);
-  }
-  return folded;
-}
+const foldCharacter = memoized((character) =>
+  character
+    .replace(/['’‘ʼ´`]/, '')
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(IGNORED_MARKS, '')
+    .replace(/[\s\p{P}]/gu, ' ')
+    .replace(/./gu, (letter) => PLAIN_LETTERS[letter] ?? letter),
+);
 
 /** Text as search and sort compare it: no case, accents or punctuation. C# keeps its sign. */
 export function fold(text: string): string {

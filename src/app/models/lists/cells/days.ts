@@ -1,5 +1,6 @@
 import { timeOnDay } from '../../book/reading-dates';
 import { UI_LANGUAGES } from '../../settings/language';
+import { memoized } from '../../text/memoized';
 import { fold } from '../../text/text';
 
 export const DAY_ORDERS = ['dayFirst', 'monthFirst'] as const;
@@ -59,12 +60,21 @@ function withoutTime(text: string): string {
   return text.replace(TIME, '').replace(/^['[]|\]$/g, '');
 }
 
-/** The day as it is written, whatever time and zone follow. Nothing unless it names a real day. */
-export function readDay(text: string, order: DayOrder): string | undefined {
+function dayIn(text: string, order: DayOrder): string | null {
   const [year = 0, month = 0, day = 0] = partsOf(withoutTime(text), order);
   const date = new Date(Date.UTC(year, month - 1, day));
-  if (year < 1000 || date.getUTCMonth() !== month - 1) return undefined;
-  return timeOnDay(date.toISOString().slice(0, 10)) ?? undefined;
+  if (year < 1000 || date.getUTCMonth() !== month - 1) return null;
+  return timeOnDay(date.toISOString().slice(0, 10));
+}
+
+const DAY_READERS = {
+  dayFirst: memoized((text) => dayIn(text, 'dayFirst')),
+  monthFirst: memoized((text) => dayIn(text, 'monthFirst')),
+};
+
+/** The day as it is written, whatever time and zone follow. Nothing unless it names a real day. */
+export function readDay(text: string, order: DayOrder): string | undefined {
+  return DAY_READERS[order](text) ?? undefined;
 }
 
 interface OrderClues {

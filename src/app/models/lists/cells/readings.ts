@@ -34,5 +34,6 @@ export function placeReadings(
   const readingStatus = statusOf(word, last);
   if (isOwnExport) return { readingStatus, ...latest, earlierReadings: listed };
   const isPresent = readingStatus === 'read' || (readingStatus === 'reading' && !last?.finishedAt);
-  return { readingStatus, ...((isPresent && all.pop()) || NO_DATES), earlierReadings: all };
+  const { startedAt, finishedAt } = (isPresent && all.pop()) || NO_DATES;
+  return { readingStatus, startedAt, finishedAt, earlierReadings: all };
 }
