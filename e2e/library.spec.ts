@@ -142,11 +142,11 @@ test('a search typed while books load never shows "Nothing matches"', async ({ a
       window.sawNoMatch ||= document.body?.textContent.includes('Nothing matches');
     }).observe(document, { childList: true, subtree: true });
     // Keeps each read of a pack busy until the test lets go.
-    const { get } = IDBObjectStore.prototype;
-    IDBObjectStore.prototype.get = function (key) {
+    const { getAll } = IDBObjectStore.prototype;
+    IDBObjectStore.prototype.getAll = function (...args) {
       const hold = () => window.isReleased || (this.count().onsuccess = hold);
       if (this.name === 'packs') hold();
-      return get.call(this, key);
+      return getAll.apply(this, args);
     };
   });
   await page.reload();

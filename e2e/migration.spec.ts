@@ -4,7 +4,14 @@ import { App, contentOf, expect, test } from './support/app';
 import { frozen, thawDatabases, thawSafetyCopy } from './support/frozen';
 import { FakePhone, share } from './support/phone';
 import { backup, book, manyBooks } from './support/records';
-import { changeSchema, evict, fillStorage, stallWrite, storedRows } from './support/storage';
+import {
+  changeSchema,
+  evict,
+  fillStorage,
+  stallWrite,
+  storedRows,
+  withWholeBooks,
+} from './support/storage';
 
 test.use({ timezoneId: 'America/New_York' });
 
@@ -21,7 +28,9 @@ const wholeContentOf = ({ badges, dismissedWorks = [], ...file }) => ({
 
 /** What a frozen database and its safety copy hold, as an export must show it. */
 function contentOfVersion(version) {
-  const rows = (name) => tableOf(frozen('database', version), name)?.rows ?? [];
+  const stores = frozen('database', version).flatMap((database) => database.stores);
+  const tables = withWholeBooks(Object.fromEntries(stores.map((one) => [one.name, one.rows])));
+  const rows = (name) => tables[name] ?? [];
   const jpegOf = (id) => rows('images').find((image) => image.id === id).jpeg.base64;
   // Bare days become times, which the test of the old dates follows to the screen.
   const withTimes = (record) =>
@@ -29,7 +38,7 @@ function contentOfVersion(version) {
       Object.entries(record).filter(([, value]) => !/^\d{4}-\d\d-\d\d$/.test(value)),
     );
   return wholeContentOf({
-    badges: tableOf(frozen('database', version), 'badges')?.rows,
+    badges: tables.badges,
     dismissedWorks: rows('dismissedWorks'),
     settings: rows('head')[0].settings,
     books: rows('books').map(withTimes),
@@ -130,6 +139,29 @@ test.describe('a migration that breaks off', () => {
     await page.getByRole('button', { name: 'Try again' }).click();
     await expect(app.text('2,500 books')).toBeVisible();
   });
+});
+
+test('a window that still runs version 1 does not lock the library', async ({ app, page }) => {
+  await app.seed({ books: [book(1)] });
+  await page.route('/old', (route) => route.fulfill({ contentType: 'text/html', body: '' }));
+  await page.goto('/old');
+  await page.addScriptTag({ path: 'node_modules/dexie/dist/dexie.js' });
+  const keysOf = ({ keyPath, indexes }) =>
+    [keyPath ?? '', ...indexes.map(({ name }) => name)]
+      .map((key) => (Array.isArray(key) ? `[${key.join('+')}]` : key))
+      .join();
+  const { stores } = frozen('database', 1).find(({ name }) => /library-\w/.test(name));
+  await page.evaluate(
+    async (schema) => {
+      const names = await window.Dexie.getDatabaseNames();
+      const db = new window.Dexie(names.find((name) => name.startsWith('personal-book-library-')));
+      db.version(1).stores(schema);
+      await db.open();
+    },
+    Object.fromEntries(stores.map((store) => [store.name, keysOf(store)])),
+  );
+  await page.goto('/');
+  await expect(app.titles).toHaveText(['Book 1']);
 });
 
 test('a newer database is refused, even by an open window, and left as it is', async ({

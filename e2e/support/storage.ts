@@ -30,9 +30,35 @@ export async function countLibraries(page) {
   return databases.filter(({ name }) => name.startsWith('personal-book-library-')).length;
 }
 
+/** From version 5 on, a book's standing and its links are stored apart from its row. */
+export function withWholeBooks(rows) {
+  if (!rows.standings) return rows;
+  const standings = new Map(
+    rows.standings.flatMap(({ lines }) => JSON.parse(`[${lines}]`)).map((one) => [one[0], one]),
+  );
+  const books = rows.books.map(({ json, ...row }) => {
+    const [, , updatedAt, shelfLocation, owned, wishlist, readingStatus] = standings.get(row.id);
+    return {
+      ...row,
+      ...JSON.parse(json),
+      updatedAt,
+      shelfLocation,
+      owned,
+      wishlist,
+      readingStatus,
+    };
+  });
+  const bookCollections = books.flatMap(({ id: bookId }) =>
+    rows.collections
+      .filter(({ id }) => standings.get(bookId).at(-1).includes(id))
+      .map(({ id }) => ({ bookId, collectionId: id })),
+  );
+  return { ...rows, books, bookCollections };
+}
+
 /** The rows of every table, by the table's name. */
-export function storedRows(page) {
-  return page.evaluate(async () => {
+export async function storedRows(page) {
+  const stored = await page.evaluate(async () => {
     const result = (request) =>
       new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
     const rows = {};
@@ -49,6 +75,7 @@ export function storedRows(page) {
     }
     return JSON.parse(JSON.stringify(rows));
   });
+  return withWholeBooks(stored);
 }
 
 /** Makes the writes to a table fail or hang, once `after` of them have passed. */

@@ -1,16 +1,19 @@
 import { type Book, type BookFields, BOUGHT } from './book';
 import type { NewCover } from '../covers/cover';
 
+export interface CollectionChange {
+  joinCollectionIds?: string[];
+  leaveCollectionIds?: string[];
+}
+
 /**
  * Only what the reader changed. It is applied to the book as stored at that moment, so that it
  * cannot undo what another window changed.
  */
-export interface BookChange {
+export interface BookChange extends CollectionChange {
   fields?: Partial<BookFields> | ((stored: Book) => Partial<BookFields>);
   addCovers?: NewCover[];
   removeCoverIds?: string[];
-  joinCollectionIds?: string[];
-  leaveCollectionIds?: string[];
 }
 
 export function isSame(a: unknown, b: unknown): boolean {
@@ -60,4 +63,9 @@ export function boughtWith(wish: BookFields, typed: BookFields): Partial<BookFie
 
 export function without<T>(items: readonly T[], unwanted: readonly T[] = []): T[] {
   return items.filter((item) => !unwanted.includes(item));
+}
+
+export function collectionsAfter(ids: readonly string[], change: CollectionChange): string[] {
+  const { joinCollectionIds = [], leaveCollectionIds } = change;
+  return [...without(ids, leaveCollectionIds), ...without(joinCollectionIds, ids)];
 }

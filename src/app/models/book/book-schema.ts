@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { type Book, BOOK_LIMITS, READING_STATUSES } from './book';
+import { BOOK_LIMITS, READING_STATUSES } from './book';
 import { parseIsbn } from './isbn';
 import { type Message, Problem } from '../text/problem';
 import { tidyLine, tidyParagraphs } from '../text/text';
@@ -98,9 +98,9 @@ export const bookSchema = v.object({
   updatedAt: timeSchema,
 });
 
-/** The book as it is stored. Throws if a restore would refuse it. */
-export function checkBook(book: Book): Book {
-  const { issues, output } = v.safeParse(bookSchema, book, { abortEarly: true });
+/** The value as it is stored. Throws if a restore would refuse it. */
+export function checked<Output>(rule: Rule<Output>, value: unknown): Output {
+  const { issues, output } = v.safeParse(rule, value, { abortEarly: true });
   if (!issues) return output;
   const { key, params } = describeIssue(issues[0]);
   throw new Problem(key, params);

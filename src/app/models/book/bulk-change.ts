@@ -1,29 +1,41 @@
-import type { BookFields, BookRecord } from './book';
-import { type BookChange, without } from './book-change';
+import { type CollectionChange, collectionsAfter, isSame, without } from './book-change';
+import { bookFieldRules, checked } from './book-schema';
+import type { Standing } from './standing';
 
-type BulkFields = Partial<
-  Pick<BookFields, 'shelfLocation' | 'readingStatus' | 'owned' | 'wishlist'>
->;
+type BulkFields = Partial<Pick<Standing, 'shelfLocation' | 'status' | 'owned' | 'wishlist'>>;
 
 /** One change for many books. It touches no date, since nobody read them all today. */
-export interface BulkChange extends Pick<BookChange, 'joinCollectionIds' | 'leaveCollectionIds'> {
+export interface BulkChange extends CollectionChange {
   fields?: BulkFields;
 }
 
-/** What takes a change back for one book, or null if the change would leave it as it is. */
-export function undoOf({ book, collectionIds }: BookRecord, change: BulkChange): BookChange | null {
-  const { fields = {}, joinCollectionIds = [], leaveCollectionIds = [] } = change;
-  const keys = (Object.keys(fields) as (keyof BulkFields)[]).filter(
-    (key) => book[key] !== fields[key],
-  );
-  const joined = without(joinCollectionIds, collectionIds);
-  const left = leaveCollectionIds.filter((id) => collectionIds.includes(id));
-  if (keys.length + joined.length + left.length === 0) return null;
-  const before = keys.map((key) => [key, book[key]] as const);
+function entriesOf(fields: BulkFields = {}): [keyof BulkFields, unknown][] {
+  return Object.entries(fields) as [keyof BulkFields, unknown][];
+}
+
+/** Throws if the shelf's name would break a rule. */
+export function checkBulkChange(change: BulkChange): BulkChange {
+  if (change.fields?.shelfLocation === undefined) return change;
+  const shelfLocation = checked(bookFieldRules.shelfLocation, change.fields.shelfLocation);
+  return { ...change, fields: { ...change.fields, shelfLocation } };
+}
+
+/** Null if the change leaves the book as it is. */
+export function standingAfter(before: Standing, change: BulkChange): Standing | null {
+  const collectionIds = collectionsAfter(before.collectionIds, change);
+  const isAsBefore =
+    entriesOf(change.fields).every(([key, value]) => before[key] === value) &&
+    isSame(collectionIds, before.collectionIds);
+  return isAsBefore ? null : Object.assign({}, before, change.fields, { collectionIds });
+}
+
+/** What takes a change back for one book. What the reader has changed again since then stays. */
+export function undoOf(change: BulkChange, before: Standing, now: Standing): BulkChange {
+  const { fields, joinCollectionIds = [], leaveCollectionIds = [] } = change;
+  const stillSet = entriesOf(fields).filter(([key, value]) => now[key] === value);
   return {
-    // What the reader has changed again since then stays.
-    fields: (now) => Object.fromEntries(before.filter(([key]) => now[key] === fields[key])),
-    joinCollectionIds: left,
-    leaveCollectionIds: joined,
+    fields: Object.fromEntries(stillSet.map(([key]) => [key, before[key]])),
+    joinCollectionIds: leaveCollectionIds.filter((id) => before.collectionIds.includes(id)),
+    leaveCollectionIds: without(joinCollectionIds, before.collectionIds),
   };
 }

@@ -1,4 +1,5 @@
-import type { Book, ReadingStatus } from '../book/book';
+import type { Book } from '../book/book';
+import type { Standing } from '../book/standing';
 import { UI_LANGUAGES, type UiLanguage } from '../settings/language';
 import type { SortKey } from '../settings/settings';
 import { authorSortKey, titleSortKey, withoutArticle } from './sort-keys';
@@ -6,32 +7,24 @@ import { fold } from '../text/text';
 import { searchableText } from './search-text';
 
 /** What the Library needs to show, sort, filter and search one book. Computed on save. */
-export interface CatalogEntry {
-  id: string;
-  /** The library's revision when this entry was computed. */
-  revision: number;
+export interface CatalogEntry extends Standing {
   title: string;
   authors: string[];
   isbn13: string | null;
   publisher: string | null;
   language: string | null;
-  shelfLocation: string | null;
   coverId: string | null;
   hasNotes: boolean;
-  owned: boolean;
-  wishlist: boolean;
-  status: ReadingStatus;
   rating: number | null;
   year: number | null;
   added: number;
   /** The end of its last finished reading. */
   finished: number | null;
-  /** May still name a deleted collection, which then matches nothing. */
-  collectionIds: string[];
   titleKey: string;
   /** For a book of unknown language: its key in each interface language that sees an article. */
   titleKeyIn: Partial<Record<UiLanguage, string>> | null;
   authorKey: string | null;
+  /** Without the shelf, which can change while this stays. */
   searchText: string;
   /** So much of `searchText` is the title and the authors. */
   namesLength: number;
@@ -68,6 +61,7 @@ export function toCatalogEntry(
   return {
     id: book.id,
     revision,
+    updatedAt: book.updatedAt,
     title,
     authors,
     isbn13,
@@ -87,7 +81,7 @@ export function toCatalogEntry(
     titleKey: titleSortKey(title, book.language ?? ''),
     titleKeyIn: book.language ? null : titleKeysByUiLanguage(title),
     authorKey: authors[0] ? authorSortKey(authors[0]) : null,
-    searchText: searchableText([names, publisher, shelfLocation, notes].join(' ')),
+    searchText: searchableText([names, publisher, notes].join(' ')),
     namesLength: fold(names).length,
   };
 }

@@ -60,6 +60,12 @@ export class CatalogIndex {
     for (const order of this.orders.values()) order.turned = undefined;
   }
 
+  /** For entries that keep their sort keys, and so their places. */
+  replace(nextByEntry: ReadonlyMap<CatalogEntry, CatalogEntry>): void {
+    if (nextByEntry.size === 0) return;
+    this.entries = this.entries.map((entry) => entry && (nextByEntry.get(entry) ?? entry));
+  }
+
   setLanguage(language: UiLanguage): void {
     if (language === this.language) return;
     this.reset([], []);

@@ -1,13 +1,15 @@
+import type { Standing } from '../book/standing';
 import { hash } from '../text/text';
 import type { CatalogEntry } from './catalog-entry';
+import { type StandingPack, standingsIn } from './standing-pack';
 
-type Field = keyof CatalogEntry;
-
-/** The catalog entries of some of the books. As a list for each field, they load twice as fast. */
-export interface Pack {
+/**
+ * The entries of a pack's books, less their standings and in the order of those. As a list for each
+ * field, they load twice as fast.
+ */
+export interface TextPack {
   number: number;
-  revision: number;
-  columns: Record<Field, unknown[]> | null;
+  columns: Record<Exclude<keyof CatalogEntry, keyof Standing>, unknown[]>;
 }
 
 /**
@@ -20,46 +22,53 @@ export function packOf(bookId: string): number {
   return hash(bookId) % PACK_COUNT;
 }
 
-/** The database stores an array once, however often it is named. */
-function withEqualsShared(lists: string[][]): (string[] | undefined)[] {
-  const byText = new Map(lists.map((list) => [list.join(), list]));
-  return lists.map((list) => byText.get(list.join()));
+// The fields are spelt out below, since a loop over them would be several times slower.
+
+export function toTextPack(number: number, all: CatalogEntry[]): TextPack {
+  const columns = {
+    title: all.map((one) => one.title),
+    authors: all.map((one) => one.authors),
+    isbn13: all.map((one) => one.isbn13),
+    publisher: all.map((one) => one.publisher),
+    language: all.map((one) => one.language),
+    coverId: all.map((one) => one.coverId),
+    hasNotes: all.map((one) => one.hasNotes),
+    rating: all.map((one) => one.rating),
+    year: all.map((one) => one.year),
+    added: all.map((one) => one.added),
+    finished: all.map((one) => one.finished),
+    titleKey: all.map((one) => one.titleKey),
+    titleKeyIn: all.map((one) => one.titleKeyIn),
+    authorKey: all.map((one) => one.authorKey),
+    searchText: all.map((one) => one.searchText),
+    namesLength: all.map((one) => one.namesLength),
+  };
+  return { number, columns };
 }
 
-export function toPack(number: number, revision: number, entries: CatalogEntry[]): Pack {
-  // Sorting the library then only has to merge the packs.
-  const sorted = entries.toSorted((a, b) => (a.titleKey < b.titleKey ? -1 : 1));
-  if (!sorted[0]) return { number, revision, columns: null };
-  const columns = Object.fromEntries(
-    Object.keys(sorted[0]).map((field) => [field, sorted.map((entry) => entry[field as Field])]),
-  ) as Record<Field, unknown[]>;
-  columns.collectionIds = withEqualsShared(columns.collectionIds as string[][]);
-  return { number, revision, columns };
-}
-
-/** The fields are spelt out, since a loop over them would be several times slower. */
-export function entriesIn(pack: Pack | undefined): CatalogEntry[] {
-  const columns = pack?.columns;
-  if (!columns) return [];
-  return columns.id.map((id, at): Record<Field, unknown> => ({
-    id,
-    revision: columns.revision[at],
+export function entriesIn(pack: StandingPack, texts?: TextPack): CatalogEntry[] {
+  if (!texts) return [];
+  const { columns } = texts;
+  return standingsIn(pack).map((standing, at): Record<keyof CatalogEntry, unknown> => ({
+    id: standing.id,
+    revision: standing.revision,
+    updatedAt: standing.updatedAt,
     title: columns.title[at],
     authors: columns.authors[at],
     isbn13: columns.isbn13[at],
     publisher: columns.publisher[at],
     language: columns.language[at],
-    shelfLocation: columns.shelfLocation[at],
+    shelfLocation: standing.shelfLocation,
     coverId: columns.coverId[at],
     hasNotes: columns.hasNotes[at],
-    owned: columns.owned[at],
-    wishlist: columns.wishlist[at],
-    status: columns.status[at],
+    owned: standing.owned,
+    wishlist: standing.wishlist,
+    status: standing.status,
     rating: columns.rating[at],
     year: columns.year[at],
     added: columns.added[at],
     finished: columns.finished[at],
-    collectionIds: columns.collectionIds[at],
+    collectionIds: standing.collectionIds,
     titleKey: columns.titleKey[at],
     titleKeyIn: columns.titleKeyIn[at],
     authorKey: columns.authorKey[at],

@@ -1,5 +1,6 @@
 import type { Collection } from '../book/collection';
 import { parseIsbn } from '../book/isbn';
+import { memoized } from '../text/memoized';
 import { fold } from '../text/text';
 import type { CatalogEntry } from './catalog-entry';
 import { searchableText, spellingsOf } from './search-text';
@@ -26,6 +27,12 @@ function isbnDigits(word: string): string | null {
   return parseIsbn(word) ?? (isPart ? digits : null);
 }
 
+/** Many books share a shelf, so each name is judged once. */
+export function byShelf(test: (name: string) => boolean): EntryTest {
+  const passes = memoized(test);
+  return ({ shelfLocation }) => shelfLocation !== null && passes(shelfLocation);
+}
+
 function wordTest(word: string, collections: readonly Collection[]): EntryTest {
   const [plain = '', ...others] = spellingsOf(word);
   const isIn = (text: string): boolean =>
@@ -34,10 +41,12 @@ function wordTest(word: string, collections: readonly Collection[]): EntryTest {
   const named = new Set(
     collections.filter(({ name }) => isIn(searchableText(name))).map(({ id }) => id),
   );
-  return ({ searchText, isbn13, collectionIds }) =>
-    isIn(searchText) ||
-    (digits !== null && isbn13 !== null && isbn13.includes(digits)) ||
-    (named.size > 0 && collectionIds.some((id) => named.has(id)));
+  const isOnShelf = byShelf((name) => isIn(searchableText(name)));
+  return (entry) =>
+    isIn(entry.searchText) ||
+    isOnShelf(entry) ||
+    (digits !== null && entry.isbn13 !== null && entry.isbn13.includes(digits)) ||
+    (named.size > 0 && entry.collectionIds.some((id) => named.has(id)));
 }
 
 /** Every word must match, in any field and order. Null when the query holds no word. */

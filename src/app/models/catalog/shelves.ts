@@ -1,6 +1,6 @@
 import { fold } from '../text/text';
 import type { CatalogEntry } from './catalog-entry';
-import type { EntryTest } from './search';
+import { byShelf, type EntryTest } from './search';
 
 export interface Shelf {
   name: string;
@@ -18,12 +18,8 @@ export function shelfKey(name: string): string {
 /** The empty name finds the owned books that have no shelf. */
 export function shelfTest(name: string): EntryTest {
   if (!name) return ({ owned, shelfLocation }) => owned && !shelfLocation;
-  const [key, verdicts] = [shelfKey(name), new Map<string | null, boolean>()];
-  return ({ shelfLocation }) => {
-    if (!verdicts.has(shelfLocation))
-      verdicts.set(shelfLocation, shelfKey(shelfLocation ?? '') === key);
-    return verdicts.get(shelfLocation) === true;
-  };
+  const key = shelfKey(name);
+  return byShelf((other) => shelfKey(other) === key);
 }
 
 /** Each value with how often it comes, the commonest first. */

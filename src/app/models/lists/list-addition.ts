@@ -9,18 +9,18 @@ import {
 import { batches } from '../storage/batches';
 import type { ListedBook } from './row-reader';
 
-/** A list's new books, checked and ready to store. */
 export interface ListAddition {
-  /** Checked edits as JSON arrays. As bytes, they leave a worker without freezing the screen. */
-  pieces: ArrayBuffer[];
   bookIds: string[];
   newCollections: Collection[];
 }
 
-const BOOKS_PER_PIECE = 250;
+export const BOOKS_PER_PIECE = 500;
 
-/** A shelf or tag joins the collection of its name, if there is one. */
-export function prepareAddition(books: ListedBook[], present: readonly Collection[]): ListAddition {
+/** A piece checks its books when called. A shelf or tag joins the collection of its name. */
+export function prepareAddition(
+  books: ListedBook[],
+  present: readonly Collection[],
+): { addition: ListAddition; pieces: (() => CheckedEdit[])[] } {
   const now = new Date().toISOString();
   const firstIndex = nextSortIndex(present);
   const names = [...present.map(({ name }) => name), ...books.flatMap((book) => book.collections)];
@@ -41,17 +41,7 @@ export function prepareAddition(books: ListedBook[], present: readonly Collectio
   };
   const pieces = Array.from(
     batches(books.entries(), BOOKS_PER_PIECE),
-    (piece) => new TextEncoder().encode(JSON.stringify(piece.map(check))).buffer,
+    (piece) => (): CheckedEdit[] => piece.map(check),
   );
-  return { pieces, bookIds, newCollections };
-}
-
-export function* editsOf(
-  { pieces }: ListAddition,
-  onProgress?: (fraction: number) => void,
-): Generator<CheckedEdit> {
-  for (const [done, piece] of pieces.entries()) {
-    onProgress?.(done / pieces.length);
-    yield* JSON.parse(new TextDecoder().decode(piece)) as CheckedEdit[];
-  }
+  return { addition: { bookIds, newCollections }, pieces };
 }

@@ -3,8 +3,9 @@ import Papa from 'papaparse';
 import { expect, it } from 'vitest';
 import { anyListedBooks, exportedFields, readText } from '../../../../e2e/support/lists';
 import { book } from '../../../../e2e/support/records';
+import { bookOf } from '../book/standing';
 import { toCatalogEntry } from '../catalog/catalog-entry';
-import { editsOf, prepareAddition } from './list-addition';
+import { prepareAddition } from './list-addition';
 import { ListWriter } from './list-writer';
 
 function write(books, locale = 'en', withNotes = true) {
@@ -23,8 +24,9 @@ it('gives every exported field back, and nothing more the second time', () => {
         areOwned: null,
         isToReadWished: null,
       });
-      const stored = [...editsOf(prepareAddition(listed, []))].map((edit, at) => ({
-        ...edit.book,
+      const edits = prepareAddition(listed, []).pieces.flatMap((piece) => piece());
+      const stored = edits.map(({ row, entry }, at) => ({
+        ...bookOf(row, entry),
         collections: listed[at].collections,
       }));
       expect(stored.map(exportedFields)).toEqual(books.map(exportedFields));

@@ -13,6 +13,8 @@ const MIGRATIONS: Migration[] = [
   {},
   // Packs by column.
   {},
+  // Standings, in place of the table of links.
+  {},
 ];
 
 /** Of the database, the backup and the safety copy alike. */

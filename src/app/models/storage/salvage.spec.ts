@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { anyStoredBook } from '../../../../e2e/support/arbitraries';
 import { book } from '../../../../e2e/support/records';
-import { checkBook } from '../book/book-schema';
+import { bookSchema, checked } from '../book/book-schema';
 import { migrated } from './migrations';
 import { salvageBook } from './salvage';
 
@@ -22,7 +22,7 @@ it('makes a valid book of any damage, and spares the other fields', () => {
   const fields = fc.constantFrom(...Object.keys(sound).filter((key) => key !== 'notes'));
   fc.assert(
     fc.property(fc.dictionary(fields, fc.jsonValue()), (damage) => {
-      expect(checkBook(salvageBook({ ...sound, ...damage }).book).notes).toBe('Kept');
+      expect(checked(bookSchema, salvageBook({ ...sound, ...damage }).book).notes).toBe('Kept');
     }),
   );
 });
@@ -33,5 +33,5 @@ it('migrates a record of today into itself', () => {
 });
 
 it('refuses to store what a restore would refuse', () => {
-  expect(() => checkBook(book(1, { rating: 7 }))).toThrow('invalid.tooLarge');
+  expect(() => checked(bookSchema, book(1, { rating: 7 }))).toThrow('invalid.tooLarge');
 });

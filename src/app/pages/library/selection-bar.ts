@@ -19,10 +19,7 @@ import { PlaceDialog } from './place-dialog';
 const BACK_PRIORITY = 50;
 
 const MARKS: [key: string, fields: BulkChange['fields']][] = [
-  ...READING_STATUSES.map((readingStatus): (typeof MARKS)[number] => [
-    `status.${readingStatus}`,
-    { readingStatus },
-  ]),
+  ...READING_STATUSES.map((status): (typeof MARKS)[number] => [`status.${status}`, { status }]),
   ['bulk.owned', BOUGHT],
   ['bulk.notOwned', { owned: false }],
   ['bulk.wish', { wishlist: true }],

@@ -1,16 +1,19 @@
 import { inject, Injectable } from '@angular/core';
-import type { IndexableType } from 'dexie';
 import { BACKUP_FORMAT } from '../../models/backup/backup-schema';
 import type { Book } from '../../models/book/book';
+import type { BookCollection } from '../../models/book/collection';
 import { localDay } from '../../models/book/reading-dates';
+import { bookOf, type BookRow } from '../../models/book/standing';
 import type { Cover } from '../../models/covers/cover';
+import { batches } from '../../models/storage/batches';
 import type { Head } from '../../models/storage/library-head';
 import { FORMAT_VERSION } from '../../models/storage/migrations';
 import { type Kind, KINDS } from '../../models/storage/record-kinds';
 import { Problem } from '../../models/text/problem';
 import { toBase64 } from '../platform/base64';
 import { Database, type OnProgress } from '../storage/database';
-import { arePacksExact, type LibraryDb } from '../storage/tables';
+import { readAllStandings } from '../storage/pack-reads';
+import { arePacksExact, collectionsInOrder, type LibraryDb } from '../storage/tables';
 import { openExportTarget } from './export-target';
 
 const RECORDS_PER_PIECE = 1000;
@@ -55,6 +58,12 @@ export class BackupExport {
     const [head, coverCount] = await this.database.read(
       async (db, current) => [current, await db.covers.count()] as const,
     );
+    const links: BookCollection[] = [];
+    const pagesByKind: Partial<Record<Kind, AsyncIterable<object[]> | Iterable<object[]>>> = {
+      books: this.books(head, links),
+      bookCollections: batches(links, RECORDS_PER_PIECE),
+      covers: this.covers(head),
+    };
     const total = head.bookCount / RECORDS_PER_PIECE + coverCount / COVERS_PER_PIECE + KINDS.length;
     let done = 0;
     const { settings } = head;
@@ -63,10 +72,8 @@ export class BackupExport {
     for (const kind of KINDS) {
       yield `,\n"${kind}":[`;
       let separator = '\n';
-      for await (const records of this.pages(kind, head)) {
-        const complete =
-          kind === 'covers' ? await this.withImages(records as Cover[], head) : records;
-        yield separator + JSON.stringify(complete).slice(1, -1);
+      for await (const records of pagesByKind[kind] ?? this.pages(kind, head)) {
+        yield separator + JSON.stringify(records).slice(1, -1);
         separator = ',\n';
         if (kind !== 'bookCollections') onProgress(Math.min(1, ++done / total));
       }
@@ -75,32 +82,52 @@ export class BackupExport {
     yield '}\n';
   }
 
-  private async *pages(kind: Kind, head: Head): AsyncGenerator<object[]> {
-    const size = kind === 'covers' ? COVERS_PER_PIECE : RECORDS_PER_PIECE;
-    let after: IndexableType = '';
-    for (;;) {
-      const records = await this.readUnchanged(head, async (db) => {
-        const page = await db.table<object>(kind).where(':id').above(after).limit(size).toArray();
-        if (kind === 'books') await forgetErasedCovers(db, page as Book[]);
-        return page;
+  /** Notes each book's links on the way. */
+  private async *books(head: Head, links: BookCollection[]): AsyncGenerator<Book[]> {
+    const standings = await this.readUnchanged(head, readAllStandings);
+    const live = new Set((await this.readUnchanged(head, collectionsInOrder)).map(({ id }) => id));
+    for await (const rows of this.pages<BookRow>('books', head)) {
+      const books = rows.map((row) => {
+        const standing = standings.get(row.id);
+        if (!standing) throw new Error(`Book ${row.id} has no standing.`);
+        for (const collectionId of standing.collectionIds) {
+          if (live.has(collectionId)) links.push({ bookId: row.id, collectionId });
+        }
+        return bookOf(row, standing);
       });
-      const last = records.at(-1) as Record<string, string> | undefined;
-      if (!last) return;
-      yield records;
-      after = last['id'] ?? [last['bookId'] ?? '', last['collectionId'] ?? ''];
+      await this.readUnchanged(head, (db) => forgetErasedCovers(db, books));
+      yield books;
     }
   }
 
-  private async withImages(covers: Cover[], head: Head): Promise<object[]> {
-    const ids = covers.map(({ id }) => id);
-    const images = await this.readUnchanged(head, (db) => db.images.bulkGet(ids));
-    return Promise.all(
-      covers.map(async (cover, index) => {
-        const image = images[index];
-        if (!image) throw new Error(`Cover ${cover.id} has no image.`);
-        return { ...cover, jpeg: await toBase64(image.jpeg) };
-      }),
-    );
+  private async *covers(head: Head): AsyncGenerator<object[]> {
+    for await (const covers of this.pages<Cover>('covers', head, COVERS_PER_PIECE)) {
+      const ids = covers.map(({ id }) => id);
+      const images = await this.readUnchanged(head, (db) => db.images.bulkGet(ids));
+      yield Promise.all(
+        covers.map(async (cover, index) => {
+          const image = images[index];
+          if (!image) throw new Error(`Cover ${cover.id} has no image.`);
+          return { ...cover, jpeg: await toBase64(image.jpeg) };
+        }),
+      );
+    }
+  }
+
+  private async *pages<Row extends { id: string }>(
+    kind: Kind,
+    head: Head,
+    size = RECORDS_PER_PIECE,
+  ): AsyncGenerator<Row[]> {
+    for (let after = ''; ;) {
+      const rows = await this.readUnchanged(head, (db) =>
+        db.table<Row>(kind).where(':id').above(after).limit(size).toArray(),
+      );
+      const last = rows.at(-1);
+      if (!last) return;
+      yield rows;
+      after = last.id;
+    }
   }
 
   /** The pieces are read one after another, and must all show the same library. */

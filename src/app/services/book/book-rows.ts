@@ -1,12 +1,13 @@
 import { type BookRecord, MAX_BOOKS } from '../../models/book/book';
 import { type CheckedEdit, checkEdit, type Edit } from '../../models/book/book-edit';
+import { bookOf } from '../../models/book/standing';
 import type { CatalogEntry } from '../../models/catalog/catalog-entry';
-import { entriesIn } from '../../models/catalog/pack';
 import { mainCoverOf } from '../../models/covers/cover';
 import { batches } from '../../models/storage/batches';
 import type { Head } from '../../models/storage/library-head';
 import { Problem } from '../../models/text/problem';
-import { writeEntries } from '../storage/derived-tables';
+import { readEntries, readStanding } from '../storage/pack-reads';
+import { writeEntries } from '../storage/pack-writes';
 import { arePacksExact, coversOf, type LibraryDb, ONLY_ROW } from '../storage/tables';
 
 // The rows that make up a book. Each function runs inside its caller's transaction.
@@ -15,37 +16,23 @@ import { arePacksExact, coversOf, type LibraryDb, ONLY_ROW } from '../storage/ta
 export const BOOKS_PER_WRITE = 250;
 
 export async function readRecord(db: LibraryDb, id: string): Promise<BookRecord | null> {
-  const [book, covers, links] = await Promise.all([
+  const [row, standing, covers] = await Promise.all([
     db.books.get(id),
+    readStanding(db, id),
     coversOf(db, id),
-    db.bookCollections.where('bookId').equals(id).toArray(),
   ]);
-  if (!book) return null;
+  if (!row || !standing) return null;
+  const book = bookOf(row, standing);
   // The main cover may have been erased from a full storage.
   book.mainCoverId = mainCoverOf(book.mainCoverId, idsOf(covers));
-  return { book, covers, collectionIds: links.map((link) => link.collectionId) };
+  const collections = await db.collections.bulkGet(standing.collectionIds);
+  const collectionIds = standing.collectionIds.filter((_, at) => collections[at]);
+  return { book, covers, collectionIds };
 }
 
-/** Passes over the books that are gone. */
-export async function readRecords(
-  db: LibraryDb,
-  head: Head,
-  ids: readonly string[],
-): Promise<BookRecord[]> {
-  // For a good part of the library, two whole tables are read sooner than two rows a book.
-  if (ids.length < head.bookCount / 50) {
-    return (await Promise.all(ids.map((id) => readRecord(db, id)))).filter((one) => one !== null);
-  }
-  const [books, covers, links] = await Promise.all([
-    db.books.bulkGet([...ids]),
-    db.covers.toArray(),
-    db.bookCollections.toCollection().primaryKeys(),
-  ]);
-  const records = new Map<string, BookRecord>();
-  for (const book of books) if (book) records.set(book.id, { book, covers: [], collectionIds: [] });
-  for (const cover of covers) records.get(cover.bookId)?.covers.push(cover);
-  for (const [bookId, id] of links) records.get(bookId)?.collectionIds.push(id);
-  return [...records.values()];
+export async function recordsWithIsbn(db: LibraryDb, isbn13: string): Promise<BookRecord[]> {
+  const ids = await db.books.where({ isbn13 }).primaryKeys();
+  return (await Promise.all(ids.map((id) => readRecord(db, id)))).filter((one) => one !== null);
 }
 
 function idsOf(records: { id: string }[]): string[] {
@@ -57,28 +44,17 @@ export async function deleteCovers(db: LibraryDb, ids: string[]): Promise<void> 
 }
 
 export async function deleteBooks(db: LibraryDb, ids: string[]): Promise<void> {
-  const [coverIds, links] = await Promise.all([
-    db.covers.where('bookId').anyOf(ids).primaryKeys(),
-    db.bookCollections.where('bookId').anyOf(ids).primaryKeys(),
-  ]);
   await db.books.bulkDelete(ids);
-  await deleteCovers(db, coverIds);
-  await db.bookCollections.bulkDelete(links);
+  await deleteCovers(db, await db.covers.where('bookId').anyOf(ids).primaryKeys());
 }
 
 function writeRows(db: LibraryDb, edits: CheckedEdit[]): Promise<unknown> {
-  const covers = edits.flatMap(({ book, addCovers = [] }) =>
+  const covers = edits.flatMap(({ row, addCovers = [] }) =>
     addCovers.map(({ jpeg, thumbnail, ...cover }) => ({
-      cover: { ...cover, bookId: book.id },
+      cover: { ...cover, bookId: row.id },
       jpeg,
       thumbnail,
     })),
-  );
-  const left = edits.flatMap(({ book, leaveCollectionIds = [] }) =>
-    leaveCollectionIds.map((id): [string, string] => [book.id, id]),
-  );
-  const joined = edits.flatMap(({ book, joinCollectionIds = [] }) =>
-    joinCollectionIds.map((collectionId) => ({ bookId: book.id, collectionId })),
   );
   return Promise.all([
     deleteCovers(
@@ -90,9 +66,7 @@ function writeRows(db: LibraryDb, edits: CheckedEdit[]): Promise<unknown> {
     db.thumbnails.bulkAdd(
       covers.map(({ cover, thumbnail }) => ({ id: cover.id, jpeg: thumbnail })),
     ),
-    db.bookCollections.bulkDelete(left),
-    db.bookCollections.bulkAdd(joined),
-    db.books.bulkPut(edits.map(({ book }) => book)),
+    db.books.bulkPut(edits.map(({ row }) => row)),
   ]);
 }
 
@@ -100,11 +74,12 @@ function writeRows(db: LibraryDb, edits: CheckedEdit[]): Promise<unknown> {
 export async function storeEdits(
   db: LibraryDb,
   head: Head,
-  edits: Iterable<CheckedEdit>,
+  pieces: Iterable<CheckedEdit[] | Promise<CheckedEdit[]>>,
 ): Promise<void> {
   const entryByBook = new Map<string, CatalogEntry>();
   let writing: Promise<unknown> | undefined;
-  for (const batch of batches(edits, BOOKS_PER_WRITE)) {
+  for (const piece of pieces) {
+    const batch = await piece;
     for (const { entry } of batch)
       entryByBook.set(entry.id, Object.assign(entry, { revision: head.revision }));
     // The database works on one batch while the next is handed over.
@@ -124,15 +99,11 @@ export async function applyChanges(
   head: Head,
   edits: readonly Edit[],
 ): Promise<void> {
-  // Another window may have deleted a collection since it was ticked.
-  const live = new Set(await db.collections.toCollection().primaryKeys());
   const now = new Date().toISOString();
   // Each batch is checked just before it is written, so the screen answers in between.
-  function* checked(): Generator<CheckedEdit> {
-    for (const { record, change } of edits) {
-      const joinCollectionIds = change.joinCollectionIds?.filter((id) => live.has(id));
-      yield checkEdit({ record, change: { ...change, joinCollectionIds } }, now);
-    }
+  function* checked(): Generator<CheckedEdit[]> {
+    for (const batch of batches(edits, BOOKS_PER_WRITE))
+      yield batch.map((edit) => checkEdit(edit, now));
   }
   await storeEdits(db, head, checked());
 }
@@ -153,7 +124,8 @@ export async function followErasures(db: LibraryDb, head: Head): Promise<void> {
   if (await arePacksExact(db)) return;
   const bookIds = new Set(await db.books.toCollection().primaryKeys());
   const coverIds = new Set(await db.covers.toCollection().primaryKeys());
-  const entries = (await db.packs.toArray()).flatMap(entriesIn);
+  const packs = await readEntries(db, await db.packs.toCollection().primaryKeys());
+  const entries = [...packs.values()].flat();
   await forgetBooks(
     db,
     head,

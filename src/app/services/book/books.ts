@@ -3,9 +3,12 @@ import { type Observable } from 'rxjs';
 import type { Book, BookRecord } from '../../models/book/book';
 import type { BookChange } from '../../models/book/book-change';
 import { blankRecord } from '../../models/book/book-edit';
+import { type BulkChange, standingAfter } from '../../models/book/bulk-change';
+import type { Standing } from '../../models/book/standing';
 import type { NewCover } from '../../models/covers/cover';
 import { Problem } from '../../models/text/problem';
 import { Database, type Work } from '../storage/database';
+import { writeStandings } from '../storage/pack-writes';
 import { watch } from '../storage/watch';
 import {
   applyChanges,
@@ -15,11 +18,11 @@ import {
   followErasures,
   forgetBooks,
   readRecord,
-  readRecords,
+  recordsWithIsbn,
 } from './book-rows';
 
 function booksWithIsbn(isbn13: string): Work<Book[]> {
-  return (db) => db.books.where({ isbn13 }).toArray();
+  return async (db) => (await recordsWithIsbn(db, isbn13)).map(({ book }) => book);
 }
 
 /** A book, its covers and its collection links are saved, and deleted, in one transaction. */
@@ -65,28 +68,22 @@ export class Books {
     });
   }
 
-  /** Changes all the books or none. One that is gone, or that gets no change, is passed over. */
+  /** Changes all the books or none. Gives the earlier standing of each one that is now different. */
   updateAll(
-    ids: readonly string[],
-    changeFor: (record: BookRecord) => BookChange | null,
-  ): Promise<void> {
-    return this.write(async (db, head) => {
-      const edits = (await readRecords(db, head, ids)).flatMap((record) => {
-        const change = changeFor(record);
-        return change ? { record, change } : [];
-      });
-      await applyChanges(db, head, edits);
-    });
+    ids: Iterable<string>,
+    changeFor: (standing: Standing) => BulkChange,
+  ): Promise<Standing[]> {
+    return this.write((db, head) =>
+      writeStandings(db, head, new Set(ids), (now) => standingAfter(now, changeFor(now))),
+    );
   }
 
   /** Gives the cover to each copy with that ISBN that still has none. */
   fillCover(isbn13: string, cover: NewCover): Promise<void> {
     return this.write(async (db, head) => {
-      const ids = await db.books.where({ isbn13 }).primaryKeys();
-      const records = await Promise.all(ids.map((id) => readRecord(db, id)));
-      const edits = records.flatMap((record) => {
+      const edits = (await recordsWithIsbn(db, isbn13)).flatMap((record) => {
         const change = { addCovers: [{ ...cover, id: crypto.randomUUID() }] };
-        return record?.covers.length === 0 ? { record, change } : [];
+        return record.covers.length === 0 ? { record, change } : [];
       });
       await applyChanges(db, head, edits);
     });

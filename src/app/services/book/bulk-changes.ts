@@ -1,7 +1,7 @@
 import { inject, Injectable } from '@angular/core';
 import { NavigationStart, Router } from '@angular/router';
-import type { BookChange } from '../../models/book/book-change';
-import { type BulkChange, undoOf } from '../../models/book/bulk-change';
+import { type BulkChange, checkBulkChange, undoOf } from '../../models/book/bulk-change';
+import type { Standing } from '../../models/book/standing';
 import { describeFailure } from '../../models/text/problem';
 import { Notices } from '../text/notices';
 import { Books } from './books';
@@ -18,22 +18,19 @@ export class BulkChanges {
     });
   }
 
-  async apply(ids: readonly string[], change: BulkChange): Promise<void> {
-    const undos = new Map<string, BookChange>();
-    await this.books.updateAll(ids, (record) => {
-      const undo = undoOf(record, change);
-      if (undo) undos.set(record.book.id, undo);
-      return undo && change;
-    });
-    const undo = (): void => void this.undo(undos);
-    this.notice.set({ key: 'bulk.changed', params: { count: undos.size }, undo });
+  async apply(ids: readonly string[], wanted: BulkChange): Promise<void> {
+    const change = checkBulkChange(wanted);
+    const replaced = await this.books.updateAll(ids, () => change);
+    const undo = (): void => void this.undo(change, replaced);
+    this.notice.set({ key: 'bulk.changed', params: { count: replaced.length }, undo });
   }
 
-  private async undo(undos: Map<string, BookChange>): Promise<void> {
+  private async undo(change: BulkChange, replaced: Standing[]): Promise<void> {
+    const before = new Map(replaced.map((standing) => [standing.id, standing]));
     const offer = this.notice();
     this.notice.set(null);
     await this.books
-      .updateAll([...undos.keys()], ({ book }) => undos.get(book.id) ?? null)
+      .updateAll(before.keys(), (now) => undoOf(change, before.get(now.id) as Standing, now))
       .catch((error) => {
         const { key, params } = describeFailure(error);
         this.notice.set({ key, params, undo: offer?.undo });

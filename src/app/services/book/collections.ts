@@ -61,10 +61,6 @@ export class Collections {
 
   /** Its books stay. */
   delete(id: string): Promise<void> {
-    return this.database.erase(async (db) => {
-      const links = await db.bookCollections.toCollection().primaryKeys();
-      await db.bookCollections.bulkDelete(links.filter(([, collectionId]) => collectionId === id));
-      await db.collections.delete(id);
-    });
+    return this.database.erase((db) => db.collections.delete(id));
   }
 }

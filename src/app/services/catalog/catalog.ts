@@ -9,18 +9,21 @@ import {
   mergeMap,
   take,
 } from 'rxjs';
+import { CatalogChanges } from '../../models/catalog/catalog-changes';
 import { batches } from '../../models/storage/batches';
 import { describeFailure } from '../../models/text/problem';
 import { SORT_KEYS } from '../../models/settings/settings';
 import type { CatalogEntry } from '../../models/catalog/catalog-entry';
 import { CatalogIndex } from '../../models/catalog/catalog-index';
-import { entriesIn, type Pack } from '../../models/catalog/pack';
+import { entriesIn } from '../../models/catalog/pack';
+import { standingsIn } from '../../models/catalog/standing-pack';
 import type { Head } from '../../models/storage/library-head';
 import { Database } from '../storage/database';
 import { Language } from '../settings/language';
 import { arePacksExact } from '../storage/tables';
 import { LibrarySummary } from '../storage/library-summary';
 import { Preferences } from '../settings/preferences';
+import { readPacksSince } from '../storage/pack-reads';
 import { FirstScreen } from './first-screen';
 
 /** Few enough that the screen keeps answering while 100,000 books load. */
@@ -90,52 +93,36 @@ export class Catalog {
 
   private async readChangedPacks(): Promise<void> {
     const known = this.loadedHead();
-    const [head, ids, liveIds] = await this.database.read(async (db, current) => {
+    const { head, since, numbers, liveIds } = await this.database.read(async (db, head) => {
       const isExact = await arePacksExact(db);
-      const since = isExact && known?.id === current.id ? known.revision : -1;
-      return [
-        current,
-        await db.packs.where('revision').above(since).primaryKeys(),
-        isExact ? null : new Set(await db.books.toCollection().primaryKeys()),
-      ] as const;
+      const since = isExact && known?.id === head.id ? known.revision : -1;
+      const numbers = await db.standings.where('revision').above(since).primaryKeys();
+      const liveIds = isExact ? null : new Set(await db.books.toCollection().primaryKeys());
+      return { head, since, numbers: numbers.sort((a, b) => a - b), liveIds };
     });
     if (known?.id !== head.id) this.forget();
     else if (known.revision === head.revision && !liveIds) return;
 
-    const removed: CatalogEntry[] = [];
-    const added: CatalogEntry[] = [];
-    const read = (batch: number[]): Promise<(Pack | undefined)[]> =>
-      this.database.read((db) => db.packs.bulkGet(batch));
+    const changes = new CatalogChanges();
+    const isLive = ({ id }: CatalogEntry): boolean => liveIds?.has(id) ?? true;
+    const read = (batch: number[]): ReturnType<typeof readPacksSince> =>
+      this.database.read((db) => readPacksSince(db, batch, since));
     // The database fetches the next packs while these are taken in.
-    await from(batches(ids, PACKS_PER_READ))
+    await from(batches(numbers, PACKS_PER_READ))
       .pipe(mergeMap(read, 2), mergeAll())
-      .forEach((pack) => {
-        const entries = entriesIn(pack).filter(({ id }) => liveIds?.has(id) ?? true);
-        if (pack) this.takeIn(pack.number, entries, removed, added);
+      .forEach(([pack, texts]) => {
+        const before = this.entriesByPack.get(pack.number) ?? [];
+        const after = texts
+          ? changes.withEntries(before, entriesIn(pack, texts).filter(isLive))
+          : changes.withStandings(before, standingsIn(pack));
+        this.entriesByPack.set(pack.number, after);
       });
-    if (!this.loadedIndex() || ids.length > 0) {
+    if (!this.loadedIndex() || numbers.length > 0) {
       const index = this.loadedIndex() ?? new CatalogIndex(this.language());
-      index.change(removed, added);
+      index.replace(changes.replaced);
+      index.change(changes.removed, changes.added);
       this.loadedIndex.set(index);
     }
     this.loadedHead.set(head);
-  }
-
-  /** Notes how a pack differs from what is in memory. */
-  private takeIn(
-    pack: number,
-    entries: CatalogEntry[],
-    removed: CatalogEntry[],
-    added: CatalogEntry[],
-  ): void {
-    const before = new Map(this.entriesByPack.get(pack)?.map((entry) => [entry.id, entry]));
-    const after = entries.map((entry) => {
-      const old = before.size > 0 ? before.get(entry.id) : undefined;
-      if (old?.revision === entry.revision && before.delete(entry.id)) return old;
-      added.push(entry);
-      return entry;
-    });
-    removed.push(...before.values());
-    this.entriesByPack.set(pack, after);
   }
 }

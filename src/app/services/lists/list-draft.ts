@@ -1,6 +1,6 @@
 import { computed, inject, Injectable, signal } from '@angular/core';
 import { toObservable, toSignal } from '@angular/core/rxjs-interop';
-import { catchError, EMPTY, from, map, type Observable, of, switchMap } from 'rxjs';
+import { catchError, EMPTY, map, type Observable, of, switchMap } from 'rxjs';
 import { isSame } from '../../models/book/book-change';
 import type { ListChoices } from '../../models/lists/list-preview';
 import { describeFailure, type Message } from '../../models/text/problem';
@@ -86,8 +86,7 @@ export class ListDraft {
       collections: this.collections(),
       notFinishedName: this.language.text('lists.notFinished'),
     };
-    return from(request.file).pipe(
-      switchMap((file) => readInWorker({ ...job, file }, library)),
+    return readInWorker(request.file, job, library).pipe(
       map((list) => ({ list })),
       catchError((error: unknown) => of({ failure: describeFailure(error) })),
     );

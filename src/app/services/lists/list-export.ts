@@ -1,6 +1,7 @@
 import { inject, Injectable } from '@angular/core';
 import type { ExportTarget } from '../../models/backup/export-target';
 import { localDay } from '../../models/book/reading-dates';
+import { bookOf } from '../../models/book/standing';
 import type { CatalogEntry } from '../../models/catalog/catalog-entry';
 import { ListWriter } from '../../models/lists/list-writer';
 import { batches } from '../../models/storage/batches';
@@ -32,10 +33,10 @@ export class ListExport {
     await target.append(writer.header());
     let done = 0;
     for (const piece of batches(entries, BOOKS_PER_PIECE)) {
-      const books = await this.database.read((db) => db.books.bulkGet(piece.map(({ id }) => id)));
-      const listed = piece.flatMap(({ collectionIds }, at) => {
-        const collections = collectionIds.flatMap((id) => nameById.get(id) ?? []);
-        return books[at] ? { ...books[at], collections } : [];
+      const rows = await this.database.read((db) => db.books.bulkGet(piece.map(({ id }) => id)));
+      const listed = piece.flatMap((entry, at) => {
+        const collections = entry.collectionIds.flatMap((id) => nameById.get(id) ?? []);
+        return rows[at] ? { ...bookOf(rows[at], entry), collections } : [];
       });
       await target.append(writer.rows(listed));
       onProgress((done += piece.length) / entries.length);

@@ -1,6 +1,6 @@
 import { inject, Injectable } from '@angular/core';
 import { isSame } from '../../models/book/book-change';
-import { editsOf } from '../../models/lists/list-addition';
+import type { CheckedEdit } from '../../models/book/book-edit';
 import { batches } from '../../models/storage/batches';
 import { Problem } from '../../models/text/problem';
 import {
@@ -11,7 +11,8 @@ import {
   storeEdits,
 } from '../book/book-rows';
 import { Database, type OnProgress } from '../storage/database';
-import { collectionsInOrder } from '../storage/tables';
+import { readAllStandings } from '../storage/pack-reads';
+import { collectionsInOrder, type LibraryDb } from '../storage/tables';
 import type { ReadList } from './list-files';
 
 /** What an import has added. */
@@ -20,12 +21,32 @@ export interface Added {
   collectionIds: string[];
 }
 
+function* editsIn(
+  db: LibraryDb,
+  pieces: ReadList['pieces'],
+  onProgress: OnProgress,
+): Generator<Promise<CheckedEdit[]>> {
+  const unpack = async (at: number): Promise<CheckedEdit[]> => {
+    // Only a request keeps a transaction open. Dexie's `waitFor` makes more with each use.
+    while (pieces[at] === undefined) await db.head.count();
+    if (pieces[at] === null) throw new Problem('lists.changedMeanwhile');
+    return JSON.parse(pieces[at]) as CheckedEdit[];
+  };
+  for (const at of pieces.keys()) {
+    onProgress(at / pieces.length);
+    yield unpack(at);
+  }
+}
+
 @Injectable({ providedIn: 'root' })
 export class ListImport {
   private readonly database = inject(Database);
 
   /** One transaction. If anything throws, `onProgress` included, the library is unchanged. */
-  async add({ addition: prepared, basis }: ReadList, onProgress: OnProgress): Promise<Added> {
+  async add(
+    { addition: prepared, pieces, basis }: ReadList,
+    onProgress: OnProgress,
+  ): Promise<Added> {
     const addition = await prepared;
     return this.database.write(async (db, head) => {
       await followErasures(db, head);
@@ -35,7 +56,7 @@ export class ListImport {
         throw new Problem('lists.changedMeanwhile');
       }
       await db.collections.bulkAdd(addition.newCollections);
-      await storeEdits(db, head, editsOf(addition, onProgress));
+      await storeEdits(db, head, editsIn(db, pieces, onProgress));
       return {
         bookIds: addition.bookIds,
         collectionIds: addition.newCollections.map(({ id }) => id),
@@ -52,8 +73,9 @@ export class ListImport {
           await deleteBooks(db, ids);
           onProgress((done += ids.length) / bookIds.length);
         }
-        const links = await db.bookCollections.toCollection().primaryKeys();
-        const inUse = new Set(links.map(([, collectionId]) => collectionId));
+        const others = await readAllStandings(db);
+        for (const id of bookIds) others.delete(id);
+        const inUse = new Set([...others.values()].flatMap((other) => other.collectionIds));
         await db.collections.bulkDelete(collectionIds.filter((id) => !inUse.has(id)));
       },
       async (db, head) => {

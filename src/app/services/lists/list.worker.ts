@@ -1,4 +1,4 @@
-import { transfer } from 'comlink';
+import type { CheckedEdit } from '../../models/book/book-edit';
 import type { Collection } from '../../models/book/collection';
 import type { KnownBook } from '../../models/lists/already-here';
 import { type ListAddition, prepareAddition } from '../../models/lists/list-addition';
@@ -8,7 +8,6 @@ import type { ListedBook } from '../../models/lists/row-reader';
 import { expose } from '../platform/workers';
 
 export interface ListJob {
-  file: Blob;
   choices: ListChoices;
   collections: Collection[];
   notFinishedName: string;
@@ -16,21 +15,28 @@ export interface ListJob {
 
 const library: KnownBook[] = [];
 let newBooks: ListedBook[] = [];
+let pieces: (() => CheckedEdit[])[] = [];
 
 /** Reads one list. Its methods are called in this order. */
 const reader = {
   addToLibrary(part: KnownBook[]): void {
     library.push(...part);
   },
-  async preview({ file, choices, notFinishedName }: ListJob): Promise<ListPreview> {
+  async preview(file: Blob, { choices, notFinishedName }: ListJob): Promise<ListPreview> {
     const bytes = new Uint8Array(await file.arrayBuffer());
     const { books, preview } = readList(bytes, choices, { library, notFinishedName });
     newBooks = books;
     return preview;
   },
   prepare(collections: Collection[]): ListAddition {
-    const addition = prepareAddition(newBooks, collections);
-    return transfer(addition, addition.pieces);
+    const prepared = prepareAddition(newBooks, collections);
+    pieces = prepared.pieces;
+    return prepared.addition;
+  },
+
+  /** As JSON, it reaches the page sooner, and is unpacked only when it is stored. */
+  piece(number: number): string {
+    return JSON.stringify(pieces[number]?.());
   },
 };
 

@@ -1,7 +1,9 @@
 import { inject, Injectable } from '@angular/core';
 import { Encoding } from '@capacitor/filesystem';
 import type { BookRecord } from '../../models/book/book';
-import { entriesIn, packOf } from '../../models/catalog/pack';
+import { bookOf } from '../../models/book/standing';
+import { packOf } from '../../models/catalog/pack';
+import { standingsIn } from '../../models/catalog/standing-pack';
 import type { Head } from '../../models/storage/library-head';
 import { FORMAT_VERSION } from '../../models/storage/migrations';
 import { LIST_KINDS } from '../../models/storage/record-kinds';
@@ -25,7 +27,7 @@ type Snapshot = CopyHead & Required<Pick<CopyHead, 'packs'>>;
 async function readSnapshot(db: LibraryDb, head: Head): Promise<Snapshot> {
   const savedAt = new Date().toISOString();
   const snapshot: Snapshot = { ...head, version: FORMAT_VERSION, savedAt, packs: {} };
-  await db.packs.orderBy('revision').eachKey((revision, { primaryKey }) => {
+  await db.standings.orderBy('revision').eachKey((revision, { primaryKey }) => {
     snapshot.packs[primaryKey] = revision as number;
   });
   for (const kind of LIST_KINDS) snapshot[kind] = await db[kind].toArray();
@@ -33,17 +35,17 @@ async function readSnapshot(db: LibraryDb, head: Head): Promise<Snapshot> {
 }
 
 async function readPack(db: LibraryDb, number: number): Promise<[number, BookRecord[]]> {
-  const pack = await db.packs.get(number);
-  const entries = entriesIn(pack);
-  const books = await db.books.bulkGet(entries.map(({ id }) => id));
-  const covers = await Promise.all(
-    entries.map(({ id, coverId }) => (coverId ? coversOf(db, id) : Promise.resolve([]))),
+  const pack = await db.standings.get(number);
+  const standings = standingsIn(pack);
+  const rows = await db.books.bulkGet(standings.map(({ id }) => id));
+  const records = standings.flatMap((standing, at) =>
+    rows[at] ? { book: bookOf(rows[at], standing), collectionIds: standing.collectionIds } : [],
   );
-  const records = entries.flatMap(({ collectionIds }, index) => {
-    const book = books[index];
-    return book ? { book, covers: covers[index] ?? [], collectionIds } : [];
-  });
-  return [pack?.revision ?? 0, records];
+  const withCovers = records.map(async (record) => ({
+    ...record,
+    covers: record.book.mainCoverId ? await coversOf(db, record.book.id) : [],
+  }));
+  return [pack?.revision ?? 0, await Promise.all(withCovers)];
 }
 
 async function imageNamesByPack(db: LibraryDb): Promise<string[][]> {

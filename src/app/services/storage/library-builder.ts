@@ -1,6 +1,7 @@
 import { BackupChecker } from '../../models/backup/backup-checker';
 import type { BackupItem } from '../../models/backup/backup-schema';
 import type { Book } from '../../models/book/book';
+import { rowOf } from '../../models/book/standing';
 import { type Cover, mainCoverOf } from '../../models/covers/cover';
 import { batches } from '../../models/storage/batches';
 import type { Head } from '../../models/storage/library-head';
@@ -9,7 +10,7 @@ import { type Message, Problem } from '../../models/text/problem';
 import type { ImageResizer } from '../covers/image-resizer';
 import { fromBase64 } from '../platform/base64';
 import type { OnProgress } from './database';
-import { DerivedTables } from './derived-tables';
+import { PackBuilder } from './pack-writes';
 import type { LibraryDb } from './tables';
 
 interface EncodedCover {
@@ -63,17 +64,17 @@ export class LibraryBuilder {
   async finish(head: Head, onProgress?: OnProgress): Promise<void> {
     const { db, checker } = this;
     await this.imagesStored;
-    const derived = new DerivedTables({ ...head, settings: checker.settings });
+    const packs = new PackBuilder({ ...head, settings: checker.settings });
     const pieces = await db.incoming.toCollection().primaryKeys();
     for (const [index, piece] of pieces.entries()) {
       for (const book of await this.storeBooks(piece)) {
-        derived.add(book, this.collectionIdsOf(book));
+        packs.add(book, this.collectionIdsOf(book));
       }
       onProgress?.(index / pieces.length);
     }
     for (const [kind, records] of checker.lists)
       await db.table(kind).bulkAdd([...records.values()]);
-    await derived.write(db);
+    await packs.write(db);
   }
 
   private collectionIdsOf(book: Book): string[] {
@@ -93,14 +94,10 @@ export class LibraryBuilder {
       );
       return whole;
     });
-    const links = books.flatMap((book) =>
-      this.collectionIdsOf(book).map((collectionId) => ({ bookId: book.id, collectionId })),
-    );
     await db.transaction('rw', db.tables, () =>
       Promise.all([
-        db.books.bulkAdd(books),
+        db.books.bulkAdd(books.map(rowOf)),
         db.covers.bulkAdd(covers),
-        db.bookCollections.bulkAdd(links),
         db.incoming.delete(piece),
       ]),
     );

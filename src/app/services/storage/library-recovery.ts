@@ -2,8 +2,8 @@ import type { Injector } from '@angular/core';
 import { Capacitor } from '@capacitor/core';
 import { emptyHead } from '../../models/storage/library-head';
 import type { OnProgress } from './database';
-import { DerivedTables } from './derived-tables';
 import { activateLibrary, switchToNewLibrary } from './library-switch';
+import { PackBuilder } from './pack-writes';
 import { withRegistry } from './registry';
 import { LIBRARY_PREFIX, ONLY_ROW, openLibraryDb } from './tables';
 
@@ -34,7 +34,7 @@ export async function recoverLibrary(injector: Injector, onRestoring: OnProgress
     if (await restoreSafetyCopy(injector, onRestoring)) return;
   }
   await switchToNewLibrary(async (db, id) => {
-    await new DerivedTables(emptyHead(id)).write(db);
+    await new PackBuilder(emptyHead(id)).write(db);
     return true;
   });
 }

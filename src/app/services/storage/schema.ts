@@ -1,17 +1,20 @@
 import type { Book } from '../../models/book/book';
 import { isSame } from '../../models/book/book-change';
+import { bookOf, rowOf, type Standing } from '../../models/book/standing';
 import { emptyHead, type Head } from '../../models/storage/library-head';
 import { FORMAT_VERSION, migrated } from '../../models/storage/migrations';
-import { KINDS, RECORD_KINDS } from '../../models/storage/record-kinds';
+import { KINDS, LIST_KINDS, RECORD_KINDS } from '../../models/storage/record-kinds';
 import { salvageBook } from '../../models/storage/salvage';
 import type { OnProgress } from './database';
-import { DerivedTables } from './derived-tables';
+import { readAllStandings } from './pack-reads';
+import { PackBuilder } from './pack-writes';
 import { libraryConnection, type LibraryDb, ONLY_ROW } from './tables';
 
 const BOOKS_PER_STEP = 1000;
 
 const TABLES = {
   ...Object.fromEntries(KINDS.map((kind) => [kind, RECORD_KINDS[kind].keys])),
+  standings: 'number, revision',
   head: '',
   images: 'id',
   thumbnails: 'id',
@@ -19,43 +22,53 @@ const TABLES = {
 };
 
 /** Version 1 keyed its packs by `id`, so a window that still runs it can save no book. */
-const DERIVED_TABLES = { packs: 'number, revision', packsAreExact: '', firstScreen: '' };
+const DERIVED_TABLES = { packs: '', packsAreExact: '', firstScreen: '' };
 
-async function migrateBooks(db: LibraryDb, onBooks: (books: Book[]) => void): Promise<void> {
+async function migrateBooks(
+  db: LibraryDb,
+  standings: Map<string, Standing>,
+  onBooks: (books: Book[]) => void,
+): Promise<void> {
   for (let after = ''; ;) {
     const stored = await db.books.where(':id').above(after).limit(BOOKS_PER_STEP).toArray();
     const last = stored.at(-1);
     if (!last) return;
     after = last.id;
-    const books = stored.map((book) => salvageBook(book).book);
-    await db.books.bulkPut(books.filter((book, at) => !isSame(book, stored[at])));
+    const books = stored.map((row) => {
+      const standing = standings.get(row.id);
+      return salvageBook(standing ? bookOf(row, standing) : row).book;
+    });
+    await db.books.bulkPut(books.map(rowOf).filter((row, at) => !isSame(row, stored[at])));
     onBooks(books);
   }
 }
 
 async function migrate(db: LibraryDb, onProgress?: OnProgress): Promise<void> {
-  for (const kind of KINDS.filter((other) => other !== 'books')) {
+  for (const kind of ['covers', ...LIST_KINDS]) {
     const records: unknown[] = await db.table(kind).toArray();
     const changed = records.map((record) => migrated(kind, record));
     await db.table(kind).bulkPut(changed.filter((record, at) => record !== records[at]));
   }
-  const collectionIdsByBook = new Map<string, string[]>();
-  for (const { bookId, collectionId } of await db.bookCollections.toArray()) {
+  // Up to version 4, a book's row held its standing too, and each link had a row.
+  const [standings, links] = [await readAllStandings(db), await db.bookCollections.toArray()];
+  await Promise.all([db.standings.clear(), db.bookCollections.clear()]);
+  const collectionIdsByBook = new Map([...standings].map(([id, one]) => [id, one.collectionIds]));
+  for (const { bookId, collectionId } of links) {
     collectionIdsByBook.set(bookId, [...(collectionIdsByBook.get(bookId) ?? []), collectionId]);
   }
 
   const old = (await db.head.get(ONLY_ROW)) as Head;
   // The new revision makes the safety copy take every pack anew.
   const head = { ...emptyHead(old.id), ...old, revision: old.revision + 1 };
-  const derived = new DerivedTables(head);
+  const packs = new PackBuilder(head);
   let [done, unexported] = [0, 0];
-  await migrateBooks(db, (books) => {
-    for (const book of books) derived.add(book, collectionIdsByBook.get(book.id) ?? []);
+  await migrateBooks(db, standings, (books) => {
+    for (const book of books) packs.add(book, collectionIdsByBook.get(book.id) ?? []);
     unexported += books.filter(({ updatedAt }) => updatedAt > (old.lastExportAt ?? '')).length;
     onProgress?.((done += books.length) / old.bookCount);
   });
   head.unexportedChanges ||= unexported;
-  await derived.write(db);
+  await packs.write(db);
 }
 
 /**

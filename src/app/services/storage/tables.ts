@@ -1,8 +1,9 @@
 import type { Dexie, Table } from 'dexie';
-import type { Book } from '../../models/book/book';
 import type { BookCollection, Collection } from '../../models/book/collection';
+import type { BookRow } from '../../models/book/standing';
 import type { CatalogEntry } from '../../models/catalog/catalog-entry';
-import type { Pack } from '../../models/catalog/pack';
+import type { TextPack } from '../../models/catalog/pack';
+import type { StandingPack } from '../../models/catalog/standing-pack';
 import type { Cover } from '../../models/covers/cover';
 import type { Head } from '../../models/storage/library-head';
 import { FORMAT_VERSION } from '../../models/storage/migrations';
@@ -22,14 +23,16 @@ interface StoredImage {
 
 export type LibraryDb = Dexie & { [Kind in ListKind]: Table<RecordOf<Kind>, string> } & {
   head: Table<Head, typeof ONLY_ROW>;
-  books: Table<Book, string>;
+  books: Table<BookRow, string>;
   covers: Table<Cover, string>;
+  /** Empty. Were it missing, a window that still runs version 1 would add it as a newer version. */
   bookCollections: Table<BookCollection, [string, string]>;
+  standings: Table<StandingPack, number>;
   images: Table<StoredImage, string>;
   thumbnails: Table<StoredImage, string>;
   /** Checked books of an import, as JSON, until their links and covers are known. */
   incoming: Table<string, number>;
-  packs: Table<Pack, number>;
+  packs: Table<TextPack, number>;
   /** Its row is absent while the packs may name what a full storage let only be erased. */
   packsAreExact: Table<true, typeof ONLY_ROW>;
   firstScreen: Table<SavedScreen, typeof ONLY_ROW>;
