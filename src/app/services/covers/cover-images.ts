@@ -2,6 +2,8 @@ import { inject, Injectable } from '@angular/core';
 import { from, Observable, of, switchMap } from 'rxjs';
 import { Database } from '../storage/database';
 
+type Found = { jpeg: ArrayBuffer } | undefined;
+
 function objectUrl(jpeg: ArrayBuffer): Observable<string> {
   return new Observable((subscriber) => {
     const url = URL.createObjectURL(new Blob([jpeg], { type: 'image/jpeg' }));
@@ -13,6 +15,8 @@ function objectUrl(jpeg: ArrayBuffer): Observable<string> {
 @Injectable({ providedIn: 'root' })
 export class CoverImages {
   private readonly database = inject(Database);
+  private readonly wanted: string[] = [];
+  private batch?: Promise<Found[]>;
 
   /** Takes a cover's id or bytes. The image stays in memory only while it is subscribed to. */
   urlOf(image: string | ArrayBuffer, size: 'thumbnail' | 'full'): Observable<string> {
@@ -21,10 +25,22 @@ export class CoverImages {
   }
 
   private async load(coverId: string, size: 'thumbnail' | 'full'): Promise<ArrayBuffer> {
-    const image = await this.database.read((db) =>
-      (size === 'full' ? db.images : db.thumbnails).get(coverId),
-    );
+    const image = await (size === 'full'
+      ? this.database.read((db) => db.images.get(coverId))
+      : this.thumbnail(coverId));
     if (!image) throw new Error(`Cover ${coverId} has no image.`);
     return image.jpeg;
+  }
+
+  /** Covers that are drawn together share one transaction, which costs more than a read in it. */
+  private async thumbnail(coverId: string): Promise<Found> {
+    const index = this.wanted.push(coverId) - 1;
+    if (index === 0) {
+      this.batch = Promise.resolve().then(() => {
+        const ids = this.wanted.splice(0);
+        return this.database.read((db) => db.thumbnails.bulkGet(ids));
+      });
+    }
+    return (await this.batch)?.[index];
   }
 }
