@@ -1,5 +1,6 @@
 import { withoutArticle } from '../catalog/sort-keys';
 import { UI_LANGUAGES } from '../settings/language';
+import { addToGroup } from '../storage/groups';
 import { fold } from '../text/text';
 
 const BRACKETS = /(?<=\S)\s*(?:\([^()]*\)|\[[^[\]]*\])/g;
@@ -23,10 +24,6 @@ function keysOf(title: string): { whole: string; main: string } {
   return { whole: keyOf(plain), main: keyOf(plain.replace(SUBTITLE, '')) };
 }
 
-function file<Item>(index: Map<string, Item[]>, key: string, item: Item): void {
-  if (!index.get(key)?.push(item)) index.set(key, [item]);
-}
-
 /**
  * Finds the same work among those of one author. Editions differ in case, accents, punctuation, the
  * leading article and remarks in brackets, and may leave out the subtitle. Two different subtitles
@@ -43,8 +40,8 @@ export class TitleIndex<Item> {
   /** An earlier item keeps its titles. */
   add(item: Item, titles: readonly string[]): void {
     for (const { whole, main } of titles.map(keysOf)) {
-      file(this.byWholeTitle, whole, item);
-      file(this.byMainTitle, main, item);
+      addToGroup(this.byWholeTitle, whole, item);
+      addToGroup(this.byMainTitle, main, item);
     }
   }
 

@@ -1,6 +1,7 @@
 import { isOnlyWished } from '../book/book';
 import type { CatalogEntry } from '../catalog/catalog-entry';
 import { byFrequency } from '../catalog/shelves';
+import { addToGroup } from '../storage/groups';
 
 export interface FavouriteAuthor {
   name: string;
@@ -35,9 +36,7 @@ function isRatedBadly(books: CatalogEntry[]): boolean {
 /** Authors are many and their scores few, so only the scores are sorted. */
 function* bestFirst(groups: Iterable<Group>): Generator<CatalogEntry[]> {
   const byScore = new Map<number, CatalogEntry[][]>();
-  for (const { books, score } of groups) {
-    if (!byScore.get(score)?.push(books)) byScore.set(score, [books]);
-  }
+  for (const { books, score } of groups) addToGroup(byScore, score, books);
   for (const [, equals] of [...byScore].sort(([a], [b]) => b - a)) yield* equals;
 }
 

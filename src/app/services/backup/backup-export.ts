@@ -1,6 +1,7 @@
 import { inject, Injectable } from '@angular/core';
 import { BACKUP_FORMAT } from '../../models/backup/backup-schema';
 import type { Book } from '../../models/book/book';
+import { isSame } from '../../models/book/book-change';
 import type { BookCollection } from '../../models/book/collection';
 import { localDay } from '../../models/book/reading-dates';
 import { bookOf, type BookRow } from '../../models/book/standing';
@@ -33,6 +34,11 @@ async function forgetErasedCovers(db: LibraryDb, books: Book[]): Promise<void> {
   }
 }
 
+/** What books refer to. Erasing it from a full storage raises no revision, but shows here. */
+async function countReferred(db: LibraryDb): Promise<{ covers: number; collections: number }> {
+  return { covers: await db.covers.count(), collections: await db.collections.count() };
+}
+
 @Injectable({ providedIn: 'root' })
 export class BackupExport {
   private readonly database = inject(Database);
@@ -55,8 +61,8 @@ export class BackupExport {
   }
 
   private async *pieces(exportedAt: string, onProgress: OnProgress): AsyncGenerator<string> {
-    const [head, coverCount] = await this.database.read(
-      async (db, current) => [current, await db.covers.count()] as const,
+    const [head, counts] = await this.database.read(
+      async (db, current) => [current, await countReferred(db)] as const,
     );
     const links: BookCollection[] = [];
     const pagesByKind: Partial<Record<Kind, AsyncIterable<object[]> | Iterable<object[]>>> = {
@@ -64,7 +70,8 @@ export class BackupExport {
       bookCollections: batches(links, RECORDS_PER_PIECE),
       covers: this.covers(head),
     };
-    const total = head.bookCount / RECORDS_PER_PIECE + coverCount / COVERS_PER_PIECE + KINDS.length;
+    const total =
+      head.bookCount / RECORDS_PER_PIECE + counts.covers / COVERS_PER_PIECE + KINDS.length;
     let done = 0;
     const { settings } = head;
     const opening = { format: BACKUP_FORMAT, version: FORMAT_VERSION, exportedAt, settings };
@@ -78,6 +85,9 @@ export class BackupExport {
         if (kind !== 'bookCollections') onProgress(Math.min(1, ++done / total));
       }
       yield ']';
+    }
+    if (!isSame(counts, await this.readUnchanged(head, countReferred))) {
+      throw new Problem('backup.changedMeanwhile');
     }
     yield '}\n';
   }

@@ -25,7 +25,7 @@ function booksWithIsbn(isbn13: string): Work<Book[]> {
   return async (db) => (await recordsWithIsbn(db, isbn13)).map(({ book }) => book);
 }
 
-/** A book, its covers and its collection links are saved, and deleted, in one transaction. */
+/** A book, its covers and its standing are saved, and deleted, in one transaction. */
 @Injectable({ providedIn: 'root' })
 export class Books {
   private readonly database = inject(Database);

@@ -106,7 +106,8 @@ export class Catalog {
     const changes = new CatalogChanges();
     const isLive = ({ id }: CatalogEntry): boolean => liveIds?.has(id) ?? true;
     const read = (batch: number[]): ReturnType<typeof readPacksSince> =>
-      this.database.read((db) => readPacksSince(db, batch, since));
+      // If the library is replaced meanwhile, the next round loads it.
+      this.database.read((db, { id }) => (id === head.id ? readPacksSince(db, batch, since) : []));
     // The database fetches the next packs while these are taken in.
     await from(batches(numbers, PACKS_PER_READ))
       .pipe(mergeMap(read, 2), mergeAll())

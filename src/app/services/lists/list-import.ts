@@ -27,15 +27,14 @@ function* editsIn(
   onProgress: OnProgress,
 ): Generator<Promise<CheckedEdit[]>> {
   const unpack = async (at: number): Promise<CheckedEdit[]> => {
-    // Only a request keeps a transaction open. Dexie's `waitFor` makes more with each use.
-    while (pieces[at] === undefined) await db.head.count();
-    if (pieces[at] === null) throw new Problem('lists.changedMeanwhile');
-    return JSON.parse(pieces[at]) as CheckedEdit[];
+    // While a piece is late, only a request keeps the transaction open.
+    for (; ; await db.head.count()) {
+      onProgress(at / pieces.length);
+      if (pieces[at] === null) throw new Problem('lists.stopped');
+      if (pieces[at]) return JSON.parse(pieces[at]) as CheckedEdit[];
+    }
   };
-  for (const at of pieces.keys()) {
-    onProgress(at / pieces.length);
-    yield unpack(at);
-  }
+  for (const at of pieces.keys()) yield unpack(at);
 }
 
 @Injectable({ providedIn: 'root' })

@@ -1,6 +1,8 @@
 import type { Book } from '../../models/book/book';
 import { isSame } from '../../models/book/book-change';
 import { bookOf, rowOf, type Standing } from '../../models/book/standing';
+import { mainCoverOf } from '../../models/covers/cover';
+import { addToGroup } from '../../models/storage/groups';
 import { emptyHead, type Head } from '../../models/storage/library-head';
 import { FORMAT_VERSION, migrated } from '../../models/storage/migrations';
 import { KINDS, LIST_KINDS, RECORD_KINDS } from '../../models/storage/record-kinds';
@@ -21,7 +23,7 @@ const TABLES = {
   incoming: '++',
 };
 
-/** Version 1 keyed its packs by `id`, so a window that still runs it can save no book. */
+/** Version 1 gives no key for its packs, so a window that still runs it can save no book. */
 const DERIVED_TABLES = { packs: '', packsAreExact: '', firstScreen: '' };
 
 async function migrateBooks(
@@ -29,6 +31,8 @@ async function migrateBooks(
   standings: Map<string, Standing>,
   onBooks: (books: Book[]) => void,
 ): Promise<void> {
+  const coverIds = new Map<string, string[]>();
+  for (const { bookId, id } of await db.covers.toArray()) addToGroup(coverIds, bookId, id);
   for (let after = ''; ;) {
     const stored = await db.books.where(':id').above(after).limit(BOOKS_PER_STEP).toArray();
     const last = stored.at(-1);
@@ -36,7 +40,10 @@ async function migrateBooks(
     after = last.id;
     const books = stored.map((row) => {
       const standing = standings.get(row.id);
-      return salvageBook(standing ? bookOf(row, standing) : row).book;
+      const { book } = salvageBook(standing ? bookOf(row, standing) : row);
+      // The main cover may have been erased from a full storage.
+      book.mainCoverId = mainCoverOf(book.mainCoverId, coverIds.get(book.id) ?? []);
+      return book;
     });
     await db.books.bulkPut(books.map(rowOf).filter((row, at) => !isSame(row, stored[at])));
     onBooks(books);
@@ -52,10 +59,8 @@ async function migrate(db: LibraryDb, onProgress?: OnProgress): Promise<void> {
   // Up to version 4, a book's row held its standing too, and each link had a row.
   const [standings, links] = [await readAllStandings(db), await db.bookCollections.toArray()];
   await Promise.all([db.standings.clear(), db.bookCollections.clear()]);
-  const collectionIdsByBook = new Map([...standings].map(([id, one]) => [id, one.collectionIds]));
-  for (const { bookId, collectionId } of links) {
-    collectionIdsByBook.set(bookId, [...(collectionIdsByBook.get(bookId) ?? []), collectionId]);
-  }
+  const linked = new Map<string, string[]>();
+  for (const { bookId, collectionId } of links) addToGroup(linked, bookId, collectionId);
 
   const old = (await db.head.get(ONLY_ROW)) as Head;
   // The new revision makes the safety copy take every pack anew.
@@ -63,7 +68,8 @@ async function migrate(db: LibraryDb, onProgress?: OnProgress): Promise<void> {
   const packs = new PackBuilder(head);
   let [done, unexported] = [0, 0];
   await migrateBooks(db, standings, (books) => {
-    for (const book of books) packs.add(book, collectionIdsByBook.get(book.id) ?? []);
+    for (const book of books)
+      packs.add(book, standings.get(book.id)?.collectionIds ?? linked.get(book.id) ?? []);
     unexported += books.filter(({ updatedAt }) => updatedAt > (old.lastExportAt ?? '')).length;
     onProgress?.((done += books.length) / old.bookCount);
   });
