@@ -6,7 +6,7 @@
     [class.headed]="sections()"
     [itemSize]="layout.rowHeight"
     [minBufferPx]="200"
-    [maxBufferPx]="200 + extraRows() * layout.rowHeight"
+    [maxBufferPx]="200"
     [style.--columns]="layout.columns"
     [style.--column-gap.px]="layout.gap"
     [style.--cover-height.px]="layout.coverHeight"

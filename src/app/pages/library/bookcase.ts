@@ -84,13 +84,6 @@ export class Bookcase {
       ),
   );
   protected readonly slots = computed(() => new Array<undefined>(this.rows().count));
-  /**
-   * A list adds three rows at a time, since much of the cost is the same for one as for three.
-   * Its first screen does not wait for them, and a wider row is such a batch already.
-   */
-  protected readonly extraRows = computed(() =>
-    this.layout()?.columns === 1 && this.topBook() > 0 ? 2 : 0,
-  );
   protected readonly longList = computed(() =>
     this.sortKey() && this.rows().count > LONG_LIST_ROWS
       ? this.viewport()?.elementRef.nativeElement

@@ -114,13 +114,11 @@ export class BackupExport {
     for await (const covers of this.pages<Cover>('covers', head, COVERS_PER_PIECE)) {
       const ids = covers.map(({ id }) => id);
       const images = await this.readUnchanged(head, (db) => db.images.bulkGet(ids));
-      yield Promise.all(
-        covers.map(async (cover, index) => {
-          const image = images[index];
-          if (!image) throw new Error(`Cover ${cover.id} has no image.`);
-          return { ...cover, jpeg: await toBase64(image.jpeg) };
-        }),
-      );
+      yield covers.map((cover, index) => {
+        const image = images[index];
+        if (!image) throw new Error(`Cover ${cover.id} has no image.`);
+        return { ...cover, jpeg: toBase64(image.jpeg) };
+      });
     }
   }
 

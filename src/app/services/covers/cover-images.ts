@@ -1,5 +1,6 @@
 import { inject, Injectable } from '@angular/core';
-import { from, Observable, of, switchMap } from 'rxjs';
+import { from, map, Observable, of, switchMap } from 'rxjs';
+import { toBase64 } from '../platform/base64';
 import { Database } from '../storage/database';
 
 type Found = { jpeg: ArrayBuffer } | undefined;
@@ -12,6 +13,11 @@ function objectUrl(jpeg: ArrayBuffer): Observable<string> {
   });
 }
 
+/** An object URL waits for the browser's own process, which is too slow for a scrolling list. */
+function dataUrl(jpeg: ArrayBuffer): string {
+  return `data:image/jpeg;base64,${toBase64(jpeg)}`;
+}
+
 @Injectable({ providedIn: 'root' })
 export class CoverImages {
   private readonly database = inject(Database);
@@ -21,7 +27,7 @@ export class CoverImages {
   /** Takes a cover's id or bytes. The image stays in memory only while it is subscribed to. */
   urlOf(image: string | ArrayBuffer, size: 'thumbnail' | 'full'): Observable<string> {
     const bytes = typeof image === 'string' ? from(this.load(image, size)) : of(image);
-    return bytes.pipe(switchMap(objectUrl));
+    return bytes.pipe(size === 'full' ? switchMap(objectUrl) : map(dataUrl));
   }
 
   private async load(coverId: string, size: 'thumbnail' | 'full'): Promise<ArrayBuffer> {

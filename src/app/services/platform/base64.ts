@@ -1,13 +1,13 @@
-export function toBase64(bytes: ArrayBuffer): Promise<string> {
-  return new Promise((resolve, reject) => {
-    const reader = new FileReader();
-    reader.onload = (): void => {
-      const dataUrl = reader.result as string;
-      resolve(dataUrl.slice(dataUrl.indexOf(',') + 1));
-    };
-    reader.onerror = (): void => reject(new Error('Unreadable image', { cause: reader.error }));
-    reader.readAsDataURL(new Blob([bytes]));
-  });
+/** A call takes only so many arguments. */
+const BYTES_PER_CALL = 8192;
+
+export function toBase64(bytes: ArrayBuffer): string {
+  let text = '';
+  for (let at = 0; at < bytes.byteLength; at += BYTES_PER_CALL) {
+    const part = new Uint8Array(bytes).subarray(at, at + BYTES_PER_CALL);
+    text += Reflect.apply(String.fromCharCode, null, part) as string;
+  }
+  return btoa(text);
 }
 
 export function fromBase64(base64: string): ArrayBuffer {

@@ -110,7 +110,7 @@ export class SafetyCopy {
       // It may have been deleted just now; the next update then rewrites this pack.
       const image = await this.read(head, (db) => db.images.get(id));
       const path = `${copy.path}/${pack}/${imageName(id)}`;
-      if (image) await copy.files.create(path, await toBase64(image.jpeg));
+      if (image) await copy.files.create(path, toBase64(image.jpeg));
     }
     const content = { version: FORMAT_VERSION, records };
     await this.writeRecords(copy, pack, revision, content, coverIds.map(imageName));
