@@ -20,8 +20,8 @@ export function isSame(a: unknown, b: unknown): boolean {
   return JSON.stringify(a) === JSON.stringify(b);
 }
 
-function entriesOf(fields: Partial<BookFields>): [keyof BookFields, unknown][] {
-  return Object.entries(fields) as [keyof BookFields, unknown][];
+export function entriesOf<Fields extends object>(fields?: Fields): [keyof Fields, unknown][] {
+  return Object.entries(fields ?? {}) as [keyof Fields, unknown][];
 }
 
 export function changedFields(before: BookFields, after: BookFields): Partial<BookFields> {

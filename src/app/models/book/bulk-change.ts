@@ -1,4 +1,4 @@
-import { type CollectionChange, collectionsAfter, isSame, without } from './book-change';
+import { type CollectionChange, collectionsAfter, entriesOf, isSame, without } from './book-change';
 import { bookFieldRules, checked } from './book-schema';
 import type { Standing } from './standing';
 
@@ -7,10 +7,6 @@ type BulkFields = Partial<Pick<Standing, 'shelfLocation' | 'status' | 'owned' | 
 /** One change for many books. It touches no date, since nobody read them all today. */
 export interface BulkChange extends CollectionChange {
   fields?: BulkFields;
-}
-
-function entriesOf(fields: BulkFields = {}): [keyof BulkFields, unknown][] {
-  return Object.entries(fields) as [keyof BulkFields, unknown][];
 }
 
 /** Throws if the shelf's name would break a rule. */

@@ -14,7 +14,7 @@ import { Problem } from '../../models/text/problem';
 import { toBase64 } from '../platform/base64';
 import { Database, type OnProgress } from '../storage/database';
 import { readAllStandings } from '../storage/pack-reads';
-import { arePacksExact, collectionsInOrder, type LibraryDb } from '../storage/tables';
+import { arePacksExact, type LibraryDb } from '../storage/tables';
 import { openExportTarget } from './export-target';
 
 const RECORDS_PER_PIECE = 1000;
@@ -95,7 +95,9 @@ export class BackupExport {
   /** Notes each book's links on the way. */
   private async *books(head: Head, links: BookCollection[]): AsyncGenerator<Book[]> {
     const standings = await this.readUnchanged(head, readAllStandings);
-    const live = new Set((await this.readUnchanged(head, collectionsInOrder)).map(({ id }) => id));
+    const live = new Set(
+      await this.readUnchanged(head, (db) => db.collections.toCollection().primaryKeys()),
+    );
     for await (const rows of this.pages<BookRow>('books', head)) {
       const books = rows.map((row) => {
         const standing = standings.get(row.id);

@@ -2,8 +2,7 @@ import { inject, Injectable } from '@angular/core';
 import { from, map, Observable, of, switchMap } from 'rxjs';
 import { toBase64 } from '../platform/base64';
 import { Database } from '../storage/database';
-
-type Found = { jpeg: ArrayBuffer } | undefined;
+import type { StoredImage } from '../storage/tables';
 
 function objectUrl(jpeg: ArrayBuffer): Observable<string> {
   return new Observable((subscriber) => {
@@ -22,7 +21,7 @@ function dataUrl(jpeg: ArrayBuffer): string {
 export class CoverImages {
   private readonly database = inject(Database);
   private readonly wanted: string[] = [];
-  private batch?: Promise<Found[]>;
+  private batch?: Promise<(StoredImage | undefined)[]>;
 
   /** Takes a cover's id or bytes. The image stays in memory only while it is subscribed to. */
   urlOf(image: string | ArrayBuffer, size: 'thumbnail' | 'full'): Observable<string> {
@@ -39,7 +38,7 @@ export class CoverImages {
   }
 
   /** Covers that are drawn together share one transaction, which costs more than a read in it. */
-  private async thumbnail(coverId: string): Promise<Found> {
+  private async thumbnail(coverId: string): Promise<StoredImage | undefined> {
     const index = this.wanted.push(coverId) - 1;
     if (index === 0) {
       this.batch = Promise.resolve().then(() => {

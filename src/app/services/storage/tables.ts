@@ -16,7 +16,7 @@ export interface SavedScreen {
   entries: CatalogEntry[];
 }
 
-interface StoredImage {
+export interface StoredImage {
   id: string;
   jpeg: ArrayBuffer;
 }
