@@ -1,4 +1,5 @@
 import { inject, Injectable } from '@angular/core';
+import { fromUint8Array } from 'js-base64';
 import { BACKUP_FORMAT } from '../../models/backup/backup-schema';
 import type { Book } from '../../models/book/book';
 import { isSame } from '../../models/book/book-change';
@@ -11,7 +12,6 @@ import type { Head } from '../../models/storage/library-head';
 import { FORMAT_VERSION } from '../../models/storage/migrations';
 import { type Kind, KINDS } from '../../models/storage/record-kinds';
 import { Problem } from '../../models/text/problem';
-import { toBase64 } from '../platform/base64';
 import { Database, type OnProgress } from '../storage/database';
 import { readAllStandings } from '../storage/pack-reads';
 import { arePacksExact, type LibraryDb } from '../storage/tables';
@@ -119,7 +119,7 @@ export class BackupExport {
       yield covers.map((cover, index) => {
         const image = images[index];
         if (!image) throw new Error(`Cover ${cover.id} has no image.`);
-        return { ...cover, jpeg: toBase64(image.jpeg) };
+        return { ...cover, jpeg: fromUint8Array(new Uint8Array(image.jpeg)) };
       });
     }
   }

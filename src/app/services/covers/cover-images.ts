@@ -1,6 +1,6 @@
 import { inject, Injectable } from '@angular/core';
+import { fromUint8Array } from 'js-base64';
 import { from, map, Observable, of, switchMap } from 'rxjs';
-import { toBase64 } from '../platform/base64';
 import { Database } from '../storage/database';
 import type { StoredImage } from '../storage/tables';
 
@@ -14,7 +14,7 @@ function objectUrl(jpeg: ArrayBuffer): Observable<string> {
 
 /** An object URL waits for the browser's own process, which is too slow for a scrolling list. */
 function dataUrl(jpeg: ArrayBuffer): string {
-  return `data:image/jpeg;base64,${toBase64(jpeg)}`;
+  return `data:image/jpeg;base64,${fromUint8Array(new Uint8Array(jpeg))}`;
 }
 
 @Injectable({ providedIn: 'root' })

@@ -2,10 +2,10 @@ import { Injectable } from '@angular/core';
 import type { RestoredListenerEvent } from '@capacitor/app';
 import { Camera, type MediaResult } from '@capacitor/camera';
 import { Capacitor } from '@capacitor/core';
+import { toUint8Array } from 'js-base64';
 import { filter, map } from 'rxjs';
 import { Problem } from '../../models/text/problem';
 import { appEvents } from '../platform/app-events';
-import { fromBase64 } from '../platform/base64';
 import { deleteCachedPhoto } from './photo-cache';
 
 export type PhotoSource = 'gallery' | 'camera';
@@ -27,7 +27,7 @@ async function readPhoto({ webPath = '', uri, thumbnail }: MediaResult): Promise
     const photo = new Blob([await (await fetch(webPath)).arrayBuffer()]);
     // Android hands over HEIC, which its web view cannot decode. The thumbnail is a JPEG.
     const needsStandIn = Capacitor.getPlatform() === 'android' && (await isHeic(photo));
-    return needsStandIn && thumbnail ? new Blob([fromBase64(thumbnail)]) : photo;
+    return needsStandIn && thumbnail ? new Blob([toUint8Array(thumbnail)]) : photo;
   } catch {
     throw new Problem('covers.unreadable');
   } finally {

@@ -1,5 +1,6 @@
 import { inject, Injectable } from '@angular/core';
 import { Encoding } from '@capacitor/filesystem';
+import { fromUint8Array } from 'js-base64';
 import type { BookRecord } from '../../models/book/book';
 import { bookOf } from '../../models/book/standing';
 import { packOf } from '../../models/catalog/pack';
@@ -8,7 +9,6 @@ import type { Head } from '../../models/storage/library-head';
 import { FORMAT_VERSION } from '../../models/storage/migrations';
 import { LIST_KINDS } from '../../models/storage/record-kinds';
 import { Problem } from '../../models/text/problem';
-import { toBase64 } from '../platform/base64';
 import { Database } from '../storage/database';
 import { coversOf, type LibraryDb } from '../storage/tables';
 import {
@@ -110,7 +110,7 @@ export class SafetyCopy {
       // It may have been deleted just now; the next update then rewrites this pack.
       const image = await this.read(head, (db) => db.images.get(id));
       const path = `${copy.path}/${pack}/${imageName(id)}`;
-      if (image) await copy.files.create(path, toBase64(image.jpeg));
+      if (image) await copy.files.create(path, fromUint8Array(new Uint8Array(image.jpeg)));
     }
     const content = { version: FORMAT_VERSION, records };
     await this.writeRecords(copy, pack, revision, content, coverIds.map(imageName));

@@ -1,3 +1,4 @@
+import { toUint8Array } from 'js-base64';
 import { BackupChecker } from '../../models/backup/backup-checker';
 import type { BackupItem } from '../../models/backup/backup-schema';
 import type { Book } from '../../models/book/book';
@@ -8,7 +9,6 @@ import type { Head } from '../../models/storage/library-head';
 import { LIST_KINDS, type ListKind } from '../../models/storage/record-kinds';
 import { type Message, Problem } from '../../models/text/problem';
 import type { ImageResizer } from '../covers/image-resizer';
-import { fromBase64 } from '../platform/base64';
 import type { OnProgress } from './database';
 import { PackBuilder } from './pack-writes';
 import type { LibraryDb } from './tables';
@@ -109,7 +109,7 @@ export class LibraryBuilder {
     const decoded = await Promise.all(
       covers.map(async ({ cover, base64 }) => {
         try {
-          const jpeg = fromBase64(base64);
+          const jpeg = toUint8Array(base64).buffer;
           return [{ id: cover.id, jpeg, thumbnail: await this.images.makeThumbnail(jpeg) }];
         } catch (error) {
           const reason: Message = error instanceof Problem ? error : { key: 'covers.unreadable' };
