@@ -1,12 +1,29 @@
 import { expect, test } from './support/app';
 import { colourAt, picture } from './support/images';
-import { cover, manyBooks } from './support/records';
+import { cover, manyBooks, uuid } from './support/records';
 
 const BOOKS = manyBooks(60);
 /** Four kinds, so that the rows of one batch all differ. */
 const COLOURS = ['red', 'lime', null, 'white'];
 const viewport = (app) => app.screen.locator('cdk-virtual-scroll-viewport');
 const row = (app, index) => app.screen.locator(`a[href="/books/${BOOKS[index].id}"]`);
+const scrollTo = (app, top) =>
+  viewport(app).evaluate((element, top) => {
+    element.scrollTop = top * element.querySelector('.row').offsetHeight;
+  }, top);
+
+/** Notes the id of each thumbnail that is read. The first read of `failing` throws. */
+const watchReads = (page, failing?) =>
+  page.evaluateHandle((failing) => {
+    const [ids, { get }] = [[], IDBObjectStore.prototype];
+    IDBObjectStore.prototype.get = function (id) {
+      const isFirst = !ids.includes(id);
+      if (this.name === 'thumbnails') ids.push(id);
+      if (isFirst && id === failing) throw new DOMException('Lost', 'UnknownError');
+      return get.call(this, id);
+    };
+    return ids;
+  }, failing);
 
 test.beforeEach(async ({ app, page }) => {
   const pictures = await Promise.all(COLOURS.map((colour) => colour && picture(page, colour)));
@@ -18,13 +35,12 @@ test.beforeEach(async ({ app, page }) => {
   });
   await app.screen.locator('.count ~ button:last-child').click();
   await expect(app.screen.locator('app-book-row').first()).toBeVisible();
+  await expect(row(app, 0).locator('img')).toBeVisible();
 });
 
 test('rows that are drawn together each get their own cover, down and up', async ({ app }) => {
   for (const top of [1, 2, 4, 7, 11, 30, 28, 25, 21, 0]) {
-    await viewport(app).evaluate((element, top) => {
-      element.scrollTop = top * element.querySelector('.row').offsetHeight;
-    }, top);
+    await scrollTo(app, top);
     for (let index = top; index < top + 8; index++) {
       const [image, colour] = [row(app, index).locator('img'), COLOURS[index % 4]];
       await expect(row(app, index)).toBeInViewport();
@@ -32,6 +48,34 @@ test('rows that are drawn together each get their own cover, down and up', async
       else await expect(image).toHaveCount(0);
     }
   }
+});
+
+test('a scroll reads thumbnails before their rows exist, and only once', async ({ app, page }) => {
+  const reads = await watchReads(page);
+  await scrollTo(app, 6);
+  await expect.poll(() => reads.jsonValue()).toContain(uuid(1020));
+  await expect(row(app, 20)).toHaveCount(0);
+  await scrollTo(app, 14);
+  await expect.poll(() => colourAt(row(app, 20).locator('img'))).toBe('red');
+  expect((await reads.jsonValue()).filter((id) => id === uuid(1020))).toHaveLength(1);
+});
+
+test('a jump reads only the thumbnails that it shows', async ({ app, page }) => {
+  const reads = await watchReads(page);
+  await scrollTo(app, 32);
+  await expect.poll(() => colourAt(row(app, 36).locator('img'))).toBe('red');
+  expect(await reads.jsonValue()).toHaveLength(await viewport(app).locator('img').count());
+});
+
+test('a thumbnail that could not be read ahead is read again for its row', async ({
+  app,
+  page,
+}) => {
+  const reads = await watchReads(page, uuid(1020));
+  await scrollTo(app, 6);
+  await expect.poll(() => reads.jsonValue()).toContain(uuid(1020));
+  await scrollTo(app, 14);
+  await expect.poll(() => colourAt(row(app, 20).locator('img'))).toBe('red');
 });
 
 test('Tab goes through a list book by book, while rows come and go', async ({ app, page }) => {

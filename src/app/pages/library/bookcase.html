@@ -5,13 +5,14 @@
     [class]="viewMode()"
     [class.headed]="sections()"
     [itemSize]="layout.rowHeight"
-    [minBufferPx]="200"
-    [maxBufferPx]="200"
+    [minBufferPx]="leastBuffer"
+    [maxBufferPx]="layout.buffer"
+    [appThumbnailsAhead]="entries()"
+    [rows]="rows()"
     [style.--columns]="layout.columns"
     [style.--column-gap.px]="layout.gap"
     [style.--cover-height.px]="layout.coverHeight"
     [style.--row-height.px]="layout.rowHeight"
-    (scrolledIndexChange)="noteTopRow($event)"
   >
     <div *cdkVirtualFor="let _ of slots(); let index = index; trackBy: rowNumber" class="row">
       @let row = rows().at(index);

@@ -25,10 +25,11 @@ import { Selection } from '../../services/catalog/selection';
 import { Language } from '../../services/settings/language';
 import { BookRow } from './book-row';
 import { BookTile } from './book-tile';
-import { bookcaseLayout } from './bookcase-layout';
+import { bookcaseLayout, LEAST_BUFFER } from './bookcase-layout';
 import { BookcaseRows } from './bookcase-rows';
 import { FastScroll } from './fast-scroll';
 import { LongPress } from './long-press';
+import { ThumbnailsAhead } from './thumbnails-ahead';
 
 const LONG_LIST_ROWS = 40;
 
@@ -43,6 +44,7 @@ const LONG_LIST_ROWS = 40;
     CdkVirtualScrollViewport,
     FastScroll,
     LongPress,
+    ThumbnailsAhead,
     TranslatePipe,
   ],
   templateUrl: './bookcase.html',
@@ -66,6 +68,7 @@ export class Bookcase {
   private isRewindDue = false;
   private isCovered = false;
 
+  protected readonly leastBuffer = LEAST_BUFFER;
   protected readonly layout = computed(() =>
     this.width() > 0
       ? bookcaseLayout(this.viewMode(), this.width(), this.em(), this.sortKey() === 'finished')
@@ -104,6 +107,12 @@ export class Bookcase {
       this.isRewindDue = true;
       untracked(() => this.rewind());
     });
+    // A listener in the template would have the whole screen checked at each row.
+    effect(() =>
+      this.viewport()?.scrolledIndexChange.subscribe((row) =>
+        this.topBook.set(this.rows().at(row).start),
+      ),
+    );
     // Keeps the reader's place when the view changes or the device turns.
     effect(() => {
       const [layout, book] = [this.layout(), untracked(this.topBook)];
@@ -114,10 +123,6 @@ export class Bookcase {
 
   protected rowNumber(index: number): number {
     return index;
-  }
-
-  protected noteTopRow(row: number): void {
-    this.topBook.set(this.rows().at(row).start);
   }
 
   private measure(): void {

@@ -1,8 +1,10 @@
 import { inject, Injectable } from '@angular/core';
 import { fromUint8Array } from 'js-base64';
-import { from, map, Observable, of, switchMap } from 'rxjs';
+import { catchError, defer, map, Observable, of, ReplaySubject, switchMap } from 'rxjs';
 import { Database } from '../storage/database';
 import type { StoredImage } from '../storage/tables';
+
+type Size = 'thumbnail' | 'full';
 
 function objectUrl(jpeg: ArrayBuffer): Observable<string> {
   return new Observable((subscriber) => {
@@ -22,14 +24,32 @@ export class CoverImages {
   private readonly database = inject(Database);
   private readonly wanted: string[] = [];
   private batch?: Promise<(StoredImage | undefined)[]>;
+  private ahead = new Map<string, Observable<ArrayBuffer>>();
 
   /** Takes a cover's id or bytes. The image stays in memory only while it is subscribed to. */
-  urlOf(image: string | ArrayBuffer, size: 'thumbnail' | 'full'): Observable<string> {
-    const bytes = typeof image === 'string' ? from(this.load(image, size)) : of(image);
+  urlOf(image: string | ArrayBuffer, size: Size): Observable<string> {
+    const bytes = typeof image === 'string' ? this.bytesOf(image, size) : of(image);
     return bytes.pipe(size === 'full' ? switchMap(objectUrl) : map(dataUrl));
   }
 
-  private async load(coverId: string, size: 'thumbnail' | 'full'): Promise<ArrayBuffer> {
+  /** Holds these thumbnails until the next call, so that they show without a wait. */
+  readAhead(coverIds: readonly string[]): void {
+    this.ahead = new Map(coverIds.map((id) => [id, this.ahead.get(id) ?? this.hold(id)]));
+  }
+
+  private hold(coverId: string): Observable<ArrayBuffer> {
+    const held = new ReplaySubject<ArrayBuffer>();
+    this.bytesOf(coverId, 'thumbnail').subscribe(held);
+    return held;
+  }
+
+  private bytesOf(coverId: string, size: Size): Observable<ArrayBuffer> {
+    const stored = defer(() => this.load(coverId, size));
+    const held = size === 'thumbnail' && this.ahead.get(coverId);
+    return held ? held.pipe(catchError(() => stored)) : stored;
+  }
+
+  private async load(coverId: string, size: Size): Promise<ArrayBuffer> {
     const image = await (size === 'full'
       ? this.database.read((db) => db.images.get(coverId))
       : this.thumbnail(coverId));
