@@ -94,6 +94,16 @@ test('Chromium can install the app, and each icon has its stated size', async ({
   }
 });
 
+test('the security policy stops nothing of the start', async ({ app, page }) => {
+  await page.addInitScript(() => {
+    window.stopped = [];
+    addEventListener('securitypolicyviolation', (event) => window.stopped.push(event.blockedURI));
+  });
+  await page.goto('/');
+  await expect(app.heading('Your library is empty')).toBeVisible();
+  expect(await page.evaluate(() => window.stopped)).toEqual([]);
+});
+
 test('the security policy stops a request to any other origin', async ({ app, page, baseURL }) => {
   await page.goto('/');
   await expect(app.heading('Library')).toBeVisible();
