@@ -151,6 +151,23 @@ test('a bulk write that fails or is killed changes no book', async ({ app, page,
   expect((await new App(await context.newPage()).exportBackup()).books).toEqual(books);
 });
 
+test('no book joins a collection that another window has deleted', async ({
+  app,
+  page,
+  context,
+}) => {
+  await app.seed({ books: manyBooks(3), collections: [collection(1, 'Club')] });
+  await selectAll(app);
+  await app.button('Collection').click();
+  await app.field('Club').check();
+  const other = new App(await context.newPage());
+  await other.page.goto('/collections');
+  await other.deleteCollection('Club');
+  await expect(app.field('Club')).toHaveCount(0);
+  await app.button('Add to collection').click();
+  await expect(banner(page)).toContainText('0 books changed.');
+});
+
 test('Undo and OK share a row on a phone', async ({ app, page }) => {
   await app.seed({ books: manyBooks(3) });
   await selectAll(app);

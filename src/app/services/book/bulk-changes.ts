@@ -3,6 +3,7 @@ import { NavigationStart, Router } from '@angular/router';
 import { type BulkChange, checkBulkChange, undoOf } from '../../models/book/bulk-change';
 import type { Standing } from '../../models/book/standing';
 import { describeFailure } from '../../models/text/problem';
+import { LibrarySummary } from '../storage/library-summary';
 import { Notices } from '../text/notices';
 import { Books } from './books';
 
@@ -10,6 +11,7 @@ import { Books } from './books';
 @Injectable({ providedIn: 'root' })
 export class BulkChanges {
   private readonly books = inject(Books);
+  private readonly summary = inject(LibrarySummary);
   private readonly notice = inject(Notices).current;
 
   constructor() {
@@ -19,10 +21,18 @@ export class BulkChanges {
   }
 
   async apply(ids: readonly string[], wanted: BulkChange): Promise<void> {
-    const change = checkBulkChange(wanted);
+    const change = await this.withoutDeletedCollections(checkBulkChange(wanted));
     const replaced = await this.books.updateAll(ids, () => change);
     const undo = (): void => void this.undo(change, replaced);
     this.notice.set({ key: 'bulk.changed', params: { count: replaced.length }, undo });
+  }
+
+  /** Another window may have deleted one since it was ticked. */
+  private async withoutDeletedCollections(change: BulkChange): Promise<BulkChange> {
+    if (!change.joinCollectionIds) return change;
+    await this.summary.upToDate();
+    const live = new Set(this.summary.collections().map(({ id }) => id));
+    return { ...change, joinCollectionIds: change.joinCollectionIds.filter((id) => live.has(id)) };
   }
 
   private async undo(change: BulkChange, replaced: Standing[]): Promise<void> {
