@@ -1,5 +1,5 @@
 <h2>{{ 'missingCovers.title' | translate }}</h2>
-@let count = covers.wanted()?.length;
+@let count = covers.wanted()?.size;
 @let run = covers.run();
 @if (count === 0 && !covers.isRunning()) {
   <p>{{ 'missingCovers.none' | translate }}</p>

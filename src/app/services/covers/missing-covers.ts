@@ -38,8 +38,10 @@ export class MissingCovers {
   readonly wanted = computed(() => {
     const [entries, without] = [this.catalog.entries(), this.withoutCover()];
     if (!entries || !without) return null;
-    const isbns = entries.flatMap(({ isbn13, coverId }) => (isbn13 && !coverId ? isbn13 : []));
-    return [...new Set(isbns)].filter((isbn) => !without.has(isbn));
+    const isbns = new Set<string>();
+    for (const { isbn13, coverId } of entries) if (isbn13 && !coverId) isbns.add(isbn13);
+    for (const isbn of without) isbns.delete(isbn);
+    return isbns;
   });
   readonly isRunning = signal(false);
   /** The present run, or the last. */
@@ -54,7 +56,7 @@ export class MissingCovers {
 
   start(): void {
     if (this.isRunning()) return;
-    const isbns = (this.wanted() ?? []).toSorted(
+    const isbns = [...(this.wanted() ?? [])].sort(
       (a, b) => Number(this.failed.has(a)) - Number(this.failed.has(b)),
     );
     this.isStopped = false;
