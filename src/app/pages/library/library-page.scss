@@ -84,13 +84,6 @@ app-filter-chips {
   }
 }
 
-// It ends above the add button.
-app-empty-state {
-  height: calc(100% - var(--ion-safe-area-bottom, 0px) - 80px);
-  overflow-y: auto;
-  padding-block: 16px 4px;
-}
-
 .near {
   padding: 8px var(--gutter-right) 8px var(--gutter-left);
 }

@@ -1,7 +1,6 @@
 import { NgComponentOutlet } from '@angular/common';
 import { Component, computed, inject, viewChild, ViewContainerRef } from '@angular/core';
 import { RouterLink } from '@angular/router';
-import { IonButton } from '@ionic/angular/ion-button';
 import { IonContent } from '@ionic/angular/ion-content';
 import { IonHeader } from '@ionic/angular/ion-header';
 import { TranslatePipe } from '@ngx-translate/core';
@@ -15,7 +14,6 @@ import {
   shareOutline,
   swapVerticalOutline,
 } from 'ionicons/icons';
-import { filterTest } from '../../models/catalog/filter';
 import { describeFailure } from '../../models/text/problem';
 import type { Settings } from '../../models/settings/settings';
 import { CatalogQuery } from '../../services/catalog/catalog-query';
@@ -23,7 +21,6 @@ import { Selection } from '../../services/catalog/selection';
 import { LibrarySummary } from '../../services/storage/library-summary';
 import { Notices } from '../../services/text/notices';
 import { Preferences } from '../../services/settings/preferences';
-import { EmptyState } from '../../shared/empty-state';
 import { Icon } from '../../shared/icon';
 import { IconButton } from '../../shared/icon-button';
 import { lazyComponent } from '../../shared/lazy-component';
@@ -39,11 +36,9 @@ import type { ViewExport } from './view-export';
   selector: 'app-library-page',
   imports: [
     Bookcase,
-    EmptyState,
     ExportReminder,
     FilterChips,
     IconButton,
-    IonButton,
     IonContent,
     IonHeader,
     Icon,
@@ -85,14 +80,15 @@ export class LibraryPage {
   );
   protected readonly content = computed(() => {
     if (!this.summary.head()) return 'unreadable';
-    if (this.summary.bookCount() === 0) return 'empty';
+    if (this.summary.bookCount() === 0) return 'none';
     if (this.catalogQuery.results().length > 0) return 'books';
-    return this.catalogQuery.isComplete() ? 'noMatch' : 'loading';
+    return this.catalogQuery.isComplete() ? 'none' : 'loading';
   });
-  protected readonly noneHereHint = computed(() => {
-    const { collectionId, ...others } = this.catalogQuery.filter();
-    return collectionId && !filterTest(others) ? 'library.fillCollection' : 'library.otherFilter';
-  });
+  /** Its buttons would slow every start of a library that has books. */
+  protected readonly noBooks = lazyComponent(
+    () => this.content() === 'none',
+    () => import('./no-books').then(({ NoBooks }) => NoBooks),
+  );
   protected readonly hasBooks = computed(() => this.summary.bookCount() > 0);
   /** The whole library is exported in Settings. */
   protected readonly isNarrowed = computed(
