@@ -28,7 +28,6 @@ interface ExportSteps {
 
 /** A book may still name a main cover that was erased from a full storage. */
 async function forgetErasedCovers(db: LibraryDb, books: Book[]): Promise<void> {
-  if (await arePacksExact(db)) return;
   for (const book of books) {
     if (book.mainCoverId && !(await db.covers.get(book.mainCoverId))) book.mainCoverId = null;
   }
@@ -98,6 +97,7 @@ export class BackupExport {
     const live = new Set(
       await this.readUnchanged(head, (db) => db.collections.toCollection().primaryKeys()),
     );
+    const isExact = await this.readUnchanged(head, arePacksExact);
     for await (const rows of this.pages<BookRow>('books', head)) {
       const books = rows.map((row) => {
         const standing = standings.get(row.id);
@@ -107,7 +107,8 @@ export class BackupExport {
         }
         return bookOf(row, standing);
       });
-      await this.readUnchanged(head, (db) => forgetErasedCovers(db, books));
+      // A transaction would hold the books until a full garbage collection.
+      if (!isExact) await this.readUnchanged(head, (db) => forgetErasedCovers(db, books));
       yield books;
     }
   }
@@ -135,7 +136,8 @@ export class BackupExport {
       );
       const last = rows.at(-1);
       if (!last) return;
-      yield rows;
+      // The request holds its array until a full garbage collection, so the rows are taken out.
+      yield rows.splice(0);
       after = last.id;
     }
   }
