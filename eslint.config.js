@@ -1,10 +1,11 @@
+import { readdirSync } from 'node:fs';
 import js from '@eslint/js';
 import angular from 'angular-eslint';
 import { defineConfig } from 'eslint/config';
 import ts from 'typescript-eslint';
 
 const folders = (...names) => ({
-  regex: `(^|/)(${names.join('|')})/`,
+  regex: `[#/](${names.join('|')})/`,
   message: 'This goes against the import directions in docs/architecture.md.',
 });
 const outsideWorld = {
@@ -15,7 +16,10 @@ const framework = {
   regex: '^(@angular/|@ionic/|@ngx-translate/|rxjs)',
   message: 'Models are plain TypeScript.',
 };
-const otherPage = { regex: '^\\.\\./(?!\\.\\./)', message: 'A page never imports another page.' };
+const otherPage = {
+  regex: `^(\\.\\./)+(${readdirSync('src/app/pages').join('|')})/`,
+  message: 'A page never imports another page.',
+};
 const networkGlobals = ['fetch', 'indexedDB', 'localStorage', 'sessionStorage'];
 
 const layer = (name, patterns, globals) => ({

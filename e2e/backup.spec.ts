@@ -1,6 +1,6 @@
 import { writeFileSync } from 'node:fs';
 import fc from 'fast-check';
-import { FORMAT_VERSION } from '../src/app/models/storage/migrations';
+import { FORMAT_VERSION } from '#models/storage/migrations';
 import { App, contentOf, expect, test } from './support/app';
 import { anyBooks } from './support/arbitraries';
 import { paint, picture } from './support/images';

@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { FORMAT_VERSION } from '../src/app/models/storage/migrations';
+import { FORMAT_VERSION } from '#models/storage/migrations';
 import { App, contentOf, expect, test } from './support/app';
 import { frozen, thawDatabases, thawSafetyCopy } from './support/frozen';
 import { FakePhone, share } from './support/phone';

@@ -1,4 +1,4 @@
-import { FORMAT_VERSION } from '../src/app/models/storage/migrations';
+import { FORMAT_VERSION } from '#models/storage/migrations';
 import { App, contentOf, expect, test } from './support/app';
 import { frozen, thawDatabases } from './support/frozen';
 import { addButton, chooseList } from './support/lists';

@@ -5,7 +5,7 @@ import { gzipSync } from 'node:zlib';
 const BUDGET_KB = 250;
 const STATS = 'www/browser-stats.json';
 /** Phones load their own part too. Ionic loads some helpers; to be safe, all of them count. */
-const LOADED_AT_START = /src\/main\.ts$|platform\/phone\.ts$|@ionic\/core/;
+const LOADED_AT_START = /src\/main\.ts$|startup\/phone\.ts$|@ionic\/core/;
 
 interface Output {
   entryPoint?: string;

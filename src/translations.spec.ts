@@ -1,11 +1,11 @@
 import { globSync, readFileSync } from 'node:fs';
 import { expect, it } from 'vitest';
-import { BADGE_IDS } from './app/models/achievements/badges';
-import { READING_STATUSES } from './app/models/book/book';
-import { FIXED_FILTERS } from './app/models/catalog/filter';
-import { UI_LANGUAGES } from './app/models/settings/language';
-import { SORT_DIRECTIONS, SORT_KEYS, VIEW_MODES } from './app/models/settings/settings';
-import { STORE_OUTCOMES } from './app/models/unlock/store';
+import { BADGE_IDS } from '#models/achievements/badges';
+import { READING_STATUSES } from '#models/book/book';
+import { FIXED_FILTERS } from '#models/catalog/filter';
+import { UI_LANGUAGES } from '#models/settings/language';
+import { SORT_DIRECTIONS, SORT_KEYS, VIEW_MODES } from '#models/settings/settings';
+import { STORE_OUTCOMES } from '#models/unlock/store';
 
 /** Each key with the values that its texts ask for. */
 function holesByKey(node, key = '') {

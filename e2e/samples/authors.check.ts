@@ -1,9 +1,9 @@
 import { expect, it } from 'vitest';
-import { NOTHING_FOUND } from '../../src/app/models/authors/findings';
-import { addGutendexPage } from '../../src/app/models/authors/gutendex';
-import { readPeople } from '../../src/app/models/authors/open-library-people';
-import { addOpenLibraryPage } from '../../src/app/models/authors/open-library-works';
-import { toProfile } from '../../src/app/models/authors/profile';
+import { NOTHING_FOUND } from '#models/authors/findings';
+import { addGutendexPage } from '#models/authors/gutendex';
+import { readPeople } from '#models/authors/open-library-people';
+import { addOpenLibraryPage } from '#models/authors/open-library-works';
+import { toProfile } from '#models/authors/profile';
 import { AUTHOR_SAMPLES, namesIn, sample } from './replies';
 
 const queryFor = (name, language = 'en', title = 'Unlisted') => ({

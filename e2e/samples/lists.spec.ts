@@ -1,5 +1,5 @@
 import { readdirSync, readFileSync } from 'node:fs';
-import { BLANK_BOOK } from '../../src/app/models/book/book';
+import { BLANK_BOOK } from '#models/book/book';
 import { expect, test } from '../support/app';
 import { addButton, booksOf, chooseList, exportedFields, importList } from '../support/lists';
 import { SAMPLES } from './replies';

@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
-import { crossref } from '../../src/app/models/lookup/crossref';
-import { openLibrary, readEditionDetails } from '../../src/app/models/lookup/open-library';
+import { crossref } from '#models/lookup/crossref';
+import { openLibrary, readEditionDetails } from '#models/lookup/open-library';
 import { namesIn, sample, SAMPLES } from './replies';
 
 const ISBN = '9780306406157';

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
-import { localDay, timeOnDay } from '../../src/app/models/book/reading-dates';
-import { readList } from '../../src/app/models/lists/list-reader';
+import { localDay, timeOnDay } from '#models/book/reading-dates';
+import { readList } from '#models/lists/list-reader';
 import { anyBook } from './arbitraries';
 
 export const noon = timeOnDay;

@@ -1,5 +1,5 @@
-import { BLANK_BOOK } from '../../src/app/models/book/book';
-import { DEFAULT_SETTINGS } from '../../src/app/models/settings/settings';
+import { BLANK_BOOK } from '#models/book/book';
+import { DEFAULT_SETTINGS } from '#models/settings/settings';
 
 export const TIME = '2026-03-01T12:00:00.000Z';
 

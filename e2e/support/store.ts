@@ -1,4 +1,4 @@
-import { confirmed, PRODUCT_ID } from '../../src/app/models/unlock/entitlement';
+import { confirmed, PRODUCT_ID } from '#models/unlock/entitlement';
 import { FakePhone, notify, refuse } from './phone';
 import { never } from './sources';
 import { writeDeviceValue } from './device-values';

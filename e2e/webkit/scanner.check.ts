@@ -1,5 +1,5 @@
 import { afterAll, beforeAll, expect, it } from 'vitest';
-import { confirmed } from '../../src/app/models/unlock/entitlement';
+import { confirmed } from '#models/unlock/entitlement';
 import { installCamera, isbnOf } from '../support/camera';
 import { accessDeviceValue } from '../support/device-values';
 import { startWebKit } from './browser';

@@ -11,11 +11,11 @@ import { IonicRouteStrategy } from '@ionic/angular/ionic-route-strategy';
 import { provideTranslateCompiler, provideTranslateService } from '@ngx-translate/core';
 import { provideTranslateHttpLoader } from '@ngx-translate/http-loader';
 import { routes } from './app.routes';
-import { Notices } from './services/text/notices';
-import { provideIonic } from './services/platform/provide-ionic';
-import { Startup } from './services/platform/startup';
-import { Trail } from './services/platform/trail';
-import { TranslationCompiler } from './services/text/translation-compiler';
+import { Notices } from '#services/text/notices';
+import { provideIonic } from '#services/platform/provide-ionic';
+import { Startup } from '#services/startup/startup';
+import { Trail } from '#services/platform/trail';
+import { TranslationCompiler } from '#services/text/translation-compiler';
 
 export const appConfig: ApplicationConfig = {
   providers: [

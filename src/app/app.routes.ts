@@ -1,5 +1,5 @@
 import type { Routes } from '@angular/router';
-import { bookExists } from './guards/book-exists';
+import { bookExists } from '#guards/book-exists';
 import { LibraryPage } from './pages/library/library-page';
 
 export const routes: Routes = [

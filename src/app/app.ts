@@ -10,17 +10,17 @@ import { IonSplitPane } from '@ionic/angular/ion-split-pane';
 import { TranslatePipe } from '@ngx-translate/core';
 import { albumsOutline, libraryOutline, locationOutline, optionsOutline } from 'ionicons/icons';
 import { map, timer } from 'rxjs';
-import { SETTLE_MS } from './services/platform/startup';
-import { Database } from './services/storage/database';
-import { LibrarySummary } from './services/storage/library-summary';
-import { Notices } from './services/text/notices';
-import { DoubleTapGuard } from './shared/double-tap-guard';
-import { Icon } from './shared/icon';
-import { lazyComponent } from './shared/lazy-component';
-import { LockBadge } from './shared/lock-badge';
-import { MessagePipe } from './shared/message-pipe';
-import { PageFocus } from './shared/page-focus';
-import { compassIcon, rosetteIcon } from './shared/unlock-icons';
+import { SETTLE_MS } from '#services/startup/startup';
+import { Database } from '#services/storage/database';
+import { LibrarySummary } from '#services/storage/library-summary';
+import { Notices } from '#services/text/notices';
+import { DoubleTapGuard } from '#shared/shell/double-tap-guard';
+import { Icon } from '#shared/controls/icon';
+import { lazyComponent } from '#shared/shell/lazy-component';
+import { LockBadge } from '#shared/shell/lock-badge';
+import { MessagePipe } from '#shared/tasks/message-pipe';
+import { PageFocus } from '#shared/shell/page-focus';
+import { compassIcon, rosetteIcon } from '#shared/shell/unlock-icons';
 
 @Component({
   selector: 'app-root',
@@ -57,7 +57,7 @@ export class App {
   /** A closed menu does not count the shelves, and a tablet's waits for the first screen. */
   protected readonly places = lazyComponent(
     () => this.isMenuOpen() || (this.isMenuBeside() && this.hasSettled() === true),
-    () => import('./shared/menu-places').then(({ MenuPlaces }) => MenuPlaces),
+    () => import('#shared/shell/menu-places').then(({ MenuPlaces }) => MenuPlaces),
   );
   protected readonly links = [
     { path: '/library', label: 'library.title', icon: libraryOutline },

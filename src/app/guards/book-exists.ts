@@ -1,13 +1,13 @@
 import { inject, Injector } from '@angular/core';
 import { RedirectCommand, type ResolveFn, Router } from '@angular/router';
-import type { BookRecord } from '../models/book/book';
+import type { BookRecord } from '#models/book/book';
 
 /** Sends an unknown id to the Library. It hands the book on, so a screen never opens blank. */
 export const bookExists: ResolveFn<BookRecord> = async (route) => {
   const toLibrary = new RedirectCommand(inject(Router).parseUrl('/library'));
   const injector = inject(Injector);
   // Saving brings the rules of a book along, which the start does not need.
-  const { Books } = await import('../services/book/books');
+  const { Books } = await import('#services/book/books');
   const record = await injector
     .get(Books)
     .find(route.paramMap.get('id') ?? '')

@@ -1,6 +1,6 @@
 import { inject } from '@angular/core';
 import { type CanActivateFn, Router } from '@angular/router';
-import { Entitlements } from '../services/unlock/entitlements';
+import { Entitlements } from '#services/unlock/entitlements';
 
 /** The Unlock screen, which leads on to `next` after a purchase. */
 export function unlockUrl(next: string): string {

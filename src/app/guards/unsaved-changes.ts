@@ -1,6 +1,6 @@
 import { inject } from '@angular/core';
 import type { CanDeactivateFn } from '@angular/router';
-import { Dialogs } from '../shared/dialogs';
+import { Dialogs } from '#shared/dialogs/dialogs';
 
 export interface HasUnsavedChanges {
   /** Whether going to that address would lose them. */

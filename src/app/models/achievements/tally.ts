@@ -1,4 +1,4 @@
-import type { Standing } from '../book/standing';
+import type { Standing } from '#models/book/standing';
 
 /** Counted as the library changes, so that a save never has to look at the other books. */
 export interface Tally {

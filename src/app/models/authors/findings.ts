@@ -1,4 +1,4 @@
-import type { Book } from '../book/book';
+import type { Book } from '#models/book/book';
 import type { Life } from './life';
 import { isEditionOf, type Work } from './work';
 

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { loose, records } from '../lookup/reply-schema';
+import { loose, records } from '#models/lookup/reply-schema';
 import { type AuthorQuery, type Findings, type Page, pageAfter } from './findings';
 import { toLife } from './life';
 import { naturalName, samePerson } from './same-person';

@@ -1,4 +1,4 @@
-import type { Message } from '../text/problem';
+import type { Message } from '#models/text/message';
 
 /** Years before the common era are negative. */
 export interface Life {

@@ -1,4 +1,4 @@
-import { toIso6391 } from '../settings/language';
+import { toIso6391 } from '#models/settings/language';
 
 /** The bibliographic codes of ISO 639-2 that have a two-letter code. Intl maps only one way. */
 const MARC_CODES = `

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
-import { openLibraryUrl } from '../lookup/open-library';
-import { loose, records, text, texts } from '../lookup/reply-schema';
+import { openLibraryUrl } from '#models/lookup/open-library';
+import { loose, records, text, texts } from '#models/lookup/reply-schema';
 import { type AuthorQuery, type Findings, NOTHING_FOUND, type Person } from './findings';
 import { toLife, yearIn } from './life';
 import { naturalName, personKey, samePerson } from './same-person';

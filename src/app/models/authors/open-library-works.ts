@@ -1,7 +1,7 @@
 import * as v from 'valibot';
-import { coverId, coverUrls, openLibraryUrl } from '../lookup/open-library';
-import { loose, records, text, texts } from '../lookup/reply-schema';
-import { toIso6391 } from '../settings/language';
+import { coverId, coverUrls, openLibraryUrl } from '#models/lookup/open-library';
+import { loose, records, text, texts } from '#models/lookup/reply-schema';
+import { toIso6391 } from '#models/settings/language';
 import { type AuthorQuery, type Findings, type Page, pageAfter, type Person } from './findings';
 import { toMarc } from './marc-languages';
 import { naturalName, personKey } from './same-person';

@@ -1,7 +1,7 @@
-import type { CatalogEntry } from '../catalog/catalog-entry';
-import type { EntryTest } from '../catalog/search';
-import { memoized } from '../text/memoized';
-import { fold } from '../text/text';
+import type { CatalogEntry } from '#models/catalog/catalog-entry';
+import type { EntryTest } from '#models/catalog/search/search';
+import { memoized } from '#models/text/memoized';
+import { fold } from '#models/text/text';
 import { samePerson, surnameOf } from './same-person';
 import { TitleIndex } from './same-work';
 import type { Work } from './work';

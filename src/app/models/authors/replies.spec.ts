@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import * as v from 'valibot';
 import { expect, it } from 'vitest';
-import { BLANK_BOOK } from '../book/book';
-import { bookFieldsSchema } from '../book/book-schema';
+import { BLANK_BOOK } from '#models/book/book';
+import { bookFieldsSchema } from '#models/book/book-schema';
 import { NOTHING_FOUND } from './findings';
 import { addGutendexPage, gutendexUrls } from './gutendex';
 import { readPeople } from './open-library-people';

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { BLANK_BOOK } from '../book/book';
-import { toCatalogEntry } from '../catalog/catalog-entry';
+import { BLANK_BOOK } from '#models/book/book';
+import { toCatalogEntry } from '#models/catalog/catalog-entry';
 import { authorTest } from './own-books';
 import { naturalName, personKey, samePerson } from './same-person';
 

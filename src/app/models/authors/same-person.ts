@@ -1,4 +1,4 @@
-import { fold, tidyLine } from '../text/text';
+import { fold, tidyLine } from '#models/text/text';
 
 const BRACKETS = /\s*\([^()]*\)/g;
 const HONOURS = /^(?:sir|dr|prof)\.?\s+|[,\s]+(?:jr|père|ph\.?\s?d|et al)\.?$/giu;

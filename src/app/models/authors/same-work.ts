@@ -1,7 +1,7 @@
-import { withoutArticle } from '../catalog/sort-keys';
-import { UI_LANGUAGES } from '../settings/language';
-import { addToGroup } from '../storage/groups';
-import { fold } from '../text/text';
+import { withoutArticle } from '#models/catalog/sort-keys';
+import { UI_LANGUAGES } from '#models/settings/language';
+import { addToGroup } from '#models/storage/groups';
+import { fold } from '#models/text/text';
 
 const BRACKETS = /(?<=\S)\s*(?:\([^()]*\)|\[[^[\]]*\])/g;
 const SUBTITLE = /\s*[:;]\s.*|\s[—–/-]\s.*|,\s+or,?\s.*/iu;

@@ -1,5 +1,5 @@
-import { BLANK_BOOK } from '../book/book';
-import { type Edition, toEditionFields } from '../lookup/edition';
+import { BLANK_BOOK } from '#models/book/book';
+import { type Edition, toEditionFields } from '#models/lookup/edition';
 import { sameTitle, TitleIndex } from './same-work';
 
 type WorkFields = Edition['fields'];

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { book, collection, cover, link, uuid } from '../../../../e2e/support/records';
+import { book, collection, cover, link, uuid } from '#testing/records';
 import { BackupChecker } from './backup-checker';
 
 function problemWith({ books = [book(1)], collections = [], links = [], covers = [] }) {

@@ -1,13 +1,19 @@
 import * as v from 'valibot';
-import { type Book, MAX_BOOKS } from '../book/book';
-import { describeIssue, timeSchema } from '../book/book-schema';
-import { checkCollectionName, type Collection, collectionNameKey } from '../book/collection';
-import { type Cover, coverCountProblem } from '../covers/cover';
-import { DEFAULT_SETTINGS, type Settings } from '../settings/settings';
-import { migrated, type StoredRecord } from '../storage/migrations';
-import { type Kind, type ListKind, RECORD_KINDS, type RecordOf } from '../storage/record-kinds';
-import { type Message, Problem } from '../text/problem';
-import { clip } from '../text/text';
+import { type Book, MAX_BOOKS } from '#models/book/book';
+import { describeIssue, timeSchema } from '#models/book/book-schema';
+import { checkCollectionName, type Collection, collectionNameKey } from '#models/book/collection';
+import { type Cover, coverCountProblem } from '#models/covers/cover';
+import { DEFAULT_SETTINGS, type Settings } from '#models/settings/settings';
+import { migrated, type StoredRecord } from '#models/storage/migrations';
+import {
+  type Kind,
+  type ListKind,
+  RECORD_KINDS,
+  type RecordOf,
+} from '#models/storage/record-kinds';
+import { Problem } from '#models/failures/problem';
+import type { Message } from '#models/text/message';
+import { clip } from '#models/text/text';
 import { settingsSchema } from './backup-schema';
 
 export type Counts = Record<'books' | 'collections' | 'covers', number>;

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { anyBooks } from '../../../../e2e/support/arbitraries';
-import { backup, book } from '../../../../e2e/support/records';
+import { anyBooks } from '#testing/arbitraries';
+import { backup, book } from '#testing/records';
 import { BackupParser } from './backup-parser';
 
 function booksIn(text, pieceSize = 1000) {

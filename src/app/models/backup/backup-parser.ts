@@ -1,8 +1,8 @@
 import { JSONParser, TokenType } from '@streamparser/json';
-import { FORMAT_VERSION } from '../storage/migrations';
-import { KINDS, RECORD_KINDS } from '../storage/record-kinds';
+import { FORMAT_VERSION } from '#models/storage/migrations';
+import { KINDS, RECORD_KINDS } from '#models/storage/record-kinds';
 import { BACKUP_FORMAT, BACKUP_LIMITS, BACKUP_VALUES, type BackupItem } from './backup-schema';
-import { Problem } from '../text/problem';
+import { Problem } from '#models/failures/problem';
 
 const KEYS: readonly unknown[] = [...BACKUP_VALUES, ...KINDS];
 const LISTS: readonly unknown[] = KINDS;

@@ -1,6 +1,11 @@
 import * as v from 'valibot';
-import { LANGUAGE_CHOICES, SORT_DIRECTIONS, SORT_KEYS, VIEW_MODES } from '../settings/settings';
-import type { Kind } from '../storage/record-kinds';
+import {
+  LANGUAGE_CHOICES,
+  SORT_DIRECTIONS,
+  SORT_KEYS,
+  VIEW_MODES,
+} from '#models/settings/settings';
+import type { Kind } from '#models/storage/record-kinds';
 
 export const BACKUP_FORMAT = 'personal-book-library';
 

@@ -1,5 +1,5 @@
 import { type Book, type BookFields, BOUGHT } from './book';
-import type { NewCover } from '../covers/cover';
+import type { NewCover } from '#models/covers/cover';
 
 export interface CollectionChange {
   joinCollectionIds?: string[];

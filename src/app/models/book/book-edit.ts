@@ -1,5 +1,5 @@
-import { type CatalogEntry, toCatalogEntry } from '../catalog/catalog-entry';
-import { coverCountProblem, mainCoverOf } from '../covers/cover';
+import { type CatalogEntry, toCatalogEntry } from '#models/catalog/catalog-entry';
+import { coverCountProblem, mainCoverOf } from '#models/covers/cover';
 import { BLANK_BOOK, type BookRecord } from './book';
 import { type BookChange, collectionsAfter, without } from './book-change';
 import { bookSchema, checked } from './book-schema';

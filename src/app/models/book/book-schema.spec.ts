@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import * as v from 'valibot';
 import { expect, it, vi } from 'vitest';
-import { anyBook } from '../../../../e2e/support/arbitraries';
+import { anyBook } from '#testing/arbitraries';
 import { BLANK_BOOK } from './book';
 import { bookFieldsSchema, describeIssue, parseWholeNumber } from './book-schema';
 import { localDay } from './reading-dates';

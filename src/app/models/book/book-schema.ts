@@ -1,8 +1,9 @@
 import * as v from 'valibot';
 import { BOOK_LIMITS, READING_STATUSES } from './book';
 import { parseIsbn } from './isbn';
-import { type Message, Problem } from '../text/problem';
-import { tidyLine, tidyParagraphs } from '../text/text';
+import { Problem } from '#models/failures/problem';
+import type { Message } from '#models/text/message';
+import { tidyLine, tidyParagraphs } from '#models/text/text';
 import { timeOnDay } from './reading-dates';
 
 // The rules of a book, for the form, every write and backups. Each message is a translation key.

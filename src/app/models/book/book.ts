@@ -1,4 +1,4 @@
-import type { Cover } from '../covers/cover';
+import type { Cover } from '#models/covers/cover';
 
 export const READING_STATUSES = ['unread', 'reading', 'read'] as const;
 export type ReadingStatus = (typeof READING_STATUSES)[number];

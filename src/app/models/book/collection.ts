@@ -1,5 +1,5 @@
-import { Problem } from '../text/problem';
-import { tidyLine } from '../text/text';
+import { Problem } from '#models/failures/problem';
+import { tidyLine } from '#models/text/text';
 
 export const COLLECTION_NAME_LIMIT = 60;
 

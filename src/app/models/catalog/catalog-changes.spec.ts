@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { book } from '../../../../e2e/support/records';
+import { book } from '#testing/records';
 import { CatalogChanges } from './catalog-changes';
 import { toCatalogEntry } from './catalog-entry';
 import { CatalogIndex } from './catalog-index';

@@ -1,4 +1,4 @@
-import type { Standing } from '../book/standing';
+import type { Standing } from '#models/book/standing';
 import type { CatalogEntry } from './catalog-entry';
 
 /** How packs that were read anew differ from those in memory. An unchanged entry stays itself. */

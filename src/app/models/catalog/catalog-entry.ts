@@ -1,10 +1,10 @@
-import type { Book } from '../book/book';
-import type { Standing } from '../book/standing';
-import { UI_LANGUAGES, type UiLanguage } from '../settings/language';
-import type { SortKey } from '../settings/settings';
+import type { Book } from '#models/book/book';
+import type { Standing } from '#models/book/standing';
+import { UI_LANGUAGES, type UiLanguage } from '#models/settings/language';
+import type { SortKey } from '#models/settings/settings';
 import { authorSortKey, titleSortKey, withoutArticle } from './sort-keys';
-import { fold } from '../text/text';
-import { searchableText } from './search-text';
+import { fold } from '#models/text/text';
+import { searchableText } from './search/search-text';
 
 /** What the Library needs to show, sort, filter and search one book. Computed on save. */
 export interface CatalogEntry extends Standing {

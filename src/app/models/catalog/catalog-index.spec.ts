@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { anyBooks } from '../../../../e2e/support/arbitraries';
-import { book, manyBooks } from '../../../../e2e/support/records';
-import { SORT_DIRECTIONS, SORT_KEYS } from '../settings/settings';
+import { anyBooks } from '#testing/arbitraries';
+import { book, manyBooks } from '#testing/records';
+import { SORT_DIRECTIONS, SORT_KEYS } from '#models/settings/settings';
 import { toCatalogEntry } from './catalog-entry';
 import { CatalogIndex } from './catalog-index';
 

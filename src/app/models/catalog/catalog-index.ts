@@ -1,8 +1,8 @@
-import type { UiLanguage } from '../settings/language';
-import type { EntryTest } from './search';
-import type { Sort, SortKey } from '../settings/settings';
+import type { UiLanguage } from '#models/settings/language';
+import type { EntryTest } from './search/search';
+import type { Sort, SortKey } from '#models/settings/settings';
 import { type CatalogEntry, sortValue } from './catalog-entry';
-import { Scan } from './scan';
+import { Scan } from './search/scan';
 
 type Value = string | number | null | undefined;
 

@@ -1,5 +1,5 @@
-import { READING_STATUSES, type ReadingStatus } from '../book/book';
-import { allOf, type EntryTest } from './search';
+import { READING_STATUSES, type ReadingStatus } from '#models/book/book';
+import { allOf, type EntryTest } from './search/search';
 import { shelfTest } from './shelves';
 
 /** Its parts combine. One that is left out lets every book pass. */

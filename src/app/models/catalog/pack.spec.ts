@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { anyBooks } from '../../../../e2e/support/arbitraries';
-import { bookOf, rowOf } from '../book/standing';
+import { anyBooks } from '#testing/arbitraries';
+import { bookOf, rowOf } from '#models/book/standing';
 import { toCatalogEntry } from './catalog-entry';
 import { entriesIn, toTextPack } from './pack';
 import { standingOf, standingsIn, toStandingPack, withReplaced } from './standing-pack';

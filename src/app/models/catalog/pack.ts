@@ -1,5 +1,5 @@
-import type { Standing } from '../book/standing';
-import { hash } from '../text/text';
+import type { Standing } from '#models/book/standing';
+import { hash } from '#models/text/text';
 import type { CatalogEntry } from './catalog-entry';
 import { type StandingPack, standingsIn } from './standing-pack';
 

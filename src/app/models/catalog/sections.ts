@@ -1,5 +1,5 @@
-import type { UiLanguage } from '../settings/language';
-import type { SortKey } from '../settings/settings';
+import type { UiLanguage } from '#models/settings/language';
+import type { SortKey } from '#models/settings/settings';
 import { type CatalogEntry, sortValue } from './catalog-entry';
 
 /** A run of books that were finished in one year, or that have no finish. */

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { anyBooks } from '../../../../e2e/support/arbitraries';
-import { book } from '../../../../e2e/support/records';
+import { anyBooks } from '#testing/arbitraries';
+import { book } from '#testing/records';
 import { toCatalogEntry } from './catalog-entry';
 import { CatalogIndex } from './catalog-index';
 import { filterTest } from './filter';

@@ -1,6 +1,6 @@
-import { fold } from '../text/text';
+import { fold } from '#models/text/text';
 import type { CatalogEntry } from './catalog-entry';
-import { byShelf, type EntryTest } from './search';
+import { byShelf, type EntryTest } from './search/search';
 
 export interface Shelf {
   name: string;

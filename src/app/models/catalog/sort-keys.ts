@@ -1,4 +1,4 @@
-import { fold } from '../text/text';
+import { fold } from '#models/text/text';
 import { splitName } from './surname';
 
 const ARTICLES: Record<string, RegExp> = {

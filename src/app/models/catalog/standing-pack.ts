@@ -1,4 +1,4 @@
-import type { Standing } from '../book/standing';
+import type { Standing } from '#models/book/standing';
 
 /** The standings of some of the books. */
 export interface StandingPack {

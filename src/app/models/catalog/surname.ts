@@ -1,4 +1,4 @@
-import { fold } from '../text/text';
+import { fold } from '#models/text/text';
 
 const NAME_SUFFIX =
   /(?:[,\s]+(?:jr|sr|ii|iii|iv|ph\.?d|m\.d|fils|père|hijo|et al|u\. ?a|y otros|eds?\.|hrsg)\.?|\s+\([^()]*\))+$/iu;

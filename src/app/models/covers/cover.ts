@@ -1,4 +1,4 @@
-import { Problem } from '../text/problem';
+import { Problem } from '#models/failures/problem';
 
 export const COVER_KINDS = ['user_photo', 'fetched'] as const;
 export type CoverKind = (typeof COVER_KINDS)[number];

@@ -1,7 +1,7 @@
-import { isOnlyWished } from '../book/book';
-import type { CatalogEntry } from '../catalog/catalog-entry';
-import { byFrequency } from '../catalog/shelves';
-import { addToGroup } from '../storage/groups';
+import { isOnlyWished } from '#models/book/book';
+import type { CatalogEntry } from '#models/catalog/catalog-entry';
+import { byFrequency } from '#models/catalog/shelves';
+import { addToGroup } from '#models/storage/groups';
 
 export interface FavouriteAuthor {
   name: string;

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { book } from '../../../../e2e/support/records';
-import { toWork } from '../authors/work';
-import { toCatalogEntry } from '../catalog/catalog-entry';
+import { book } from '#testing/records';
+import { toWork } from '#models/authors/work';
+import { toCatalogEntry } from '#models/catalog/catalog-entry';
 import { favouriteAuthors } from './favourite-authors';
 import { mixed, unknownWorks, withCardsInPlace } from './suggestions';
 

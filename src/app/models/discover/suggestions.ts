@@ -1,8 +1,8 @@
-import { titleIndexOf } from '../authors/own-books';
-import { samePerson } from '../authors/same-person';
-import { TitleIndex } from '../authors/same-work';
-import type { Work } from '../authors/work';
-import type { CatalogEntry } from '../catalog/catalog-entry';
+import { titleIndexOf } from '#models/authors/own-books';
+import { samePerson } from '#models/authors/same-person';
+import { TitleIndex } from '#models/authors/same-work';
+import type { Work } from '#models/authors/work';
+import type { CatalogEntry } from '#models/catalog/catalog-entry';
 import type { FavouriteAuthor } from './favourite-authors';
 
 /** By author and titles, since each source has its own ids. */

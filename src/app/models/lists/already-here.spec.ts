@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
-import { book } from '../../../../e2e/support/records';
-import { toCatalogEntry } from '../catalog/catalog-entry';
+import { book } from '#testing/records';
+import { toCatalogEntry } from '#models/catalog/catalog-entry';
 import { alreadyHereTest } from './already-here';
 
 const [A, B] = ['9780306406157', '9791032305690'];

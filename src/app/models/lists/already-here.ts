@@ -1,8 +1,8 @@
-import { samePerson } from '../authors/same-person';
-import { TitleIndex } from '../authors/same-work';
-import type { BookFields } from '../book/book';
-import type { CatalogEntry } from '../catalog/catalog-entry';
-import { fold } from '../text/text';
+import { samePerson } from '#models/authors/same-person';
+import { TitleIndex } from '#models/authors/same-work';
+import type { BookFields } from '#models/book/book';
+import type { CatalogEntry } from '#models/catalog/catalog-entry';
+import { fold } from '#models/text/text';
 
 export type KnownBook = Pick<CatalogEntry, 'title' | 'authors' | 'isbn13' | 'searchText'>;
 type Newcomer = Pick<BookFields, 'title' | 'subtitle' | 'authors' | 'isbn13'>;

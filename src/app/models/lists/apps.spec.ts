@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { GOODREADS, noon, readText } from '../../../../e2e/support/lists';
+import { GOODREADS, noon, readText } from '#testing/lists';
 
 const NO_DATES = { startedAt: null, finishedAt: null };
 const period = (start, finish) => ({

@@ -1,4 +1,4 @@
-import { plainText } from '../text/markup';
+import { plainText } from '#models/text/markup';
 import { keyOf, type Role } from './columns';
 import { OWN_MARKS, splitItems, withoutFormulaGuard } from './list-writer';
 import { givenNameFirst, splitAtCommas, splitPeople } from './cells/names';

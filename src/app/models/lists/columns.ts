@@ -1,5 +1,5 @@
-import { memoized } from '../text/memoized';
-import { fold } from '../text/text';
+import { memoized } from '#models/text/memoized';
+import { fold } from '#models/text/text';
 
 /** Equal for names and words that differ only in case, accents, spaces and punctuation. */
 export const keyOf = memoized((text) => fold(text).replaceAll(' ', ''));

@@ -1,12 +1,12 @@
-import { blankRecord, type CheckedEdit, checkEdit } from '../book/book-edit';
+import { blankRecord, type CheckedEdit, checkEdit } from '#models/book/book-edit';
 import {
   type Collection,
   collectionNameKey,
   distinctNames,
   newCollection,
   nextSortIndex,
-} from '../book/collection';
-import { batches } from '../storage/batches';
+} from '#models/book/collection';
+import { batches } from '#models/storage/batches';
 import type { ListedBook } from './row-reader';
 
 export interface ListAddition {

@@ -1,5 +1,5 @@
-import { BACKUP_FORMAT } from '../backup/backup-schema';
-import { Problem } from '../text/problem';
+import { BACKUP_FORMAT } from '#models/backup/backup-schema';
+import { Problem } from '#models/failures/problem';
 
 /** As `TextDecoder` names them, with the scripts that each is for. */
 export const ENCODINGS = {

@@ -1,4 +1,4 @@
-import type { Message } from '../text/problem';
+import type { Message } from '#models/text/message';
 import type { Role } from './columns';
 import type { DayOrder } from './cells/days';
 import type { Encoding } from './list-file';

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import Papa from 'papaparse';
 import { describe, expect, it } from 'vitest';
-import { noon, readText } from '../../../../e2e/support/lists';
-import { MAX_BOOKS } from '../book/book';
+import { noon, readText } from '#testing/lists';
+import { MAX_BOOKS } from '#models/book/book';
 import { ROLES } from './columns';
 import { prepareAddition } from './list-addition';
 import { checkListFile } from './list-file';

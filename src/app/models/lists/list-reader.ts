@@ -1,6 +1,6 @@
-import { MAX_BOOKS } from '../book/book';
-import { distinctNames } from '../book/collection';
-import type { Message } from '../text/problem';
+import { MAX_BOOKS } from '#models/book/book';
+import { distinctNames } from '#models/book/collection';
+import type { Message } from '#models/text/message';
 import { alreadyHereTest, type KnownBook } from './already-here';
 import { rolesOf } from './columns';
 import { type DayOrder, orderClues } from './cells/days';

@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 import Papa from 'papaparse';
 import { expect, it } from 'vitest';
-import { anyListedBooks, exportedFields, readText } from '../../../../e2e/support/lists';
-import { book } from '../../../../e2e/support/records';
-import { bookOf } from '../book/standing';
-import { toCatalogEntry } from '../catalog/catalog-entry';
+import { anyListedBooks, exportedFields, readText } from '#testing/lists';
+import { book } from '#testing/records';
+import { bookOf } from '#models/book/standing';
+import { toCatalogEntry } from '#models/catalog/catalog-entry';
 import { prepareAddition } from './list-addition';
 import { ListWriter } from './list-writer';
 

@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
-import type { Book, ReadingDates } from '../book/book';
-import { localDay } from '../book/reading-dates';
+import type { Book, ReadingDates } from '#models/book/book';
+import { localDay } from '#models/book/reading-dates';
 
 interface ExportedBook extends Book {
   collections: string[];

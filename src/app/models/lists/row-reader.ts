@@ -1,7 +1,7 @@
-import { BOOK_LIMITS, type BookFields, type ReadingDates } from '../book/book';
-import { COLLECTION_NAME_LIMIT, distinctNames } from '../book/collection';
-import type { Message } from '../text/problem';
-import { clip, tidyLine, tidyParagraphs } from '../text/text';
+import { BOOK_LIMITS, type BookFields, type ReadingDates } from '#models/book/book';
+import { COLLECTION_NAME_LIMIT, distinctNames } from '#models/book/collection';
+import type { Message } from '#models/text/message';
+import { clip, tidyLine, tidyParagraphs } from '#models/text/text';
 import { keyOf, type Role } from './columns';
 import { type DayOrder, readDay } from './cells/days';
 import { readIsbn, readPages, readRating, readYear, ROUNDED_ISBN } from './cells/numbers';

@@ -1,5 +1,5 @@
-import type { Message } from '../text/problem';
-import { clip } from '../text/text';
+import type { Message } from '#models/text/message';
+import { clip } from '#models/text/text';
 import { appOf, type CellOf } from './apps';
 import { keyOf, rankOf, type Role, ROLES, rolesOf } from './columns';
 import { DAY_ORDERS, readDay } from './cells/days';

@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
-import { MAX_BOOKS } from '../book/book';
-import { Problem } from '../text/problem';
+import { MAX_BOOKS } from '#models/book/book';
+import { Problem } from '#models/failures/problem';
 import { appOf } from './apps';
 import { keyOf, rolesOf } from './columns';
 

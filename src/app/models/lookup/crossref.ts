@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import type { BookSource } from './book-source';
 import { type Edition, firstIsbn, toEditionFields } from './edition';
 import { loose, text, texts } from './reply-schema';
-import { plainText } from '../text/markup';
+import { plainText } from '#models/text/markup';
 
 const NAME = 'Crossref';
 const ROWS = 20;

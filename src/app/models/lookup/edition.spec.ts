@@ -1,11 +1,11 @@
 import fc from 'fast-check';
 import * as v from 'valibot';
 import { expect, it } from 'vitest';
-import { BLANK_BOOK } from '../book/book';
-import { bookFieldsSchema } from '../book/book-schema';
+import { BLANK_BOOK } from '#models/book/book';
+import { bookFieldsSchema } from '#models/book/book-schema';
 import { crossref } from './crossref';
 import { addEditions } from './edition';
-import { plainText } from '../text/markup';
+import { plainText } from '#models/text/markup';
 import { openLibrary, readEditionDetails } from './open-library';
 
 const ISBN = '9780306406157';

@@ -1,9 +1,9 @@
-import { BOOK_LIMITS, type BookFields } from '../book/book';
-import { bookFieldRules } from '../book/book-schema';
-import { parseIsbn } from '../book/isbn';
-import { searchableText } from '../catalog/search-text';
-import { toIso6391 } from '../settings/language';
-import { clip, fold, tidyLine, tidyParagraphs } from '../text/text';
+import { BOOK_LIMITS, type BookFields } from '#models/book/book';
+import { bookFieldRules } from '#models/book/book-schema';
+import { parseIsbn } from '#models/book/isbn';
+import { searchableText } from '#models/catalog/search/search-text';
+import { toIso6391 } from '#models/settings/language';
+import { clip, fold, tidyLine, tidyParagraphs } from '#models/text/text';
 import { withinRule } from './reply-schema';
 
 type EditionFields = Pick<

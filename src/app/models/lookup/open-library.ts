@@ -1,7 +1,7 @@
 import removeMarkdown from 'remove-markdown';
 import * as v from 'valibot';
-import type { BookFields } from '../book/book';
-import { bookFieldRules } from '../book/book-schema';
+import type { BookFields } from '#models/book/book';
+import { bookFieldRules } from '#models/book/book-schema';
 import type { BookSource } from './book-source';
 import { type Edition, firstIsbn, fitDescription, toEditionFields } from './edition';
 import { loose, text, texts, withinRule } from './reply-schema';

@@ -1,4 +1,4 @@
-import type { Filter } from '../catalog/filter';
+import type { Filter } from '#models/catalog/filter';
 
 /** Where new books go. */
 export interface Placement {

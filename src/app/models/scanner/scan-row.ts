@@ -1,6 +1,6 @@
-import { type Book, isOnlyWished } from '../book/book';
-import type { Edition } from '../lookup/edition';
-import type { Message } from '../text/problem';
+import { type Book, isOnlyWished } from '#models/book/book';
+import type { Edition } from '#models/lookup/edition';
+import type { Message } from '#models/text/message';
 
 /** A book in the library with the scanned ISBN. */
 export type Copy = Pick<Book, 'title' | 'shelfLocation' | 'owned' | 'wishlist' | 'mainCoverId'>;

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
-import { BADGE_IDS } from '../achievements/badges';
-import { bookSchema, idSchema, timeSchema } from '../book/book-schema';
-import { COVER_KINDS, COVER_LIMITS } from '../covers/cover';
+import { BADGE_IDS } from '#models/achievements/badges';
+import { bookSchema, idSchema, timeSchema } from '#models/book/book-schema';
+import { COVER_KINDS, COVER_LIMITS } from '#models/covers/cover';
 
 interface RecordKind {
   /** The format version that brought it. Older data has none. */

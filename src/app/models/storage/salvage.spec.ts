@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { anyStoredBook } from '../../../../e2e/support/arbitraries';
-import { book } from '../../../../e2e/support/records';
-import { bookSchema, checked } from '../book/book-schema';
+import { anyStoredBook } from '#testing/arbitraries';
+import { book } from '#testing/records';
+import { bookSchema, checked } from '#models/book/book-schema';
 import { migrated } from './migrations';
 import { salvageBook } from './salvage';
 

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
-import { BLANK_BOOK, type Book } from '../book/book';
-import { bookSchema } from '../book/book-schema';
+import { BLANK_BOOK, type Book } from '#models/book/book';
+import { bookSchema } from '#models/book/book-schema';
 import { migrated, type StoredRecord } from './migrations';
 
 /**

@@ -1,4 +1,4 @@
-import { localDay } from '../book/reading-dates';
+import { localDay } from '#models/book/reading-dates';
 
 /** The one non-consumable product, under the same id in both stores. */
 export const PRODUCT_ID = 'unlock';

@@ -1,4 +1,4 @@
-import type { UiLanguage } from '../settings/language';
+import type { UiLanguage } from '#models/settings/language';
 
 export const UNLOCKING_OUTCOMES = ['bought', 'restored', 'alreadyOwned'] as const;
 export const STORE_FAILURES = [

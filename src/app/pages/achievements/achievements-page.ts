@@ -2,9 +2,9 @@ import { Component, inject } from '@angular/core';
 import { IonContent } from '@ionic/angular/ion-content';
 import { IonHeader } from '@ionic/angular/ion-header';
 import { TranslatePipe } from '@ngx-translate/core';
-import { Achievements } from '../../services/achievements/achievements';
-import { Language } from '../../services/settings/language';
-import { TitleBar } from '../../shared/title-bar';
+import { Achievements } from '#services/achievements/achievements';
+import { Language } from '#services/settings/language';
+import { TitleBar } from '#shared/shell/title-bar';
 import { Stamp } from './stamp';
 
 @Component({

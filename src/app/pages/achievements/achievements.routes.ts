@@ -1,5 +1,5 @@
 import type { Routes } from '@angular/router';
-import { unlocked } from '../../guards/unlocked';
+import { unlocked } from '#guards/unlocked';
 import { AchievementsPage } from './achievements-page';
 
 export default [

@@ -1,5 +1,5 @@
 import { Component, input } from '@angular/core';
-import type { BadgeId } from '../../models/achievements/badges';
+import type { BadgeId } from '#models/achievements/badges';
 
 /** Line drawings on a field of 40 by 40. */
 const EMBLEMS: Record<BadgeId, string> = {

@@ -7,22 +7,22 @@ import { IonHeader } from '@ionic/angular/ion-header';
 import { NavController } from '@ionic/angular/nav-controller';
 import { TranslatePipe } from '@ngx-translate/core';
 import { of, Subject, switchMap } from 'rxjs';
-import type { Edition } from '../../models/lookup/edition';
-import { parseIsbn } from '../../models/book/isbn';
-import type { Message } from '../../models/text/problem';
-import { Lookup } from '../../services/lookup/lookup';
-import { Prefill } from '../../services/lookup/prefill';
-import { Trail } from '../../services/platform/trail';
-import { ScannedIsbn } from '../../services/scanner/scanned-isbn';
-import { Field } from '../../shared/field';
-import { LockBadge } from '../../shared/lock-badge';
-import { TitleBar } from '../../shared/title-bar';
-import { barcodeIcon } from '../../shared/unlock-icons';
-import { FinalX } from '../../shared/final-x';
-import { Icon } from '../../shared/icon';
-import { LookupResults } from '../../shared/lookup-results';
-import { OwnCopies } from '../../shared/own-copies';
-import { TitleLookup } from '../../shared/title-lookup';
+import type { Edition } from '#models/lookup/edition';
+import { parseIsbn } from '#models/book/isbn';
+import type { Message } from '#models/text/message';
+import { Lookup } from '#services/lookup/lookup';
+import { Prefill } from '#services/lookup/prefill';
+import { Trail } from '#services/platform/trail';
+import { ScannedIsbn } from '#services/scanner/scanned-isbn';
+import { Field } from '#shared/controls/field';
+import { LockBadge } from '#shared/shell/lock-badge';
+import { TitleBar } from '#shared/shell/title-bar';
+import { barcodeIcon } from '#shared/shell/unlock-icons';
+import { FinalX } from '#shared/controls/final-x';
+import { Icon } from '#shared/controls/icon';
+import { LookupResults } from '#shared/lookup/lookup-results';
+import { OwnCopies } from '#shared/book/own-copies';
+import { TitleLookup } from '#shared/lookup/title-lookup';
 
 @Component({
   selector: 'app-add-book-page',

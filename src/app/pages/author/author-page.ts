@@ -2,9 +2,9 @@ import { Component, computed, inject } from '@angular/core';
 import { ActivatedRoute } from '@angular/router';
 import { IonContent } from '@ionic/angular/ion-content';
 import { IonHeader } from '@ionic/angular/ion-header';
-import { toAuthorQuery } from '../../services/authors/author-inquiry';
-import { OpenedBook } from '../../shared/opened-book';
-import { TitleBar } from '../../shared/title-bar';
+import { toAuthorQuery } from '#services/authors/author-inquiry';
+import { OpenedBook } from '#shared/book/opened-book';
+import { TitleBar } from '#shared/shell/title-bar';
 import { AuthorProfile } from './author-profile';
 
 @Component({

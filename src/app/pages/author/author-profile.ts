@@ -1,16 +1,16 @@
 import { Component, computed, effect, inject, input, signal, untracked } from '@angular/core';
 import { IonButton } from '@ionic/angular/ion-button';
 import { TranslatePipe } from '@ngx-translate/core';
-import type { AuthorQuery } from '../../models/authors/findings';
-import { describeLife } from '../../models/authors/life';
-import { languageName } from '../../models/settings/language';
-import { inquiryAbout } from '../../services/authors/author-inquiry';
-import { ownBooksBy } from '../../services/authors/own-books';
-import { Language } from '../../services/settings/language';
-import { InquiryStatus } from '../../shared/inquiry-status';
-import { MessagePipe } from '../../shared/message-pipe';
-import { WorkCard } from '../../shared/work-card';
-import { WorkList } from '../../shared/work-list';
+import type { AuthorQuery } from '#models/authors/findings';
+import { describeLife } from '#models/authors/life';
+import { languageName } from '#models/settings/language';
+import { inquiryAbout } from '#services/authors/author-inquiry';
+import { ownBooksBy } from '#services/authors/own-books';
+import { Language } from '#services/settings/language';
+import { InquiryStatus } from '#shared/works/inquiry-status';
+import { MessagePipe } from '#shared/tasks/message-pipe';
+import { WorkCard } from '#shared/works/work-card';
+import { WorkList } from '#shared/works/work-list';
 
 /** So that a shelf of Simenon neither buries the other works nor loads every thumbnail. */
 const FIRST_BOOKS = 12;

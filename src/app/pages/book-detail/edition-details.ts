@@ -1,8 +1,8 @@
 import { Component, computed, inject, input } from '@angular/core';
 import { TranslatePipe } from '@ngx-translate/core';
-import type { Book } from '../../models/book/book';
-import { languageName } from '../../models/settings/language';
-import { Language } from '../../services/settings/language';
+import type { Book } from '#models/book/book';
+import { languageName } from '#models/settings/language';
+import { Language } from '#services/settings/language';
 
 @Component({
   selector: 'app-edition-details',

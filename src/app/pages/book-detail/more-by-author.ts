@@ -10,11 +10,11 @@ import {
 import { RouterLink } from '@angular/router';
 import { IonButton } from '@ionic/angular/ion-button';
 import { TranslatePipe } from '@ngx-translate/core';
-import { isEditionOf } from '../../models/authors/work';
-import type { Book } from '../../models/book/book';
-import { inquiryAbout, toAuthorQuery } from '../../services/authors/author-inquiry';
-import { InquiryStatus } from '../../shared/inquiry-status';
-import { WorkList } from '../../shared/work-list';
+import { isEditionOf } from '#models/authors/work';
+import type { Book } from '#models/book/book';
+import { inquiryAbout, toAuthorQuery } from '#services/authors/author-inquiry';
+import { InquiryStatus } from '#shared/works/inquiry-status';
+import { WorkList } from '#shared/works/work-list';
 
 const ROW_LENGTH = 12;
 

@@ -15,22 +15,22 @@ import { IonReorderGroup } from '@ionic/angular/ion-reorder-group';
 import type { ReorderEndEventDetail } from '@ionic/core';
 import { TranslatePipe } from '@ngx-translate/core';
 import { ellipsisVertical, reorderTwoOutline } from 'ionicons/icons';
-import type { Collection } from '../../models/book/collection';
-import type { Message } from '../../models/text/problem';
-import type { CatalogEntry } from '../../models/catalog/catalog-entry';
-import { CatalogQuery } from '../../services/catalog/catalog-query';
-import { Collections } from '../../services/book/collections';
-import { Catalog } from '../../services/catalog/catalog';
-import { Trail } from '../../services/platform/trail';
-import { ActionMenu, type MenuItem } from '../../shared/action-menu';
-import { BookCover } from '../../shared/book-cover';
-import { Dialogs } from '../../shared/dialogs';
-import { EmptyState } from '../../shared/empty-state';
-import { IconButton } from '../../shared/icon-button';
-import { MessagePipe } from '../../shared/message-pipe';
-import { NameForm } from '../../shared/name-form';
-import { NearRows } from '../../shared/near-rows';
-import { TitleBar } from '../../shared/title-bar';
+import type { Collection } from '#models/book/collection';
+import type { Message } from '#models/text/message';
+import type { CatalogEntry } from '#models/catalog/catalog-entry';
+import { CatalogQuery } from '#services/catalog/catalog-query';
+import { Collections } from '#services/book/collections';
+import { Catalog } from '#services/catalog/catalog';
+import { Trail } from '#services/platform/trail';
+import { ActionMenu, type MenuItem } from '#shared/dialogs/action-menu';
+import { BookCover } from '#shared/book/book-cover';
+import { Dialogs } from '#shared/dialogs/dialogs';
+import { EmptyState } from '#shared/shell/empty-state';
+import { IconButton } from '#shared/controls/icon-button';
+import { MessagePipe } from '#shared/tasks/message-pipe';
+import { NameForm } from '#shared/controls/name-form';
+import { NearRows } from '#shared/shell/near-rows';
+import { TitleBar } from '#shared/shell/title-bar';
 
 @Component({
   selector: 'app-collections-page',

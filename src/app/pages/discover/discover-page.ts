@@ -14,14 +14,14 @@ import { IonButton } from '@ionic/angular/ion-button';
 import { IonContent } from '@ionic/angular/ion-content';
 import { IonHeader } from '@ionic/angular/ion-header';
 import { TranslatePipe } from '@ngx-translate/core';
-import type { Work } from '../../models/authors/work';
-import { Catalog } from '../../services/catalog/catalog';
-import { AuthorRound, AUTHORS_PER_TAP } from '../../services/discover/author-round';
-import { Suggestions } from '../../services/discover/suggestions';
-import { EmptyState } from '../../shared/empty-state';
-import { MessagePipe } from '../../shared/message-pipe';
-import { TitleBar } from '../../shared/title-bar';
-import { WorkPreview } from '../../shared/work-preview';
+import type { Work } from '#models/authors/work';
+import { Catalog } from '#services/catalog/catalog';
+import { AuthorRound, AUTHORS_PER_TAP } from '#services/discover/author-round';
+import { Suggestions } from '#services/discover/suggestions';
+import { EmptyState } from '#shared/shell/empty-state';
+import { MessagePipe } from '#shared/tasks/message-pipe';
+import { TitleBar } from '#shared/shell/title-bar';
+import { WorkPreview } from '#shared/works/work-preview';
 import { SuggestionCard } from './suggestion-card';
 
 @Component({

@@ -10,10 +10,10 @@ import {
 } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { TranslatePipe } from '@ngx-translate/core';
-import type { Suggestion } from '../../models/discover/suggestions';
-import { Suggestions } from '../../services/discover/suggestions';
-import { Dialogs } from '../../shared/dialogs';
-import { WorkCard } from '../../shared/work-card';
+import type { Suggestion } from '#models/discover/suggestions';
+import { Suggestions } from '#services/discover/suggestions';
+import { Dialogs } from '#shared/dialogs/dialogs';
+import { WorkCard } from '#shared/works/work-card';
 
 @Component({
   selector: 'app-suggestion-card',

@@ -1,10 +1,10 @@
 import { inject, Injectable } from '@angular/core';
 import { ActivatedRoute } from '@angular/router';
 import { NavController } from '@ionic/angular/nav-controller';
-import { clip } from '../../models/text/text';
-import { Prefill } from '../../services/lookup/prefill';
-import { Trail } from '../../services/platform/trail';
-import { Toasts } from '../../services/text/toasts';
+import { clip } from '#models/text/text';
+import { Prefill } from '#services/lookup/prefill';
+import { Trail } from '#services/platform/trail';
+import { Toasts } from '#services/text/toasts';
 import { BookEditor } from './book-editor';
 import { toFields } from './book-form';
 

@@ -2,11 +2,11 @@ import { Component, computed, inject } from '@angular/core';
 import { ReactiveFormsModule } from '@angular/forms';
 import { TranslatePipe } from '@ngx-translate/core';
 import { add, closeOutline } from 'ionicons/icons';
-import { guessedSurname } from '../../models/catalog/surname';
-import { controlState } from '../../shared/control-state';
-import { Field } from '../../shared/field';
-import { IconButton } from '../../shared/icon-button';
-import { Suggest } from '../../shared/suggest';
+import { guessedSurname } from '#models/catalog/surname';
+import { controlState } from '#shared/controls/control-state';
+import { Field } from '#shared/controls/field';
+import { IconButton } from '#shared/controls/icon-button';
+import { Suggest } from '#shared/controls/suggest';
 import { BookEditor } from './book-editor';
 import { allAuthors } from './book-form';
 

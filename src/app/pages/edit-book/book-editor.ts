@@ -1,20 +1,20 @@
 import { computed, inject, Injectable } from '@angular/core';
 import { toSignal } from '@angular/core/rxjs-interop';
 import { map } from 'rxjs';
-import { BLANK_BOOK, type BookFields, type BookRecord } from '../../models/book/book';
+import { BLANK_BOOK, type BookFields, type BookRecord } from '#models/book/book';
 import {
   type BookChange,
   boughtWith,
   changedFields,
   conflicts,
   without,
-} from '../../models/book/book-change';
-import { parseIsbn } from '../../models/book/isbn';
-import { Problem } from '../../models/text/problem';
-import { Books } from '../../services/book/books';
-import { LateArrivals } from '../../services/lookup/late-arrivals';
-import type { Draft } from '../../services/lookup/prefill';
-import { Dialogs } from '../../shared/dialogs';
+} from '#models/book/book-change';
+import { parseIsbn } from '#models/book/isbn';
+import { Problem } from '#models/failures/problem';
+import { Books } from '#services/book/books';
+import { LateArrivals } from '#services/lookup/late-arrivals';
+import type { Draft } from '#services/lookup/prefill';
+import { Dialogs } from '#shared/dialogs/dialogs';
 import {
   blanksFilled,
   createBookForm,
@@ -24,8 +24,8 @@ import {
   toFormValue,
 } from './book-form';
 import { CopyQuestion, type SaveTarget } from './copy-question';
-import { CoverDraft } from './cover-draft';
-import { ReadingDraft } from './reading-draft';
+import { CoverDraft } from './covers/cover-draft';
+import { ReadingDraft } from './reading/reading-draft';
 
 const CONFLICT = new Problem('edit.conflictMessage');
 

@@ -1,15 +1,15 @@
 import { type AbstractControl, FormControl, FormGroup, type ValidatorFn } from '@angular/forms';
 import * as v from 'valibot';
-import { BLANK_BOOK, type BookFields } from '../../models/book/book';
+import { BLANK_BOOK, type BookFields } from '#models/book/book';
 import {
   bookFieldRules,
   bookFieldsSchema,
   describeIssue,
   parseWholeNumber,
-} from '../../models/book/book-schema';
-import type { Message } from '../../models/text/problem';
-import { localDay } from '../../models/book/reading-dates';
-import { tidyLine } from '../../models/text/text';
+} from '#models/book/book-schema';
+import type { Message } from '#models/text/message';
+import { localDay } from '#models/book/reading-dates';
+import { tidyLine } from '#models/text/text';
 
 /** The book's fields as they are typed, with what has been typed but not added yet. */
 export interface FormValue extends Omit<BookFields, 'publishedYear' | 'pageCount'> {

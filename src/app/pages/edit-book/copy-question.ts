@@ -1,7 +1,7 @@
 import { inject, Injectable } from '@angular/core';
-import { type Book, isOnlyWished } from '../../models/book/book';
-import { Books } from '../../services/book/books';
-import { Dialogs } from '../../shared/dialogs';
+import { type Book, isOnlyWished } from '#models/book/book';
+import { Books } from '#services/book/books';
+import { Dialogs } from '#shared/dialogs/dialogs';
 
 /** The form's own book, or the wish that the reader has now bought. */
 export type SaveTarget = 'itself' | Book;

@@ -1,11 +1,11 @@
 import { DestroyRef, inject, Injectable } from '@angular/core';
 import { Router } from '@angular/router';
 import { NavController } from '@ionic/angular/nav-controller';
-import { unlockUrl } from '../../guards/unlocked';
-import { ParkedForm } from '../../services/book/parked-form';
+import { unlockUrl } from '#guards/unlocked';
+import { ParkedForm } from '#services/book/parked-form';
 import { BookEditor } from './book-editor';
 import type { FormValue } from './book-form';
-import type { CoverSnapshot } from './cover-draft';
+import type { CoverSnapshot } from './covers/cover-draft';
 
 interface Content {
   value: FormValue;

@@ -1,11 +1,11 @@
 import { Component, computed, inject, input } from '@angular/core';
 import type { FormControl } from '@angular/forms';
 import { TranslatePipe } from '@ngx-translate/core';
-import { bookLanguages } from '../../models/settings/language';
-import { Catalog } from '../../services/catalog/catalog';
-import { Language } from '../../services/settings/language';
-import { controlState } from '../../shared/control-state';
-import { Field } from '../../shared/field';
+import { bookLanguages } from '#models/settings/language';
+import { Catalog } from '#services/catalog/catalog';
+import { Language } from '#services/settings/language';
+import { controlState } from '#shared/controls/control-state';
+import { Field } from '#shared/controls/field';
 
 @Component({
   selector: 'app-language-field',

@@ -1,13 +1,13 @@
 import { Component, computed, inject, input, linkedSignal, signal } from '@angular/core';
 import { TranslatePipe } from '@ngx-translate/core';
-import { type Role, ROLES, withRole } from '../../models/lists/columns';
-import { type Encoding, ENCODINGS } from '../../models/lists/list-file';
-import type { ListPreview } from '../../models/lists/list-preview';
-import { ListDraft } from '../../services/lists/list-draft';
-import { Language } from '../../services/settings/language';
-import { Field } from '../../shared/field';
-import { MessagePipe } from '../../shared/message-pipe';
-import { Outcome } from '../../shared/outcome';
+import { type Role, ROLES, withRole } from '#models/lists/columns';
+import { type Encoding, ENCODINGS } from '#models/lists/list-file';
+import type { ListPreview } from '#models/lists/list-preview';
+import { ListDraft } from '#services/lists/list-draft';
+import { Language } from '#services/settings/language';
+import { Field } from '#shared/controls/field';
+import { MessagePipe } from '#shared/tasks/message-pipe';
+import { Outcome } from '#shared/tasks/outcome';
 import { RemarkList } from './remark-list';
 
 const ROLE_LABELS: Record<Role, string> = {

@@ -1,10 +1,10 @@
 import { Component, computed, inject, input } from '@angular/core';
 import { TranslatePipe } from '@ngx-translate/core';
-import { DAY_ORDERS, readDay } from '../../models/lists/cells/days';
-import type { ListPreview } from '../../models/lists/list-preview';
-import { ListDraft } from '../../services/lists/list-draft';
-import { Language } from '../../services/settings/language';
-import { Outcome } from '../../shared/outcome';
+import { DAY_ORDERS, readDay } from '#models/lists/cells/days';
+import type { ListPreview } from '#models/lists/list-preview';
+import { ListDraft } from '#services/lists/list-draft';
+import { Language } from '#services/settings/language';
+import { Outcome } from '#shared/tasks/outcome';
 import { type Answer, Question } from './question';
 
 /** What the file cannot say. */

@@ -1,8 +1,8 @@
 import { Component, input, linkedSignal } from '@angular/core';
 import { IonButton } from '@ionic/angular/ion-button';
 import { TranslatePipe } from '@ngx-translate/core';
-import type { Remark } from '../../models/lists/list-preview';
-import { MessagePipe } from '../../shared/message-pipe';
+import type { Remark } from '#models/lists/list-preview';
+import { MessagePipe } from '#shared/tasks/message-pipe';
 
 const PAGE = 50;
 

@@ -2,10 +2,10 @@ import { Component, computed, inject, signal } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { TranslatePipe } from '@ngx-translate/core';
 import { closeOutline } from 'ionicons/icons';
-import { isExportDue } from '../../models/backup/export-reminder';
-import { Database } from '../../services/storage/database';
-import { LibrarySummary } from '../../services/storage/library-summary';
-import { IconButton } from '../../shared/icon-button';
+import { isExportDue } from '#models/backup/export-reminder';
+import { Database } from '#services/storage/database';
+import { LibrarySummary } from '#services/storage/library-summary';
+import { IconButton } from '#shared/controls/icon-button';
 
 @Component({
   selector: 'app-export-reminder',

@@ -1,8 +1,8 @@
 import { Component, computed, effect, ElementRef, inject } from '@angular/core';
 import { translate, TranslatePipe } from '@ngx-translate/core';
-import { type Filter, FIXED_FILTERS } from '../../models/catalog/filter';
-import { CatalogQuery } from '../../services/catalog/catalog-query';
-import { LibrarySummary } from '../../services/storage/library-summary';
+import { type Filter, FIXED_FILTERS } from '#models/catalog/filter';
+import { CatalogQuery } from '#services/catalog/catalog-query';
+import { LibrarySummary } from '#services/storage/library-summary';
 
 /** The Collections screen has the rest. */
 const MOST_COLLECTIONS = 30;

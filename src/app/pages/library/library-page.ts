@@ -14,19 +14,19 @@ import {
   shareOutline,
   swapVerticalOutline,
 } from 'ionicons/icons';
-import { describeFailure } from '../../models/text/problem';
-import type { Settings } from '../../models/settings/settings';
-import { CatalogQuery } from '../../services/catalog/catalog-query';
-import { Selection } from '../../services/catalog/selection';
-import { LibrarySummary } from '../../services/storage/library-summary';
-import { Notices } from '../../services/text/notices';
-import { Preferences } from '../../services/settings/preferences';
-import { Icon } from '../../shared/icon';
-import { IconButton } from '../../shared/icon-button';
-import { lazyComponent } from '../../shared/lazy-component';
-import { SortSelect } from '../../shared/sort-select';
-import { TitleBar } from '../../shared/title-bar';
-import { Bookcase } from './bookcase';
+import { describeFailure } from '#models/failures/problem';
+import type { Settings } from '#models/settings/settings';
+import { CatalogQuery } from '#services/catalog/catalog-query';
+import { Selection } from '#services/catalog/selection';
+import { LibrarySummary } from '#services/storage/library-summary';
+import { Notices } from '#services/text/notices';
+import { Preferences } from '#services/settings/preferences';
+import { Icon } from '#shared/controls/icon';
+import { IconButton } from '#shared/controls/icon-button';
+import { lazyComponent } from '#shared/shell/lazy-component';
+import { SortSelect } from '#shared/controls/sort-select';
+import { TitleBar } from '#shared/shell/title-bar';
+import { Bookcase } from './bookcase/bookcase';
 import { ExportReminder } from './export-reminder';
 import { FilterChips } from './filter-chips';
 import { ShelfOffers } from './shelf-offers';
@@ -61,7 +61,7 @@ export class LibraryPage {
   protected readonly catalogQuery = inject(CatalogQuery);
   protected readonly selection = inject(Selection);
   protected readonly selectionBar = lazyComponent(this.selection.isActive, () =>
-    import('./selection-bar').then(({ SelectionBar }) => SelectionBar),
+    import('./selection/selection-bar').then(({ SelectionBar }) => SelectionBar),
   );
   protected readonly preferences = inject(Preferences);
 

@@ -2,10 +2,10 @@ import { Component, computed, inject } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { IonButton } from '@ionic/angular/ion-button';
 import { TranslatePipe } from '@ngx-translate/core';
-import { filterTest } from '../../models/catalog/filter';
-import { CatalogQuery } from '../../services/catalog/catalog-query';
-import { LibrarySummary } from '../../services/storage/library-summary';
-import { EmptyState } from '../../shared/empty-state';
+import { filterTest } from '#models/catalog/filter';
+import { CatalogQuery } from '#services/catalog/catalog-query';
+import { LibrarySummary } from '#services/storage/library-summary';
+import { EmptyState } from '#shared/shell/empty-state';
 
 /** What to do when the library is empty, or when none of its books is in view. */
 @Component({

@@ -1,8 +1,8 @@
 import { Component, computed, inject } from '@angular/core';
 import { TranslatePipe } from '@ngx-translate/core';
-import { shelvesNamed } from '../../models/catalog/shelves';
-import { CatalogQuery } from '../../services/catalog/catalog-query';
-import { Shelves } from '../../services/catalog/shelves';
+import { shelvesNamed } from '#models/catalog/shelves';
+import { CatalogQuery } from '#services/catalog/catalog-query';
+import { Shelves } from '#services/catalog/shelves';
 
 const MOST_OFFERED = 8;
 

@@ -1,9 +1,9 @@
 import { Component, effect, inject, viewChild } from '@angular/core';
 import { IonButton } from '@ionic/angular/ion-button';
 import { TranslatePipe } from '@ngx-translate/core';
-import { CatalogQuery } from '../../services/catalog/catalog-query';
-import { Dialogs } from '../../shared/dialogs';
-import { ListExporter } from '../../shared/list-exporter';
+import { CatalogQuery } from '#services/catalog/catalog-query';
+import { Dialogs } from '#shared/dialogs/dialogs';
+import { ListExporter } from '#shared/tasks/list-exporter';
 
 /** Exports the books in view. It is loaded by the first tap that needs it. */
 @Component({

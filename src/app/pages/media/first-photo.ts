@@ -2,12 +2,13 @@ import { Component, inject, input, signal } from '@angular/core';
 import { IonButton } from '@ionic/angular/ion-button';
 import { IonSpinner } from '@ionic/angular/ion-spinner';
 import { TranslatePipe } from '@ngx-translate/core';
-import { describeFailure, type Message } from '../../models/text/problem';
-import { Books } from '../../services/book/books';
-import { ImageResizer } from '../../services/covers/image-resizer';
-import { PhotoPicker } from '../../services/covers/photo-picker';
-import { EmptyState } from '../../shared/empty-state';
-import { Outcome } from '../../shared/outcome';
+import { describeFailure } from '#models/failures/problem';
+import type { Message } from '#models/text/message';
+import { Books } from '#services/book/books';
+import { ImageResizer } from '#services/covers/image-resizer';
+import { PhotoPicker } from '#services/covers/photo-picker';
+import { EmptyState } from '#shared/shell/empty-state';
+import { Outcome } from '#shared/tasks/outcome';
 
 /** What the viewer offers for a book with no image. */
 @Component({

@@ -11,12 +11,12 @@ import { IonContent } from '@ionic/angular/ion-content';
 import { IonHeader } from '@ionic/angular/ion-header';
 import { TranslatePipe } from '@ngx-translate/core';
 import { chevronBack, chevronForward } from 'ionicons/icons';
-import { clip } from '../../models/text/text';
-import { Books } from '../../services/book/books';
-import { Dialogs } from '../../shared/dialogs';
-import { IconButton } from '../../shared/icon-button';
-import { OpenedBook } from '../../shared/opened-book';
-import { TitleBar } from '../../shared/title-bar';
+import { clip } from '#models/text/text';
+import { Books } from '#services/book/books';
+import { Dialogs } from '#shared/dialogs/dialogs';
+import { IconButton } from '#shared/controls/icon-button';
+import { OpenedBook } from '#shared/book/opened-book';
+import { TitleBar } from '#shared/shell/title-bar';
 import { FirstPhoto } from './first-photo';
 import { Slides } from './slides';
 

@@ -14,8 +14,8 @@ import {
 import { TranslatePipe } from '@ngx-translate/core';
 import Swiper from 'swiper';
 import { Keyboard, Zoom } from 'swiper/modules';
-import type { Cover } from '../../models/covers/cover';
-import { BookCover } from '../../shared/book-cover';
+import type { Cover } from '#models/covers/cover';
+import { BookCover } from '#shared/book/book-cover';
 
 const SLIDE_MS = 300;
 

@@ -1,12 +1,12 @@
 import { Component, computed, type ElementRef, inject, viewChild } from '@angular/core';
 import { FormControl, FormGroup } from '@angular/forms';
 import { TranslatePipe } from '@ngx-translate/core';
-import type { Placement } from '../../models/lookup/placement';
-import { Collections } from '../../services/book/collections';
-import { ScanList } from '../../services/scanner/scan-list';
-import { CollectionPicker } from '../../shared/collection-picker';
-import { shelfControl, shelfIn } from '../../shared/shelf-control';
-import { TextField } from '../../shared/text-field';
+import type { Placement } from '#models/lookup/placement';
+import { Collections } from '#services/book/collections';
+import { ScanList } from '#services/scanner/scan-list';
+import { CollectionPicker } from '#shared/book/collection-picker';
+import { shelfControl, shelfIn } from '#shared/book/shelf-control';
+import { TextField } from '#shared/controls/text-field';
 
 /** The shelf and the collections, set once for every book of the list. */
 @Component({

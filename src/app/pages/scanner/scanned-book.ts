@@ -2,14 +2,14 @@ import { Component, computed, inject, input, output, signal } from '@angular/cor
 import { IonSpinner } from '@ionic/angular/ion-spinner';
 import { TranslatePipe } from '@ngx-translate/core';
 import { closeOutline } from 'ionicons/icons';
-import { authorLine } from '../../models/catalog/catalog-entry';
-import { type Edition, imprintOf } from '../../models/lookup/edition';
-import { describeCopies, isUnresolved, type ScanRow, titleOf } from '../../models/scanner/scan-row';
-import { ScanList } from '../../services/scanner/scan-list';
-import { BookCover } from '../../shared/book-cover';
-import { EditionCard } from '../../shared/edition-card';
-import { IconButton } from '../../shared/icon-button';
-import { MessagePipe } from '../../shared/message-pipe';
+import { authorLine } from '#models/catalog/catalog-entry';
+import { type Edition, imprintOf } from '#models/lookup/edition';
+import { describeCopies, isUnresolved, type ScanRow, titleOf } from '#models/scanner/scan-row';
+import { ScanList } from '#services/scanner/scan-list';
+import { BookCover } from '#shared/book/book-cover';
+import { EditionCard } from '#shared/lookup/edition-card';
+import { IconButton } from '#shared/controls/icon-button';
+import { MessagePipe } from '#shared/tasks/message-pipe';
 
 /** One row of the list: what is known of a scanned book, and what can be done about it. */
 @Component({

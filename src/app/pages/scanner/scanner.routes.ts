@@ -1,9 +1,9 @@
 import { inject } from '@angular/core';
 import { RedirectCommand, type ResolveFn, Router, type Routes } from '@angular/router';
-import { unlocked } from '../../guards/unlocked';
-import { describeFailure } from '../../models/text/problem';
-import { ScanList } from '../../services/scanner/scan-list';
-import { Notices } from '../../services/text/notices';
+import { unlocked } from '#guards/unlocked';
+import { describeFailure } from '#models/failures/problem';
+import { ScanList } from '#services/scanner/scan-list';
+import { Notices } from '#services/text/notices';
 import { ScannerPage } from './scanner-page';
 
 /** Scanning on without the stored list would overwrite it. */

@@ -12,13 +12,13 @@ import {
 import { IonButton } from '@ionic/angular/ion-button';
 import { TranslatePipe } from '@ngx-translate/core';
 import type { Subscription } from 'rxjs';
-import type { Message } from '../../models/text/problem';
-import { openAppSettings } from '../../services/scanner/app-settings';
-import { Scanner } from '../../services/scanner/scanner';
-import { IconButton } from '../../shared/icon-button';
-import { MessagePipe } from '../../shared/message-pipe';
-import { Outcome } from '../../shared/outcome';
-import { torchIcon } from '../../shared/unlock-icons';
+import type { Message } from '#models/text/message';
+import { openAppSettings } from '#services/scanner/app-settings';
+import { Scanner } from '#services/scanner/scanner';
+import { IconButton } from '#shared/controls/icon-button';
+import { MessagePipe } from '#shared/tasks/message-pipe';
+import { Outcome } from '#shared/tasks/outcome';
+import { torchIcon } from '#shared/shell/unlock-icons';
 
 const FAULT_TEXTS = {
   starting: null,

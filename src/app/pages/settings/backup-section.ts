@@ -2,19 +2,20 @@ import { Component, inject } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { IonButton } from '@ionic/angular/ion-button';
 import { TranslatePipe } from '@ngx-translate/core';
-import type { Counts } from '../../models/backup/backup-checker';
-import { type Message, Problem } from '../../models/text/problem';
-import { BackupExport } from '../../services/backup/backup-export';
-import { BackupImport, type Replacement } from '../../services/backup/backup-import';
-import { isList } from '../../services/lists/list-files';
-import { MissingCovers } from '../../services/covers/missing-covers';
-import { Language } from '../../services/settings/language';
-import { LibrarySummary } from '../../services/storage/library-summary';
-import { Dialogs } from '../../shared/dialogs';
-import { FileButton } from '../../shared/file-button';
-import { Outcome } from '../../shared/outcome';
-import { ProgressDialog } from '../../shared/progress-dialog';
-import { Task } from '../../shared/task';
+import type { Counts } from '#models/backup/backup-checker';
+import { Problem } from '#models/failures/problem';
+import type { Message } from '#models/text/message';
+import { BackupExport } from '#services/backup/backup-export';
+import { BackupImport, type Replacement } from '#services/backup/backup-import';
+import { isList } from '#services/lists/list-files';
+import { MissingCovers } from '#services/lookup/missing-covers';
+import { Language } from '#services/settings/language';
+import { LibrarySummary } from '#services/storage/library-summary';
+import { Dialogs } from '#shared/dialogs/dialogs';
+import { FileButton } from '#shared/controls/file-button';
+import { Outcome } from '#shared/tasks/outcome';
+import { ProgressDialog } from '#shared/dialogs/progress-dialog';
+import { Task } from '#shared/tasks/task';
 
 function summary({ books, collections, covers }: Counts): Message {
   return {

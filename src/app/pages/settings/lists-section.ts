@@ -2,8 +2,8 @@ import { Component, inject } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { IonButton } from '@ionic/angular/ion-button';
 import { TranslatePipe } from '@ngx-translate/core';
-import { Catalog } from '../../services/catalog/catalog';
-import { ListExporter } from '../../shared/list-exporter';
+import { Catalog } from '#services/catalog/catalog';
+import { ListExporter } from '#shared/tasks/list-exporter';
 
 @Component({
   selector: 'app-lists-section',

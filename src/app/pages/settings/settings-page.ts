@@ -3,18 +3,18 @@ import { IonButton } from '@ionic/angular/ion-button';
 import { IonContent } from '@ionic/angular/ion-content';
 import { IonHeader } from '@ionic/angular/ion-header';
 import { TranslatePipe } from '@ngx-translate/core';
-import { languageName, UI_LANGUAGES } from '../../models/settings/language';
-import { type Settings, VIEW_MODES } from '../../models/settings/settings';
-import { describeFailure, Problem } from '../../models/text/problem';
-import { Cache } from '../../services/storage/cache';
-import { Preferences } from '../../services/settings/preferences';
-import { Dialogs } from '../../shared/dialogs';
-import { FetchCovers } from '../../shared/fetch-covers';
-import { Field } from '../../shared/field';
-import { Outcome } from '../../shared/outcome';
-import { SortSelect } from '../../shared/sort-select';
-import { Task } from '../../shared/task';
-import { TitleBar } from '../../shared/title-bar';
+import { languageName, UI_LANGUAGES } from '#models/settings/language';
+import { type Settings, VIEW_MODES } from '#models/settings/settings';
+import { describeFailure, Problem } from '#models/failures/problem';
+import { CacheCleaner } from '#services/backup/cache-cleaner';
+import { Preferences } from '#services/settings/preferences';
+import { Dialogs } from '#shared/dialogs/dialogs';
+import { FetchCovers } from '#shared/lookup/fetch-covers';
+import { Field } from '#shared/controls/field';
+import { Outcome } from '#shared/tasks/outcome';
+import { SortSelect } from '#shared/controls/sort-select';
+import { Task } from '#shared/tasks/task';
+import { TitleBar } from '#shared/shell/title-bar';
 import { BackupSection } from './backup-section';
 import { ListsSection } from './lists-section';
 
@@ -41,7 +41,7 @@ import { ListsSection } from './lists-section';
   `,
 })
 export default class SettingsPage {
-  private readonly cache = inject(Cache);
+  private readonly cache = inject(CacheCleaner);
   private readonly dialogs = inject(Dialogs);
   protected readonly preferences = inject(Preferences);
 

@@ -3,20 +3,20 @@ import { IonContent } from '@ionic/angular/ion-content';
 import { IonHeader } from '@ionic/angular/ion-header';
 import { TranslatePipe } from '@ngx-translate/core';
 import { createOutline } from 'ionicons/icons';
-import { type Shelf, shelfKey, shelfTest } from '../../models/catalog/shelves';
-import { Problem } from '../../models/text/problem';
-import { tidyLine } from '../../models/text/text';
-import { BulkChanges } from '../../services/book/bulk-changes';
-import { Catalog } from '../../services/catalog/catalog';
-import { CatalogQuery } from '../../services/catalog/catalog-query';
-import { Shelves } from '../../services/catalog/shelves';
-import { Trail } from '../../services/platform/trail';
-import { Dialogs } from '../../shared/dialogs';
-import { EmptyState } from '../../shared/empty-state';
-import { IconButton } from '../../shared/icon-button';
-import { NameForm } from '../../shared/name-form';
-import { NearRows } from '../../shared/near-rows';
-import { TitleBar } from '../../shared/title-bar';
+import { type Shelf, shelfKey, shelfTest } from '#models/catalog/shelves';
+import { Problem } from '#models/failures/problem';
+import { tidyLine } from '#models/text/text';
+import { BulkChanges } from '#services/book/bulk-changes';
+import { Catalog } from '#services/catalog/catalog';
+import { CatalogQuery } from '#services/catalog/catalog-query';
+import { Shelves } from '#services/catalog/shelves';
+import { Trail } from '#services/platform/trail';
+import { Dialogs } from '#shared/dialogs/dialogs';
+import { EmptyState } from '#shared/shell/empty-state';
+import { IconButton } from '#shared/controls/icon-button';
+import { NameForm } from '#shared/controls/name-form';
+import { NearRows } from '#shared/shell/near-rows';
+import { TitleBar } from '#shared/shell/title-bar';
 
 @Component({
   selector: 'app-shelves-page',

@@ -1,7 +1,7 @@
 import { Component } from '@angular/core';
 import { TranslatePipe } from '@ngx-translate/core';
-import { Icon } from '../../shared/icon';
-import { barcodeIcon, cameraIcon, compassIcon, rosetteIcon } from '../../shared/unlock-icons';
+import { Icon } from '#shared/controls/icon';
+import { barcodeIcon, cameraIcon, compassIcon, rosetteIcon } from '#shared/shell/unlock-icons';
 
 /** What the unlock adds, set as an engraved bookplate. */
 @Component({

@@ -5,15 +5,15 @@ import { IonContent } from '@ionic/angular/ion-content';
 import { IonHeader } from '@ionic/angular/ion-header';
 import { NavController } from '@ionic/angular/nav-controller';
 import { TranslatePipe } from '@ngx-translate/core';
-import type { HasUnsavedChanges } from '../../guards/unsaved-changes';
-import type { Report } from '../../models/text/problem';
-import { ParkedForm } from '../../services/book/parked-form';
-import { Trail } from '../../services/platform/trail';
-import { Language } from '../../services/settings/language';
-import { Entitlements } from '../../services/unlock/entitlements';
-import { type Offer, Purchases } from '../../services/unlock/purchases';
-import { Outcome } from '../../shared/outcome';
-import { TitleBar } from '../../shared/title-bar';
+import type { HasUnsavedChanges } from '#guards/unsaved-changes';
+import type { Report } from '#models/text/message';
+import { ParkedForm } from '#services/book/parked-form';
+import { Trail } from '#services/platform/trail';
+import { Language } from '#services/settings/language';
+import { Entitlements } from '#services/unlock/entitlements';
+import { type Offer, Purchases } from '#services/unlock/purchases';
+import { Outcome } from '#shared/tasks/outcome';
+import { TitleBar } from '#shared/shell/title-bar';
 import { Bookplate } from './bookplate';
 
 @Component({

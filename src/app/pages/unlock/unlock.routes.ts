@@ -1,5 +1,5 @@
 import type { Routes } from '@angular/router';
-import { unsavedChanges } from '../../guards/unsaved-changes';
+import { unsavedChanges } from '#guards/unsaved-changes';
 import { UnlockPage } from './unlock-page';
 
 export default [

@@ -1,12 +1,12 @@
 import { inject, Injectable } from '@angular/core';
 import { toSignal } from '@angular/core/rxjs-interop';
 import { shareReplay } from 'rxjs';
-import { type Badge, badgesOf } from '../../models/achievements/badges';
-import { Language } from '../settings/language';
-import { Database } from '../storage/database';
-import { watch } from '../storage/watch';
-import { Toasts } from '../text/toasts';
-import { Entitlements } from '../unlock/entitlements';
+import { type Badge, badgesOf } from '#models/achievements/badges';
+import { Language } from '#services/settings/language';
+import { Database } from '#services/storage/database';
+import { watch } from '#services/storage/watch';
+import { Toasts } from '#services/text/toasts';
+import { Entitlements } from '#services/unlock/entitlements';
 import { countsOf } from './award-badges';
 
 @Injectable({ providedIn: 'root' })

@@ -1,11 +1,11 @@
 import { computed, effect, inject, type Signal, untracked } from '@angular/core';
-import type { AuthorQuery } from '../../models/authors/findings';
-import { toProfile } from '../../models/authors/profile';
-import type { Book } from '../../models/book/book';
-import { isSame } from '../../models/book/book-change';
-import { baseLanguage } from '../../models/settings/language';
-import { Remote } from '../lookup/remote';
-import type { Urgency } from '../lookup/request-queue';
+import type { AuthorQuery } from '#models/authors/findings';
+import { toProfile } from '#models/authors/profile';
+import type { Book } from '#models/book/book';
+import { isSame } from '#models/book/book-change';
+import { baseLanguage } from '#models/settings/language';
+import { Remote } from '#services/lookup/remote';
+import type { Urgency } from '#services/lookup/request-queue';
 import { AUTHOR_SOURCES } from './author-sources';
 import { SourceInquiry } from './source-inquiry';
 

@@ -3,15 +3,15 @@ import {
   type Findings,
   NOTHING_FOUND,
   type Page,
-} from '../../models/authors/findings';
-import { addGutendexPage, gutendexUrls } from '../../models/authors/gutendex';
+} from '#models/authors/findings';
+import { addGutendexPage, gutendexUrls } from '#models/authors/gutendex';
 import {
   creditsUrl,
   peopleUrl,
   readCredits,
   readPeople,
-} from '../../models/authors/open-library-people';
-import { addOpenLibraryPage, worksUrl } from '../../models/authors/open-library-works';
+} from '#models/authors/open-library-people';
+import { addOpenLibraryPage, worksUrl } from '#models/authors/open-library-works';
 
 export type FetchPage = (url: string) => Promise<Page>;
 

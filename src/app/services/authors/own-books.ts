@@ -1,10 +1,10 @@
 import { computed, inject, Injectable, type Signal } from '@angular/core';
-import { authorTest, titleIndexOf } from '../../models/authors/own-books';
-import type { CatalogEntry } from '../../models/catalog/catalog-entry';
-import type { Edition } from '../../models/lookup/edition';
-import { memoized } from '../../models/text/memoized';
-import { Catalog } from '../catalog/catalog';
-import { Preferences } from '../settings/preferences';
+import { authorTest, titleIndexOf } from '#models/authors/own-books';
+import type { CatalogEntry } from '#models/catalog/catalog-entry';
+import type { Edition } from '#models/lookup/edition';
+import { memoized } from '#models/text/memoized';
+import { Catalog } from '#services/catalog/catalog';
+import { Preferences } from '#services/settings/preferences';
 
 /** Tells whether the reader has a work in any edition. Cards often share their author. */
 @Injectable({ providedIn: 'root' })

@@ -1,10 +1,10 @@
 import { computed, signal } from '@angular/core';
 import { firstValueFrom, map, ReplaySubject, takeUntil } from 'rxjs';
-import type { AuthorQuery } from '../../models/authors/findings';
-import type { Message } from '../../models/text/problem';
-import type { Remote } from '../lookup/remote';
-import type { Urgency } from '../lookup/request-queue';
-import { describeSourceFailure } from '../lookup/source-failure';
+import type { AuthorQuery } from '#models/authors/findings';
+import type { Message } from '#models/text/message';
+import type { Remote } from '#services/lookup/remote';
+import type { Urgency } from '#services/lookup/request-queue';
+import { describeSourceFailure } from '#services/lookup/source-failure';
 import { type Answer, CachedAnswer, isFresh } from './author-cache';
 import type { AuthorSource, FetchPage } from './author-sources';
 

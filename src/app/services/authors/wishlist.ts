@@ -1,10 +1,10 @@
 import { inject, Injectable } from '@angular/core';
 import { toObservable } from '@angular/core/rxjs-interop';
 import { filter, firstValueFrom } from 'rxjs';
-import type { Work } from '../../models/authors/work';
-import { Books } from '../book/books';
-import { Catalog } from '../catalog/catalog';
-import { RemoteCovers } from '../lookup/remote-covers';
+import type { Work } from '#models/authors/work';
+import { Books } from '#services/book/books';
+import { Catalog } from '#services/catalog/catalog';
+import { RemoteCovers } from '#services/lookup/remote-covers';
 
 interface Wish {
   bookId: string;

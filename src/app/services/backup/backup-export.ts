@@ -1,20 +1,20 @@
 import { inject, Injectable } from '@angular/core';
 import { fromUint8Array } from 'js-base64';
-import { BACKUP_FORMAT } from '../../models/backup/backup-schema';
-import type { Book } from '../../models/book/book';
-import { isSame } from '../../models/book/book-change';
-import type { BookCollection } from '../../models/book/collection';
-import { localDay } from '../../models/book/reading-dates';
-import { bookOf, type BookRow } from '../../models/book/standing';
-import type { Cover } from '../../models/covers/cover';
-import { batches } from '../../models/storage/batches';
-import type { Head } from '../../models/storage/library-head';
-import { FORMAT_VERSION } from '../../models/storage/migrations';
-import { type Kind, KINDS } from '../../models/storage/record-kinds';
-import { Problem } from '../../models/text/problem';
-import { Database, type OnProgress } from '../storage/database';
-import { readAllStandings } from '../storage/pack-reads';
-import { arePacksExact, type LibraryDb } from '../storage/tables';
+import { BACKUP_FORMAT } from '#models/backup/backup-schema';
+import type { Book } from '#models/book/book';
+import { isSame } from '#models/book/book-change';
+import type { BookCollection } from '#models/book/collection';
+import { localDay } from '#models/book/reading-dates';
+import { bookOf, type BookRow } from '#models/book/standing';
+import type { Cover } from '#models/covers/cover';
+import { batches } from '#models/storage/batches';
+import type { LibraryInfo } from '#models/storage/library-info';
+import { FORMAT_VERSION } from '#models/storage/migrations';
+import { type Kind, KINDS } from '#models/storage/record-kinds';
+import { Problem } from '#models/failures/problem';
+import { Database, type OnProgress } from '#services/storage/database';
+import { readAllStandings } from '#services/storage/pack-reads';
+import { arePacksExact, type LibraryDb } from '#services/storage/tables';
 import { openExportTarget } from './export-target';
 
 const RECORDS_PER_PIECE = 1000;
@@ -92,7 +92,7 @@ export class BackupExport {
   }
 
   /** Notes each book's links on the way. */
-  private async *books(head: Head, links: BookCollection[]): AsyncGenerator<Book[]> {
+  private async *books(head: LibraryInfo, links: BookCollection[]): AsyncGenerator<Book[]> {
     const standings = await this.readUnchanged(head, readAllStandings);
     const live = new Set(
       await this.readUnchanged(head, (db) => db.collections.toCollection().primaryKeys()),
@@ -113,7 +113,7 @@ export class BackupExport {
     }
   }
 
-  private async *covers(head: Head): AsyncGenerator<object[]> {
+  private async *covers(head: LibraryInfo): AsyncGenerator<object[]> {
     for await (const covers of this.pages<Cover>('covers', head, COVERS_PER_PIECE)) {
       const ids = covers.map(({ id }) => id);
       const images = await this.readUnchanged(head, (db) => db.images.bulkGet(ids));
@@ -127,7 +127,7 @@ export class BackupExport {
 
   private async *pages<Row extends { id: string }>(
     kind: Kind,
-    head: Head,
+    head: LibraryInfo,
     size = RECORDS_PER_PIECE,
   ): AsyncGenerator<Row[]> {
     for (let after = ''; ;) {
@@ -143,7 +143,7 @@ export class BackupExport {
   }
 
   /** The pieces are read one after another, and must all show the same library. */
-  private readUnchanged<T>(start: Head, work: (db: LibraryDb) => Promise<T>): Promise<T> {
+  private readUnchanged<T>(start: LibraryInfo, work: (db: LibraryDb) => Promise<T>): Promise<T> {
     return this.database.read((db, { id, revision }) => {
       if (id !== start.id || revision !== start.revision)
         throw new Problem('backup.changedMeanwhile');

@@ -1,13 +1,13 @@
 import { inject, Injectable } from '@angular/core';
-import type { Counts } from '../../models/backup/backup-checker';
-import { BackupParser } from '../../models/backup/backup-parser';
-import { emptyHead } from '../../models/storage/library-head';
-import { ImageResizer } from '../covers/image-resizer';
-import { bytesOf } from '../platform/file-bytes';
-import { Database, type OnProgress } from '../storage/database';
-import { LibraryBuilder } from '../storage/library-builder';
-import { LibrarySummary } from '../storage/library-summary';
-import { switchToNewLibrary } from '../storage/library-switch';
+import type { Counts } from '#models/backup/backup-checker';
+import { BackupParser } from '#models/backup/backup-parser';
+import { newLibraryInfo } from '#models/storage/library-info';
+import { ImageResizer } from '#services/covers/image-resizer';
+import { bytesOf } from '#services/platform/file-bytes';
+import { Database, type OnProgress } from '#services/storage/database';
+import { LibraryBuilder } from './library-builder';
+import { LibrarySummary } from '#services/storage/library-summary';
+import { switchToNewLibrary } from '#services/storage/library-switch';
 
 const PIECE_BYTES = 2 * 2 ** 20;
 
@@ -54,7 +54,7 @@ export class BackupImport {
       if (!(await steps.confirm({ current, incoming, exportedAt }))) return false;
       steps.onWriting(0);
       const lastExportAt = this.summary.head()?.lastExportAt ?? null;
-      await builder.finish({ ...emptyHead(id), lastExportAt }, steps.onWriting);
+      await builder.finish({ ...newLibraryInfo(id), lastExportAt }, steps.onWriting);
       return true;
     });
     if (isReplaced) await this.database.followSwitch();

@@ -1,4 +1,4 @@
-import type { ExportTarget } from '../../models/backup/export-target';
+import type { ExportTarget } from '#models/backup/export-target';
 
 /** A browser may refuse more than 500 MB of blobs, so a larger backup goes through a file. */
 const IN_MEMORY_BYTES = 200e6;

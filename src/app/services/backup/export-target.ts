@@ -1,10 +1,10 @@
 import { Capacitor } from '@capacitor/core';
 import { Directory, Encoding } from '@capacitor/filesystem';
 import { Share } from '@capacitor/share';
-import type { ExportTarget } from '../../models/backup/export-target';
-import { Problem } from '../../models/text/problem';
+import type { ExportTarget } from '#models/backup/export-target';
+import { Problem } from '#models/failures/problem';
 import { deleteSpillFiles, downloadTarget } from './download-target';
-import { PrivateFiles } from '../platform/private-files';
+import { PrivateFiles } from '#services/platform/private-files';
 
 /** Android shares files from the cache folder only. */
 const cache = new PrivateFiles(Directory.Cache);

@@ -1,14 +1,14 @@
-import { type BookRecord, MAX_BOOKS } from '../../models/book/book';
-import { type CheckedEdit, checkEdit, type Edit } from '../../models/book/book-edit';
-import { bookOf } from '../../models/book/standing';
-import type { CatalogEntry } from '../../models/catalog/catalog-entry';
-import { mainCoverOf } from '../../models/covers/cover';
-import { batches } from '../../models/storage/batches';
-import type { Head } from '../../models/storage/library-head';
-import { Problem } from '../../models/text/problem';
-import { readEntries, readStanding } from '../storage/pack-reads';
-import { writeEntries } from '../storage/pack-writes';
-import { arePacksExact, coversOf, type LibraryDb, ONLY_ROW } from '../storage/tables';
+import { type BookRecord, MAX_BOOKS } from '#models/book/book';
+import { type CheckedEdit, checkEdit, type Edit } from '#models/book/book-edit';
+import { bookOf } from '#models/book/standing';
+import type { CatalogEntry } from '#models/catalog/catalog-entry';
+import { mainCoverOf } from '#models/covers/cover';
+import { batches } from '#models/storage/batches';
+import type { LibraryInfo } from '#models/storage/library-info';
+import { Problem } from '#models/failures/problem';
+import { readEntries, readStanding } from '#services/storage/pack-reads';
+import { writeEntries } from '#services/storage/pack-writes';
+import { arePacksExact, coversOf, type LibraryDb, ONLY_ROW } from '#services/storage/tables';
 
 // The rows that make up a book. Each function runs inside its caller's transaction.
 
@@ -73,7 +73,7 @@ function writeRows(db: LibraryDb, edits: CheckedEdit[]): Promise<unknown> {
 /** The only way in which books are saved. Each may be named once. */
 export async function storeEdits(
   db: LibraryDb,
-  head: Head,
+  head: LibraryInfo,
   pieces: Iterable<CheckedEdit[] | Promise<CheckedEdit[]>>,
 ): Promise<void> {
   const entryByBook = new Map<string, CatalogEntry>();
@@ -96,7 +96,7 @@ export async function storeEdits(
 
 export async function applyChanges(
   db: LibraryDb,
-  head: Head,
+  head: LibraryInfo,
   edits: readonly Edit[],
 ): Promise<void> {
   const now = new Date().toISOString();
@@ -109,18 +109,22 @@ export async function applyChanges(
 }
 
 /** Brings a book's entry in line with its rows, after some or all of them were deleted. */
-export async function followDeletion(db: LibraryDb, head: Head, id: string): Promise<void> {
+export async function followDeletion(db: LibraryDb, head: LibraryInfo, id: string): Promise<void> {
   const record = await readRecord(db, id);
   await (record ? applyChanges(db, head, [{ record, change: {} }]) : forgetBooks(db, head, [id]));
 }
 
 /** Drops the entries of books whose rows are gone. */
-export function forgetBooks(db: LibraryDb, head: Head, ids: readonly string[]): Promise<void> {
+export function forgetBooks(
+  db: LibraryDb,
+  head: LibraryInfo,
+  ids: readonly string[],
+): Promise<void> {
   return writeEntries(db, head, new Map(ids.map((id) => [id, null])));
 }
 
 /** Catches up with what was erased while the storage was full. */
-export async function followErasures(db: LibraryDb, head: Head): Promise<void> {
+export async function followErasures(db: LibraryDb, head: LibraryInfo): Promise<void> {
   if (await arePacksExact(db)) return;
   const bookIds = new Set(await db.books.toCollection().primaryKeys());
   const coverIds = new Set(await db.covers.toCollection().primaryKeys());

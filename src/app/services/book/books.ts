@@ -1,15 +1,15 @@
 import { inject, Injectable } from '@angular/core';
 import { type Observable } from 'rxjs';
-import type { Book, BookRecord } from '../../models/book/book';
-import type { BookChange } from '../../models/book/book-change';
-import { blankRecord } from '../../models/book/book-edit';
-import { type BulkChange, standingAfter } from '../../models/book/bulk-change';
-import type { Standing } from '../../models/book/standing';
-import type { NewCover } from '../../models/covers/cover';
-import { Problem } from '../../models/text/problem';
-import { Database, type Work } from '../storage/database';
-import { writeStandings } from '../storage/pack-writes';
-import { watch } from '../storage/watch';
+import type { Book, BookRecord } from '#models/book/book';
+import type { BookChange } from '#models/book/book-change';
+import { blankRecord } from '#models/book/book-edit';
+import { type BulkChange, standingAfter } from '#models/book/bulk-change';
+import type { Standing } from '#models/book/standing';
+import type { NewCover } from '#models/covers/cover';
+import { Problem } from '#models/failures/problem';
+import { Database, type Work } from '#services/storage/database';
+import { writeStandings } from '#services/storage/pack-writes';
+import { watch } from '#services/storage/watch';
 import {
   applyChanges,
   deleteBooks,

@@ -1,10 +1,10 @@
 import { inject, Injectable } from '@angular/core';
 import { NavigationStart, Router } from '@angular/router';
-import { type BulkChange, checkBulkChange, undoOf } from '../../models/book/bulk-change';
-import type { Standing } from '../../models/book/standing';
-import { describeFailure } from '../../models/text/problem';
-import { LibrarySummary } from '../storage/library-summary';
-import { Notices } from '../text/notices';
+import { type BulkChange, checkBulkChange, undoOf } from '#models/book/bulk-change';
+import type { Standing } from '#models/book/standing';
+import { describeFailure } from '#models/failures/problem';
+import { LibrarySummary } from '#services/storage/library-summary';
+import { Notices } from '#services/text/notices';
 import { Books } from './books';
 
 /** Changes many books in one transaction, and offers to undo that until the screen is left. */

@@ -5,12 +5,12 @@ import {
   collectionWithKey,
   newCollection,
   nextSortIndex,
-} from '../../models/book/collection';
-import { awardBadges } from '../achievements/award-badges';
-import { Database } from '../storage/database';
-import { collectionsInOrder } from '../storage/tables';
-import { LibrarySummary } from '../storage/library-summary';
-import { Optimistic } from '../storage/optimistic';
+} from '#models/book/collection';
+import { awardBadges } from '#services/achievements/award-badges';
+import { Database } from '#services/storage/database';
+import { collectionsInOrder } from '#services/storage/tables';
+import { LibrarySummary } from '#services/storage/library-summary';
+import { Optimistic } from '#services/storage/optimistic';
 
 function checkAgainst(others: Collection[], input: string): string {
   return checkCollectionName(input, (key) => collectionWithKey(others, key) !== undefined);

@@ -10,14 +10,14 @@ import {
   takeWhile,
   timer,
 } from 'rxjs';
-import { isSame } from '../../models/book/book-change';
-import type { CatalogEntry } from '../../models/catalog/catalog-entry';
-import { type Filter, filterTest } from '../../models/catalog/filter';
-import type { nearMatches } from '../../models/catalog/near-search';
-import type { Scan } from '../../models/catalog/scan';
-import { allOf, searchTest } from '../../models/catalog/search';
-import { LibrarySummary } from '../storage/library-summary';
-import { Preferences } from '../settings/preferences';
+import { isSame } from '#models/book/book-change';
+import type { CatalogEntry } from '#models/catalog/catalog-entry';
+import { type Filter, filterTest } from '#models/catalog/filter';
+import type { nearMatches } from '#models/catalog/search/near-search';
+import type { Scan } from '#models/catalog/search/scan';
+import { allOf, searchTest } from '#models/catalog/search/search';
+import { LibrarySummary } from '#services/storage/library-summary';
+import { Preferences } from '#services/settings/preferences';
 import { Catalog } from './catalog';
 import { FirstScreen } from './first-screen';
 
@@ -103,7 +103,7 @@ export class CatalogQuery {
     this.typing.next(text);
     // It loads during the pause after the first key, and so costs the start nothing.
     if (!text || this.nearMatches()) return;
-    import('../../models/catalog/near-search')
+    import('#models/catalog/search/near-search')
       .then((module) => this.nearMatches.set(module.nearMatches))
       .catch(console.warn);
   }

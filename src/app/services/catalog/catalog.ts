@@ -9,21 +9,21 @@ import {
   mergeMap,
   take,
 } from 'rxjs';
-import { CatalogChanges } from '../../models/catalog/catalog-changes';
-import { batches } from '../../models/storage/batches';
-import { describeFailure } from '../../models/text/problem';
-import { SORT_KEYS } from '../../models/settings/settings';
-import type { CatalogEntry } from '../../models/catalog/catalog-entry';
-import { CatalogIndex } from '../../models/catalog/catalog-index';
-import { entriesIn } from '../../models/catalog/pack';
-import { standingsIn } from '../../models/catalog/standing-pack';
-import type { Head } from '../../models/storage/library-head';
-import { Database } from '../storage/database';
-import { Language } from '../settings/language';
-import { arePacksExact } from '../storage/tables';
-import { LibrarySummary } from '../storage/library-summary';
-import { Preferences } from '../settings/preferences';
-import { readPacksSince } from '../storage/pack-reads';
+import { CatalogChanges } from '#models/catalog/catalog-changes';
+import { batches } from '#models/storage/batches';
+import { describeFailure } from '#models/failures/problem';
+import { SORT_KEYS } from '#models/settings/settings';
+import type { CatalogEntry } from '#models/catalog/catalog-entry';
+import { CatalogIndex } from '#models/catalog/catalog-index';
+import { entriesIn } from '#models/catalog/pack';
+import { standingsIn } from '#models/catalog/standing-pack';
+import type { LibraryInfo } from '#models/storage/library-info';
+import { Database } from '#services/storage/database';
+import { Language } from '#services/settings/language';
+import { arePacksExact } from '#services/storage/tables';
+import { LibrarySummary } from '#services/storage/library-summary';
+import { Preferences } from '#services/settings/preferences';
+import { readPacksSince } from '#services/storage/pack-reads';
 import { FirstScreen } from './first-screen';
 
 /** Few enough that the screen keeps answering while 100,000 books load. */
@@ -40,7 +40,7 @@ export class Catalog {
   private readonly language = inject(Language).current;
   private readonly sort = inject(Preferences).sort;
   private readonly entriesByPack = new Map<number, CatalogEntry[]>();
-  private readonly loadedHead = signal<Head | null>(null);
+  private readonly loadedHead = signal<LibraryInfo | null>(null);
   /** The index changes in place, so the same object may be news. */
   private readonly loadedIndex = signal<CatalogIndex | null>(null, { equal: () => false });
 

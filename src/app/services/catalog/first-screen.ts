@@ -1,11 +1,11 @@
 import { computed, inject, Injectable, signal } from '@angular/core';
-import type { CatalogEntry } from '../../models/catalog/catalog-entry';
-import type { Head } from '../../models/storage/library-head';
-import { Language } from '../settings/language';
-import { Preferences } from '../settings/preferences';
-import { Database } from '../storage/database';
-import { LibrarySummary } from '../storage/library-summary';
-import { ONLY_ROW, type SavedScreen } from '../storage/tables';
+import type { CatalogEntry } from '#models/catalog/catalog-entry';
+import type { LibraryInfo } from '#models/storage/library-info';
+import { Language } from '#services/settings/language';
+import { Preferences } from '#services/settings/preferences';
+import { Database } from '#services/storage/database';
+import { LibrarySummary } from '#services/storage/library-summary';
+import { ONLY_ROW, type SavedScreen } from '#services/storage/tables';
 
 /** Enough to fill a large tablet. */
 const BOOKS = 60;
@@ -31,7 +31,7 @@ export class FirstScreen {
       .catch(console.warn);
   }
 
-  save(head: Head, all: readonly CatalogEntry[]): void {
+  save(head: LibraryInfo, all: readonly CatalogEntry[]): void {
     const screen = { stamp: this.stampOf(head), entries: all.slice(0, BOOKS) };
     this.database
       .writeDerived(async (db, { id, revision }) => {
@@ -41,7 +41,7 @@ export class FirstScreen {
       .catch(console.warn);
   }
 
-  private stampOf({ id, revision }: Head): string {
+  private stampOf({ id, revision }: LibraryInfo): string {
     return [id, revision, this.sort().sortKey, this.sort().sortDir, this.language()].join();
   }
 }

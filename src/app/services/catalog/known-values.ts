@@ -1,6 +1,6 @@
 import { computed, inject, Injectable } from '@angular/core';
-import type { CatalogEntry } from '../../models/catalog/catalog-entry';
-import { byFrequency } from '../../models/catalog/shelves';
+import type { CatalogEntry } from '#models/catalog/catalog-entry';
+import { byFrequency } from '#models/catalog/shelves';
 import { Catalog } from './catalog';
 import { Shelves } from './shelves';
 

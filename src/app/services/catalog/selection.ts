@@ -1,5 +1,5 @@
 import { computed, effect, inject, Injectable, signal } from '@angular/core';
-import { LibrarySummary } from '../storage/library-summary';
+import { LibrarySummary } from '#services/storage/library-summary';
 
 /** The books that the reader has ticked. It outlasts searches, so that scattered ones add up. */
 @Injectable({ providedIn: 'root' })

@@ -1,6 +1,6 @@
 import { computed, inject, Injectable } from '@angular/core';
-import { shelvesOf } from '../../models/catalog/shelves';
-import { Language } from '../settings/language';
+import { shelvesOf } from '#models/catalog/shelves';
+import { Language } from '#services/settings/language';
 import { Catalog } from './catalog';
 
 @Injectable({ providedIn: 'root' })

@@ -1,8 +1,8 @@
 import { inject, Injectable } from '@angular/core';
 import { fromUint8Array } from 'js-base64';
 import { catchError, defer, map, Observable, of, ReplaySubject, switchMap } from 'rxjs';
-import { Database } from '../storage/database';
-import type { StoredImage } from '../storage/tables';
+import { Database } from '#services/storage/database';
+import type { StoredImage } from '#services/storage/tables';
 
 type Size = 'thumbnail' | 'full';
 

@@ -6,8 +6,8 @@ import {
   type Size,
   storedSize,
   thumbnailSize,
-} from '../../models/covers/cover';
-import { Problem } from '../../models/text/problem';
+} from '#models/covers/cover';
+import { Problem } from '#models/failures/problem';
 
 /** JPEG has no transparency, and would turn it black. */
 const BACKDROP = '#ffffff';

@@ -1,8 +1,8 @@
 import { Injectable } from '@angular/core';
 import type { Remote } from 'comlink';
 import { BehaviorSubject, firstValueFrom, shareReplay, switchMap } from 'rxjs';
-import type { CoverKind, NewCover } from '../../models/covers/cover';
-import { withWorker } from '../platform/workers';
+import type { CoverKind, NewCover } from '#models/covers/cover';
+import { withWorker } from '#services/platform/workers';
 import type { Encoder } from './image.worker';
 
 /** Resizes images in a worker, where a large photo does not freeze the screen. */

@@ -1,6 +1,6 @@
-import type { CoverKind } from '../../models/covers/cover';
-import { Problem } from '../../models/text/problem';
-import { expose } from '../platform/workers';
+import type { CoverKind } from '#models/covers/cover';
+import { Problem } from '#models/failures/problem';
+import { expose } from '#services/platform/workers';
 import { encodeCover, encodeThumbnail } from './image-encoding';
 
 function refuse(error: unknown): never {

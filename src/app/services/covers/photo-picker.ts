@@ -4,8 +4,8 @@ import { Camera, type MediaResult } from '@capacitor/camera';
 import { Capacitor } from '@capacitor/core';
 import { toUint8Array } from 'js-base64';
 import { filter, map } from 'rxjs';
-import { Problem } from '../../models/text/problem';
-import { appEvents } from '../platform/app-events';
+import { Problem } from '#models/failures/problem';
+import { appEvents } from '#services/platform/app-events';
 import { deleteCachedPhoto } from './photo-cache';
 
 export type PhotoSource = 'gallery' | 'camera';

@@ -1,10 +1,10 @@
 import { computed, inject, Injectable, type OnDestroy, signal } from '@angular/core';
 import { finalize, from, mergeMap, type Subscription } from 'rxjs';
-import { type FavouriteAuthor, favouriteAuthors } from '../../models/discover/favourite-authors';
-import { cachedAuthorTest } from '../authors/author-cache';
-import { AuthorInquiry, toAuthorQuery } from '../authors/author-inquiry';
-import { Catalog } from '../catalog/catalog';
-import { Remote } from '../lookup/remote';
+import { type FavouriteAuthor, favouriteAuthors } from '#models/discover/favourite-authors';
+import { cachedAuthorTest } from '#services/authors/author-cache';
+import { AuthorInquiry, toAuthorQuery } from '#services/authors/author-inquiry';
+import { Catalog } from '#services/catalog/catalog';
+import { Remote } from '#services/lookup/remote';
 
 export const AUTHORS_PER_TAP = 12;
 /** More at once would put every author's first request ahead of the one that brings a card. */

@@ -1,8 +1,8 @@
 import { inject, Injectable, linkedSignal } from '@angular/core';
 import { toSignal } from '@angular/core/rxjs-interop';
-import type { Suggestion } from '../../models/discover/suggestions';
-import { Database } from '../storage/database';
-import { watch } from '../storage/watch';
+import type { Suggestion } from '#models/discover/suggestions';
+import { Database } from '#services/storage/database';
+import { watch } from '#services/storage/watch';
 
 @Injectable({ providedIn: 'root' })
 export class Dismissals {

@@ -1,14 +1,14 @@
 import { computed, inject, Injectable, linkedSignal, signal } from '@angular/core';
-import { authorTest } from '../../models/authors/own-books';
-import { surnameOf } from '../../models/authors/same-person';
+import { authorTest } from '#models/authors/own-books';
+import { surnameOf } from '#models/authors/same-person';
 import {
   mixed,
   type Suggestion,
   unknownWorks,
   withCardsInPlace,
-} from '../../models/discover/suggestions';
-import { Wishlist } from '../authors/wishlist';
-import { Catalog } from '../catalog/catalog';
+} from '#models/discover/suggestions';
+import { Wishlist } from '#services/authors/wishlist';
+import { Catalog } from '#services/catalog/catalog';
 import { AuthorRound } from './author-round';
 import { Dismissals } from './dismissals';
 

@@ -1,12 +1,13 @@
 import { computed, inject, Injectable, signal } from '@angular/core';
 import { toObservable, toSignal } from '@angular/core/rxjs-interop';
 import { catchError, EMPTY, map, type Observable, of, switchMap } from 'rxjs';
-import { isSame } from '../../models/book/book-change';
-import type { ListChoices } from '../../models/lists/list-preview';
-import { describeFailure, type Message } from '../../models/text/problem';
-import { Catalog } from '../catalog/catalog';
-import { Language } from '../settings/language';
-import { LibrarySummary } from '../storage/library-summary';
+import { isSame } from '#models/book/book-change';
+import type { ListChoices } from '#models/lists/list-preview';
+import { describeFailure } from '#models/failures/problem';
+import type { Message } from '#models/text/message';
+import { Catalog } from '#services/catalog/catalog';
+import { Language } from '#services/settings/language';
+import { LibrarySummary } from '#services/storage/library-summary';
 import { openList, readInWorker, type ReadList } from './list-files';
 
 interface Request {

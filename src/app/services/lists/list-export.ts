@@ -1,14 +1,14 @@
 import { inject, Injectable } from '@angular/core';
-import type { ExportTarget } from '../../models/backup/export-target';
-import { localDay } from '../../models/book/reading-dates';
-import { bookOf } from '../../models/book/standing';
-import type { CatalogEntry } from '../../models/catalog/catalog-entry';
-import { ListWriter } from '../../models/lists/list-writer';
-import { batches } from '../../models/storage/batches';
-import { openExportTarget } from '../backup/export-target';
-import { Language } from '../settings/language';
-import { Database, type OnProgress } from '../storage/database';
-import { collectionsInOrder } from '../storage/tables';
+import type { ExportTarget } from '#models/backup/export-target';
+import { localDay } from '#models/book/reading-dates';
+import { bookOf } from '#models/book/standing';
+import type { CatalogEntry } from '#models/catalog/catalog-entry';
+import { ListWriter } from '#models/lists/list-writer';
+import { batches } from '#models/storage/batches';
+import { openExportTarget } from '#services/backup/export-target';
+import { Language } from '#services/settings/language';
+import { Database, type OnProgress } from '#services/storage/database';
+import { collectionsInOrder } from '#services/storage/tables';
 
 const BOOKS_PER_PIECE = 1000;
 

@@ -1,15 +1,15 @@
 import type { Remote } from 'comlink';
 import { defer, finalize, type Observable } from 'rxjs';
-import type { Collection } from '../../models/book/collection';
-import type { CatalogEntry } from '../../models/catalog/catalog-entry';
-import type { KnownBook } from '../../models/lists/already-here';
-import { BOOKS_PER_PIECE, type ListAddition } from '../../models/lists/list-addition';
-import { checkListFile, decode, START_BYTES } from '../../models/lists/list-file';
-import type { ListPreview } from '../../models/lists/list-preview';
-import { hasTitleColumn } from '../../models/lists/table';
-import { batches } from '../../models/storage/batches';
-import { bytesOf } from '../platform/file-bytes';
-import { withWorker } from '../platform/workers';
+import type { Collection } from '#models/book/collection';
+import type { CatalogEntry } from '#models/catalog/catalog-entry';
+import type { KnownBook } from '#models/lists/already-here';
+import { BOOKS_PER_PIECE, type ListAddition } from '#models/lists/list-addition';
+import { checkListFile, decode, START_BYTES } from '#models/lists/list-file';
+import type { ListPreview } from '#models/lists/list-preview';
+import { hasTitleColumn } from '#models/lists/table';
+import { batches } from '#models/storage/batches';
+import { bytesOf } from '#services/platform/file-bytes';
+import { withWorker } from '#services/platform/workers';
 import type { ListJob, ListReader } from './list.worker';
 
 export interface ReadList {

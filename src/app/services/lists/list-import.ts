@@ -1,18 +1,18 @@
 import { inject, Injectable } from '@angular/core';
-import { isSame } from '../../models/book/book-change';
-import type { CheckedEdit } from '../../models/book/book-edit';
-import { batches } from '../../models/storage/batches';
-import { Problem } from '../../models/text/problem';
+import { isSame } from '#models/book/book-change';
+import type { CheckedEdit } from '#models/book/book-edit';
+import { batches } from '#models/storage/batches';
+import { Problem } from '#models/failures/problem';
 import {
   BOOKS_PER_WRITE,
   deleteBooks,
   followErasures,
   forgetBooks,
   storeEdits,
-} from '../book/book-rows';
-import { Database, type OnProgress } from '../storage/database';
-import { readAllStandings } from '../storage/pack-reads';
-import { collectionsInOrder, type LibraryDb } from '../storage/tables';
+} from '#services/book/book-rows';
+import { Database, type OnProgress } from '#services/storage/database';
+import { readAllStandings } from '#services/storage/pack-reads';
+import { collectionsInOrder, type LibraryDb } from '#services/storage/tables';
 import type { ReadList } from './list-files';
 
 /** What an import has added. */

@@ -1,11 +1,11 @@
-import type { CheckedEdit } from '../../models/book/book-edit';
-import type { Collection } from '../../models/book/collection';
-import type { KnownBook } from '../../models/lists/already-here';
-import { type ListAddition, prepareAddition } from '../../models/lists/list-addition';
-import type { ListChoices, ListPreview } from '../../models/lists/list-preview';
-import { readList } from '../../models/lists/list-reader';
-import type { ListedBook } from '../../models/lists/row-reader';
-import { expose } from '../platform/workers';
+import type { CheckedEdit } from '#models/book/book-edit';
+import type { Collection } from '#models/book/collection';
+import type { KnownBook } from '#models/lists/already-here';
+import { type ListAddition, prepareAddition } from '#models/lists/list-addition';
+import type { ListChoices, ListPreview } from '#models/lists/list-preview';
+import { readList } from '#models/lists/list-reader';
+import type { ListedBook } from '#models/lists/row-reader';
+import { expose } from '#services/platform/workers';
 
 export interface ListJob {
   choices: ListChoices;

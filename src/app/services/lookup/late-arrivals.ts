@@ -1,10 +1,10 @@
 import { inject, Injectable } from '@angular/core';
-import type { BookFields } from '../../models/book/book';
-import { fieldsToFill } from '../../models/book/book-change';
-import type { NewCover } from '../../models/covers/cover';
-import { clip } from '../../models/text/text';
-import { Books } from '../book/books';
-import { Notices } from '../text/notices';
+import type { BookFields } from '#models/book/book';
+import { fieldsToFill } from '#models/book/book-change';
+import type { NewCover } from '#models/covers/cover';
+import { clip } from '#models/text/text';
+import { Books } from '#services/book/books';
+import { Notices } from '#services/text/notices';
 import type { Draft } from './prefill';
 
 /** Saving never waits for the network. What arrives after the save goes into the stored book. */

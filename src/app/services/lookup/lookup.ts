@@ -1,10 +1,10 @@
 import { inject, Injectable } from '@angular/core';
 import { catchError, map, merge, type Observable, of, scan, startWith } from 'rxjs';
-import type { BookSource, TitleQuery } from '../../models/lookup/book-source';
-import { crossref } from '../../models/lookup/crossref';
-import { addEditions, type Edition, fitsTitle } from '../../models/lookup/edition';
-import { openLibrary } from '../../models/lookup/open-library';
-import type { Message } from '../../models/text/problem';
+import type { BookSource, TitleQuery } from '#models/lookup/book-source';
+import { crossref } from '#models/lookup/crossref';
+import { addEditions, type Edition, fitsTitle } from '#models/lookup/edition';
+import { openLibrary } from '#models/lookup/open-library';
+import type { Message } from '#models/text/message';
 import { Remote } from './remote';
 import { describeSourceFailure, gotNoAnswer } from './source-failure';
 import type { Urgency } from './request-queue';

@@ -1,12 +1,12 @@
 import { inject, Injectable } from '@angular/core';
 import { NavigationEnd, Router } from '@angular/router';
 import { firstValueFrom, Subject } from 'rxjs';
-import type { BookFields } from '../../models/book/book';
-import type { NewCover } from '../../models/covers/cover';
-import type { Edition } from '../../models/lookup/edition';
-import { readEditionDetails } from '../../models/lookup/open-library';
-import { type Placement, placementIn } from '../../models/lookup/placement';
-import { CatalogQuery } from '../catalog/catalog-query';
+import type { BookFields } from '#models/book/book';
+import type { NewCover } from '#models/covers/cover';
+import type { Edition } from '#models/lookup/edition';
+import { readEditionDetails } from '#models/lookup/open-library';
+import { type Placement, placementIn } from '#models/lookup/placement';
+import { CatalogQuery } from '#services/catalog/catalog-query';
 import { Remote } from './remote';
 import { RemoteCovers } from './remote-covers';
 import type { Urgency } from './request-queue';

@@ -1,10 +1,10 @@
 import { inject, Injectable } from '@angular/core';
 import { catchError, firstValueFrom, type Observable, of, switchMap, throwError } from 'rxjs';
-import type { NewCover } from '../../models/covers/cover';
-import type { Edition } from '../../models/lookup/edition';
-import { openLibrary } from '../../models/lookup/open-library';
-import { Problem } from '../../models/text/problem';
-import { ImageResizer } from '../covers/image-resizer';
+import type { NewCover } from '#models/covers/cover';
+import type { Edition } from '#models/lookup/edition';
+import { openLibrary } from '#models/lookup/open-library';
+import { Problem } from '#models/failures/problem';
+import { ImageResizer } from '#services/covers/image-resizer';
 import { Remote } from './remote';
 import type { Urgency } from './request-queue';
 import { isNotFound } from './source-failure';

@@ -1,6 +1,6 @@
 import { HttpErrorResponse } from '@angular/common/http';
 import { TimeoutError } from 'rxjs';
-import type { Message } from '../../models/text/problem';
+import type { Message } from '#models/text/message';
 
 function failureKey(error: unknown): string {
   if (error instanceof TimeoutError) return 'lookup.timedOut';

@@ -1,4 +1,4 @@
-import { Problem } from '../../models/text/problem';
+import { Problem } from '#models/failures/problem';
 
 /** For a file that the reader chose, which may have been changed or withdrawn since. */
 export async function bytesOf(file: Blob): Promise<Uint8Array<ArrayBuffer>> {

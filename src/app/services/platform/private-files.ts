@@ -1,5 +1,5 @@
 import { Directory, Encoding, type FileInfo, Filesystem } from '@capacitor/filesystem';
-import { Problem } from '../../models/text/problem';
+import { Problem } from '#models/failures/problem';
 
 const UNFINISHED = '.part';
 

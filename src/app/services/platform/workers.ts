@@ -1,6 +1,7 @@
 import { type Remote, type TransferHandler, transferHandlers, wrap } from 'comlink';
 import { Observable } from 'rxjs';
-import { describeFailure, type Message, Problem } from '../../models/text/problem';
+import { describeFailure, Problem } from '#models/failures/problem';
+import type { Message } from '#models/text/message';
 
 /** A worker takes it from here, so that both ends pass errors in the same way. */
 export { expose } from 'comlink';

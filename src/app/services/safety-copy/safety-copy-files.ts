@@ -1,9 +1,9 @@
 import { Directory, Encoding } from '@capacitor/filesystem';
-import type { BookRecord } from '../../models/book/book';
-import type { Head } from '../../models/storage/library-head';
-import { FORMAT_VERSION } from '../../models/storage/migrations';
-import type { ListKind } from '../../models/storage/record-kinds';
-import { PrivateFiles } from '../platform/private-files';
+import type { BookRecord } from '#models/book/book';
+import type { LibraryInfo } from '#models/storage/library-info';
+import { FORMAT_VERSION } from '#models/storage/migrations';
+import type { ListKind } from '#models/storage/record-kinds';
+import { PrivateFiles } from '#services/platform/private-files';
 
 // <root>/<copyId>/head/<revision>.json    settings, short lists, and the packs of a whole copy
 // <root>/<copyId>/<pack>/<revision>.json  the books of one pack
@@ -11,7 +11,7 @@ import { PrivateFiles } from '../platform/private-files';
 
 export const HEAD_FOLDER = 'head';
 
-export interface CopyHead extends Head, Partial<Record<ListKind, object[]>> {
+export interface CopyHead extends LibraryInfo, Partial<Record<ListKind, object[]>> {
   version: number;
   savedAt: string;
   /** The revision of each pack, by its number. Version 1 has none. */

@@ -1,16 +1,16 @@
 import type { Injector } from '@angular/core';
-import type { BackupItem } from '../../models/backup/backup-schema';
-import type { BookRecord } from '../../models/book/book';
-import { batches } from '../../models/storage/batches';
-import { emptyHead } from '../../models/storage/library-head';
-import { LIST_KINDS } from '../../models/storage/record-kinds';
-import { salvageBook } from '../../models/storage/salvage';
-import { Problem } from '../../models/text/problem';
-import { ImageResizer } from '../covers/image-resizer';
-import type { OnProgress } from '../storage/database';
-import { LibraryBuilder } from '../storage/library-builder';
-import { switchToNewLibrary } from '../storage/library-switch';
-import { Notices } from '../text/notices';
+import type { BackupItem } from '#models/backup/backup-schema';
+import type { BookRecord } from '#models/book/book';
+import { batches } from '#models/storage/batches';
+import { newLibraryInfo } from '#models/storage/library-info';
+import { LIST_KINDS } from '#models/storage/record-kinds';
+import { salvageBook } from '#models/storage/salvage';
+import { Problem } from '#models/failures/problem';
+import { ImageResizer } from '#services/covers/image-resizer';
+import type { OnProgress } from '#services/storage/database';
+import { LibraryBuilder } from '#services/backup/library-builder';
+import { switchToNewLibrary } from '#services/storage/library-switch';
+import { Notices } from '#services/text/notices';
 import {
   allCopies,
   type CopyFolder,
@@ -140,7 +140,7 @@ export async function restoreSafetyCopy(
     }
     count = builder.checker.counts.books;
     await builder.finish({
-      ...emptyHead(id),
+      ...newLibraryInfo(id),
       copyId: newest.folder.copyId,
       // Above every file's, so that the copy takes each pack anew.
       revision: Math.max(...copies.map(({ folder }) => folder.highestRevision)) + 1,

@@ -1,16 +1,16 @@
 import { inject, Injectable } from '@angular/core';
 import { Encoding } from '@capacitor/filesystem';
 import { fromUint8Array } from 'js-base64';
-import type { BookRecord } from '../../models/book/book';
-import { bookOf } from '../../models/book/standing';
-import { packOf } from '../../models/catalog/pack';
-import { standingsIn } from '../../models/catalog/standing-pack';
-import type { Head } from '../../models/storage/library-head';
-import { FORMAT_VERSION } from '../../models/storage/migrations';
-import { LIST_KINDS } from '../../models/storage/record-kinds';
-import { Problem } from '../../models/text/problem';
-import { Database } from '../storage/database';
-import { coversOf, type LibraryDb } from '../storage/tables';
+import type { BookRecord } from '#models/book/book';
+import { bookOf } from '#models/book/standing';
+import { packOf } from '#models/catalog/pack';
+import { standingsIn } from '#models/catalog/standing-pack';
+import type { LibraryInfo } from '#models/storage/library-info';
+import { FORMAT_VERSION } from '#models/storage/migrations';
+import { LIST_KINDS } from '#models/storage/record-kinds';
+import { Problem } from '#models/failures/problem';
+import { Database } from '#services/storage/database';
+import { coversOf, type LibraryDb } from '#services/storage/tables';
 import {
   allCopies,
   CopyFolder,
@@ -24,7 +24,7 @@ import {
 
 type Snapshot = CopyHead & Required<Pick<CopyHead, 'packs'>>;
 
-async function readSnapshot(db: LibraryDb, head: Head): Promise<Snapshot> {
+async function readSnapshot(db: LibraryDb, head: LibraryInfo): Promise<Snapshot> {
   const savedAt = new Date().toISOString();
   const snapshot: Snapshot = { ...head, version: FORMAT_VERSION, savedAt, packs: {} };
   await db.standings.orderBy('revision').eachKey((revision, { primaryKey }) => {
@@ -60,7 +60,7 @@ async function imageNamesByPack(db: LibraryDb): Promise<string[][]> {
 @Injectable({ providedIn: 'root' })
 export class SafetyCopy {
   private readonly database = inject(Database);
-  private copied?: Head;
+  private copied?: LibraryInfo;
 
   /**
    * Writes what the copy lacks. One update must end before the next begins. The first one, and a
@@ -100,7 +100,7 @@ export class SafetyCopy {
 
   private async copyPack(
     copy: CopyFolder,
-    head: Head,
+    head: LibraryInfo,
     pack: string,
     present: Set<string>,
   ): Promise<void> {
@@ -129,7 +129,7 @@ export class SafetyCopy {
     await copy.files.prune(folder, new Set([name, ...imageNames]));
   }
 
-  private read<T>(start: Head, work: (db: LibraryDb) => Promise<T>): Promise<T> {
+  private read<T>(start: LibraryInfo, work: (db: LibraryDb) => Promise<T>): Promise<T> {
     return this.database.read((db, head) => {
       if (head.id !== start.id) throw new Problem('backup.changedMeanwhile');
       return work(db);

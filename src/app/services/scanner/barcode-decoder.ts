@@ -1,12 +1,12 @@
 import { readBarcodes, type ReaderOptions } from 'zxing-wasm/reader';
-import { isBookCode } from '../../models/scanner/sightings';
+import { isBookCode } from '#models/scanner/sightings';
 import {
   angleAcrossBars,
   type Picture,
   scanLines,
   toBars,
   toGreys,
-} from '../../models/scanner/scan-lines';
+} from '#models/scanner/scan-lines';
 
 /** A few lines through the middle, which is enough for a clear barcode in the frame. */
 const GLANCE: ReaderOptions = {

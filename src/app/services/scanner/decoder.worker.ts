@@ -1,5 +1,5 @@
 import { prepareZXingModule } from 'zxing-wasm/reader';
-import { expose } from '../platform/workers';
+import { expose } from '#services/platform/workers';
 import { decode, glance } from './barcode-decoder';
 
 /** More pixels than this cost time, and read no better. */

@@ -1,6 +1,6 @@
 import { type Remote, transfer } from 'comlink';
 import { defer, from, type Observable, repeat, switchMap } from 'rxjs';
-import { withWorker } from '../platform/workers';
+import { withWorker } from '#services/platform/workers';
 import type { Decoder } from './decoder.worker';
 
 /** With the decoding, long enough for the camera to deliver another frame. */

@@ -1,21 +1,21 @@
 import { computed, inject, Injectable, signal } from '@angular/core';
 import { filter, last, Subject, takeUntil } from 'rxjs';
-import type { Edition } from '../../models/lookup/edition';
-import type { Placement } from '../../models/lookup/placement';
+import type { Edition } from '#models/lookup/edition';
+import type { Placement } from '#models/lookup/placement';
 import {
   newRow,
   type ScanRow,
   withCopies,
   withEdition,
   withResult,
-} from '../../models/scanner/scan-row';
-import { describeFailure } from '../../models/text/problem';
-import { Books } from '../book/books';
-import { LateArrivals } from '../lookup/late-arrivals';
-import { Lookup } from '../lookup/lookup';
-import { type Draft, Prefill } from '../lookup/prefill';
-import { DeviceValue } from '../storage/device-db';
-import { Notices } from '../text/notices';
+} from '#models/scanner/scan-row';
+import { describeFailure } from '#models/failures/problem';
+import { Books } from '#services/book/books';
+import { LateArrivals } from '#services/lookup/late-arrivals';
+import { Lookup } from '#services/lookup/lookup';
+import { type Draft, Prefill } from '#services/lookup/prefill';
+import { DeviceValue } from '#services/storage/device-db';
+import { Notices } from '#services/text/notices';
 
 const NOWHERE: Placement = { shelfLocation: null, collectionIds: [] };
 const storedRows = new DeviceValue<ScanRow[]>('scan-rows');

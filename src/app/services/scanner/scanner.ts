@@ -18,8 +18,8 @@ import {
   switchMap,
   tap,
 } from 'rxjs';
-import { Sightings } from '../../models/scanner/sightings';
-import { appEvents } from '../platform/app-events';
+import { Sightings } from '#models/scanner/sightings';
+import { appEvents } from '#services/platform/app-events';
 import { CameraFailure, cameraStream$ } from './camera-stream';
 import { readFrames } from './frame-reader';
 

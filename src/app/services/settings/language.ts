@@ -1,9 +1,9 @@
 import { computed, effect, inject, Injectable, signal } from '@angular/core';
 import { TranslateService } from '@ngx-translate/core';
 import { firstValueFrom } from 'rxjs';
-import type { ReadingDates } from '../../models/book/book';
-import { baseLanguage, matchUiLanguage } from '../../models/settings/language';
-import type { Message } from '../../models/text/problem';
+import type { ReadingDates } from '#models/book/book';
+import { baseLanguage, matchUiLanguage } from '#models/settings/language';
+import type { Message } from '#models/text/message';
 import { Preferences } from './preferences';
 
 @Injectable({ providedIn: 'root' })

@@ -1,8 +1,8 @@
 import { computed, inject, Injectable } from '@angular/core';
-import { DEFAULT_SETTINGS, type Settings, type Sort } from '../../models/settings/settings';
-import { Database } from '../storage/database';
-import { LibrarySummary } from '../storage/library-summary';
-import { Optimistic } from '../storage/optimistic';
+import { DEFAULT_SETTINGS, type Settings, type Sort } from '#models/settings/settings';
+import { Database } from '#services/storage/database';
+import { LibrarySummary } from '#services/storage/library-summary';
+import { Optimistic } from '#services/storage/optimistic';
 
 @Injectable({ providedIn: 'root' })
 export class Preferences {

@@ -1,13 +1,13 @@
 import { inject, Injectable, Injector, signal } from '@angular/core';
 import { BehaviorSubject, fromEvent, merge } from 'rxjs';
-import type { Head } from '../../models/storage/library-head';
-import { FORMAT_VERSION } from '../../models/storage/migrations';
-import { isStorageFull, Problem } from '../../models/text/problem';
+import type { LibraryInfo } from '#models/storage/library-info';
+import { FORMAT_VERSION } from '#models/storage/migrations';
+import { isStorageFull, Problem } from '#models/failures/problem';
 import { activeLibraryId } from './registry';
 import { LIBRARY_PREFIX, type LibraryDb, ONLY_ROW, openLibraryDb } from './tables';
 
 /** Runs inside one transaction, so it may await nothing but Dexie. */
-export type Work<T> = (db: LibraryDb, head: Head) => T | Promise<T>;
+export type Work<T> = (db: LibraryDb, head: LibraryInfo) => T | Promise<T>;
 export type OnProgress = (fraction: number) => void;
 
 export interface Progress {

@@ -1,6 +1,6 @@
 import type { Injector } from '@angular/core';
 import { Capacitor } from '@capacitor/core';
-import { emptyHead } from '../../models/storage/library-head';
+import { newLibraryInfo } from '#models/storage/library-info';
 import type { OnProgress } from './database';
 import { activateLibrary, switchToNewLibrary } from './library-switch';
 import { PackBuilder } from './pack-writes';
@@ -30,11 +30,11 @@ async function adoptSurvivor(): Promise<boolean> {
 export async function recoverLibrary(injector: Injector, onRestoring: OnProgress): Promise<void> {
   if (await adoptSurvivor()) return;
   if (Capacitor.isNativePlatform()) {
-    const { restoreSafetyCopy } = await import('../safety-copy/safety-copy-restore');
+    const { restoreSafetyCopy } = await import('#services/safety-copy/safety-copy-restore');
     if (await restoreSafetyCopy(injector, onRestoring)) return;
   }
   await switchToNewLibrary(async (db, id) => {
-    await new PackBuilder(emptyHead(id)).write(db);
+    await new PackBuilder(newLibraryInfo(id)).write(db);
     return true;
   });
 }

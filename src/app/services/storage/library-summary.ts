@@ -1,8 +1,9 @@
 import { computed, inject, Injectable, signal } from '@angular/core';
-import { isSame } from '../../models/book/book-change';
-import type { Collection } from '../../models/book/collection';
-import type { Head } from '../../models/storage/library-head';
-import { describeFailure, type Message } from '../../models/text/problem';
+import { isSame } from '#models/book/book-change';
+import type { Collection } from '#models/book/collection';
+import type { LibraryInfo } from '#models/storage/library-info';
+import { describeFailure } from '#models/failures/problem';
+import type { Message } from '#models/text/message';
 import { Database } from './database';
 import { arePacksExact, collectionsInOrder } from './tables';
 
@@ -10,7 +11,7 @@ import { arePacksExact, collectionsInOrder } from './tables';
 @Injectable({ providedIn: 'root' })
 export class LibrarySummary {
   private readonly database = inject(Database);
-  private readonly stored = signal<{ head: Head; collections: Collection[] } | null>(null);
+  private readonly stored = signal<{ head: LibraryInfo; collections: Collection[] } | null>(null);
   private lastRead = Promise.resolve();
 
   readonly head = computed(() => this.stored()?.head ?? null);

@@ -1,8 +1,8 @@
 import type { Table } from 'dexie';
-import type { Standing } from '../../models/book/standing';
-import type { CatalogEntry } from '../../models/catalog/catalog-entry';
-import { entriesIn, packOf, type TextPack } from '../../models/catalog/pack';
-import { standingOf, type StandingPack, standingsIn } from '../../models/catalog/standing-pack';
+import type { Standing } from '#models/book/standing';
+import type { CatalogEntry } from '#models/catalog/catalog-entry';
+import { entriesIn, packOf, type TextPack } from '#models/catalog/pack';
+import { standingOf, type StandingPack, standingsIn } from '#models/catalog/standing-pack';
 import type { LibraryDb } from './tables';
 
 /** Where most packs of a range are wanted, one request is quicker than one each. */

@@ -1,25 +1,25 @@
-import { counted, type Counted, EMPTY_TALLY } from '../../models/achievements/tally';
-import type { Book } from '../../models/book/book';
-import type { Standing } from '../../models/book/standing';
-import { type CatalogEntry, toCatalogEntry } from '../../models/catalog/catalog-entry';
-import { packOf, toTextPack } from '../../models/catalog/pack';
-import { toStandingPack, withReplaced } from '../../models/catalog/standing-pack';
-import { batches } from '../../models/storage/batches';
-import type { Head } from '../../models/storage/library-head';
-import { awardBadges } from '../achievements/award-badges';
+import { counted, type Counted, EMPTY_TALLY } from '#models/achievements/tally';
+import type { Book } from '#models/book/book';
+import type { Standing } from '#models/book/standing';
+import { type CatalogEntry, toCatalogEntry } from '#models/catalog/catalog-entry';
+import { packOf, toTextPack } from '#models/catalog/pack';
+import { toStandingPack, withReplaced } from '#models/catalog/standing-pack';
+import { batches } from '#models/storage/batches';
+import type { LibraryInfo } from '#models/storage/library-info';
+import { awardBadges } from '#services/achievements/award-badges';
 import { readEntries, readPacks } from './pack-reads';
 import { type LibraryDb, ONLY_ROW } from './tables';
 
 const PACKS_PER_WRITE = 16;
 
-function count(head: Head, entry: Counted, sign: 1 | -1): void {
+function count(head: LibraryInfo, entry: Counted, sign: 1 | -1): void {
   head.bookCount += sign;
   head.tally = counted(head.tally, entry, sign);
 }
 
 async function putPacks(
   db: LibraryDb,
-  { revision }: Head,
+  { revision }: LibraryInfo,
   packs: [number: number, entries: CatalogEntry[]][],
 ): Promise<void> {
   // Sorting the library then only has to merge the packs.
@@ -38,7 +38,7 @@ async function putPacks(
 export class PackBuilder {
   private readonly entriesByPack: CatalogEntry[][] = [];
 
-  constructor(private readonly head: Head) {
+  constructor(private readonly head: LibraryInfo) {
     Object.assign(head, { bookCount: 0, tally: EMPTY_TALLY });
   }
 
@@ -67,7 +67,7 @@ export class PackBuilder {
 /** Follows changes to books, and writes each pack once. A book without an entry is gone. */
 export async function writeEntries(
   db: LibraryDb,
-  head: Head,
+  head: LibraryInfo,
   entryByBook: Map<string, CatalogEntry | null>,
 ): Promise<void> {
   const addedByPack: CatalogEntry[][] = [];
@@ -96,7 +96,7 @@ export async function writeEntries(
 /** Touches neither the books' rows nor their texts. Gives the standings that it replaced. */
 export async function writeStandings(
   db: LibraryDb,
-  head: Head,
+  head: LibraryInfo,
   ids: ReadonlySet<string>,
   next: (standing: Standing) => Standing | null,
 ): Promise<Standing[]> {

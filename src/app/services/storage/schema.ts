@@ -1,12 +1,12 @@
-import type { Book } from '../../models/book/book';
-import { isSame } from '../../models/book/book-change';
-import { bookOf, rowOf, type Standing } from '../../models/book/standing';
-import { mainCoverOf } from '../../models/covers/cover';
-import { addToGroup } from '../../models/storage/groups';
-import { emptyHead, type Head } from '../../models/storage/library-head';
-import { FORMAT_VERSION, migrated } from '../../models/storage/migrations';
-import { KINDS, LIST_KINDS, RECORD_KINDS } from '../../models/storage/record-kinds';
-import { salvageBook } from '../../models/storage/salvage';
+import type { Book } from '#models/book/book';
+import { isSame } from '#models/book/book-change';
+import { bookOf, rowOf, type Standing } from '#models/book/standing';
+import { mainCoverOf } from '#models/covers/cover';
+import { addToGroup } from '#models/storage/groups';
+import { newLibraryInfo, type LibraryInfo } from '#models/storage/library-info';
+import { FORMAT_VERSION, migrated } from '#models/storage/migrations';
+import { KINDS, LIST_KINDS, RECORD_KINDS } from '#models/storage/record-kinds';
+import { salvageBook } from '#models/storage/salvage';
 import type { OnProgress } from './database';
 import { readAllStandings } from './pack-reads';
 import { PackBuilder } from './pack-writes';
@@ -62,9 +62,9 @@ async function migrate(db: LibraryDb, onProgress?: OnProgress): Promise<void> {
   const linked = new Map<string, string[]>();
   for (const { bookId, collectionId } of links) addToGroup(linked, bookId, collectionId);
 
-  const old = (await db.head.get(ONLY_ROW)) as Head;
+  const old = (await db.head.get(ONLY_ROW)) as LibraryInfo;
   // The new revision makes the safety copy take every pack anew.
-  const head = { ...emptyHead(old.id), ...old, revision: old.revision + 1 };
+  const head = { ...newLibraryInfo(old.id), ...old, revision: old.revision + 1 };
   const packs = new PackBuilder(head);
   let [done, unexported] = [0, 0];
   await migrateBooks(db, standings, (books) => {

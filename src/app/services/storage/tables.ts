@@ -1,14 +1,14 @@
 import type { Dexie, Table } from 'dexie';
-import type { BookCollection, Collection } from '../../models/book/collection';
-import type { BookRow } from '../../models/book/standing';
-import type { CatalogEntry } from '../../models/catalog/catalog-entry';
-import type { TextPack } from '../../models/catalog/pack';
-import type { StandingPack } from '../../models/catalog/standing-pack';
-import type { Cover } from '../../models/covers/cover';
-import type { Head } from '../../models/storage/library-head';
-import { FORMAT_VERSION } from '../../models/storage/migrations';
-import type { ListKind, RecordOf } from '../../models/storage/record-kinds';
-import { Problem } from '../../models/text/problem';
+import type { BookCollection, Collection } from '#models/book/collection';
+import type { BookRow } from '#models/book/standing';
+import type { CatalogEntry } from '#models/catalog/catalog-entry';
+import type { TextPack } from '#models/catalog/pack';
+import type { StandingPack } from '#models/catalog/standing-pack';
+import type { Cover } from '#models/covers/cover';
+import type { LibraryInfo } from '#models/storage/library-info';
+import { FORMAT_VERSION } from '#models/storage/migrations';
+import type { ListKind, RecordOf } from '#models/storage/record-kinds';
+import { Problem } from '#models/failures/problem';
 import { newConnection } from './connection';
 
 export interface SavedScreen {
@@ -22,7 +22,7 @@ export interface StoredImage {
 }
 
 export type LibraryDb = Dexie & { [Kind in ListKind]: Table<RecordOf<Kind>, string> } & {
-  head: Table<Head, typeof ONLY_ROW>;
+  head: Table<LibraryInfo, typeof ONLY_ROW>;
   books: Table<BookRow, string>;
   covers: Table<Cover, string>;
   /** Empty. Were it missing, a window that still runs version 1 would add it as a newer version. */

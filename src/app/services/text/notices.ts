@@ -1,5 +1,5 @@
 import { Injectable, signal } from '@angular/core';
-import type { Message } from '../../models/text/problem';
+import type { Message } from '#models/text/message';
 
 /**
  * What the app did or failed to do on its own, or what can be undone. It is shown above every

@@ -1,7 +1,7 @@
 import { inject, Injectable } from '@angular/core';
 import { ToastController } from '@ionic/angular/toast-controller';
-import type { Message } from '../../models/text/problem';
-import { Language } from '../settings/language';
+import type { Message } from '#models/text/message';
+import { Language } from '#services/settings/language';
 
 const SHOWN_MS = 4000;
 

@@ -4,7 +4,7 @@ import {
   TranslateCompiler,
   type TranslationObject,
 } from '@ngx-translate/core';
-import { formatterFor, type Template } from '../../models/text/message-format';
+import { formatterFor, type Template } from '#models/text/message-format';
 
 type Texts = { [key: string]: Template | Texts };
 

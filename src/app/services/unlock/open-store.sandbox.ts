@@ -1,5 +1,5 @@
-import { PRODUCT_ID } from '../../models/unlock/entitlement';
-import type { Grant, Store, StoreOutcome } from '../../models/unlock/store';
+import { PRODUCT_ID } from '#models/unlock/entitlement';
+import type { Grant, Store, StoreOutcome } from '#models/unlock/store';
 
 const BOUGHT = 'sandbox-purchase';
 

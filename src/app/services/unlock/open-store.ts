@@ -1,5 +1,5 @@
 import { Capacitor } from '@capacitor/core';
-import { type Grant, type Store, StoreFailure } from '../../models/unlock/store';
+import { type Grant, type Store, StoreFailure } from '#models/unlock/store';
 
 /** The sandbox build puts `open-store.sandbox.ts` in the place of this file. */
 export async function openStore(grant: Grant): Promise<Store> {

@@ -1,7 +1,7 @@
 import { CdvPurchase as Plugin, ErrorCode, store } from 'capacitor-plugin-cdv-purchase';
 import { BehaviorSubject, filter } from 'rxjs';
-import { PRODUCT_ID } from '../../models/unlock/entitlement';
-import type { Grant, Store, StoreOutcome } from '../../models/unlock/store';
+import { PRODUCT_ID } from '#models/unlock/entitlement';
+import type { Grant, Store, StoreOutcome } from '#models/unlock/store';
 import { ANSWER_MS, StoreConnection, within } from './store-connection';
 
 /** The reader may be signing in, or confirming with their bank. A later approval still unlocks. */

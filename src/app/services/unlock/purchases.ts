@@ -1,14 +1,15 @@
 import { inject, Injectable, signal } from '@angular/core';
-import { describeFailure, type Report } from '../../models/text/problem';
-import { confirmed, missed, PRODUCT_ID } from '../../models/unlock/entitlement';
+import { describeFailure } from '#models/failures/problem';
+import type { Report } from '#models/text/message';
+import { confirmed, missed, PRODUCT_ID } from '#models/unlock/entitlement';
 import {
   type Store,
   STORE_FAILURES,
   StoreFailure,
   type StoreOutcome,
   UNLOCKING_OUTCOMES,
-} from '../../models/unlock/store';
-import { Notices } from '../text/notices';
+} from '#models/unlock/store';
+import { Notices } from '#services/text/notices';
 import { Entitlements } from './entitlements';
 import { openStore } from './open-store';
 

@@ -1,7 +1,7 @@
 import { Platform, ProductType, PurchasePlugin, store } from 'capacitor-plugin-cdv-purchase';
 import { firstValueFrom, from, merge, type ObservableInput, Subject, timeout } from 'rxjs';
-import { PRODUCT_ID } from '../../models/unlock/entitlement';
-import { StoreFailure } from '../../models/unlock/store';
+import { PRODUCT_ID } from '#models/unlock/entitlement';
+import { StoreFailure } from '#models/unlock/store';
 
 export const ANSWER_MS = 10_000;
 

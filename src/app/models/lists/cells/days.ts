@@ -1,7 +1,7 @@
-import { timeOnDay } from '../../book/reading-dates';
-import { UI_LANGUAGES } from '../../settings/language';
-import { memoized } from '../../text/memoized';
-import { fold } from '../../text/text';
+import { timeOnDay } from '#models/book/reading-dates';
+import { UI_LANGUAGES } from '#models/settings/language';
+import { memoized } from '#models/text/memoized';
+import { fold } from '#models/text/text';
 
 export const DAY_ORDERS = ['dayFirst', 'monthFirst'] as const;
 export type DayOrder = (typeof DAY_ORDERS)[number];

@@ -1,4 +1,4 @@
-import { authorSortKey } from '../../catalog/sort-keys';
+import { authorSortKey } from '#models/catalog/sort-keys';
 
 const COMMA = /,(?!\s*(?:jr|sr|ii|iii|iv|ph\.?\s?d|m\.?d|inc|ltd)\.?\s*(?:,|$))/i;
 const BETWEEN_PEOPLE = /[;|\n]|\s[&/]\s|(?<=\S \S{1,40})\s(?:and|und|et)\s(?=\S+ \S)/;

@@ -1,6 +1,6 @@
-import { BOOK_LIMITS } from '../../book/book';
-import { parseWholeNumber } from '../../book/book-schema';
-import { parseIsbn } from '../../book/isbn';
+import { BOOK_LIMITS } from '#models/book/book';
+import { parseWholeNumber } from '#models/book/book-schema';
+import { parseIsbn } from '#models/book/isbn';
 
 // Each reader gives null for a cell that says "none", and undefined for one that it cannot read.
 

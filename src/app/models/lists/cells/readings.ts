@@ -1,5 +1,5 @@
-import type { ReadingDates, ReadingStatus } from '../../book/book';
-import type { Reading } from '../../book/reading-dates';
+import type { ReadingDates, ReadingStatus } from '#models/book/book';
+import type { Reading } from '#models/book/reading-dates';
 import type { StatusWord } from './words';
 
 const NO_DATES: ReadingDates = { startedAt: null, finishedAt: null };

@@ -1,4 +1,4 @@
-import { bookLanguages, toIso6391, UI_LANGUAGES } from '../../settings/language';
+import { bookLanguages, toIso6391, UI_LANGUAGES } from '#models/settings/language';
 import { keyOf, meanings } from '../columns';
 
 const ANSWERS = meanings({

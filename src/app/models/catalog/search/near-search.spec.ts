@@ -1,0 +1,46 @@
+import fc from 'fast-check';
+import { expect, it } from 'vitest';
+import { book } from '#testing/records';
+import { toCatalogEntry } from '../catalog-entry';
+import { nearMatches } from './near-search';
+
+const entriesOf = (books) => books.map((fields, at) => toCatalogEntry(book(at, fields), [], 0));
+const LIBRARY = entriesOf([
+  { title: 'Ecce homo', authors: ['Friedrich Nietzsche'] },
+  { title: 'Soumission', authors: ['Ana Ruiz', 'Michel Houellebecq'] },
+  { title: 'Der Spieler', authors: ['Fjodor Dostojewski'], notes: 'From Margarete' },
+  { title: 'The Idiot', authors: ['Fyodor Dostoyevsky'] },
+  { title: 'The Hobbit', authors: ['J.R.R. Tolkien'] },
+  { title: '1984' },
+]);
+const titlesFor = (query, entries = LIBRARY) =>
+  nearMatches(query, [], (test) => entries.filter(test)).map(({ title }) => title);
+
+it.each([
+  ['Nietsche', ['Ecce homo']],
+  ['Houllebecq', ['Soumission']],
+  ['Dostojevski', ['Der Spieler', 'The Idiot']],
+  ['Dostoyevski', ['The Idiot', 'Der Spieler']],
+  ['tolkein hobit', ['The Hobbit']],
+  ['spiel dostojevski', ['Der Spieler']],
+  ['xqzvwk', []],
+  ['nietsche xqzvwk', []],
+  ['1985', []],
+  ['margarethe', []],
+])('%j finds %j', (query, titles) => expect(titlesFor(query)).toEqual(titles));
+
+it('finds a word with any one letter changed, added or left out', () => {
+  const letter = fc.stringMatching(/^[a-z]?$/);
+  fc.assert(
+    fc.property(
+      fc.stringMatching(/^[a-z]{5,12}$/),
+      fc.nat(4),
+      fc.nat(1),
+      letter,
+      (word, at, cut, put) => {
+        const typed = word.slice(0, at) + put + word.slice(at + cut);
+        expect(titlesFor(typed, entriesOf([{ title: word }]))).toEqual([word]);
+      },
+    ),
+  );
+});

@@ -1,0 +1,73 @@
+import fc from 'fast-check';
+import { expect, it } from 'vitest';
+import { anyBook } from '#testing/arbitraries';
+import { book, collection, uuid } from '#testing/records';
+import { searchTest } from './search';
+import { toCatalogEntry } from '../catalog-entry';
+
+const collections = [collection(1, 'Lesekreis Köln'), collection(2, 'Signed')];
+const finds = (query, fields) =>
+  searchTest(query, collections)?.(toCatalogEntry(book(1, fields), [uuid(1)], 0)) ?? true;
+const pride = { title: 'Pride and Prejudice', authors: ['Jane Austen'], isbn13: '9780306406157' };
+
+it.each([
+  ['humanite', { title: 'Humanité' }],
+  ['orient express', { title: 'Orient-Express' }],
+  ['orient-express', { title: 'Orient Express' }],
+  ['gross', { title: 'Groß' }],
+  ['GROẞ', { title: 'Gross' }],
+  ["l'ete", { title: 'L’Été' }],
+  ['coeur', { subtitle: 'Cœur' }],
+  ['lodz', { publisher: 'Łódź' }],
+  ['толст', { authors: ['Лев Толстой'] }],
+  ['cousin', { notes: 'borrowed from\ncousin' }],
+  ['b-3', { shelfLocation: 'B-3' }],
+  ['austen pride', pride],
+  ['Austen, Jane', pride],
+  ['0-306-40615-2', pride],
+  ['ISBN 978 0 306 40615 7', pride],
+  ['978-0-306', pride],
+  ['austen 0306406152', pride],
+  ['koln austen', pride],
+  ['koeln', pride],
+  ['Boell', { authors: ['Heinrich Böll'] }],
+  ['boll', { authors: ['Heinrich Böll'] }],
+  ['Böll', { authors: ['Heinrich Boell'] }],
+  ['juergen Duerrenmatt', { authors: ['Jürgen Dürrenmatt'] }],
+  ['poet', { title: 'Poet' }],
+  ['JRR Tolkien', { authors: ['J.R.R. Tolkien'] }],
+  ['J.R.R. Tolkien', { authors: ['JRR Tolkien'] }],
+  ['AA Milne', { authors: ['A. A. Milne'] }],
+  ['LeGuin', { authors: ['Ursula K. Le Guin'] }],
+  ['email', { title: 'E-Mail' }],
+  ['20000', { title: '20,000 Leagues' }],
+  ['20,000', { title: '20 000 lieues' }],
+  ['C#', { title: 'C# in Depth' }],
+  ['C++', { title: 'Effective C++' }],
+  ['#2', { title: 'Saga#2' }],
+  ['room 7', { shelfLocation: 'Room 7' }],
+  ['كتاب', { title: 'كِتَاب' }],
+  ['الف', { title: 'ألف' }],
+  ['שלום', { title: 'שָׁלוֹם' }],
+])('%j finds its book', (query, fields) => expect(finds(query, fields)).toBe(true));
+
+it.each([
+  ['austen emma', pride],
+  ['signed', pride],
+  ['C#', { title: 'C in Practice' }],
+  ['C++', { title: 'C# in Depth' }],
+  ['room 7', { ...pride, shelfLocation: 'Room 2' }],
+  ['poet', { title: 'Pot' }],
+  ['heat', { title: 'The Attic' }],
+  ['9791032305690', pride],
+  ['whale', { description: 'A whale.' }],
+  ['b-3', { shelfLocation: 'B-4', notes: '3 copies' }],
+])('%j does not match', (query, fields) => expect(finds(query, fields)).toBe(false));
+
+it('finds every book by its own title, note and author', () => {
+  fc.assert(
+    fc.property(anyBook, (value) => {
+      expect(finds([value.notes, value.authors[0], value.title].join(' '), value)).toBe(true);
+    }),
+  );
+});

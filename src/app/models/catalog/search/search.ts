@@ -1,0 +1,57 @@
+import type { Collection } from '#models/book/collection';
+import { parseIsbn } from '#models/book/isbn';
+import { memoized } from '#models/text/memoized';
+import { fold } from '#models/text/text';
+import type { CatalogEntry } from '../catalog-entry';
+import { searchableText, spellingsOf } from './search-text';
+
+export type EntryTest = (entry: CatalogEntry) => boolean;
+
+/** Fewer digits than this would be found in many an ISBN by chance. */
+const TELLING_DIGITS = 6;
+
+/** Null stands for a test that every entry passes. */
+export function allOf(tests: (EntryTest | null)[]): EntryTest | null {
+  return tests.reduce<EntryTest | null>(
+    (first, second) =>
+      first && second ? (entry): boolean => first(entry) && second(entry) : (first ?? second),
+    null,
+  );
+}
+
+/** The digits to look for, if the word could be an ISBN, its start, or a long part of it. */
+function isbnDigits(word: string): string | null {
+  const digits = fold(word).replaceAll(' ', '');
+  const isPart =
+    /^\d+$/.test(digits) && (digits.length >= TELLING_DIGITS || /^97[89]/.test(digits));
+  return parseIsbn(word) ?? (isPart ? digits : null);
+}
+
+/** Many books share a shelf, so each name is judged once. */
+export function byShelf(test: (name: string) => boolean): EntryTest {
+  const passes = memoized(test);
+  return ({ shelfLocation }) => shelfLocation !== null && passes(shelfLocation);
+}
+
+function wordTest(word: string, collections: readonly Collection[]): EntryTest {
+  const [plain = '', ...others] = spellingsOf(word);
+  const isIn = (text: string): boolean =>
+    text.includes(plain) || (others.length > 0 && others.some((other) => text.includes(other)));
+  const digits = isbnDigits(word);
+  const named = new Set(
+    collections.filter(({ name }) => isIn(searchableText(name))).map(({ id }) => id),
+  );
+  const isOnShelf = byShelf((name) => isIn(searchableText(name)));
+  return (entry) =>
+    isIn(entry.searchText) ||
+    isOnShelf(entry) ||
+    (digits !== null && entry.isbn13 !== null && entry.isbn13.includes(digits)) ||
+    (named.size > 0 && entry.collectionIds.some((id) => named.has(id)));
+}
+
+/** Every word must match, in any field and order. Null when the query holds no word. */
+export function searchTest(query: string, collections: readonly Collection[]): EntryTest | null {
+  const isIsbn = parseIsbn(query) !== null;
+  const words = isIsbn ? [query] : [...new Set(query.split(/[\s;]+|,(?!\d{3})/))];
+  return allOf(words.filter(fold).map((word) => wordTest(word, collections)));
+}

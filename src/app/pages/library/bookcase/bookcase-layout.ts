@@ -1,0 +1,37 @@
+import type { ViewMode } from '#models/settings/settings';
+
+interface BookcaseLayout {
+  columns: number;
+  gap: number;
+  coverHeight: number;
+  rowHeight: number;
+  /** The most pixels of rows to draw beyond the screen. */
+  buffer: number;
+}
+
+export const LEAST_BUFFER = 200;
+
+/** Virtual scrolling needs a row's height before it is drawn. `em` is the reader's text size. */
+export function bookcaseLayout(
+  viewMode: ViewMode,
+  width: number,
+  em: number,
+  isHeaded: boolean,
+): BookcaseLayout {
+  if (viewMode === 'list') {
+    const columns = Math.max(1, Math.floor(width / (24 * em)));
+    const rowHeight = Math.ceil(Math.max(72, 4.3 * em) + 17);
+    // Two rows at a time cost much less than one after the other.
+    return { columns, gap: 24, coverHeight: 72, rowHeight, buffer: LEAST_BUFFER + rowHeight };
+  }
+  const [narrowestTile, gap] = width < 560 ? [6.2 * em, 14] : [8.5 * em, 24];
+  const columns = Math.max(2, Math.floor((width + gap) / (narrowestTile + gap)));
+  const coverHeight = Math.round(((width - gap * (columns - 1)) / columns) * 1.5);
+  return {
+    columns,
+    gap,
+    coverHeight,
+    rowHeight: Math.ceil(coverHeight + (isHeaded ? 4.3 : 2.3) * em + 36),
+    buffer: LEAST_BUFFER,
+  };
+}

@@ -1,0 +1,76 @@
+import { Component, input, output, signal, viewChild } from '@angular/core';
+import { FormControl } from '@angular/forms';
+import { IonButton } from '@ionic/angular/ion-button';
+import { TranslatePipe } from '@ngx-translate/core';
+import type { BulkChange } from '#models/book/bulk-change';
+import { describeFailure } from '#models/failures/problem';
+import type { Message } from '#models/text/message';
+import { CollectionPicker } from '#shared/book/collection-picker';
+import { Modal } from '#shared/dialogs/modal';
+import { Outcome } from '#shared/tasks/outcome';
+import { shelfControl, shelfIn } from '#shared/book/shelf-control';
+import { TextField } from '#shared/controls/text-field';
+
+/** Asks for the shelf, or the collections, of the selected books. */
+@Component({
+  selector: 'app-place-dialog',
+  imports: [CollectionPicker, IonButton, Modal, Outcome, TextField, TranslatePipe],
+  template: `
+    @let heading = 'bulk.selected' | translate: { count: count() };
+    <dialog [appModal]="heading" (close)="closed.emit()">
+      <h2>{{ heading }}</h2>
+      @if (place() === 'shelf') {
+        <form class="stack" (submit)="$event.preventDefault(); setShelf()">
+          <app-text-field label="book.shelfLocation" suggest="shelves" [field]="shelf" />
+          <p class="hint">{{ 'bulk.shelfHint' | translate }}</p>
+          <ion-button type="submit">{{ 'actions.save' | translate }}</ion-button>
+        </form>
+      } @else {
+        <app-collection-picker [chosen]="chosen" [draft]="draft" />
+        <div class="actions">
+          <ion-button (click)="link('joinCollectionIds')">{{ 'bulk.join' | translate }}</ion-button>
+          <ion-button fill="outline" (click)="link('leaveCollectionIds')">{{
+            'bulk.leave' | translate
+          }}</ion-button>
+        </div>
+      }
+      @if (isBusy()) {
+        <p class="busy" role="status">{{ 'bulk.working' | translate }}</p>
+      } @else if (failure(); as message) {
+        <app-outcome [message]="message" [isFailure]="true" />
+      }
+    </dialog>
+  `,
+})
+export class PlaceDialog {
+  private readonly picker = viewChild(CollectionPicker);
+
+  readonly place = input.required<'shelf' | 'collections'>();
+  readonly count = input.required<number>();
+  readonly apply = input.required<(change: BulkChange) => Promise<void>>();
+  readonly closed = output();
+
+  protected readonly shelf = shelfControl(null);
+  protected readonly chosen = new FormControl<string[]>([], { nonNullable: true });
+  protected readonly draft = new FormControl('', { nonNullable: true });
+  protected readonly failure = signal<Message | null>(null);
+  protected readonly isBusy = signal(false);
+
+  protected setShelf(): void {
+    if (this.shelf.valid) void this.save({ fields: { shelfLocation: shelfIn(this.shelf) } });
+  }
+
+  protected async link(list: 'joinCollectionIds' | 'leaveCollectionIds'): Promise<void> {
+    if (list === 'joinCollectionIds') await this.picker()?.addDraft();
+    if (this.draft.invalid) return;
+    if (this.chosen.value.length === 0) this.failure.set({ key: 'bulk.chooseCollection' });
+    else await this.save({ [list]: this.chosen.value });
+  }
+
+  private async save(change: BulkChange): Promise<void> {
+    if (this.isBusy()) return;
+    this.isBusy.set(true);
+    await this.apply()(change).catch((error) => this.failure.set(describeFailure(error)));
+    this.isBusy.set(false);
+  }
+}

@@ -1,0 +1,133 @@
+import { toUint8Array } from 'js-base64';
+import { BackupChecker } from '#models/backup/backup-checker';
+import type { BackupItem } from '#models/backup/backup-schema';
+import type { Book } from '#models/book/book';
+import { rowOf } from '#models/book/standing';
+import { type Cover, mainCoverOf } from '#models/covers/cover';
+import { batches } from '#models/storage/batches';
+import type { LibraryInfo } from '#models/storage/library-info';
+import { LIST_KINDS, type ListKind } from '#models/storage/record-kinds';
+import { Problem } from '#models/failures/problem';
+import type { Message } from '#models/text/message';
+import type { ImageResizer } from '#services/covers/image-resizer';
+import type { OnProgress } from '#services/storage/database';
+import { PackBuilder } from '#services/storage/pack-writes';
+import type { LibraryDb } from '#services/storage/tables';
+
+interface EncodedCover {
+  cover: Cover;
+  base64: string;
+}
+
+const IMAGES_AT_ONCE = 16;
+
+/** Builds a library from the records of a backup or safety copy, in a database not yet in use. */
+export class LibraryBuilder {
+  readonly checker = new BackupChecker();
+  /** Each bad record, which is left out. */
+  readonly problems: Problem[] = [];
+  /** The last images are stored while the next records are read. */
+  imagesStored = Promise.resolve();
+  private readonly damagedCoverIds = new Set<string>();
+
+  constructor(
+    private readonly db: LibraryDb,
+    private readonly images: ImageResizer,
+  ) {}
+
+  async add(items: BackupItem[]): Promise<void> {
+    const { checker } = this;
+    const books: Book[] = [];
+    const covers: EncodedCover[] = [];
+    for (const { key, value } of items) {
+      try {
+        if (key === 'books') books.push(checker.addBook(value));
+        else if (key === 'covers') covers.push(checker.addCover(value));
+        else if (key === 'bookCollections') checker.addLink(value);
+        else if (key === 'settings') checker.addSettings(value);
+        else if (key === 'exportedAt') checker.addExportTime(value);
+        else if (LIST_KINDS.includes(key as ListKind)) checker.addToList(key as ListKind, value);
+      } catch (error) {
+        if (!(error instanceof Problem)) throw error;
+        this.problems.push(error);
+      }
+    }
+    if (books.length > 0) await this.db.incoming.add(JSON.stringify(books));
+    for (const batch of batches(covers, IMAGES_AT_ONCE)) {
+      await this.imagesStored;
+      this.imagesStored = this.storeImages(batch);
+      // Whoever awaits it next gets the error.
+      this.imagesStored.catch(() => undefined);
+    }
+  }
+
+  /** Writes all that was added. */
+  async finish(head: LibraryInfo, onProgress?: OnProgress): Promise<void> {
+    const { db, checker } = this;
+    await this.imagesStored;
+    const packs = new PackBuilder({ ...head, settings: checker.settings });
+    const pieces = await db.incoming.toCollection().primaryKeys();
+    for (const [index, piece] of pieces.entries()) {
+      for (const book of await this.storeBooks(piece)) {
+        packs.add(book, this.collectionIdsOf(book));
+      }
+      onProgress?.(index / pieces.length);
+    }
+    for (const [kind, records] of checker.lists)
+      await db.table(kind).bulkAdd([...records.values()]);
+    await packs.write(db);
+  }
+
+  private collectionIdsOf(book: Book): string[] {
+    const ids = this.checker.collectionIdsByBook.get(book.id) ?? [];
+    return ids.filter((id) => this.checker.has('collections', id));
+  }
+
+  private async storeBooks(piece: number): Promise<Book[]> {
+    const { db } = this;
+    const books = JSON.parse((await db.incoming.get(piece)) as string) as Book[];
+    const covers = books.flatMap((book) => {
+      const all = this.checker.coversByBook.get(book.id) ?? [];
+      const whole = all.filter(({ id }) => !this.damagedCoverIds.has(id));
+      book.mainCoverId = mainCoverOf(
+        book.mainCoverId,
+        whole.map(({ id }) => id),
+      );
+      return whole;
+    });
+    await db.transaction('rw', db.tables, () =>
+      Promise.all([
+        db.books.bulkAdd(books.map(rowOf)),
+        db.covers.bulkAdd(covers),
+        db.incoming.delete(piece),
+      ]),
+    );
+    return books;
+  }
+
+  private async storeImages(covers: EncodedCover[]): Promise<void> {
+    const { db } = this;
+    const decoded = await Promise.all(
+      covers.map(async ({ cover, base64 }) => {
+        try {
+          const jpeg = toUint8Array(base64).buffer;
+          return [{ id: cover.id, jpeg, thumbnail: await this.images.makeThumbnail(jpeg) }];
+        } catch (error) {
+          const reason: Message = error instanceof Problem ? error : { key: 'covers.unreadable' };
+          // A worker that did not start says nothing about the image.
+          if (reason.key === 'errors.notLoaded') throw error;
+          this.damagedCoverIds.add(cover.id);
+          this.problems.push(this.checker.badRecord('covers', cover, 'jpeg', reason));
+          return [];
+        }
+      }),
+    );
+    const whole = decoded.flat();
+    await db.transaction('rw', db.images, db.thumbnails, () =>
+      Promise.all([
+        db.images.bulkAdd(whole.map(({ id, jpeg }) => ({ id, jpeg }))),
+        db.thumbnails.bulkAdd(whole.map(({ id, thumbnail }) => ({ id, jpeg: thumbnail }))),
+      ]),
+    );
+  }
+}

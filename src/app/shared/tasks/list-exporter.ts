@@ -1,0 +1,45 @@
+import { Component, inject } from '@angular/core';
+import type { CatalogEntry } from '#models/catalog/catalog-entry';
+import { ListExport } from '#services/lists/list-export';
+import { Outcome } from './outcome';
+import { ProgressDialog } from '#shared/dialogs/progress-dialog';
+import { Task } from './task';
+
+/** Shows the export of a list, and what came of it. */
+@Component({
+  selector: 'app-list-exporter',
+  imports: [Outcome, ProgressDialog],
+  template: `
+    @if (task.outcome(); as outcome) {
+      <app-outcome [message]="outcome.message" [isFailure]="outcome.isFailure"
+        ><ng-content
+      /></app-outcome>
+    }
+    @if (task.progress(); as progress) {
+      <app-progress-dialog [progress]="progress" />
+    }
+  `,
+  styles: `
+    :host {
+      display: contents;
+    }
+  `,
+})
+export class ListExporter {
+  private readonly listExport = inject(ListExport);
+
+  protected readonly task = new Task();
+
+  run(entries: readonly CatalogEntry[], withNotes: boolean): Promise<void> {
+    return this.task.run(async () => {
+      const onProgress = this.task.showProgress('lists.exporting');
+      const delivery = await this.listExport.run(entries, withNotes, onProgress);
+      const key = delivery === 'taken' ? 'lists.exported' : 'lists.handedOver';
+      if (delivery !== 'refused') this.task.succeed({ key, params: { count: entries.length } });
+    });
+  }
+
+  clear(): void {
+    this.task.clear();
+  }
+}
