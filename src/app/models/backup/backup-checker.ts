@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { type Book, MAX_BOOKS } from '#models/book/book';
-import { describeIssue, timeSchema } from '#models/book/book-schema';
+import { describeIssue, timeSchema } from '#models/book/field-rules';
 import { checkCollectionName, type Collection, collectionNameKey } from '#models/book/collection';
 import { type Cover, coverCountProblem } from '#models/covers/cover';
 import { DEFAULT_SETTINGS, type Settings } from '#models/settings/settings';

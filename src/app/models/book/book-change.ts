@@ -30,7 +30,7 @@ export function changedFields(before: BookFields, after: BookFields): Partial<Bo
 
 /** The offered values that would overwrite nothing. */
 export function fieldsToFill(book: BookFields, offered: Partial<BookFields>): Partial<BookFields> {
-  return Object.fromEntries(entriesOf(offered).filter(([key]) => book[key] === null));
+  return Object.fromEntries(entriesOf(offered).filter(([key]) => book[key] == null));
 }
 
 /**

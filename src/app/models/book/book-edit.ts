@@ -2,7 +2,8 @@ import { type CatalogEntry, toCatalogEntry } from '#models/catalog/catalog-entry
 import { coverCountProblem, mainCoverOf } from '#models/covers/cover';
 import { BLANK_BOOK, type BookRecord } from './book';
 import { type BookChange, collectionsAfter, without } from './book-change';
-import { bookSchema, checked } from './book-schema';
+import { bookSchema } from './book-schema';
+import { checked } from './field-rules';
 import { type BookRow, rowOf } from './standing';
 
 export interface Edit {

@@ -3,7 +3,8 @@ import * as v from 'valibot';
 import { expect, it, vi } from 'vitest';
 import { anyBook } from '#testing/arbitraries';
 import { BLANK_BOOK } from './book';
-import { bookFieldsSchema, describeIssue, parseWholeNumber } from './book-schema';
+import { bookFieldsSchema, parseWholeNumber } from './book-schema';
+import { describeIssue } from './field-rules';
 import { localDay } from './reading-dates';
 
 const check = (fields) => v.safeParse(bookFieldsSchema, { ...BLANK_BOOK, title: 'T', ...fields });

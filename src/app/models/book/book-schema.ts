@@ -1,94 +1,103 @@
 import * as v from 'valibot';
-import { BOOK_LIMITS, READING_STATUSES } from './book';
+import {
+  ALL_STATUSES,
+  BOOK_LIMITS,
+  type BookFields,
+  CONTRIBUTOR_ROLES,
+  FORMATS,
+  LOAN_DIRECTIONS,
+} from './book';
+import {
+  amount,
+  idSchema,
+  line,
+  listOf,
+  listWithIds,
+  nullable,
+  optional,
+  paragraphs,
+  roughTimeSchema,
+  type Rule,
+  timeSchema,
+  wholeNumber,
+} from './field-rules';
 import { parseIsbn } from './isbn';
-import { Problem } from '#models/failures/problem';
-import type { Message } from '#models/text/message';
-import { tidyLine, tidyParagraphs } from '#models/text/text';
-import { timeOnDay } from './reading-dates';
 
-// The rules of a book, for the form, every write and backups. Each message is a translation key.
+// The rules of a book, for the form, every write and backups.
 
-export const idSchema = v.pipe(v.string(), v.uuid());
+const readingDateRules = {
+  startedAt: nullable(roughTimeSchema),
+  finishedAt: nullable(roughTimeSchema),
+  stoppedAt: optional(roughTimeSchema),
+};
 
-/** `Date` reads 30 February as a day in March. */
-function isRealDay(time: string): boolean {
-  const day = time.slice(0, 10);
-  return day.slice(8) <= '28' || new Date(day).toJSON()?.startsWith(day);
-}
+const required = v.nonEmpty<string, string>('invalid.nameRequired');
+const person = v.pipe(line(BOOK_LIMITS.author), required);
+const page = wholeNumber(BOOK_LIMITS.pageCount, 0);
 
-export const timeSchema = v.pipe(
-  v.string(),
-  // Other programs write a space for the T, or an offset without its colon.
-  v.transform((time) => time.replace(' ', 'T').replace(/(T.+[+-]\d\d)(\d\d)$/, '$1:$2')),
-  v.regex(/^\d{4}-\d\d-\d\d(T\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d:\d\d)?)?$/, 'invalid.date'),
-  v.check((time) => !Number.isNaN(Date.parse(time)) && isRealDay(time), 'invalid.date'),
-  // A bare day is the reader's own, and not midnight in Greenwich.
-  v.transform((time) => timeOnDay(time) ?? time),
-);
+const seriesPlace = v.object({
+  name: v.pipe(line(BOOK_LIMITS.seriesName), required),
+  number: optional(line(BOOK_LIMITS.seriesNumber)),
+});
 
-type Rule<Output> = v.GenericSchema<unknown, Output>;
+const contributor = v.object({ name: person, role: v.picklist(CONTRIBUTOR_ROLES) });
 
-function line(max: number): v.GenericSchema<string> {
-  return v.pipe(v.string(), v.transform(tidyLine), v.maxCodePoints(max, 'invalid.tooLong'));
-}
+const quote = v.object({
+  id: idSchema,
+  text: v.pipe(paragraphs(BOOK_LIMITS.quote), v.nonEmpty()),
+  page: optional(page),
+  addedAt: timeSchema,
+});
 
-function paragraphs(max: number): v.GenericSchema<string> {
-  return v.pipe(v.string(), v.transform(tidyParagraphs), v.maxCodePoints(max, 'invalid.tooLong'));
-}
+const loan = v.object({
+  id: idSchema,
+  direction: v.picklist(LOAN_DIRECTIONS),
+  person,
+  since: timeSchema,
+  due: optional(timeSchema),
+  returnedAt: optional(timeSchema),
+});
 
-function wholeNumber(max: number): v.GenericSchema<number> {
-  return v.pipe(
-    v.number('invalid.wholeNumber'),
-    v.integer('invalid.wholeNumber'),
-    v.minValue(1, 'invalid.tooSmall'),
-    v.maxValue(max, 'invalid.tooLarge'),
-  );
-}
-
-/** Missing, null and blank all mean "not given". */
-function optional<Output>(rule: Rule<Output>): v.OptionalSchema<Rule<Output | null>, null> {
-  const blankAsNull = (value: unknown): unknown =>
-    typeof value === 'string' && !value.trim() ? null : value;
-  return v.optional(v.pipe(v.unknown(), v.transform(blankAsNull), v.nullable(rule)), null);
-}
-
-const readingDateRules = { startedAt: optional(timeSchema), finishedAt: optional(timeSchema) };
+const price = v.object({
+  amount: amount(BOOK_LIMITS.price),
+  currency: v.pipe(v.string(), v.toUpperCase(), v.regex(/^[A-Z]{3}$/)),
+});
 
 export const bookFieldRules = {
   title: v.pipe(line(BOOK_LIMITS.title), v.nonEmpty('invalid.titleRequired')),
-  subtitle: optional(line(BOOK_LIMITS.subtitle)),
+  subtitle: nullable(line(BOOK_LIMITS.subtitle)),
   authors: v.pipe(
     v.array(line(BOOK_LIMITS.author)),
     v.filterItems((name) => name !== ''),
     v.maxLength(BOOK_LIMITS.authors, 'invalid.tooManyAuthors'),
   ),
-  isbn13: optional(v.pipe(v.string(), v.transform(parseIsbn), v.string('invalid.isbn'))),
-  publisher: optional(line(BOOK_LIMITS.publisher)),
-  publishedYear: optional(wholeNumber(BOOK_LIMITS.publishedYear)),
-  language: optional(v.pipe(v.string(), v.toLowerCase(), v.regex(/^[a-z]{2}$/))),
-  pageCount: optional(wholeNumber(BOOK_LIMITS.pageCount)),
-  description: optional(paragraphs(BOOK_LIMITS.description)),
+  isbn13: nullable(v.pipe(v.string(), v.transform(parseIsbn), v.string('invalid.isbn'))),
+  publisher: nullable(line(BOOK_LIMITS.publisher)),
+  publishedYear: nullable(wholeNumber(BOOK_LIMITS.publishedYear)),
+  language: nullable(v.pipe(v.string(), v.toLowerCase(), v.regex(/^[a-z]{2}$/))),
+  pageCount: nullable(wholeNumber(BOOK_LIMITS.pageCount)),
+  description: nullable(paragraphs(BOOK_LIMITS.description)),
   owned: v.boolean(),
   wishlist: v.boolean(),
-  readingStatus: v.picklist(READING_STATUSES),
-  rating: optional(
-    v.pipe(
-      v.number(),
-      v.minValue(0, 'invalid.tooSmall'),
-      v.maxValue(BOOK_LIMITS.rating, 'invalid.tooLarge'),
-      v.multipleOf(0.5),
-    ),
-  ),
-  shelfLocation: optional(line(BOOK_LIMITS.shelfLocation)),
-  notes: optional(paragraphs(BOOK_LIMITS.notes)),
-  mainCoverId: optional(idSchema),
-  sourceRef: optional(line(BOOK_LIMITS.sourceRef)),
+  readingStatus: v.picklist(ALL_STATUSES),
+  rating: nullable(v.pipe(amount(BOOK_LIMITS.rating), v.multipleOf(0.5))),
+  shelfLocation: nullable(line(BOOK_LIMITS.shelfLocation)),
+  notes: nullable(paragraphs(BOOK_LIMITS.notes)),
+  mainCoverId: nullable(idSchema),
+  sourceRef: nullable(line(BOOK_LIMITS.sourceRef)),
   ...readingDateRules,
-  earlierReadings: v.pipe(
-    v.array(v.object(readingDateRules)),
-    v.maxLength(BOOK_LIMITS.earlierReadings, 'invalid.tooLarge'),
-  ),
-};
+  earlierReadings: listOf(v.object(readingDateRules), BOOK_LIMITS.earlierReadings),
+  series: optional(listOf(seriesPlace, BOOK_LIMITS.series)),
+  format: optional(v.picklist(FORMATS)),
+  minutes: optional(wholeNumber(BOOK_LIMITS.minutes)),
+  contributors: optional(listOf(contributor, BOOK_LIMITS.contributors)),
+  originalYear: optional(wholeNumber(BOOK_LIMITS.publishedYear, -BOOK_LIMITS.publishedYear)),
+  progress: optional(v.union([v.object({ page }), v.object({ percent: amount(100) })])),
+  quotes: optional(listWithIds(quote, BOOK_LIMITS.quotes)),
+  loans: optional(listWithIds(loan, BOOK_LIMITS.loans)),
+  price: optional(price),
+  acquiredAt: optional(roughTimeSchema),
+} satisfies { [Field in keyof BookFields]-?: Rule<BookFields[Field]> };
 
 export const bookFieldsSchema = v.object(bookFieldRules);
 
@@ -98,19 +107,6 @@ export const bookSchema = v.object({
   createdAt: timeSchema,
   updatedAt: timeSchema,
 });
-
-/** The value as it is stored. Throws if a restore would refuse it. */
-export function checked<Output>(rule: Rule<Output>, value: unknown): Output {
-  const { issues, output } = v.safeParse(rule, value, { abortEarly: true });
-  if (!issues) return output;
-  const { key, params } = describeIssue(issues[0]);
-  throw new Problem(key, params);
-}
-
-export function describeIssue({ message, requirement }: v.BaseIssue<unknown>): Message {
-  if (!message.startsWith('invalid.')) return { key: 'invalid.value' };
-  return { key: message, params: typeof requirement === 'number' ? { limit: requirement } : {} };
-}
 
 /** Reads a whole number as people type it, "1.200" and "1 200" included. NaN if it is none. */
 export function parseWholeNumber(typed: string): number | null {

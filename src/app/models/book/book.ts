@@ -1,7 +1,13 @@
 import type { Cover } from '#models/covers/cover';
 
+/** Each has a button and a chip. Giving up is an action, so `stopped` has neither. */
 export const READING_STATUSES = ['unread', 'reading', 'read'] as const;
-export type ReadingStatus = (typeof READING_STATUSES)[number];
+export const ALL_STATUSES = [...READING_STATUSES, 'stopped'] as const;
+export type ReadingStatus = (typeof ALL_STATUSES)[number];
+
+export const FORMATS = ['hardcover', 'paperback', 'ebook', 'audiobook'] as const;
+export const CONTRIBUTOR_ROLES = ['translator', 'illustrator', 'narrator', 'editor'] as const;
+export const LOAN_DIRECTIONS = ['lent', 'borrowed'] as const;
 
 export const BOOK_LIMITS = {
   title: 300,
@@ -17,16 +23,55 @@ export const BOOK_LIMITS = {
   notes: 20_000,
   sourceRef: 500,
   earlierReadings: 1000,
+  series: 5,
+  seriesName: 300,
+  seriesNumber: 20,
+  minutes: 99_999,
+  contributors: 50,
+  quotes: 1000,
+  quote: 5000,
+  loans: 1000,
+  price: 1_000_000_000,
 } as const;
 
 export const MAX_BOOKS = 200_000;
 
+/** Each is a time, or only a month (`2019-05`) or a year (`2019`). */
 export interface ReadingDates {
   startedAt: string | null;
   finishedAt: string | null;
+  /** Ends a reading that was given up, in place of `finishedAt`. */
+  stoppedAt?: string;
 }
 
-/** What a reader can set. Times are ISO 8601. */
+export interface SeriesPlace {
+  name: string;
+  /** Text such as `3`, `0.5` or `1-3`. */
+  number?: string;
+}
+
+export interface Contributor {
+  name: string;
+  role: (typeof CONTRIBUTOR_ROLES)[number];
+}
+
+export interface Quote {
+  id: string;
+  text: string;
+  page?: number;
+  addedAt: string;
+}
+
+export interface Loan {
+  id: string;
+  direction: (typeof LOAN_DIRECTIONS)[number];
+  person: string;
+  since: string;
+  due?: string;
+  returnedAt?: string;
+}
+
+/** What a reader can set. Times are ISO 8601. An optional field is absent until it is filled. */
 export interface BookFields extends ReadingDates {
   title: string;
   subtitle: string | null;
@@ -47,6 +92,19 @@ export interface BookFields extends ReadingDates {
   sourceRef: string | null;
   /** The readings before the present one, oldest first. */
   earlierReadings: ReadingDates[];
+  series?: SeriesPlace[];
+  format?: (typeof FORMATS)[number];
+  /** An audiobook's length. */
+  minutes?: number;
+  contributors?: Contributor[];
+  /** Of the first publication. It may be negative. */
+  originalYear?: number;
+  /** Of the present reading. */
+  progress?: { page: number } | { percent: number };
+  quotes?: Quote[];
+  loans?: Loan[];
+  price?: { amount: number; currency: string };
+  acquiredAt?: string;
 }
 
 export interface Book extends BookFields {

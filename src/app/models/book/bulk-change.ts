@@ -1,5 +1,6 @@
 import { type CollectionChange, collectionsAfter, entriesOf, isSame, without } from './book-change';
-import { bookFieldRules, checked } from './book-schema';
+import { bookFieldRules } from './book-schema';
+import { checked } from './field-rules';
 import type { Standing } from './standing';
 
 type BulkFields = Partial<Pick<Standing, 'shelfLocation' | 'status' | 'owned' | 'wishlist'>>;

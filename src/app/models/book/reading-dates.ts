@@ -45,7 +45,18 @@ export function withStatus(
       return { ...reading, startedAt: reading.startedAt ?? now, finishedAt: null };
     case 'read':
       return { ...reading, finishedAt: reading.finishedAt ?? now };
+    case 'stopped':
+      return reading;
   }
+}
+
+export function isMonthOrYear(time: string): boolean {
+  return /^[1-9]\d{3}(-(0[1-9]|1[0-2]))?$/.test(time);
+}
+
+/** For sorting and counting. A month or a year begins in the reader's own time zone. */
+export function instantOf(time: string): number {
+  return Date.parse(isMonthOrYear(time) ? `${`${time}-01`.slice(0, 7)}-01T00:00` : time);
 }
 
 /** The reader's calendar day at a stored time, as YYYY-MM-DD. */

@@ -1,4 +1,5 @@
 import type { Book } from '#models/book/book';
+import { instantOf } from '#models/book/reading-dates';
 import type { Standing } from '#models/book/standing';
 import { UI_LANGUAGES, type UiLanguage } from '#models/settings/language';
 import type { SortKey } from '#models/settings/settings';
@@ -76,7 +77,7 @@ export function toCatalogEntry(
     rating: book.rating,
     year: book.publishedYear,
     added: Date.parse(book.createdAt),
-    finished: finishedAt ? Date.parse(finishedAt) : null,
+    finished: finishedAt ? instantOf(finishedAt) : null,
     collectionIds,
     titleKey: titleSortKey(title, book.language ?? ''),
     titleKeyIn: book.language ? null : titleKeysByUiLanguage(title),

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { BADGE_IDS } from '#models/achievements/badges';
-import { bookSchema, idSchema, timeSchema } from '#models/book/book-schema';
+import { bookSchema } from '#models/book/book-schema';
+import { idSchema, timeSchema } from '#models/book/field-rules';
 import { COVER_KINDS, COVER_LIMITS } from '#models/covers/cover';
 
 interface RecordKind {

@@ -2,7 +2,8 @@ import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { anyStoredBook } from '#testing/arbitraries';
 import { book } from '#testing/records';
-import { bookSchema, checked } from '#models/book/book-schema';
+import { bookSchema } from '#models/book/book-schema';
+import { checked } from '#models/book/field-rules';
 import { migrated } from './migrations';
 import { salvageBook } from './salvage';
 

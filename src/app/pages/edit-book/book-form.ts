@@ -1,12 +1,8 @@
 import { type AbstractControl, FormControl, FormGroup, type ValidatorFn } from '@angular/forms';
 import * as v from 'valibot';
 import { BLANK_BOOK, type BookFields } from '#models/book/book';
-import {
-  bookFieldRules,
-  bookFieldsSchema,
-  describeIssue,
-  parseWholeNumber,
-} from '#models/book/book-schema';
+import { bookFieldRules, bookFieldsSchema, parseWholeNumber } from '#models/book/book-schema';
+import { describeIssue } from '#models/book/field-rules';
 import type { Message } from '#models/text/message';
 import { localDay } from '#models/book/reading-dates';
 import { tidyLine } from '#models/text/text';

@@ -1,6 +1,7 @@
 import { FormControl } from '@angular/forms';
 import * as v from 'valibot';
-import { bookFieldRules, describeIssue } from '#models/book/book-schema';
+import { bookFieldRules } from '#models/book/book-schema';
+import { describeIssue } from '#models/book/field-rules';
 
 /** For a shelf field outside the book's form. */
 export function shelfControl(name: string | null): FormControl<string | null> {
