@@ -1,4 +1,4 @@
-import type { Book } from '#models/book/book';
+import type { Book, SeriesPlace } from '#models/book/book';
 import { instantOf } from '#models/book/reading-dates';
 import type { Standing } from '#models/book/standing';
 import { UI_LANGUAGES, type UiLanguage } from '#models/settings/language';
@@ -10,6 +10,8 @@ import { searchableText } from './search/search-text';
 /** What the Library needs to show, sort, filter and search one book. Computed on save. */
 export interface CatalogEntry extends Standing {
   title: string;
+  subtitle: string | null;
+  series: SeriesPlace[];
   authors: string[];
   isbn13: string | null;
   publisher: string | null;
@@ -64,6 +66,8 @@ export function toCatalogEntry(
     revision,
     updatedAt: book.updatedAt,
     title,
+    subtitle,
+    series: book.series ?? [],
     authors,
     isbn13,
     publisher,

@@ -27,6 +27,8 @@ export function packOf(bookId: string): number {
 export function toTextPack(number: number, all: CatalogEntry[]): TextPack {
   const columns = {
     title: all.map((one) => one.title),
+    subtitle: all.map((one) => one.subtitle),
+    series: all.map((one) => one.series),
     authors: all.map((one) => one.authors),
     isbn13: all.map((one) => one.isbn13),
     publisher: all.map((one) => one.publisher),
@@ -54,6 +56,8 @@ export function entriesIn(pack: StandingPack, texts?: TextPack): CatalogEntry[] 
     revision: standing.revision,
     updatedAt: standing.updatedAt,
     title: columns.title[at],
+    subtitle: columns.subtitle[at],
+    series: columns.series[at],
     authors: columns.authors[at],
     isbn13: columns.isbn13[at],
     publisher: columns.publisher[at],
