@@ -1,53 +1,94 @@
-import type { BookFields, ReadingStatus } from './book';
+import type { BookFields, ReadingDates, ReadingStatus } from './book';
 
+/** A rule that clears an optional field gives it as `undefined`, so that it can be laid over a book. */
 export type Reading = Pick<
   BookFields,
-  'readingStatus' | 'startedAt' | 'finishedAt' | 'earlierReadings'
+  'readingStatus' | 'startedAt' | 'finishedAt' | 'stoppedAt' | 'progress' | 'earlierReadings'
 >;
 
-function isOfAnotherDay(time: string | null, now: string): boolean {
-  return time !== null && localDay(time) !== localDay(now);
+const NOT_BEGUN = {
+  readingStatus: 'unread',
+  startedAt: null,
+  finishedAt: null,
+  stoppedAt: undefined,
+  progress: undefined,
+} as const;
+
+/** The dates that a book with that status cannot have. */
+const UNFIT_DATES: Record<ReadingStatus, (keyof ReadingDates)[]> = {
+  unread: ['startedAt', 'finishedAt', 'stoppedAt'],
+  reading: ['finishedAt', 'stoppedAt'],
+  read: ['stoppedAt'],
+  stopped: ['finishedAt'],
+};
+
+export function readingOf(book: Reading): Reading {
+  const { readingStatus, startedAt, finishedAt, stoppedAt, progress, earlierReadings } = book;
+  return { readingStatus, startedAt, finishedAt, stoppedAt, progress, earlierReadings };
+}
+
+/** The present reading becomes an earlier one, and the book is unread. */
+export function setAside({ startedAt, finishedAt, stoppedAt, earlierReadings }: Reading): Reading {
+  const dates = { startedAt, finishedAt, ...(stoppedAt && { stoppedAt }) };
+  return { ...NOT_BEGUN, earlierReadings: [...earlierReadings, dates] };
+}
+
+function isOfAnotherDay(time: string | null | undefined, now: string): boolean {
+  return time != null && localDay(time) !== localDay(now);
 }
 
 /** Whether a new status has to ask if the book is being read again. */
 export function mayBeNewReading(current: Reading, status: ReadingStatus, now: string): boolean {
   const isChange = status !== current.readingStatus && status !== 'unread';
-  return isChange && isOfAnotherDay(current.finishedAt, now);
+  return isChange && [current.finishedAt, current.stoppedAt].some((at) => isOfAnotherDay(at, now));
 }
 
-/** Whether a new status would erase a date that today's tap did not set. */
+/** Whether a new status would erase the progress, or a date that today's tap did not set. */
 export function erasesDates(current: Reading, status: ReadingStatus, now: string): boolean {
-  const isChange = status !== current.readingStatus && status === 'unread';
-  return isChange && [current.startedAt, current.finishedAt].some((at) => isOfAnotherDay(at, now));
+  if (status !== 'unread' || current.readingStatus === 'unread') return false;
+  const hasOldDate = UNFIT_DATES.unread.some((key) => isOfAnotherDay(current[key], now));
+  return hasOldDate || current.progress !== undefined;
 }
 
+/** The reading after a tap on a status. Ask `erasesDates` and `mayBeNewReading` first. */
 export function withStatus(
   current: Reading,
   readingStatus: ReadingStatus,
   now: string,
   isNewReading = false,
 ): Reading {
-  const { startedAt, finishedAt, earlierReadings } = current;
-  const kept = { readingStatus, startedAt, finishedAt, earlierReadings };
-  if (readingStatus === current.readingStatus) return kept;
-  const reading = isNewReading
-    ? {
-        readingStatus,
-        startedAt: null,
-        finishedAt: null,
-        earlierReadings: [...earlierReadings, { startedAt, finishedAt }],
-      }
-    : kept;
+  const from = isNewReading ? setAside(current) : readingOf(current);
+  if (readingStatus === from.readingStatus) return from;
+  const open = { ...from, readingStatus, finishedAt: null, stoppedAt: undefined };
   switch (readingStatus) {
     case 'unread':
-      return { ...reading, startedAt: null, finishedAt: null };
+      return { ...from, ...NOT_BEGUN };
     case 'reading':
-      return { ...reading, startedAt: reading.startedAt ?? now, finishedAt: null };
+      return { ...open, startedAt: from.startedAt ?? now };
     case 'read':
-      return { ...reading, finishedAt: reading.finishedAt ?? now };
+      return { ...open, finishedAt: from.finishedAt ?? now };
     case 'stopped':
-      return reading;
+      return { ...open, stoppedAt: from.stoppedAt ?? now };
   }
+}
+
+/**
+ * The reading after a status is set for many books, where nobody can be asked. No date is made up
+ * or lost: a reading whose dates do not fit the status becomes an earlier one.
+ */
+export function withBulkStatus(current: Reading, readingStatus: ReadingStatus): Reading {
+  const isUnfit = UNFIT_DATES[readingStatus].some((key) => current[key]);
+  const reading = isUnfit ? setAside(current) : readingOf(current);
+  reading.readingStatus = readingStatus;
+  if (readingStatus === 'unread') reading.progress = undefined;
+  return reading;
+}
+
+/** As far as both are known: May 2019 is not before 20 May 2019. */
+export function isDayBefore(time: string, other: string): boolean {
+  const [day, otherDay] = [localDay(time), localDay(other)];
+  const isKnownAlike = day.startsWith(otherDay) || otherDay.startsWith(day);
+  return !isKnownAlike && instantOf(time) < instantOf(other);
 }
 
 export function isMonthOrYear(time: string): boolean {
@@ -59,8 +100,9 @@ export function instantOf(time: string): number {
   return Date.parse(isMonthOrYear(time) ? `${`${time}-01`.slice(0, 7)}-01T00:00` : time);
 }
 
-/** The reader's calendar day at a stored time, as YYYY-MM-DD. */
+/** The reader's calendar day at a stored time, as YYYY-MM-DD. A month or a year stays as it is. */
 export function localDay(time: string): string {
+  if (isMonthOrYear(time)) return time;
   const date = new Date(time);
   const pad = (part: number, length = 2): string => String(part).padStart(length, '0');
   return `${pad(date.getFullYear(), 4)}-${pad(date.getMonth() + 1)}-${pad(date.getDate())}`;
