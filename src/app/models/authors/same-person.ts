@@ -58,6 +58,16 @@ export function surnameOf(name: string): string {
   return shortWords.at(-1) ?? words.at(-1) ?? '';
 }
 
+export function nameWords(name: string): string[] {
+  return parse(name).words;
+}
+
+/** Any other spelling of the name has one of these among its `nameWords`. */
+export function lastNamesOf(name: string): string[] {
+  const { words, shortWords } = parse(name);
+  return [...words.slice(-1), ...shortWords.slice(-1)];
+}
+
 function wordsAgree(a = '', b = ''): boolean {
   return a === b || a === b[0] || b === a[0];
 }
