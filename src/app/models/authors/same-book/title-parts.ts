@@ -33,12 +33,20 @@ const EDITION =
 const LAST_ARTICLE = /,\s*(?:the|an?|der|die|das|eine?|les?|la|l['’]|une?|el|l[ao]s|una)$/iu;
 const FILLER = / (?:and|und|et|y|the)(?= )/g;
 
-function keyOf(title: string): string {
+export function fullTitle({ title, subtitle }: Titled): string {
+  return subtitle ? `${title}: ${subtitle}` : title;
+}
+
+function wordsOf(title: string): string {
   const bare = UI_LANGUAGES.map((language) => withoutArticle(title, language)).find(
     (words) => words !== title,
   );
-  const words = fold(bare ?? title).replace(FILLER, '');
-  return words.replace(/(?<!\d) | (?!\d)/g, '') || title;
+  return fold(bare ?? title).replace(FILLER, '');
+}
+
+/** Spaces count only between digits. */
+function keyOf(title: string): string {
+  return wordsOf(title).replace(/(?<!\d) | (?!\d)/g, '') || title;
 }
 
 /** The title and each subtitle, without the volume's number. */
@@ -62,8 +70,18 @@ function shortFormsOf(phrases: string[]): string[] {
     .map((form) => keyOf(form.join(' ')));
 }
 
+/** Folded words, of which any other spelling of the title has at least one. */
+export function tellingWords({ title, subtitle }: Titled): string[] {
+  const { phrases } = phrasesOf(fullTitle({ title, subtitle }).replace(BRACKETS, ''));
+  return phrases.map((phrase) =>
+    wordsOf(phrase)
+      .split(' ')
+      .reduce((longest, word) => (word.length > longest.length ? word : longest)),
+  );
+}
+
 export function titlePartsOf({ title, subtitle, series = [] }: Titled): TitleParts {
-  const text = subtitle ? `${title}: ${subtitle}` : title;
+  const text = fullTitle({ title, subtitle });
   const { phrases, volumes } = phrasesOf(text.replace(BRACKETS, ''));
   const places = series.flatMap(({ name, number }) =>
     number ? { name, number: volumeKey(number) } : [],
