@@ -27,8 +27,12 @@ export function readingOf(book: Reading): Reading {
   return { readingStatus, startedAt, finishedAt, stoppedAt, progress, earlierReadings };
 }
 
+export function hasDates({ startedAt, finishedAt, stoppedAt }: ReadingDates): boolean {
+  return Boolean(startedAt ?? finishedAt ?? stoppedAt);
+}
+
 /** The present reading becomes an earlier one, and the book is unread. */
-export function setAside({ startedAt, finishedAt, stoppedAt, earlierReadings }: Reading): Reading {
+function setAside({ startedAt, finishedAt, stoppedAt, earlierReadings }: Reading): Reading {
   const dates = { startedAt, finishedAt, ...(stoppedAt && { stoppedAt }) };
   return { ...NOT_BEGUN, earlierReadings: [...earlierReadings, dates] };
 }
@@ -84,8 +88,23 @@ export function withBulkStatus(current: Reading, readingStatus: ReadingStatus): 
   return reading;
 }
 
+/** One book's reading with that of a second form for it. Both stay, unless they fit into one. */
+export function joinedReading(stored: Reading, typed: Reading): Reading {
+  if (typed.readingStatus === 'unread') return readingOf(stored);
+  const own = withBulkStatus(stored, typed.readingStatus);
+  const startedAt = typed.startedAt ?? own.startedAt;
+  const finishedAt = typed.finishedAt ?? own.finishedAt;
+  const isAnother =
+    isOfAnotherDay(own.startedAt, startedAt ?? '') ||
+    isOfAnotherDay(own.finishedAt, finishedAt ?? '') ||
+    isDayBefore(finishedAt, startedAt);
+  if (!isAnother || !hasDates(own)) return { ...own, startedAt, finishedAt };
+  return { ...readingOf(typed), earlierReadings: setAside(own).earlierReadings };
+}
+
 /** As far as both are known: May 2019 is not before 20 May 2019. */
-export function isDayBefore(time: string, other: string): boolean {
+export function isDayBefore(time?: string | null, other?: string | null): boolean {
+  if (!time || !other) return false;
   const [day, otherDay] = [localDay(time), localDay(other)];
   const isKnownAlike = day.startsWith(otherDay) || otherDay.startsWith(day);
   return !isKnownAlike && instantOf(time) < instantOf(other);

@@ -50,18 +50,13 @@
         <div>
           <app-status-picker [status]="book.readingStatus" [pick]="setStatus" />
           <p class="dates hint">
-            @if (book.startedAt) {
-              <span>{{ 'detail.started' | translate: { day: language.day(book.startedAt) } }}</span>
-            }
-            @if (book.finishedAt) {
-              <span>{{
-                'detail.finished' | translate: { day: language.day(book.finishedAt) }
-              }}</span>
+            @for (fact of readingTexts.facts(book); track $index) {
+              <span>{{ fact }}</span>
             }
           </p>
           @for (reading of book.earlierReadings; track $index) {
             <p class="hint">
-              {{ 'readings.earlierOne' | translate: { dates: language.period(reading) } }}
+              {{ 'readings.earlierOne' | translate: { dates: readingTexts.period(reading) } }}
             </p>
           }
         </div>

@@ -14,6 +14,7 @@ import { Problem } from '#models/failures/problem';
 import { Books } from '#services/book/books';
 import { LateArrivals } from '#services/lookup/late-arrivals';
 import type { Draft } from '#services/lookup/prefill';
+import { ReadingQuestions } from '#shared/book/reading-questions';
 import { Dialogs } from '#shared/dialogs/dialogs';
 import {
   blanksFilled,
@@ -45,7 +46,7 @@ export class BookEditor {
   untouched = toFormValue(BLANK_BOOK, []);
   readonly form = createBookForm();
   readonly covers = new CoverDraft();
-  readonly reading = new ReadingDraft(this.form.controls);
+  readonly reading = new ReadingDraft(this.form, inject(ReadingQuestions));
   readonly value = toSignal(this.form.valueChanges.pipe(map(() => this.form.getRawValue())), {
     initialValue: this.untouched,
   });
@@ -57,7 +58,7 @@ export class BookEditor {
 
   edit(record: BookRecord): void {
     this.stored = record;
-    this.reading.stored = record.book;
+    this.reading.start(record.book);
     this.covers.start(record.covers, record.book.mainCoverId);
     this.begin(toFormValue(record.book, record.collectionIds));
   }
@@ -119,7 +120,11 @@ export class BookEditor {
 
   private async write(target: SaveTarget): Promise<string | null> {
     const { collectionIds } = this.value();
-    const fields = { ...toFields(this.value()), mainCoverId: this.covers.mainId() };
+    const fields = {
+      ...toFields(this.value()),
+      ...this.reading.value(),
+      mainCoverId: this.covers.mainId(),
+    };
     const storedIds = this.stored?.collectionIds ?? [];
     const change: BookChange = {
       ...this.covers.change(),

@@ -4,7 +4,7 @@ import { BLANK_BOOK, type BookFields } from '#models/book/book';
 import { bookFieldRules, bookFieldsSchema, parseWholeNumber } from '#models/book/book-schema';
 import { describeIssue } from '#models/book/field-rules';
 import type { Message } from '#models/text/message';
-import { localDay } from '#models/book/reading-dates';
+import { isDayBefore } from '#models/book/reading-dates';
 import { tidyLine } from '#models/text/text';
 
 /** The book's fields as they are typed, with what has been typed but not added yet. */
@@ -94,10 +94,7 @@ function ruleOf(field: keyof BookFields): ValidatorFn {
 const finishedAfterStart: ValidatorFn = (control) => {
   const { readingStatus, startedAt, finishedAt } = valueAround(control) ?? BLANK_BOOK;
   const isEdited = control.dirty || control.parent?.get('startedAt')?.dirty;
-  const isTooEarly =
-    Date.parse(finishedAt ?? '') < Date.parse(startedAt ?? '') &&
-    localDay(finishedAt ?? '') !== localDay(startedAt ?? '');
-  const isWrong = readingStatus === 'read' && isEdited && isTooEarly;
+  const isWrong = readingStatus === 'read' && isEdited && isDayBefore(finishedAt, startedAt);
   return isWrong ? { message: { key: 'invalid.finishedBeforeStart' } satisfies Message } : null;
 };
 
@@ -119,6 +116,5 @@ export function createBookForm(): BookForm {
   authorDraft.addValidators(ruleOf('authors'));
   startedAt.addValidators(notInFuture);
   finishedAt.addValidators([notInFuture, finishedAfterStart]);
-  startedAt.valueChanges.subscribe(() => finishedAt.updateValueAndValidity());
   return form;
 }

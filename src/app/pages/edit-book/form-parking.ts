@@ -2,6 +2,7 @@ import { DestroyRef, inject, Injectable } from '@angular/core';
 import { Router } from '@angular/router';
 import { NavController } from '@ionic/angular/nav-controller';
 import { unlockUrl } from '#guards/unlocked';
+import type { ReadingChoices } from '#models/book/reading-choices';
 import { ParkedForm } from '#services/book/parked-form';
 import { BookEditor } from './book-editor';
 import type { FormValue } from './book-form';
@@ -10,8 +11,9 @@ import type { CoverSnapshot } from './covers/cover-draft';
 interface Content {
   value: FormValue;
   untouched: FormValue;
-  /** A date that was typed is treated apart from one that a status set. */
+  /** A value that the reader set is treated apart from one that the form filled in. */
   typedKeys: string[];
+  reading: ReadingChoices;
   covers: CoverSnapshot;
 }
 
@@ -31,11 +33,13 @@ export class FormParking {
   }
 
   resume(): void {
-    const { value, untouched, typedKeys, covers } = this.parkedForm.current?.content as Content;
+    const { value, untouched, typedKeys, reading, covers } = this.parkedForm.current
+      ?.content as Content;
     const { form } = this.editor;
     this.editor.begin(untouched);
     for (const key of typedKeys) form.get(key)?.markAsDirty();
     form.patchValue(value);
+    this.editor.reading.choose(reading);
     this.editor.covers.restore(covers);
   }
 
@@ -59,11 +63,12 @@ export class FormParking {
   }
 
   private park(): Promise<void> {
-    const { form, untouched, covers } = this.editor;
+    const { form, untouched, reading, covers } = this.editor;
     const content: Content = {
       value: form.getRawValue(),
       untouched,
       typedKeys: Object.keys(form.controls).filter((key) => form.get(key)?.dirty),
+      reading: reading.snapshot(),
       covers: covers.snapshot(),
     };
     const hasChanges = this.editor.hasUnsavedChanges();

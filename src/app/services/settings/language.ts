@@ -1,7 +1,7 @@
 import { computed, effect, inject, Injectable, signal } from '@angular/core';
 import { TranslateService } from '@ngx-translate/core';
 import { firstValueFrom } from 'rxjs';
-import type { ReadingDates } from '#models/book/book';
+import { instantOf, isMonthOrYear } from '#models/book/reading-dates';
 import { baseLanguage, matchUiLanguage } from '#models/settings/language';
 import type { Message } from '#models/text/message';
 import { Preferences } from './preferences';
@@ -43,11 +43,11 @@ export class Language {
     return this.translate.instant(key, Object.fromEntries(values)) as string;
   }
 
+  /** Only the month or the year, if no more is known. */
   day(time: string): string {
-    return new Date(time).toLocaleDateString(this.locale(), { dateStyle: 'long' });
-  }
-
-  period({ startedAt, finishedAt }: ReadingDates): string {
-    return [startedAt, finishedAt].flatMap((time) => (time ? this.day(time) : [])).join(' – ');
+    const date = new Date(instantOf(time));
+    if (!isMonthOrYear(time)) return date.toLocaleDateString(this.locale(), { dateStyle: 'long' });
+    const month = time.includes('-') ? 'long' : undefined;
+    return date.toLocaleDateString(this.locale(), { year: 'numeric', month });
   }
 }

@@ -1,23 +1,24 @@
 import { inject, Injectable } from '@angular/core';
 import type { ReadingStatus } from '#models/book/book';
-import { erasesDates, mayBeNewReading, type Reading } from '#models/book/reading-dates';
-import { Language } from '#services/settings/language';
+import { erasesDates, hasDates, mayBeNewReading, type Reading } from '#models/book/reading-dates';
 import { Dialogs } from '#shared/dialogs/dialogs';
+import { ReadingTexts } from './reading-texts';
 
 /** What a change of status asks before it touches a date of an earlier day. */
 @Injectable({ providedIn: 'root' })
 export class ReadingQuestions {
   private readonly dialogs = inject(Dialogs);
-  private readonly language = inject(Language);
+  private readonly texts = inject(ReadingTexts);
 
   /** Null if the reader calls the change off. */
   async isNewReading(current: Reading, status: ReadingStatus): Promise<boolean | null> {
     if (!mayBeNewReading(current, status, new Date().toISOString())) return false;
+    const isEndKept = status === 'read' && !current.stoppedAt;
     const answer = await this.dialogs.choose(
       'readings.newTitle',
       {
-        key: status === 'reading' ? 'readings.newOrCleared' : 'readings.newOrKept',
-        params: { day: this.language.day(current.finishedAt ?? '') },
+        key: isEndKept ? 'readings.newOrKept' : 'readings.newOrCleared',
+        params: { end: this.texts.end(current).join('. ') },
       },
       ['readings.new', 'readings.same'],
     );
@@ -26,9 +27,11 @@ export class ReadingQuestions {
 
   async mayErase(current: Reading, status: ReadingStatus): Promise<boolean> {
     if (!erasesDates(current, status, new Date().toISOString())) return true;
+    const period = hasDates(current) ? [this.texts.period(current)] : [];
+    const dates = [...period, ...this.texts.progress(current)].join(' · ');
     return this.dialogs.confirm({
       title: 'readings.eraseTitle',
-      message: { key: 'readings.eraseMessage', params: { dates: this.language.period(current) } },
+      message: { key: 'readings.eraseMessage', params: { dates } },
       yes: 'readings.erase',
       isDestructive: true,
     });

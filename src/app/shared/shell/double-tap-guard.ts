@@ -6,7 +6,8 @@ const ACTIONS = 'a, button:not([aria-pressed]), ion-button, [role=switch]';
 
 /**
  * Covers the spot of a tap for a moment. A second tap would repeat the action, or land on whatever
- * the first one has put there: another screen, a dialog's backdrop, the next row.
+ * the first one has put there: another screen, the next row. A question is covered whole as it
+ * appears, whatever opened it, since nobody can have read it yet.
  */
 @Component({
   selector: 'app-double-tap-guard',
@@ -15,10 +16,7 @@ const ACTIONS = 'a, button:not([aria-pressed]), ion-button, [role=switch]';
     :host {
       position: fixed;
       z-index: 99999;
-      width: 48px;
-      height: 48px;
-      border-radius: 50%;
-      translate: -50% -50%;
+      inset: 0;
       visibility: hidden;
     }
   `,
@@ -30,12 +28,17 @@ export class DoubleTapGuard {
 
   constructor() {
     addEventListener('click', (event) => this.guard(event), { capture: true });
+    addEventListener('ionAlertWillPresent', () => this.coverBriefly('none'));
   }
 
   private guard({ target, detail, clientX, clientY }: MouseEvent): void {
     const isByKeyboard = detail === 0;
     if (isByKeyboard || !(target as Element).closest(ACTIONS)) return;
-    Object.assign(this.cover.style, { left: `${clientX}px`, top: `${clientY}px` });
-    this.cover.animate({ visibility: ['visible', 'visible'] }, GUARD_MS);
+    this.coverBriefly(`circle(24px at ${clientX}px ${clientY}px)`);
+  }
+
+  private coverBriefly(clipPath: string): void {
+    const covering = { visibility: 'visible', clipPath };
+    this.cover.animate([covering, covering], GUARD_MS);
   }
 }

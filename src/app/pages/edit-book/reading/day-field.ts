@@ -1,8 +1,18 @@
-import { Component, effect, type ElementRef, input, viewChild } from '@angular/core';
+import {
+  Component,
+  computed,
+  effect,
+  type ElementRef,
+  inject,
+  input,
+  output,
+  viewChild,
+} from '@angular/core';
 import type { FormControl } from '@angular/forms';
 import { TranslatePipe } from '@ngx-translate/core';
 import { closeOutline } from 'ionicons/icons';
-import { localDay, timeOnDay } from '#models/book/reading-dates';
+import { isMonthOrYear, localDay, timeOnDay } from '#models/book/reading-dates';
+import { Language } from '#services/settings/language';
 import { Field } from '#shared/controls/field';
 import { IconButton } from '#shared/controls/icon-button';
 import { controlState } from '#shared/controls/control-state';
@@ -10,7 +20,10 @@ import { controlState } from '#shared/controls/control-state';
 /** Stands in for a date that is only half typed, so that the form refuses it. */
 const UNFINISHED = 'unfinished';
 
-/** Shows a stored time as a day. The time changes only if the reader changes the day. */
+/**
+ * Shows a stored time as a day. The time changes only if the reader changes the day. A month or a
+ * year has no day to show, so it stands as text until it is cleared.
+ */
 @Component({
   selector: 'app-day-field',
   imports: [Field, IconButton, TranslatePipe],
@@ -20,7 +33,6 @@ const UNFINISHED = 'unfinished';
         <input
           #control
           class="control"
-          type="date"
           max="9999-12-31"
           (input)="read()"
           (keyup)="read()"
@@ -40,15 +52,21 @@ export class DayField {
   readonly label = input.required<string>();
   readonly clearLabel = input.required<string>();
   readonly field = input.required<FormControl<string | null>>();
+  readonly typed = output<string | null>();
 
+  private readonly language = inject(Language);
   private readonly dateInput = viewChild.required<ElementRef<HTMLInputElement>>('control');
   protected readonly state = controlState(this.field);
+  private readonly isRough = computed(() => isMonthOrYear(this.state().value ?? ''));
   protected readonly clearIcon = closeOutline;
 
   constructor() {
     effect(() => {
       const [{ value }, input] = [this.state(), this.dateInput().nativeElement];
+      input.readOnly = this.isRough();
+      input.type = input.readOnly ? 'text' : 'date';
       if (value === null) input.value = '';
+      else if (input.readOnly) input.value = this.language.day(value);
       else if (value !== UNFINISHED && input.value !== localDay(value))
         input.value = localDay(value);
     });
@@ -57,13 +75,11 @@ export class DayField {
   protected read(): void {
     const { value: day, validity } = this.dateInput().nativeElement;
     const time = this.field().value;
-    if (time && day === localDay(time)) return;
+    if (this.isRough() || (time && day === localDay(time))) return;
     this.set(day || validity.badInput ? (timeOnDay(day) ?? UNFINISHED) : null);
   }
 
   protected set(time: string | null): void {
-    if (time === this.field().value) return;
-    this.field().markAsDirty();
-    this.field().setValue(time);
+    if (time !== this.field().value) this.typed.emit(time);
   }
 }

@@ -1,44 +1,71 @@
-import { inject } from '@angular/core';
-import { BLANK_BOOK, type ReadingDates, type ReadingStatus } from '#models/book/book';
-import { without } from '#models/book/book-change';
-import { type Reading, withStatus } from '#models/book/reading-dates';
-import { ReadingQuestions } from '#shared/book/reading-questions';
+import { computed, signal } from '@angular/core';
+import { BLANK_BOOK, type ReadingStatus } from '#models/book/book';
+import {
+  chosenReading,
+  NO_CHOICES,
+  readingAtStake,
+  type ReadingChoices,
+  readingToErase,
+  takesDates,
+  TYPED_DATES,
+  type TypedDate,
+  withoutEarlier,
+  withTap,
+} from '#models/book/reading-choices';
+import type { Reading } from '#models/book/reading-dates';
+import type { ReadingQuestions } from '#shared/book/reading-questions';
 import type { BookForm } from '../book-form';
 
-const DATES = ['startedAt', 'finishedAt'] as const;
-
-/** The form's status and dates. Each choice starts from the stored ones, so it can be corrected. */
+/** The form's status and dates. The controls only show and check them. */
 export class ReadingDraft {
-  private readonly questions = inject(ReadingQuestions);
-  private readonly removed: ReadingDates[] = [];
-  stored: Reading = BLANK_BOOK;
+  private readonly stored = signal<Reading>(BLANK_BOOK);
+  private readonly choices = signal(NO_CHOICES);
 
-  constructor(private readonly fields: BookForm['controls']) {}
+  readonly value = computed(() => chosenReading(this.stored(), this.choices()));
+  readonly takesDates = computed(() => takesDates(this.stored(), this.choices()));
+
+  constructor(
+    private readonly form: BookForm,
+    private readonly questions: ReadingQuestions,
+  ) {}
+
+  start(stored: Reading): void {
+    this.stored.set(stored);
+  }
 
   readonly setStatus = async (status: ReadingStatus): Promise<void> => {
-    const isNewReading = await this.questions.isNewReading(this.untyped(), status);
+    const atStake = readingAtStake(this.stored(), this.choices());
+    const isNewReading = atStake ? await this.questions.isNewReading(atStake, status) : false;
     if (isNewReading === null) return;
-    const next = withStatus(this.stored, status, new Date().toISOString(), isNewReading);
-    this.fields.readingStatus.setValue(status);
-    this.fields.earlierReadings.setValue(without(next.earlierReadings, this.removed));
-    for (const key of DATES) if (!this.fields[key].dirty) this.fields[key].setValue(next[key]);
+    const tap = { status, time: new Date().toISOString(), isNewReading };
+    this.choose(withTap(this.stored(), this.choices(), tap));
   };
 
-  removeEarlier(reading: ReadingDates): void {
-    const { earlierReadings } = this.fields;
-    this.removed.push(reading);
-    earlierReadings.setValue(without(earlierReadings.value, this.removed));
+  type(key: TypedDate, time: string | null): void {
+    const choices = this.choices();
+    this.choose({ ...choices, typed: { ...choices.typed, [key]: time } });
+  }
+
+  removeEarlier(shownAt: number): void {
+    this.choose(withoutEarlier(this.stored(), this.choices(), shownAt));
   }
 
   /** Asked on saving, since the reader may still go back to the stored status. */
-  maySave(): Promise<boolean> {
-    return this.questions.mayErase(this.untyped(), this.fields.readingStatus.value);
+  async maySave(): Promise<boolean> {
+    const toErase = readingToErase(this.stored(), this.choices());
+    return !toErase || this.questions.mayErase(toErase, this.value().readingStatus);
   }
 
-  /** No status touches a date that the reader typed or cleared, so none asks about it. */
-  private untyped(): Reading {
-    const reading = { ...this.stored };
-    for (const key of DATES) if (this.fields[key].dirty) reading[key] = null;
-    return reading;
+  snapshot(): ReadingChoices {
+    return this.choices();
+  }
+
+  choose(choices = NO_CHOICES): void {
+    this.choices.set(choices);
+    const { controls } = this.form;
+    for (const key of TYPED_DATES) if (key in choices.typed) controls[key].markAsDirty();
+    const { readingStatus, startedAt, finishedAt, earlierReadings } = this.value();
+    // In this order, as the finish is checked against the status and the start.
+    this.form.patchValue({ readingStatus, earlierReadings, startedAt, finishedAt });
   }
 }

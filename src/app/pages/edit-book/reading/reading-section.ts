@@ -1,8 +1,8 @@
 import { Component, inject } from '@angular/core';
 import { TranslatePipe } from '@ngx-translate/core';
 import { closeOutline } from 'ionicons/icons';
-import { Language } from '#services/settings/language';
 import { IconButton } from '#shared/controls/icon-button';
+import { ReadingTexts } from '#shared/book/reading-texts';
 import { StatusPicker } from '#shared/book/status-picker';
 import { BookEditor } from '../book-editor';
 import { DayField } from './day-field';
@@ -11,34 +11,40 @@ import { DayField } from './day-field';
   selector: 'app-reading-section',
   imports: [DayField, IconButton, StatusPicker, TranslatePipe],
   template: `
-    @let book = editor.value();
-    @let fields = editor.form.controls;
-    <app-status-picker [status]="book.readingStatus" [pick]="editor.reading.setStatus" />
-    @if (book.readingStatus !== 'unread' || book.startedAt || book.finishedAt) {
+    @let book = draft.value();
+    <app-status-picker [status]="book.readingStatus" [pick]="draft.setStatus" />
+    @for (fact of texts.outsideForm(book); track $index) {
+      <p>{{ fact }}</p>
+    }
+    @if (draft.takesDates()) {
       <div class="dates">
         <app-day-field
           label="book.startedAt"
           clearLabel="edit.clearStartedAt"
           [field]="fields.startedAt"
+          (typed)="draft.type('startedAt', $event)"
         />
-        <app-day-field
-          label="book.finishedAt"
-          clearLabel="edit.clearFinishedAt"
-          [field]="fields.finishedAt"
-        />
+        @if (book.readingStatus !== 'stopped' || book.finishedAt) {
+          <app-day-field
+            label="book.finishedAt"
+            clearLabel="edit.clearFinishedAt"
+            [field]="fields.finishedAt"
+            (typed)="draft.type('finishedAt', $event)"
+          />
+        }
       </div>
     }
     @if (book.earlierReadings.length > 0) {
       <fieldset>
         <legend class="label">{{ 'readings.earlier' | translate }}</legend>
-        @for (reading of book.earlierReadings; track reading) {
-          @let dates = language.period(reading);
+        @for (reading of book.earlierReadings; track $index) {
+          @let dates = texts.period(reading);
           <p>
             {{ dates }}
             <button
               [appIcon]="removeIcon"
               [label]="'readings.remove' | translate: { dates }"
-              (click)="editor.reading.removeEarlier(reading)"
+              (click)="draft.removeEarlier($index)"
             ></button>
           </p>
         }
@@ -60,7 +66,9 @@ import { DayField } from './day-field';
   host: { class: 'stack' },
 })
 export class ReadingSection {
-  protected readonly editor = inject(BookEditor);
-  protected readonly language = inject(Language);
+  private readonly editor = inject(BookEditor);
+  protected readonly draft = this.editor.reading;
+  protected readonly fields = this.editor.form.controls;
+  protected readonly texts = inject(ReadingTexts);
   protected readonly removeIcon = closeOutline;
 }
