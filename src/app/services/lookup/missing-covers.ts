@@ -10,7 +10,7 @@ import { describeSourceFailure } from './source-failure';
 import { DeviceValue } from '#services/storage/device-db';
 
 /** After this many, the source is taken to be down. */
-const FAILURES_IN_A_ROW = 3;
+export const FAILURES_IN_A_ROW = 3;
 
 interface CoverRun {
   total: number;

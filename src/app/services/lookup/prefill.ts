@@ -1,20 +1,22 @@
 import { inject, Injectable } from '@angular/core';
 import { NavigationEnd, Router } from '@angular/router';
-import { firstValueFrom, Subject } from 'rxjs';
+import { Subject } from 'rxjs';
 import type { BookFields } from '#models/book/book';
 import type { NewCover } from '#models/covers/cover';
+import type { EditionLinks } from '#models/lookup/debt';
 import type { Edition } from '#models/lookup/edition';
-import { readEditionDetails } from '#models/lookup/open-library';
 import { type Placement, placementIn } from '#models/lookup/placement';
 import { CatalogQuery } from '#services/catalog/catalog-query';
-import { Remote } from './remote';
 import { RemoteCovers } from './remote-covers';
+import { RemoteDetails } from './remote-details';
 import type { Urgency } from './request-queue';
 
 /** How a new book starts. The promises are still on their way, and give null if they fail. */
 export interface Draft {
   fields: Partial<BookFields>;
   collectionIds?: string[];
+  /** Where the promises fetch from, so that a saved book can ask again. */
+  links?: EditionLinks;
   details?: Promise<Partial<BookFields> | null>;
   cover?: Promise<NewCover | null>;
 }
@@ -22,7 +24,7 @@ export interface Draft {
 /** Hands a draft from the Add screen or the scanner to the Edit screen, once. */
 @Injectable({ providedIn: 'root' })
 export class Prefill {
-  private readonly remote = inject(Remote);
+  private readonly details = inject(RemoteDetails);
   private readonly covers = inject(RemoteCovers);
   private readonly filter = inject(CatalogQuery).filter;
   private draft: Draft | null = null;
@@ -46,19 +48,19 @@ export class Prefill {
 
   /** Starts to fetch what an edition's card lacks. */
   draftOf({ fields, cover, detailsUrl }: Edition, urgency?: Urgency): Draft {
-    const draft: Draft = { fields };
-    if (detailsUrl) {
-      draft.details = firstValueFrom(this.remote.json(detailsUrl, urgency))
-        .then(readEditionDetails)
-        .catch(() => null);
-    }
+    const draft: Draft = { fields, links: { cover, detailsUrl } };
+    if (detailsUrl) draft.details = this.details.find(detailsUrl, urgency).catch(() => null);
     if (cover) draft.cover = this.covers.fetch(cover, urgency);
     return draft;
   }
 
   /** A book starts out where the last one went, or else in the part of the Library that is open. */
+  placement(): Placement {
+    return this.kept ?? placementIn(this.filter());
+  }
+
   take(): Draft {
-    const { shelfLocation, collectionIds } = this.kept ?? placementIn(this.filter());
+    const { shelfLocation, collectionIds } = this.placement();
     const draft = this.draft;
     this.draft = null;
     const wish = this.filter().ownership === 'wishlist' && { wishlist: true, owned: false };

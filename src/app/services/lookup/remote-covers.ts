@@ -18,7 +18,16 @@ export class RemoteCovers {
 
   /** The large picture, else the one that the card showed. Null if neither comes. */
   fetch(urls: CoverUrls, urgency?: Urgency): Promise<NewCover | null> {
-    return firstValueFrom(this.download(urls, urgency)).catch(() => null);
+    return this.find(urls, urgency).catch(() => null);
+  }
+
+  /** Null if the source has no usable picture. Rejects if asking again may help. */
+  find(urls: CoverUrls, urgency?: Urgency): Promise<NewCover | null> {
+    return firstValueFrom(this.download(urls, urgency)).catch((error: unknown) => {
+      const isUnusable = error instanceof Problem && error.key.startsWith('covers.');
+      if (isUnusable || isNotFound(error)) return null;
+      throw error;
+    });
   }
 
   /** Emits null if Open Library has no cover for the ISBN. */

@@ -1,4 +1,5 @@
 <h2>{{ 'missingCovers.title' | translate }}</h2>
+<app-owed-covers />
 @let count = covers.wanted()?.size;
 @let run = covers.run();
 @if (count === 0 && !covers.isRunning()) {

@@ -4,11 +4,12 @@ import { TranslatePipe } from '@ngx-translate/core';
 import { MissingCovers } from '#services/lookup/missing-covers';
 import { MessagePipe } from '#shared/tasks/message-pipe';
 import { Outcome } from '#shared/tasks/outcome';
+import { OwedCovers } from './owed-covers';
 
 /** It takes a second or more for each book, so unlike other long work it does not hold the app. */
 @Component({
   selector: 'app-fetch-covers',
-  imports: [IonButton, MessagePipe, Outcome, TranslatePipe],
+  imports: [IonButton, MessagePipe, Outcome, OwedCovers, TranslatePipe],
   templateUrl: './fetch-covers.html',
   styles: `
     progress {
