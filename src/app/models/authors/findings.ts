@@ -1,11 +1,12 @@
 import type { Book } from '#models/book/book';
 import type { Life } from './life';
-import { isEditionOf, type Work } from './work';
+import { titlesMayAgree, type Work } from './work';
 
 /** Whom to ask about, and in which language. The reader's book tells namesakes apart. */
 export interface AuthorQuery {
   name: string;
   language: string;
+  /** The title includes the subtitle. */
   book: Pick<Book, 'title' | 'isbn13' | 'publishedYear'>;
 }
 
@@ -21,6 +22,8 @@ export interface Findings {
   /** Set where the source tied a book of the reader's to its one person. */
   match: { title: string; workId: string | null; hasNamesakes: boolean } | null;
   nextUrl: string | null;
+  /** The ISBN that the source was asked with. */
+  isbn13?: string | null;
 }
 
 /** One reply with works. */
@@ -43,11 +46,18 @@ export function pageAfter(url: string): string | null {
 }
 
 export function hasWritten({ works }: Person, title: string): boolean {
-  return works.some((work) => isEditionOf(work, title));
+  return works.some(({ titles }) => titles.some((other) => titlesMayAgree(other, title)));
 }
 
 /** False for a person who was picked among namesakes for another book, and lacks this one. */
 export function appliesTo({ people, match }: Findings, { book }: AuthorQuery): boolean {
   if (!match?.hasNamesakes || match.title === book.title) return true;
   return people.some((person) => hasWritten(person, book.title));
+}
+
+/** Whether asking anew, with this book's ISBN, may tell who is meant and when they lived. */
+export function isbnMayHelp({ people, match, isbn13 }: Findings, { book }: AuthorQuery): boolean {
+  if (!book.isbn13 || book.isbn13 === isbn13 || match?.workId) return false;
+  const [author, ...namesakes] = match ? people : people.filter((one) => hasWritten(one, book.title));
+  return !author || namesakes.length > 0 || (author.born ?? author.died) === null;
 }

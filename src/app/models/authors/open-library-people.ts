@@ -4,7 +4,7 @@ import { loose, records, text, texts } from '#models/lookup/reply-schema';
 import { type AuthorQuery, type Findings, NOTHING_FOUND, type Person } from './findings';
 import { toLife, yearIn } from './life';
 import { naturalName, personKey, samePerson } from './same-person';
-import { sameTitle } from './same-work';
+import { titlesMayAgree } from './work';
 
 /** It goes into URLs, so nothing but its documented form is accepted. */
 const authorKey = v.pipe(v.string(), v.regex(/^OL\d+A$/));
@@ -75,7 +75,7 @@ export function readPeople(reply: unknown, query: AuthorQuery, credits: Credit[]
   const [author] = credit
     ? [...authors.filter(({ key }) => key === credit.id), { key: credit.id, name: credit.name }]
     : named
-        .filter(({ top_work }) => top_work && sameTitle(top_work, title))
+        .filter(({ top_work }) => top_work && titlesMayAgree(top_work, title))
         .sort((a, b) => (b.work_count ?? 0) - (a.work_count ?? 0));
   if (!author) return { ...NOTHING_FOUND, people: named.map(toPerson) };
   const hasNamesakes = named.some(({ key }) => key !== author.key);

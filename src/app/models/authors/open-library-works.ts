@@ -4,25 +4,28 @@ import { loose, records, text, texts } from '#models/lookup/reply-schema';
 import { toIso6391 } from '#models/settings/language';
 import { type AuthorQuery, type Findings, type Page, pageAfter, type Person } from './findings';
 import { toMarc } from './marc-languages';
+import { sameBook } from './same-book/same-book';
+import { fullTitle } from './same-book/title-parts';
 import { naturalName, personKey } from './same-person';
 import { toWork, type Work } from './work';
 
 const PAGE_SIZE = 36;
 const FIELDS =
-  'key,title,author_key,author_name,first_publish_year,cover_i,' +
-  'editions,editions.title,editions.language,editions.cover_i';
+  'key,title,subtitle,author_key,author_name,first_publish_year,cover_i,' +
+  'editions,editions.title,editions.subtitle,editions.language,editions.cover_i';
 const RECORDING = /\b(?:audio ?books?|audio (?:cd|collection)|cassettes?|hörbuch|audiolibro)\b/i;
 const BOX_SET = /\b(?:box(?:ed)? ?set|(?:volumes?|books?) set|coffret|schuber)\b| \/ .+ \/ /i;
 
 const workSchema = v.object({
   key: v.string(),
   title: text,
+  subtitle: text,
   author_key: texts,
   author_name: texts,
   first_publish_year: loose(v.number()),
   cover_i: coverId,
   editions: loose(
-    v.object({ docs: v.array(v.object({ title: text, language: texts, cover_i: coverId })) }),
+    v.object({ docs: v.array(v.object({ title: text, subtitle: text, language: texts, cover_i: coverId })) }),
   ),
 });
 const replySchema = v.object({
@@ -55,13 +58,16 @@ function readWork(record: WorkRecord, person: Person, language: string, page: Pa
   const edition = record.editions?.docs[0];
   // A work with no edition escapes the filter of the request.
   if (!edition?.language?.some((code) => toIso6391(code) === language)) return null;
-  const titles = [edition.title, record.title].filter((title) => title !== null);
-  if (!titles.every((title) => isABookBy(person, title))) return null;
+  const names = [edition, record].flatMap(({ title, subtitle }) => (title === null ? [] : { title, subtitle }));
+  const [name] = names;
+  if (!name || !names.every(({ title }) => isABookBy(person, title))) return null;
+  // A title that only lacks the subtitle may be that of another work.
+  const titles = names.filter((other) => sameBook(name, other) !== 'perhaps').map(fullTitle);
   const others = record.author_name?.filter((_, at) => record.author_key?.[at] !== person.id);
   const year = record.first_publish_year;
   return toWork({
     id: record.key,
-    title: titles[0] ?? '',
+    ...name,
     authors: [person.name, ...(others ?? [])],
     publishedYear: year !== null && year > (person.born ?? 0) ? year : null,
     language,

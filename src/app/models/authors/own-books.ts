@@ -2,9 +2,9 @@ import type { CatalogEntry } from '#models/catalog/catalog-entry';
 import type { EntryTest } from '#models/catalog/search/search';
 import { memoized } from '#models/text/memoized';
 import { fold } from '#models/text/text';
+import { BookIndex } from './same-book/book-index';
 import { samePerson, surnameOf } from './same-person';
-import { TitleIndex } from './same-work';
-import type { Work } from './work';
+import { identitiesOf, type Work } from './work';
 
 /** The search text is folded already, so only the few names that it points to are compared. */
 export function authorTest(name: string): EntryTest {
@@ -19,19 +19,27 @@ export function authorTest(name: string): EntryTest {
       entry.authors.some(isMeant));
 }
 
-interface MarkedWork {
+export interface MarkedWork {
   work: Work;
   /** The reader's edition of it, if there is one. */
   book: CatalogEntry | null;
+  /** Failing that, a book that may be one. */
+  doubt: CatalogEntry | null;
 }
 
-/** For the reader's books by one author. One on the shelf goes before a wish. */
-export function titleIndexOf(books: readonly CatalogEntry[]): TitleIndex<CatalogEntry> {
-  const ownedFirst = books.toSorted((a, b) => Number(b.owned) - Number(a.owned));
-  return new TitleIndex(ownedFirst, ({ title }) => [title]);
-}
-
+/** `works` are all that is known of one author. A book on the shelf goes before a wish. */
 export function markOwnWorks(works: readonly Work[], books: readonly CatalogEntry[]): MarkedWork[] {
-  const index = titleIndexOf(books);
-  return works.map((work) => ({ work, book: index.find(work.titles) ?? null }));
+  const index = BookIndex.of(books.toSorted((a, b) => Number(b.owned) - Number(a.owned)));
+  const found = works.map((work) => ({
+    work,
+    matches: index.matches(...identitiesOf(work, work.fields.authors.slice(0, 1))),
+  }));
+  const sure = found.flatMap(({ matches }) => matches).filter(({ sameness }) => sameness === 'same');
+  // A book that is known to be one of the works raises no doubt about the others.
+  const placed = new Set(sure.map(({ item }) => item));
+  return found.map(({ work, matches }) =>
+    matches[0]?.sameness === 'same'
+      ? { work, book: matches[0].item, doubt: null }
+      : { work, book: null, doubt: matches.find(({ item }) => !placed.has(item))?.item ?? null },
+  );
 }

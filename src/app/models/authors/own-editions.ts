@@ -1,4 +1,5 @@
 import type { CatalogEntry } from '#models/catalog/catalog-entry';
+import type { EntryTest } from '#models/catalog/search/search';
 import { memoized } from '#models/text/memoized';
 import { BookIndex, type Match } from './same-book/book-index';
 import type { BookIdentity } from './same-book/same-book';
@@ -16,10 +17,16 @@ function mentions({ searchText, namesLength }: CatalogEntry, word: string): bool
   return at >= 0 && at < namesLength;
 }
 
+/** Passes every book that has an author of that name in any spelling, and a few others. */
+export function mayBeBy(name: string): EntryTest {
+  const words = lastNamesOf(name);
+  return (entry) => words.some((word) => mentions(entry, word)) || entry.authors.includes(name);
+}
+
 /** For a few questions to a large library: the search text leaves few books to compare. */
 export class OwnEditionFinder {
-  private readonly byName = memoized((name) =>
-    this.entries.filter((entry) => entry.authors.length === 0 || mentions(entry, name)),
+  private readonly byLastName = memoized((word) =>
+    this.entries.filter((entry) => entry.authors.length === 0 || mentions(entry, word)),
   );
 
   constructor(private readonly entries: readonly CatalogEntry[]) {}
@@ -37,7 +44,7 @@ export class OwnEditionFinder {
 
   private candidatesFor(book: BookIdentity): CatalogEntry[] {
     const names = (book.authors ?? []).slice(0, NAMES_ASKED).flatMap(lastNamesOf);
-    const byAuthor = names.length > 0 ? names.flatMap(this.byName) : this.entries;
+    const byAuthor = names.length > 0 ? names.flatMap(this.byLastName) : this.entries;
     const words = tellingWords(book);
     return [...new Set(byAuthor.filter((entry) => words.some((word) => mentions(entry, word))))];
   }

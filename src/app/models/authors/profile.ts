@@ -1,8 +1,7 @@
 import { type AuthorQuery, type Findings, hasWritten, type Person } from './findings';
 import type { Life } from './life';
 import { personKey } from './same-person';
-import { TitleIndex } from './same-work';
-import { withoutDoubles, type Work } from './work';
+import { identitiesOf, indexOfWorks, withoutDoubles, type Work } from './work';
 
 interface Profile {
   life: Life | null;
@@ -22,8 +21,8 @@ function yearsAgree(a: Life, b: Life): boolean | null {
 
 function areOne(a: Person, b: Person): boolean {
   const shareAWork = (): boolean => {
-    const index = new TitleIndex(a.works, ({ titles }) => titles);
-    return b.works.some(({ titles }) => index.find(titles));
+    const index = indexOfWorks(a.works);
+    return b.works.some((work) => index.find(...identitiesOf(work)));
   };
   return a === b || (yearsAgree(a, b) ?? shareAWork());
 }

@@ -1,6 +1,8 @@
 import { BLANK_BOOK } from '#models/book/book';
 import { type Edition, toEditionFields } from '#models/lookup/edition';
-import { sameTitle, TitleIndex } from './same-work';
+import { BookIndex } from './same-book/book-index';
+import { type BookIdentity, sameBook } from './same-book/same-book';
+import { fullTitle } from './same-book/title-parts';
 
 type WorkFields = Edition['fields'];
 
@@ -28,23 +30,37 @@ export function toWork(
     sourceRef: id,
   });
   if (!fields) return null;
-  const fullTitle = [fields.title, fields.subtitle].filter(Boolean).join(': ');
-  return { id, fields, titles: [...new Set([fullTitle, ...titles])], cover, arrivedAt };
+  return { id, fields, titles: [...new Set([fullTitle(fields), ...titles])], cover, arrivedAt };
 }
 
-export function isEditionOf({ titles }: Work, title: string): boolean {
-  return titles.some((other) => sameTitle(other, title));
+/** Without `authors`, for comparing the works of one person with each other. */
+export function identitiesOf({ titles }: Pick<Work, 'titles'>, authors?: string[]): BookIdentity[] {
+  return titles.map((title) => ({ title, authors }));
+}
+
+export function indexOfWorks<Item extends Pick<Work, 'titles'>>(
+  works: readonly Item[],
+): BookIndex<Item> {
+  const index = new BookIndex<Item>();
+  for (const work of works) index.add(work, ...identitiesOf(work));
+  return index;
+}
+
+/** Enough to tell who of two namesakes wrote a book, though not that the reader has a work. */
+export function titlesMayAgree(a: string, b: string): boolean {
+  return sameBook({ title: a }, { title: b }) !== 'different';
 }
 
 /** Each work once, in the place of its first record. Later ones only fill its gaps. */
 export function withoutDoubles(records: readonly Work[]): Work[] {
   const works: Work[] = [];
-  const index = new TitleIndex<Work>();
+  const index = new BookIndex<Work>();
   for (const record of records.toSorted((a, b) => a.arrivedAt - b.arrivedAt)) {
-    let work = index.find(record.titles);
+    const identities = identitiesOf(record);
+    let work = index.findSame(...identities);
     if (work) fillGaps(work, record);
     else works.push((work = structuredClone(record)));
-    index.add(work, record.titles);
+    index.add(work, ...identities);
   }
   return works;
 }

@@ -4,6 +4,8 @@ import { byFrequency } from '#models/catalog/shelves';
 import { addToGroup } from '#models/storage/groups';
 
 export interface FavouriteAuthor {
+  /** Equal for all the books that are counted as theirs. */
+  key: string;
   name: string;
   /** The language of most of their books, if any has one. */
   language: string | null;
@@ -55,6 +57,23 @@ export function* favouriteAuthors(entries: readonly CatalogEntry[]): Generator<F
     if (NOBODY.test(name) || isRatedBadly(books)) continue;
     const count = books.filter((entry) => !isOnlyWished(entry)).length;
     const language = byFrequency(books, (entry) => entry.language)[0]?.[0] ?? null;
-    yield { name, language, count, book };
+    yield { key: book.authorKey ?? '', name, language, count, book };
   }
+}
+
+export function booksByAny(entries: readonly CatalogEntry[], keys: Iterable<string | null>): CatalogEntry[] {
+  const wanted = new Set(keys);
+  return wanted.size === 0 ? [] : entries.filter(({ authorKey }) => wanted.has(authorKey));
+}
+
+/** The names that `favouriteAuthors` leaves out for their ratings. */
+export function badlyRatedAuthors(entries: readonly CatalogEntry[]): string[] {
+  const rated = entries.filter(({ rating, authorKey }) => rating !== null && authorKey !== null);
+  const disliked = rated.filter(({ rating }) => (rating ?? Infinity) <= BAD_RATING);
+  const groups = new Map<string | null, CatalogEntry[]>();
+  for (const entry of booksByAny(rated, disliked.map(({ authorKey }) => authorKey))) addToGroup(groups, entry.authorKey, entry);
+  return [...groups.values()]
+    .filter(isRatedBadly)
+    .flatMap(([book]) => book?.authors[0] ?? [])
+    .filter((name) => !NOBODY.test(name));
 }

@@ -1,7 +1,6 @@
-import { titleIndexOf } from '#models/authors/own-books';
+import { type MarkedWork, markOwnWorks } from '#models/authors/own-books';
 import { samePerson } from '#models/authors/same-person';
-import { TitleIndex } from '#models/authors/same-work';
-import type { Work } from '#models/authors/work';
+import { identitiesOf, indexOfWorks, type Work } from '#models/authors/work';
 import type { CatalogEntry } from '#models/catalog/catalog-entry';
 import type { FavouriteAuthor } from './favourite-authors';
 
@@ -12,24 +11,21 @@ interface DismissedWork {
   titles: string[];
 }
 
-export interface Suggestion {
-  work: Work;
+export interface Suggestion extends Pick<MarkedWork, 'work' | 'doubt'> {
   author: FavouriteAuthor;
 }
 
-/** The works that are neither in the library, in any edition, nor dismissed. */
+/** The works that are neither in the library, in any edition, nor dismissed. A doubt hides none. */
 export function unknownWorks(
   works: readonly Work[],
   ownBooks: readonly CatalogEntry[],
   dismissed: readonly DismissedWork[],
-): Work[] {
-  const own = titleIndexOf(ownBooks);
+): MarkedWork[] {
   const names = [...new Set(works.flatMap(({ fields }) => fields.authors))];
-  const unwanted = new TitleIndex(
+  const unwanted = indexOfWorks(
     dismissed.filter(({ author }) => names.some((name) => samePerson(author, name))),
-    ({ titles }) => titles,
   );
-  return works.filter(({ titles }) => !own.find(titles) && !unwanted.find(titles));
+  return markOwnWorks(works, ownBooks).filter(({ work, book }) => !book && !unwanted.findSame(...identitiesOf(work)));
 }
 
 /** Each author's first work, then each one's second, and so on. A joint work comes once. */

@@ -8,6 +8,12 @@
   </p>
 </header>
 
+<div class="status stack">
+  @if (isStatusOnTop()) {
+    <app-inquiry-status [inquiry]="inquiry()" [hasWorks]="works.length > 0" />
+  }
+</div>
+
 @if (ownBooks(); as books) {
   <section class="stack">
     <div class="heading">
@@ -29,6 +35,7 @@
   <p class="busy">{{ 'library.loading' | translate }}</p>
 }
 
+@if (works.length > 0 || !isStatusOnTop() || inquiry().hasMore()) {
 <section class="stack ruled">
   <div class="heading">
     <h2>{{ 'author.works' | translate }}</h2>
@@ -37,11 +44,14 @@
   @if (profile().isAmbiguous && works.length > 0) {
     <p class="hint">{{ 'author.ambiguous' | translate }}</p>
   }
-  <app-work-list class="on-boards" [author]="query().name" [works]="works" />
-  <app-inquiry-status [inquiry]="inquiry()" [hasWorks]="works.length > 0" />
+  <app-work-list class="on-boards" [cards]="cards()" />
+ @if (!isStatusOnTop()) {
+<app-inquiry-status [inquiry]="inquiry()" [hasWorks]="works.length > 0" />
+}
   @if (inquiry().hasMore()) {
-    <ion-button fill="outline" (click)="inquiry().askForMore()">{{
+    <ion-button fill="outline" (click)="loadMoreWorks()">{{
       'author.moreWorks' | translate
     }}</ion-button>
   }
 </section>
+}

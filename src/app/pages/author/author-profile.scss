@@ -36,6 +36,15 @@ h1 {
   font: 1.0625rem / 1.4 var(--serif);
 }
 
+// Room for the line that says what is awaited, so that its going moves nothing.
+.status {
+  --gap: 8px;
+  justify-content: center;
+  grid-template-columns: minmax(0, auto);
+  min-height: 28px;
+  margin-block: -14px;
+}
+
 .heading {
   display: flex;
   flex-wrap: wrap;

@@ -5,7 +5,7 @@ import type { AuthorQuery } from '#models/authors/findings';
 import { describeLife } from '#models/authors/life';
 import { languageName } from '#models/settings/language';
 import { inquiryAbout } from '#services/authors/author-inquiry';
-import { ownBooksBy } from '#services/authors/own-books';
+import { markedWorksOf, ownBooksBy } from '#services/authors/own-books';
 import { Language } from '#services/settings/language';
 import { InquiryStatus } from '#shared/works/inquiry-status';
 import { MessagePipe } from '#shared/tasks/message-pipe';
@@ -33,7 +33,14 @@ export class AuthorProfile {
   protected readonly life = computed(() => describeLife(this.profile().life));
   protected readonly language = computed(() => languageName(this.query().language, this.locale()));
   protected readonly ownBooks = ownBooksBy(() => this.query().name);
+  protected readonly cards = markedWorksOf(this.inquiry);
   protected readonly bookLimit = signal(FIRST_BOOKS);
+  private readonly wantedMore = signal(false);
+  /** The reader's own books can push the works below the fold. A further page is awaited there. */
+  protected readonly isStatusOnTop = computed(() => {
+    const { isPending, failures } = this.inquiry();
+    return !this.wantedMore() && (isPending() || failures().length > 0);
+  });
 
   constructor() {
     let asked: unknown;
@@ -42,8 +49,13 @@ export class AuthorProfile {
       const inquiry = this.inquiry();
       if (!this.isInFront() || inquiry === asked) return;
       asked = inquiry;
-      void untracked(() => inquiry.ask());
+      untracked(() => inquiry.ask());
     });
+  }
+
+  protected loadMoreWorks(): void {
+    this.wantedMore.set(true);
+    this.inquiry().askForMore();
   }
 
   protected showMoreBooks(): void {

@@ -10,9 +10,11 @@ import {
 import { RouterLink } from '@angular/router';
 import { IonButton } from '@ionic/angular/ion-button';
 import { TranslatePipe } from '@ngx-translate/core';
-import { isEditionOf } from '#models/authors/work';
+import { BookIndex } from '#models/authors/same-book/book-index';
+import { identitiesOf } from '#models/authors/work';
 import type { Book } from '#models/book/book';
 import { inquiryAbout, toAuthorQuery } from '#services/authors/author-inquiry';
+import { markedWorksOf } from '#services/authors/own-books';
 import { InquiryStatus } from '#shared/works/inquiry-status';
 import { WorkList } from '#shared/works/work-list';
 
@@ -26,7 +28,7 @@ const ROW_LENGTH = 12;
     @let name = inquiry().query.name;
     <h2 #heading tabindex="-1">{{ 'author.moreBy' | translate }}</h2>
     @if (works().length > 0) {
-      <app-work-list [author]="name" [works]="works()" [mayFetch]="wasAsked()" />
+      <app-work-list [cards]="works()" [mayFetch]="wasAsked()" />
       <ion-button fill="outline" [routerLink]="['/books', book().id, 'authors', 0]">{{
         'author.allWorks' | translate
       }}</ion-button>
@@ -67,9 +69,11 @@ export class MoreByAuthor {
     toAuthorQuery(this.book().authors[0] ?? '', this.book()),
   );
   protected readonly wasAsked = linkedSignal({ source: this.inquiry, computation: () => false });
+  private readonly allWorks = markedWorksOf(this.inquiry);
   protected readonly works = computed(() => {
-    const { profile, query } = this.inquiry();
-    const others = profile().works.filter((work) => !isEditionOf(work, query.book.title));
+    const thisBook = { ...this.book(), authors: [], isbn13: null };
+    const index = BookIndex.of([thisBook]);
+    const others = this.allWorks().filter(({ work }) => !index.findSame(...identitiesOf(work)));
     return others.slice(0, ROW_LENGTH);
   });
 
@@ -79,6 +83,7 @@ export class MoreByAuthor {
     afterRenderEffect(() => {
       this.works();
       this.inquiry().failures();
+      this.inquiry().slowSources();
       const isInView = row.getBoundingClientRect().top < innerHeight;
       if (this.wasAsked() && isInView) row.scrollIntoView({ block: 'nearest' });
     });
@@ -86,6 +91,6 @@ export class MoreByAuthor {
 
   protected ask(): void {
     this.wasAsked.set(true);
-    void this.inquiry().ask();
+    this.inquiry().ask();
   }
 }

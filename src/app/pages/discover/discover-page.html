@@ -2,22 +2,28 @@
   <app-title-bar [heading]="'discover.title' | translate" />
 </ion-header>
 
+@let cards = suggestions.cards();
 <ion-content>
-  @let cards = suggestions.cards();
   @if (hasAuthors()) {
     <div class="sheet stack">
       @let whatIsSent = 'discover.whatIsSent' | translate: { limit };
       @if (cards.length > 0) {
         <p class="hint">{{ whatIsSent }}</p>
       } @else {
+        @if (isOnline()) {
+          <app-source-notices />
+        }
         <app-empty-state [heading]="'discover.heading' | translate" [hint]="whatIsSent" />
+      }
+      @if (leftOut(); as leftOut) {
+        <p class="hint">{{ 'discover.leftOut' | translate: leftOut }}</p>
       }
       <div class="cards">
         @for (card of cards; track card.work.id) {
           <app-suggestion-card
             [card]="card"
             [mayFetch]="hasAsked()"
-            (picked)="previewed.set(card.work)"
+            (picked)="previewed.set(card)"
           />
         }
       </div>
@@ -32,8 +38,8 @@
   } @else {
     <p class="sheet busy" role="status">{{ 'library.loading' | translate }}</p>
   }
-  @if (previewed(); as work) {
-    <app-work-preview [work]="work" (closed)="previewed.set(null)" />
+  @if (previewed(); as card) {
+    <app-work-preview [work]="card.work" [doubt]="card.doubt" (closed)="previewed.set(null)" />
   }
 </ion-content>
 
@@ -47,17 +53,14 @@
       </label>
     } @else if (!isOnline()) {
       <p role="alert">{{ 'author.offline' | translate }}</p>
-    } @else if (round.failures().length > 0) {
-      <p role="alert" class="error">
-        @for (failure of round.failures(); track $index) {
-          {{ failure | message }}
-        }
+    } @else if (suggestions.firstNew() === -1 && round.failures().length === 0) {
+      <p role="status">
+        {{ (suggestions.isExhausted() ? 'discover.nothingNew' : 'discover.nothingYet') | translate }}
       </p>
-      <ion-button fill="outline" (click)="round.retry()">{{
-        'actions.retry' | translate
-      }}</ion-button>
-    } @else if (suggestions.firstNew() === -1) {
-      <p role="status">{{ 'discover.nothingNew' | translate }}</p>
+    }
+    <!-- Above the cards, a notice would move them under the reader's finger. -->
+    @if (isOnline() && cards.length > 0) {
+      <app-source-notices />
     }
     <ion-button [disabled]="!isOnline()" (click)="find()">{{
       'discover.find' | translate

@@ -14,15 +14,20 @@ import { IonButton } from '@ionic/angular/ion-button';
 import { IonContent } from '@ionic/angular/ion-content';
 import { IonHeader } from '@ionic/angular/ion-header';
 import { TranslatePipe } from '@ngx-translate/core';
-import type { Work } from '#models/authors/work';
+import { authorLine } from '#models/catalog/catalog-entry';
+import { badlyRatedAuthors } from '#models/discover/favourite-authors';
+import type { Suggestion } from '#models/discover/suggestions';
 import { Catalog } from '#services/catalog/catalog';
 import { AuthorRound, AUTHORS_PER_TAP } from '#services/discover/author-round';
 import { Suggestions } from '#services/discover/suggestions';
+import { LibrarySummary } from '#services/storage/library-summary';
 import { EmptyState } from '#shared/shell/empty-state';
-import { MessagePipe } from '#shared/tasks/message-pipe';
 import { TitleBar } from '#shared/shell/title-bar';
 import { WorkPreview } from '#shared/works/work-preview';
+import { SourceNotices } from './source-notices';
 import { SuggestionCard } from './suggestion-card';
+
+const NAMES_SHOWN = 3;
 
 @Component({
   selector: 'app-discover-page',
@@ -31,8 +36,8 @@ import { SuggestionCard } from './suggestion-card';
     IonButton,
     IonContent,
     IonHeader,
-    MessagePipe,
     RouterLink,
+    SourceNotices,
     SuggestionCard,
     TitleBar,
     TranslatePipe,
@@ -54,17 +59,25 @@ export class DiscoverPage {
 
   protected readonly limit = AUTHORS_PER_TAP;
   protected readonly isOnline = signal(navigator.onLine);
-  /** Until then even the covers of cached cards are not fetched. */
+  /** In this visit. Until then even the covers of cached cards are not fetched. */
   protected readonly hasAsked = signal(false);
-  protected readonly previewed = signal<Work | null>(null);
+  protected readonly previewed = signal<Suggestion | null>(null);
   /** Undefined until the library has loaded. */
   protected readonly hasAuthors = computed(() =>
     this.entries()?.some(({ authorKey }) => authorKey !== null),
   );
+  protected readonly leftOut = computed(() => {
+    const all = badlyRatedAuthors(this.entries() ?? []);
+    const names = all.length > NAMES_SHOWN ? [...all.slice(0, NAMES_SHOWN), '…'] : all;
+    return all.length > 0 ? { count: all.length, names: authorLine(names) } : null;
+  });
 
   constructor() {
+    const libraryId = inject(LibrarySummary).filledLibraryId;
     effect(() => {
-      if (this.hasAuthors()) untracked(() => void this.round.recall());
+      if (!libraryId() || !this.hasAuthors()) return;
+      this.hasAsked.set(false);
+      untracked(() => void this.suggestions.startOver());
     });
     // New cards come after those of earlier taps, which may be far below the fold.
     afterRenderEffect(() => {
@@ -74,6 +87,7 @@ export class DiscoverPage {
   }
 
   ionViewWillLeave(): void {
+    this.hasAsked.set(false);
     this.suggestions.leave();
   }
 

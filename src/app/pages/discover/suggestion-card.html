@@ -13,6 +13,7 @@
   <app-work-card
     [inert]="!!decided"
     [work]="suggestion.work"
+    [doubt]="decided ? null : suggestion.doubt"
     [mayFetch]="mayFetch()"
     (picked)="picked.emit()"
   />

@@ -10,6 +10,7 @@ import {
 } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { TranslatePipe } from '@ngx-translate/core';
+import { fullTitle } from '#models/authors/same-book/title-parts';
 import type { Suggestion } from '#models/discover/suggestions';
 import { Suggestions } from '#services/discover/suggestions';
 import { Dialogs } from '#shared/dialogs/dialogs';
@@ -20,7 +21,7 @@ import { WorkCard } from '#shared/works/work-card';
   imports: [RouterLink, TranslatePipe, WorkCard],
   templateUrl: './suggestion-card.html',
   styleUrl: './suggestion-card.scss',
-  host: { role: 'group', '[attr.aria-label]': 'card().work.fields.title' },
+  host: { role: 'group', '[attr.aria-label]': 'fullTitle(card().work.fields)' },
 })
 export class SuggestionCard {
   private readonly element = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
@@ -32,6 +33,7 @@ export class SuggestionCard {
   readonly mayFetch = input.required<boolean>();
   readonly picked = output();
 
+  protected readonly fullTitle = fullTitle;
   protected readonly verdict = computed(() => this.suggestions.verdicts()[this.card().work.id]);
 
   /** The button that was pressed goes, so the focus moves to the one in its place. */

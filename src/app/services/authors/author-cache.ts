@@ -13,33 +13,21 @@ export interface Answer {
   fetchedAt: number;
 }
 
-function isRecent(fetchedAt = -Infinity): boolean {
+export function isFresh({ fetchedAt }: Answer): boolean {
   // An answer from the future was stored under a wrong clock.
   const age = Date.now() - fetchedAt;
   return age >= 0 && age < FRESH_MS;
-}
-
-export function isFresh(answer: Answer | null): answer is Answer {
-  return isRecent(answer?.fetchedAt);
 }
 
 function authorKey({ name, language }: AuthorQuery): string {
   return `${personKey(name)}/${language}`;
 }
 
-/** Whether any source's answer about an author is fresh. Undefined if there is none at all. */
-type FreshnessTest = (query: AuthorQuery) => boolean | undefined;
-
-/** Null if the cache is empty. */
-export async function cachedAuthorTest(): Promise<FreshnessTest | null> {
-  const freshness = new Map<string, boolean>();
-  await deviceDb.cache
-    .orderBy('fetchedAt')
-    .eachKey((fetchedAt, { primaryKey }) => {
-      freshness.set(primaryKey.slice(primaryKey.indexOf('/') + 1), isRecent(fetchedAt as number));
-    })
-    .catch(console.warn);
-  return freshness.size === 0 ? null : (query) => freshness.get(authorKey(query));
+/** Tells whether any source's answer about an author is kept. Null if the cache is empty. */
+export async function cachedAuthorTest(): Promise<((query: AuthorQuery) => boolean) | null> {
+  const keys = await deviceDb.cache.toCollection().primaryKeys().catch(() => []);
+  const authors = new Set(keys.map((key) => key.slice(key.indexOf('/') + 1)));
+  return authors.size === 0 ? null : (query) => authors.has(authorKey(query));
 }
 
 /** One source's answer about one author. A cache that fails counts as empty. */

@@ -1,19 +1,20 @@
 import { computed, effect, inject, type Signal, untracked } from '@angular/core';
 import type { AuthorQuery } from '#models/authors/findings';
 import { toProfile } from '#models/authors/profile';
+import { fullTitle } from '#models/authors/same-book/title-parts';
 import type { Book } from '#models/book/book';
 import { isSame } from '#models/book/book-change';
 import { baseLanguage } from '#models/settings/language';
 import { Remote } from '#services/lookup/remote';
-import type { Urgency } from '#services/lookup/request-queue';
 import { AUTHOR_SOURCES } from './author-sources';
 import { SourceInquiry } from './source-inquiry';
 
 /** What all sources say about one author. It shows the cache, and sends nothing until asked. */
 export class AuthorInquiry {
-  private readonly sources: SourceInquiry[];
+  readonly sources: SourceInquiry[];
 
   readonly isPending = computed(() => this.sources.some(({ isPending }) => isPending()));
+  readonly slowSources = computed(() => this.sources.filter(({ patience }) => patience.isOver()).map(({ name }) => name));
   readonly hasMore = computed(() => this.sources.some(({ hasMore }) => hasMore()));
   readonly failures = computed(() => [
     ...new Set(this.sources.flatMap(({ failure }) => failure() ?? [])),
@@ -34,14 +35,12 @@ export class AuthorInquiry {
     this.sources = AUTHOR_SOURCES.map((source) => new SourceInquiry(source, query, remote));
   }
 
-  /** Resolves when every source has answered or failed. */
-  async ask(urgency: Urgency = 'awaited'): Promise<void> {
-    await Promise.all(this.sources.map((source) => source.ask(urgency, false)));
+  ask(): void {
+    for (const source of this.sources) void source.ask('awaited', false);
   }
 
-  async askForMore(urgency: Urgency = 'awaited'): Promise<void> {
-    const withMore = this.sources.filter(({ hasMore }) => hasMore());
-    await Promise.all(withMore.map((source) => source.ask(urgency, true)));
+  askForMore(): void {
+    for (const source of this.sources) if (source.hasMore()) void source.ask('awaited', true);
   }
 
   retry(): void {
@@ -56,13 +55,13 @@ export class AuthorInquiry {
 
 export function toAuthorQuery(
   name: string,
-  book: AuthorQuery['book'] & Pick<Book, 'language'>,
+  book: AuthorQuery['book'] & Pick<Book, 'subtitle' | 'language'>,
 ): AuthorQuery {
-  const { title, isbn13, publishedYear, language } = book;
+  const { isbn13, publishedYear, language } = book;
   return {
     name,
     language: language ?? baseLanguage(navigator.language),
-    book: { title, isbn13, publishedYear },
+    book: { title: fullTitle(book), isbn13, publishedYear },
   };
 }
 

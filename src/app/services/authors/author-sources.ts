@@ -1,6 +1,7 @@
 import {
   type AuthorQuery,
   type Findings,
+  isbnMayHelp,
   NOTHING_FOUND,
   type Page,
 } from '#models/authors/findings';
@@ -21,6 +22,8 @@ export interface AuthorSource {
   /** The people of that name, with the first page of their works. */
   find(query: AuthorQuery, fetchPage: FetchPage): Promise<Findings>;
   addPage(known: Findings, page: Page, query: AuthorQuery): Findings;
+  /** Whether it may say more about this book's author than it did when asked for another. */
+  mayKnowBetter?(known: Findings, query: AuthorQuery): boolean;
 }
 
 const gutendex: AuthorSource = {
@@ -40,11 +43,13 @@ const openLibrary: AuthorSource = {
   async find(query, fetchPage) {
     const { isbn13 } = query.book;
     const credits = isbn13 ? readCredits((await fetchPage(creditsUrl(isbn13))).reply) : [];
-    const known = readPeople((await fetchPage(peopleUrl(query, credits))).reply, query, credits);
+    const { reply } = await fetchPage(peopleUrl(query, credits));
+    const known = { ...readPeople(reply, query, credits), isbn13 };
     const url = worksUrl(known, query);
     return url ? addOpenLibraryPage(known, await fetchPage(url), query) : known;
   },
   addPage: addOpenLibraryPage,
+  mayKnowBetter: isbnMayHelp,
 };
 
 export const AUTHOR_SOURCES = [gutendex, openLibrary];

@@ -1,105 +1,132 @@
 import { computed, inject, Injectable, type OnDestroy, signal } from '@angular/core';
-import { finalize, from, mergeMap, type Subscription } from 'rxjs';
-import { type FavouriteAuthor, favouriteAuthors } from '#models/discover/favourite-authors';
+import {
+  booksByAny,
+  type FavouriteAuthor,
+  favouriteAuthors,
+} from '#models/discover/favourite-authors';
 import { cachedAuthorTest } from '#services/authors/author-cache';
 import { AuthorInquiry, toAuthorQuery } from '#services/authors/author-inquiry';
+import { AUTHOR_SOURCES } from '#services/authors/author-sources';
 import { Catalog } from '#services/catalog/catalog';
 import { Remote } from '#services/lookup/remote';
+import { SourceLane } from './source-lane';
 
 export const AUTHORS_PER_TAP = 12;
-/** More at once would put every author's first request ahead of the one that brings a card. */
-const AUTHORS_AT_ONCE = 3;
 /** So far down the ranking are cached authors looked for, and so many of them are shown. */
 const RECALL = { depth: 200, authors: 24 };
 
-interface Consulted {
-  author: FavouriteAuthor;
-  inquiry: AuthorInquiry;
-}
-
-/** Goes round the reader's authors during one visit to Discover, a few with each tap. */
+/** Goes round the reader's authors, a few with each tap. Only a valid answer counts as asked. */
 @Injectable()
 export class AuthorRound implements OnDestroy {
   private readonly remote = inject(Remote);
   private readonly entries = inject(Catalog).unsorted;
-  private readonly askedNames = new Set<string>();
-  private readonly batch = signal<Consulted[]>([]);
-  private running?: Subscription;
+  private readonly inquiryByKey = signal(new Map<string, AuthorInquiry>());
+  /** Those asked longest ago come first, so that a source that is down starves nobody. */
+  private readonly askedInOrder = new Set<AuthorInquiry>();
+  private readonly lanes = signal<SourceLane[]>([]);
+  private batch: AuthorInquiry[] = [];
 
-  /** The authors whose works are known or on their way. */
-  readonly consulted = signal<Consulted[]>([]);
-  readonly progress = signal<{ done: number; total: number } | null>(null);
+  /** The authors whose works are known or on their way, as the library now has them. */
+  readonly consulted = computed(() => {
+    const inquiries = this.inquiryByKey();
+    const books = booksByAny(this.entries() ?? [], inquiries.keys());
+    const authors = new Map([...favouriteAuthors(books)].map((author) => [author.key, author]));
+    return [...inquiries].flatMap(([key, inquiry]) => {
+      const author = authors.get(key);
+      return author ? { author, inquiry } : [];
+    });
+  });
+  readonly progress = computed(() => {
+    const running = this.lanes().filter(({ isRunning }) => isRunning());
+    const open = this.batch.filter(({ sources }) =>
+      sources.some((source) => running.some((lane) => lane.isYetToEnd(source))),
+    );
+    const total = this.batch.length;
+    return running.length > 0 ? { done: total - open.length, total } : null;
+  });
+  /** Until one source has answered for every author of the tap. */
+  readonly isArriving = computed(
+    () => !!this.progress() && this.lanes().every(({ unanswered }) => unanswered().length > 0),
+  );
+  readonly slowSources = computed(() =>
+    this.lanes().flatMap(({ name, patience }) => (patience.isOver() ? name : [])),
+  );
   readonly failures = computed(() => {
-    const all = this.batch().flatMap(({ inquiry }) => inquiry.failures());
+    const all = this.lanes().flatMap(({ failures }) => failures());
     return [...new Map(all.map((failure) => [JSON.stringify(failure), failure])).values()];
   });
 
   /** Brings back what earlier visits found, and sends nothing. */
   async recall(): Promise<void> {
-    const freshness = await cachedAuthorTest();
+    const isCached = await cachedAuthorTest();
     // Ranking goes through the whole library.
-    if (!freshness) return;
-    for (const author of this.ranked(RECALL.depth)) {
-      const isFresh = freshness(this.queryAbout(author));
-      if (isFresh === undefined || this.consulted().length >= RECALL.authors) continue;
-      this.consult(author);
-      if (isFresh) this.askedNames.add(author.name);
-    }
+    if (!isCached) return;
+    const cached = this.ranked(RECALL.depth).filter((author) => isCached(this.queryAbout(author)));
+    for (const author of cached.slice(0, RECALL.authors)) this.consult(author);
   }
 
-  /** False if every author has been asked. */
+  /** False if some source has answered for every author. */
   askNextAuthors(): boolean {
-    const next = this.ranked(AUTHORS_PER_TAP, ({ name }) => !this.askedNames.has(name));
-    this.ask(next.map((author) => this.consult(author)));
+    const next = this.unheardAuthors(AUTHORS_PER_TAP).map((author) => this.consult(author));
+    if (next.length > 0) this.ask([...new Set([...next, ...this.unfinished(false)])], false);
     return next.length > 0;
   }
 
-  /** False if the sources have no further page. */
-  askForMoreWorks(): boolean {
-    const withMore = this.consulted().filter(({ inquiry }) => inquiry.hasMore());
-    this.ask(withMore.slice(0, AUTHORS_PER_TAP), true);
-    return withMore.length > 0;
+  /** Asks for the answers that are missing and, with `wantsMore`, for further pages. */
+  askKnownAuthors({ wantsMore }: { wantsMore: boolean }): void {
+    this.ask(this.unfinished(wantsMore), wantsMore);
+  }
+
+  /** Whether every source has given its last page for every author. */
+  hasAskedEverything(): boolean {
+    return this.unfinished(true).length === 0 && this.unheardAuthors(1).length === 0;
   }
 
   retry(): void {
-    this.ask(this.batch().filter(({ inquiry }) => inquiry.failures().length > 0));
+    if (!this.progress()) this.lanes.set(this.lanes().map((lane) => lane.again()));
   }
 
   /** Cancels every request. An author who was cut short is asked again by the next tap. */
   stop(): void {
-    this.running?.unsubscribe();
-    const cutShort = this.batch().filter(({ inquiry }) => inquiry.isPending());
-    this.batch.set([]);
-    for (const { inquiry } of cutShort) inquiry.stop();
-    this.consulted.update((all) =>
-      all.map((one) => (cutShort.includes(one) ? this.inquireAbout(one.author) : one)),
-    );
+    for (const lane of this.lanes()) lane.stop();
+    this.lanes.set([]);
+  }
+
+  forget(): void {
+    this.stop();
+    for (const inquiry of this.inquiryByKey().values()) inquiry.stop();
+    this.inquiryByKey.set(new Map());
+    this.askedInOrder.clear();
   }
 
   ngOnDestroy(): void {
-    this.running?.unsubscribe();
-    for (const { inquiry } of this.consulted()) inquiry.stop();
+    this.forget();
   }
 
-  private ask(batch: Consulted[], wantsMore = false): void {
-    if (this.progress()) return;
-    this.batch.set(batch);
-    let done = 0;
-    this.progress.set({ done, total: batch.length });
-    const askOne = async ({ author, inquiry }: Consulted): Promise<FavouriteAuthor> => {
-      await (wantsMore ? inquiry.askForMore('background') : inquiry.ask('background'));
-      return author;
-    };
-    this.running = from(batch)
-      .pipe(
-        mergeMap(askOne, AUTHORS_AT_ONCE),
-        finalize(() => this.progress.set(null)),
-      )
-      .subscribe(({ name }) => {
-        // Offline, nobody has had their turn.
-        if (navigator.onLine) this.askedNames.add(name);
-        this.progress.set({ done: ++done, total: batch.length });
-      });
+  private ask(wanted: AuthorInquiry[], wantsMore: boolean): void {
+    this.batch = wanted.slice(0, AUTHORS_PER_TAP);
+    for (const inquiry of this.batch) {
+      this.askedInOrder.delete(inquiry);
+      this.askedInOrder.add(inquiry);
+    }
+    const inquiries = this.batch.flatMap(({ sources }) => sources);
+    const laneOf = ({ name }: { name: string }): SourceLane =>
+      new SourceLane(name, inquiries.filter((one) => one.name === name), wantsMore);
+    this.lanes.set(AUTHOR_SOURCES.map(laneOf));
+  }
+
+  private unheardAuthors(limit: number): FavouriteAuthor[] {
+    const isHeard = ({ key }: FavouriteAuthor): boolean | undefined =>
+      this.inquiryByKey().get(key)?.sources.some((source) => source.validAnswer());
+    return this.ranked(limit, (author) => !isHeard(author));
+  }
+
+  private unfinished(wantsMore: boolean): AuthorInquiry[] {
+    const order = [...this.askedInOrder];
+    return this.consulted()
+      .map(({ inquiry }) => inquiry)
+      .filter(({ sources }) => sources.some((source) => source.needsRequest(wantsMore)))
+      .sort((a, b) => order.indexOf(a) - order.indexOf(b));
   }
 
   private ranked(
@@ -113,24 +140,15 @@ export class AuthorRound implements OnDestroy {
     return authors;
   }
 
-  private consult(author: FavouriteAuthor): Consulted {
-    const known = this.consulted().find((other) => other.author.name === author.name);
-    const consulted = known ?? this.inquireAbout(author);
-    if (!known) this.consulted.update((all) => [...all, consulted]);
-    return consulted;
-  }
-
-  private inquireAbout(author: FavouriteAuthor): Consulted {
-    return { author, inquiry: new AuthorInquiry(this.queryAbout(author), this.remote) };
+  private consult(author: FavouriteAuthor): AuthorInquiry {
+    const known = this.inquiryByKey().get(author.key);
+    const inquiry = known ?? new AuthorInquiry(this.queryAbout(author), this.remote);
+    if (!known) this.inquiryByKey.update((all) => new Map(all).set(author.key, inquiry));
+    return inquiry;
   }
 
   /** Without the ISBN: Discover sends names and languages, and nothing of the books. */
   private queryAbout({ name, language, book }: FavouriteAuthor): AuthorInquiry['query'] {
-    return toAuthorQuery(name, {
-      title: book.title,
-      publishedYear: book.year,
-      isbn13: null,
-      language,
-    });
+    return toAuthorQuery(name, { ...book, publishedYear: book.year, isbn13: null, language });
   }
 }

@@ -1,6 +1,6 @@
 import { computed, inject, Injectable, linkedSignal, signal } from '@angular/core';
-import { authorTest } from '#models/authors/own-books';
-import { surnameOf } from '#models/authors/same-person';
+import { mayBeBy } from '#models/authors/own-editions';
+import { lastNamesOf } from '#models/authors/same-person';
 import {
   mixed,
   type Suggestion,
@@ -35,13 +35,13 @@ export class Suggestions {
   /** One pass over a large library leaves few books for each author to look through. */
   private readonly ownBooks = computed(() => {
     const names = this.round.consulted().map(({ author }) => author.name);
-    const surnames = names.map((name) => surnameOf(name).replace(/[^\p{L}\p{N}]/gu, '.'));
+    const surnames = names.flatMap(lastNamesOf).map((word) => word.replace(/[^\p{L}\p{N}]/gu, '.'));
     const mentioned = new RegExp(surnames.join('|'), 'u');
     const entries = names.length > 0 ? (this.entries() ?? []) : [];
     const likely = entries.filter(({ searchText, namesLength }) =>
       mentioned.test(searchText.slice(0, namesLength)),
     );
-    return new Map(names.map((name) => [name, likely.filter(authorTest(name))]));
+    return new Map(names.map((name) => [name, likely.filter(mayBeBy(name))]));
   });
 
   private readonly byAuthor = computed(() => {
@@ -52,7 +52,7 @@ export class Suggestions {
       const own = this.ownBooks().get(author.name) ?? [];
       // Works that may be a namesake's are no suggestion.
       const unknown = isAmbiguous ? [] : unknownWorks(works, own, dismissed);
-      return unknown.map((work): Suggestion => ({ work, author }));
+      return unknown.map(({ work, doubt }): Suggestion => ({ work, doubt, author }));
     });
   });
 
@@ -61,7 +61,7 @@ export class Suggestions {
     computation: (byAuthor, previous) => {
       const valid = new Set(byAuthor.flat().map(({ work }) => work.id));
       // One work each while authors are still arriving, or the first would fill the screen.
-      const offered = mixed(byAuthor, this.round.progress() ? 1 : this.worksPerAuthor());
+      const offered = mixed(byAuthor, this.round.isArriving() ? 1 : this.worksPerAuthor());
       const mayStay = (id: string): boolean => valid.has(id) || Boolean(this.verdicts()[id]);
       return withCardsInPlace(previous?.value ?? [], offered, mayStay);
     },
@@ -73,15 +73,20 @@ export class Suggestions {
     return before && this.cards().findIndex(({ work }) => !before.has(work.id));
   });
 
+  /** Whether it is known that a further tap would bring nothing. */
+  readonly isExhausted = computed(() => !this.hasUnshown() && this.round.hasAskedEverything());
+
+  private readonly hasUnshown = computed(() =>
+    this.byAuthor().some(({ length }) => length > this.worksPerAuthor()),
+  );
+
   /** Further authors come first, then more works of the known ones. */
   findMore(): void {
     if (this.round.progress()) return;
     this.idsBeforeTap.set(new Set(this.cards().map(({ work }) => work.id)));
     if (this.round.askNextAuthors()) return;
-    const hasUnshown = this.byAuthor().some(({ length }) => length > this.worksPerAuthor());
-    if (hasUnshown || this.round.askForMoreWorks()) {
-      this.worksPerAuthor.update((count) => count + WORKS_PER_AUTHOR);
-    }
+    this.round.askKnownAuthors({ wantsMore: !this.hasUnshown() });
+    this.worksPerAuthor.update((count) => count + WORKS_PER_AUTHOR);
   }
 
   wish(card: Suggestion): Promise<void> {
@@ -108,6 +113,14 @@ export class Suggestions {
     this.round.stop();
     this.verdicts.set({});
     this.idsBeforeTap.set(null);
+  }
+
+  /** For another library: nothing of the last one stays. */
+  startOver(): Promise<void> {
+    this.leave();
+    this.worksPerAuthor.set(WORKS_PER_AUTHOR);
+    this.round.forget();
+    return this.round.recall();
   }
 
   private async decide({ work }: Suggestion, act: () => Promise<Verdict>): Promise<void> {

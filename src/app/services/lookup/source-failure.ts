@@ -3,7 +3,7 @@ import { TimeoutError } from 'rxjs';
 import type { Message } from '#models/text/message';
 
 function failureKey(error: unknown): string {
-  if (error instanceof TimeoutError) return 'lookup.timedOut';
+  if (isTimeout(error)) return 'lookup.timedOut';
   if (!(error instanceof HttpErrorResponse) || error.status === 200) return 'lookup.malformed';
   return error.status === 429 ? 'lookup.busy' : 'lookup.unreachable';
 }
@@ -15,6 +15,10 @@ export function describeSourceFailure(error: unknown, source: string): Message {
 
 export function gotNoAnswer(error: unknown): boolean {
   return error instanceof HttpErrorResponse && error.status === 0;
+}
+
+export function isTimeout(error: unknown): boolean {
+  return error instanceof TimeoutError;
 }
 
 export function isNotFound(error: unknown): boolean {

@@ -24,7 +24,14 @@ import { MessagePipe } from '#shared/tasks/message-pipe';
     }
     @if (inquiry().isPending()) {
       <p class="busy" role="status">
-        <ion-spinner aria-hidden="true" />{{ 'author.searching' | translate }}
+        <ion-spinner aria-hidden="true" />
+        <span>
+          @for (source of inquiry().slowSources(); track source) {
+            {{ 'author.waitingFor' | translate: { source } }}
+          } @empty {
+            {{ 'author.searching' | translate }}
+          }
+        </span>
       </p>
     } @else if (emptyText(); as key) {
       <p class="callout" role="status">{{ key | translate }}</p>

@@ -51,3 +51,8 @@ button {
   font-weight: 600;
   overflow-wrap: anywhere;
 }
+
+.doubt {
+  border: 1px dashed var(--ink-soft);
+  color: var(--ink-soft);
+}

@@ -1,6 +1,7 @@
 import { Component, input, output } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { TranslatePipe } from '@ngx-translate/core';
+import { fullTitle } from '#models/authors/same-book/title-parts';
 import type { Work } from '#models/authors/work';
 import { isOnlyWished } from '#models/book/book';
 import { authorLine, type CatalogEntry } from '#models/catalog/catalog-entry';
@@ -21,7 +22,7 @@ import { WorkCover } from './work-cover';
             [image]="book.coverId"
           />
         </span>
-        <span class="title">{{ work()?.fields?.title ?? book.title }}</span>
+        <span class="title">{{ fullTitle(work()?.fields ?? book) }}</span>
         @if (isOnlyWished(book)) {
           <span class="mark">{{ 'author.onWishlist' | translate }}</span>
         } @else if (work()) {
@@ -31,7 +32,10 @@ import { WorkCover } from './work-cover';
     } @else if (work(); as work) {
       <button type="button" aria-haspopup="dialog" (click)="picked.emit()">
         <app-work-cover class="stand" [work]="work" [mayFetch]="mayFetch()" />
-        <span class="title">{{ work.fields.title }}</span>
+        <span class="title">{{ fullTitle(work.fields) }}</span>
+        @if (doubt(); as doubt) {
+          <span class="mark doubt">{{ (isOnlyWished(doubt) ? 'author.perhapsOnWishlist' : 'author.perhapsInLibrary') | translate }}</span>
+        }
       </button>
     }
   `,
@@ -40,9 +44,12 @@ import { WorkCover } from './work-cover';
 export class WorkCard {
   readonly work = input<Work | null>(null);
   readonly book = input<CatalogEntry | null>(null);
+  /** A book that may be this work. */
+  readonly doubt = input<CatalogEntry | null>(null);
   readonly mayFetch = input(true);
   readonly picked = output();
 
   protected readonly authorLine = authorLine;
+  protected readonly fullTitle = fullTitle;
   protected readonly isOnlyWished = isOnlyWished;
 }

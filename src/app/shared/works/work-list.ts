@@ -1,7 +1,5 @@
-import { Component, computed, ElementRef, inject, input, signal } from '@angular/core';
-import { markOwnWorks } from '#models/authors/own-books';
-import type { Work } from '#models/authors/work';
-import { ownBooksBy } from '#services/authors/own-books';
+import { Component, ElementRef, inject, input, signal } from '@angular/core';
+import type { MarkedWork } from '#models/authors/own-books';
 import { WorkCard } from './work-card';
 import { WorkPreview } from './work-preview';
 
@@ -15,33 +13,27 @@ import { WorkPreview } from './work-preview';
         [attr.data-work]="card.work.id"
         [work]="card.work"
         [book]="card.book"
+        [doubt]="card.doubt"
         [mayFetch]="mayFetch()"
-        (picked)="previewed.set(card.work)"
+        (picked)="previewed.set(card)"
       />
     }
-    @if (previewed(); as work) {
-      <app-work-preview [work]="work" (closed)="returnTo(work)" />
+    @if (previewed(); as card) {
+      <app-work-preview [work]="card.work" [doubt]="card.doubt" (closed)="returnTo(card)" />
     }
   `,
 })
 export class WorkList {
   private readonly element = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
 
-  readonly author = input.required<string>();
-  readonly works = input.required<Work[]>();
+  readonly cards = input.required<MarkedWork[]>();
   readonly mayFetch = input(true);
 
-  private readonly ownBooks = ownBooksBy(this.author);
-  protected readonly previewed = signal<Work | null>(null);
-  /** None until the library has loaded, or a work that the reader has could be added again. */
-  protected readonly cards = computed(() => {
-    const books = this.ownBooks();
-    return books ? markOwnWorks(this.works(), books) : [];
-  });
+  protected readonly previewed = signal<MarkedWork | null>(null);
 
   /** The button that opened the preview may have become a link meanwhile. */
-  protected returnTo({ id }: Work): void {
+  protected returnTo({ work }: MarkedWork): void {
     this.previewed.set(null);
-    this.element.querySelector<HTMLElement>(`[data-work="${CSS.escape(id)}"] > *`)?.focus();
+    this.element.querySelector<HTMLElement>(`[data-work="${CSS.escape(work.id)}"] > *`)?.focus();
   }
 }

@@ -24,6 +24,9 @@
       'author.openBook' | translate
     }}</ion-button>
   } @else {
+    @if (doubt(); as book) {
+      <app-own-book [book]="book" [isDoubt]="true" />
+    }
     @if (task.failure(); as failure) {
       <app-outcome [message]="failure" [isFailure]="true" />
     }

@@ -13,11 +13,12 @@ import { RouterLink } from '@angular/router';
 import { IonButton } from '@ionic/angular/ion-button';
 import { TranslatePipe } from '@ngx-translate/core';
 import type { Work } from '#models/authors/work';
-import { authorLine } from '#models/catalog/catalog-entry';
+import { authorLine, type CatalogEntry } from '#models/catalog/catalog-entry';
 import { languageName } from '#models/settings/language';
 import type { Message } from '#models/text/message';
 import { Wishlist } from '#services/authors/wishlist';
 import { Language } from '#services/settings/language';
+import { OwnBook } from '#shared/book/own-book';
 import { Modal } from '#shared/dialogs/modal';
 import { Outcome } from '#shared/tasks/outcome';
 import { Task } from '#shared/tasks/task';
@@ -26,7 +27,7 @@ import { WorkCover } from './work-cover';
 /** A work's catalogue card, from which it goes onto the wishlist. */
 @Component({
   selector: 'app-work-preview',
-  imports: [IonButton, Modal, Outcome, RouterLink, TranslatePipe, WorkCover],
+  imports: [IonButton, Modal, Outcome, OwnBook, RouterLink, TranslatePipe, WorkCover],
   templateUrl: './work-preview.html',
   styleUrl: './work-preview.scss',
 })
@@ -36,6 +37,8 @@ export class WorkPreview {
   private readonly heading = viewChild.required<ElementRef<HTMLElement>>('heading');
 
   readonly work = input.required<Work>();
+  /** A book that may be this work. */
+  readonly doubt = input<CatalogEntry | null>(null);
   readonly closed = output();
 
   protected readonly added: Message = { key: 'author.added' };

@@ -114,6 +114,12 @@ export class BookIndex<Item> {
     return this.matches(...identities)[0];
   }
 
+  /** The best match, if there is no doubt about it. */
+  findSame(...identities: BookIdentity[]): Item | undefined {
+    const match = this.find(...identities);
+    return match?.sameness === 'same' ? match.item : undefined;
+  }
+
   private candidatesFor(traits: Traits): Filed<Item>[] {
     const byTitle = [
       this.byShortForm.get(traits.whole),
