@@ -4,7 +4,7 @@ import { expect, it } from 'vitest';
 import { BLANK_BOOK } from '#models/book/book';
 import { bookFieldsSchema } from '#models/book/book-schema';
 import { crossref } from './crossref';
-import { addEditions } from './edition';
+import { addEditions, fitsTitle } from './edition';
 import { plainText } from '#models/text/markup';
 import { openLibrary, readEditionDetails } from './open-library';
 
@@ -93,6 +93,16 @@ it('merges doubles, and keeps records that disagree apart', () => {
     },
     { sources: ['Crossref'], fields: { publishedYear: 2011 } },
   ]);
+});
+
+it.each([
+  ['The Hobbit', 'Hobbit', true],
+  ['Hobbit', 'The Hobbit', true],
+  ['Der Prozess', 'Prozess', true],
+  ['L’étranger', 'Étranger', true],
+  ['The Hobbit', 'The Trial', false],
+])('asked for %j, shows the hit %j: %s', (asked, title, isShown) => {
+  expect(fitsTitle(fromOpenLibrary({ title })[0], asked)).toBe(isShown);
 });
 
 it('makes a book that can be saved of whatever a source sends', () => {

@@ -2,7 +2,8 @@ import { BOOK_LIMITS, type BookFields } from '#models/book/book';
 import { bookFieldRules } from '#models/book/book-schema';
 import { parseIsbn } from '#models/book/isbn';
 import { searchableText } from '#models/catalog/search/search-text';
-import { toIso6391 } from '#models/settings/language';
+import { withoutArticle } from '#models/catalog/sort-keys';
+import { toIso6391, UI_LANGUAGES } from '#models/settings/language';
 import { clip, fold, tidyLine, tidyParagraphs } from '#models/text/text';
 import { withinRule } from './reply-schema';
 
@@ -25,6 +26,8 @@ export interface Edition {
   sources: string[];
   cover: { cardUrl: string; fullUrl: string } | null;
   detailsUrl: string | null;
+  /** It is a guess, which another pick may replace. One found by its ISBN is the book in hand. */
+  isByTitle?: boolean;
 }
 
 /** How catalogues say that they do not know, folded. */
@@ -43,8 +46,11 @@ export function firstIsbn(codes: string[] | null): string | null {
 /** Crossref answers a title with whatever shares one word, or only the author. */
 export function fitsTitle({ fields }: Edition, title: string): boolean {
   const known = searchableText(`${fields.title} ${fields.subtitle ?? ''}`);
-  const words = fold(title).split(' ');
-  return words.filter((word) => known.includes(word)).length > words.length / 2;
+  // Catalogues often leave out the article.
+  return [...UI_LANGUAGES, fields.language ?? ''].some((language) => {
+    const words = fold(withoutArticle(title, language)).split(' ');
+    return words.filter((word) => known.includes(word)).length > words.length / 2;
+  });
 }
 
 export function fitDescription(text: string | null): string | null {
@@ -92,6 +98,7 @@ function merged(first: Edition, second: Edition): Edition {
   const { authors } = (second.fields.authors.length > first.fields.authors.length ? second : first)
     .fields;
   return {
+    ...first,
     fields: { ...second.fields, ...Object.fromEntries(known), authors },
     sources: [...new Set([...first.sources, ...second.sources])],
     cover: first.cover ?? second.cover,

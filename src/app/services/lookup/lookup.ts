@@ -36,13 +36,14 @@ export class Lookup {
 
   byTitle(query: TitleQuery): Observable<LookupState> {
     return this.askAll(null, (source) =>
-      this.remote
-        .json(source.titleUrl(query))
-        .pipe(
-          map((reply) =>
-            source.readEditions(reply, null).filter((one) => fitsTitle(one, query.title)),
-          ),
+      this.remote.json(source.titleUrl(query)).pipe(
+        map((reply) =>
+          source
+            .readEditions(reply, null)
+            .filter((one) => fitsTitle(one, query.title))
+            .map((one) => ({ ...one, isByTitle: true })),
         ),
+      ),
     );
   }
 
