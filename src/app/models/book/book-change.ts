@@ -1,5 +1,6 @@
 import { type Book, type BookFields, BOUGHT } from './book';
 import type { NewCover } from '#models/covers/cover';
+import { joinedReading } from './reading-dates';
 
 export interface CollectionChange {
   joinCollectionIds?: string[];
@@ -48,16 +49,15 @@ export function conflicts(
   );
 }
 
-/** Turns a wish into the owned book, with what the reader has just typed for a second copy. */
+/** Turns a wish into the owned book as the form shows it. Where that is blank, the wish's stays. */
 export function boughtWith(wish: BookFields, typed: BookFields): Partial<BookFields> {
-  const { shelfLocation, rating, readingStatus } = typed;
+  const filledIn = entriesOf(typed).filter(([, value]) => String(value ?? '') !== '');
+  const notes = new Set([wish.notes, typed.notes].filter(Boolean));
   return {
-    ...fieldsToFill(wish, typed),
+    ...Object.fromEntries(filledIn),
+    ...joinedReading(wish, typed),
     ...BOUGHT,
-    ...(readingStatus !== 'unread' && { readingStatus }),
-    shelfLocation: shelfLocation ?? wish.shelfLocation,
-    rating: rating ?? wish.rating,
-    notes: [wish.notes, typed.notes].filter(Boolean).join('\n\n') || null,
+    notes: [...notes].join('\n\n') || null,
   };
 }
 

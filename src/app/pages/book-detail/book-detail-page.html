@@ -91,6 +91,7 @@
             <p class="prose">{{ book.description }}</p>
           </section>
         }
+        <app-owed-covers [bookId]="book.id" />
         <app-edition-details class="stack ruled" [book]="book" />
         <div class="actions ruled">
           <ion-button fill="outline" color="danger" (click)="delete(book)">{{

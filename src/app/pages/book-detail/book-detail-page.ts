@@ -18,6 +18,7 @@ import { Optimistic } from '#services/storage/optimistic';
 import { BookCover } from '#shared/book/book-cover';
 import { Dialogs } from '#shared/dialogs/dialogs';
 import { OpenedBook } from '#shared/book/opened-book';
+import { OwedCovers } from '#shared/lookup/owed-covers';
 import { OwnershipToggles } from '#shared/book/ownership-toggles';
 import { RatingInput } from '#shared/rating/rating-input';
 import { ReadingQuestions } from '#shared/book/reading-questions';
@@ -37,6 +38,7 @@ type Edit = (book: Book) => Partial<BookFields>;
     IonContent,
     IonHeader,
     NgComponentOutlet,
+    OwedCovers,
     OwnershipToggles,
     RatingInput,
     RouterLink,

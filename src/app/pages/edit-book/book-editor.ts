@@ -2,44 +2,33 @@ import { computed, inject, Injectable } from '@angular/core';
 import { toSignal } from '@angular/core/rxjs-interop';
 import { map } from 'rxjs';
 import { BLANK_BOOK, type BookFields, type BookRecord } from '#models/book/book';
-import {
-  type BookChange,
-  boughtWith,
-  changedFields,
-  conflicts,
-  without,
-} from '#models/book/book-change';
+import { without } from '#models/book/book-change';
 import { parseIsbn } from '#models/book/isbn';
-import { Problem } from '#models/failures/problem';
-import { Books } from '#services/book/books';
+import type { Edition } from '#models/lookup/edition';
+import { clip } from '#models/text/text';
 import { LateArrivals } from '#services/lookup/late-arrivals';
-import type { Draft } from '#services/lookup/prefill';
+import { Prefill } from '#services/lookup/prefill';
+import { Notices } from '#services/text/notices';
 import { ReadingQuestions } from '#shared/book/reading-questions';
-import { Dialogs } from '#shared/dialogs/dialogs';
-import {
-  blanksFilled,
-  createBookForm,
-  fingerprint,
-  type FormValue,
-  toFields,
-  toFormValue,
-} from './book-form';
-import { CopyQuestion, type SaveTarget } from './copy-question';
+import { createBookForm, fingerprint, type FormValue, toFields, toFormValue } from './book-form';
 import { CoverDraft } from './covers/cover-draft';
 import { ReadingDraft } from './reading/reading-draft';
-
-const CONFLICT = new Problem('edit.conflictMessage');
+import { BookWriter, type FormChange } from './saving/book-writer';
+import { CopyQuestion, type SaveTarget } from './saving/copy-question';
+import { TakenEdition } from './taken-edition';
 
 /** One visit to the form: what it started from, what has changed, and how that is saved. */
 @Injectable()
 export class BookEditor {
-  private readonly books = inject(Books);
   private readonly copies = inject(CopyQuestion);
-  private readonly dialogs = inject(Dialogs);
   private readonly late = inject(LateArrivals);
+  private readonly notices = inject(Notices);
+  private readonly prefill = inject(Prefill);
+  private readonly writer = inject(BookWriter);
   private stored: BookRecord | null = null;
-  /** The last write that was tried. It gives the book's id if it worked. */
-  private written: Promise<string | null> = Promise.resolve(null);
+  private editions: TakenEdition[] = [];
+  /** The last write that was tried. */
+  private written: Promise<unknown> = Promise.resolve();
   private isSaved = false;
   private isStopped = false;
 
@@ -63,24 +52,39 @@ export class BookEditor {
     this.begin(toFormValue(record.book, record.collectionIds));
   }
 
-  create({ fields, collectionIds = [], details, cover }: Draft): void {
-    this.begin(toFormValue({ ...BLANK_BOOK, ...fields }, collectionIds));
-    if (details) void this.receiveDetails(details);
-    if (cover) void this.receiveCover(cover);
+  create(): void {
+    const draft = this.prefill.take();
+    const { owned = true, wishlist = false, shelfLocation = null, ...fields } = draft.fields;
+    const placed = { ...BLANK_BOOK, owned, wishlist, shelfLocation };
+    this.begin(toFormValue(placed, draft.collectionIds ?? []));
+    this.editions = [
+      new TakenEdition({ ...draft, fields }, this.form, this.covers, this.untouched),
+    ];
   }
 
-  /** Takes from an edition what the form lacks, and changes nothing that it has. */
-  fillBlanks({ fields, details, cover }: Draft): void {
-    const fill = (offered: Partial<BookFields> | null): void =>
-      this.form.patchValue(blanksFilled(this.value(), offered ?? {}));
-    fill(fields);
-    void details?.then(async (late) => {
-      const id = await this.written;
-      if (id && late) await this.late.addDetails(id, late);
-      else fill(late);
-    });
-    if (cover) void this.receiveCover(cover, true);
+  begin(value: FormValue): void {
+    this.form.setValue(value);
+    this.untouched = this.form.getRawValue();
   }
+
+  /** Fills what the form lacks from an edition found by title, in place of the last such one. */
+  pick(edition: Edition): void {
+    const replaced = this.editions.filter(({ draft }) => draft.isByTitle);
+    for (const earlier of replaced) earlier.withdraw();
+    const hasCover = this.covers.covers().length > 0 || this.covers.isFetching();
+    const draft = this.prefill.draftOf(hasCover ? { ...edition, cover: null } : edition);
+    const taken = new TakenEdition({ ...draft, isByTitle: true }, this.form, this.covers);
+    this.editions = [...without(this.editions, replaced), taken];
+  }
+
+  /** A new book is owned unless it is wished for, until the reader sets Owned. */
+  readonly setOwnership = (change: Partial<Pick<BookFields, 'owned' | 'wishlist'>>): boolean => {
+    const { owned } = this.form.controls;
+    if ('owned' in change) owned.markAsDirty();
+    else if (!this.stored && !owned.dirty) owned.setValue(!change.wishlist);
+    this.form.patchValue(change);
+    return true;
+  };
 
   hasUnsavedChanges(): boolean {
     if (this.isSaved) return false;
@@ -92,19 +96,21 @@ export class BookEditor {
   /** Saves a valid form. Gives the book's id, or null if the reader must settle something first. */
   async save(): Promise<string | null> {
     this.isStopped = false;
-    const photos = await Promise.allSettled(this.covers.preparing());
-    if (this.isStopped || photos.some(({ status }) => status === 'rejected')) return null;
-    if (!(await this.reading.maySave())) return null;
-    const target = await this.copies.settle(this.newIsbn(), !this.stored);
-    if (target === null) return null;
-    if (this.isStopped) return null;
+    const fetchFailure = await this.covers.whenReady();
+    if (this.isStopped || !(await this.reading.maySave())) return null;
+    const target = await (this.stored
+      ? this.copies.settleIsbn(this.newIsbn())
+      : this.copies.settleNew(toFields(this.value())));
+    if (target === null || this.isStopped) return null;
 
-    const write = this.write(target).then((id) => {
-      this.isSaved = id !== null;
-      return id;
-    });
+    const write = this.write(target);
     this.written = write.catch(() => null);
-    return write;
+    const id = await write;
+    if (id && fetchFailure) {
+      const params = { title: clip(this.value().title, 80), failure: fetchFailure };
+      this.notices.current.set({ key: 'edit.savedWithoutCover', params });
+    }
+    return id;
   }
 
   /** Gives up a save that is still waiting, or sees one through that is being written. */
@@ -113,81 +119,30 @@ export class BookEditor {
     return this.written;
   }
 
-  begin(value: FormValue): void {
-    this.form.setValue(value);
-    this.untouched = this.form.getRawValue();
-  }
-
   private async write(target: SaveTarget): Promise<string | null> {
-    const { collectionIds } = this.value();
-    const fields = {
-      ...toFields(this.value()),
-      ...this.reading.value(),
-      mainCoverId: this.covers.mainId(),
-    };
+    // Taken together, so that what arrives during the write is neither lost nor added twice.
+    const change = this.change();
+    const owed = this.editions.map((edition) => edition.owed());
+    const id = await this.store(target, change);
+    if (id === null) return null;
+    this.isSaved = true;
+    for (const { draft, settled } of owed) await this.late.complete(id, draft, settled);
+    return id;
+  }
+
+  private store(target: SaveTarget, change: FormChange): Promise<string | null> {
+    if (target !== 'itself') return this.writer.buy(target.wishId, change);
+    return this.stored ? this.writer.update(this.stored.book, change) : this.writer.create(change);
+  }
+
+  private change(): FormChange {
+    const value = this.value();
     const storedIds = this.stored?.collectionIds ?? [];
-    const change: BookChange = {
+    return {
       ...this.covers.change(),
-      joinCollectionIds: without(collectionIds, storedIds),
-      leaveCollectionIds: without(storedIds, collectionIds),
+      fields: { ...toFields(value), ...this.reading.value(), mainCoverId: this.covers.mainId() },
+      joinCollectionIds: without(value.collectionIds, storedIds),
+      leaveCollectionIds: without(storedIds, value.collectionIds),
     };
-    if (target !== 'itself') {
-      await this.books.update(target.id, { ...change, fields: (wish) => boughtWith(wish, fields) });
-      return target.id;
-    }
-    if (!this.stored) return this.books.create({ ...change, fields });
-
-    const before = this.stored.book;
-    const edits = changedFields(before, fields);
-    try {
-      await this.books.update(before.id, {
-        ...change,
-        fields: (current) => {
-          const known = [before, { ...before, ...this.late.filledInto(before.id) }];
-          if (conflicts(known, edits, current)) throw CONFLICT;
-          return edits;
-        },
-      });
-    } catch (error) {
-      if (error !== CONFLICT) throw error;
-      const question = { title: 'edit.conflictTitle', message: CONFLICT, yes: 'edit.overwrite' };
-      if (!(await this.dialogs.confirm({ ...question, isDestructive: true }))) return null;
-      await this.books.update(before.id, { ...change, fields: edits });
-    }
-    return before.id;
-  }
-
-  private async receiveDetails(arriving: NonNullable<Draft['details']>): Promise<void> {
-    const details = await arriving;
-    const id = await this.written;
-    if (!details) return;
-    const { controls } = this.form;
-    const keys = (['pageCount', 'description'] as const).filter((key) => !controls[key].dirty);
-    if (id) {
-      // A field that was saved with a value, and is blank now, was cleared by the reader.
-      const blank = keys.filter((key) => !controls[key].value);
-      return this.late.addDetails(id, Object.fromEntries(blank.map((key) => [key, details[key]])));
-    }
-    const offered = toFormValue({ ...BLANK_BOOK, ...details }, []);
-    for (const key of keys) {
-      const value = offered[key];
-      if (!value) continue;
-      controls[key].setValue(value);
-      this.untouched[key] = value;
-    }
-  }
-
-  private async receiveCover(
-    arriving: NonNullable<Draft['cover']>,
-    isOwnWork = false,
-  ): Promise<void> {
-    this.covers.isFetching.set(true);
-    const cover = await arriving;
-    const id = await this.written;
-    this.covers.isFetching.set(false);
-    if (id) await this.late.addCover(id, cover);
-    else if (cover && isOwnWork) await this.covers.prepare(Promise.resolve(cover));
-    else if (cover) this.covers.add(cover);
-    else this.covers.error.set({ key: 'covers.fetchFailed' });
   }
 }

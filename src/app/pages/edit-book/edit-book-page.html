@@ -37,7 +37,11 @@
 
       <section class="stack ruled">
         <h2>{{ 'edit.myCopy' | translate }}</h2>
-        <app-ownership-toggles [owned]="book.owned" [wishlist]="book.wishlist" [save]="patch" />
+        <app-ownership-toggles
+          [owned]="book.owned"
+          [wishlist]="book.wishlist"
+          [save]="editor.setOwnership"
+        />
         <app-reading-section />
         <app-rating-input [rating]="book.rating" (rated)="fields.rating.setValue($event)" />
         <app-text-field label="book.notes" kind="paragraphs" [field]="fields.notes" />
@@ -71,7 +75,7 @@
     <app-title-lookup
       [start]="query"
       [exceptId]="id"
-      (picked)="fillFrom($event)"
+      (picked)="editor.pick($event)"
       (closed)="titleQuery.set(null)"
     />
   }

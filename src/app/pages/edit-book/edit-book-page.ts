@@ -18,10 +18,8 @@ import { TranslatePipe } from '@ngx-translate/core';
 import type { HasUnsavedChanges } from '#guards/unsaved-changes';
 import type { BookRecord } from '#models/book/book';
 import type { TitleQuery } from '#models/lookup/book-source';
-import type { Edition } from '#models/lookup/edition';
 import { describeFailure } from '#models/failures/problem';
 import type { Message } from '#models/text/message';
-import { Prefill } from '#services/lookup/prefill';
 import { Trail } from '#services/platform/trail';
 import { MessagePipe } from '#shared/tasks/message-pipe';
 import { OwnershipToggles } from '#shared/book/ownership-toggles';
@@ -34,8 +32,8 @@ import { OwnCopies } from '#shared/book/own-copies';
 import { CoverEditor } from './covers/cover-editor';
 import { TextField } from '#shared/controls/text-field';
 import { TitleLookup } from '#shared/lookup/title-lookup';
-import { AfterSave } from './after-save';
-import { allAuthors, type FormValue } from './book-form';
+import { AfterSave } from './saving/after-save';
+import { allAuthors } from './book-form';
 import { FormParking } from './form-parking';
 import { LanguageField } from './language-field';
 import { ReadingSection } from './reading/reading-section';
@@ -73,7 +71,6 @@ export class EditBookPage implements HasUnsavedChanges {
   private readonly afterSave = inject(AfterSave);
   private readonly trail = inject(Trail);
   private readonly outlet = inject(IonRouterOutlet);
-  private readonly prefill = inject(Prefill);
   private readonly parking = inject(FormParking);
   private readonly collectionPicker = viewChild(CollectionPicker);
   private readonly record = inject(ActivatedRoute).snapshot.data['record'] as
@@ -85,19 +82,15 @@ export class EditBookPage implements HasUnsavedChanges {
   protected readonly failure = signal<Message | null>(null);
   protected readonly titleQuery = signal<TitleQuery | null>(null);
   protected readonly isSaving = signal(false);
-  protected readonly patch = (fields: Partial<FormValue>): boolean => {
-    this.editor.form.patchValue(fields);
-    return true;
-  };
 
   constructor() {
     if (this.record) this.editor.edit(this.record);
-    else this.editor.create(this.prefill.take());
+    else this.editor.create();
     if (this.parking.isResumed) this.parking.resume();
   }
 
   ionViewDidEnter(): void {
-    this.parking.release();
+    this.parking.comeBack();
     // The swipe would slide the form away before the guard could ask.
     this.outlet.swipeGesture = false;
     if (this.afterSave.isContinued)
@@ -127,11 +120,6 @@ export class EditBookPage implements HasUnsavedChanges {
   protected findByTitle(): void {
     const value = this.editor.value();
     this.titleQuery.set({ title: value.title, author: allAuthors(value)[0] ?? '' });
-  }
-
-  protected fillFrom(edition: Edition): void {
-    const hasCover = this.editor.covers.covers().length > 0;
-    this.editor.fillBlanks(this.prefill.draftOf(hasCover ? { ...edition, cover: null } : edition));
   }
 
   protected async save(then: 'show' | 'next'): Promise<void> {

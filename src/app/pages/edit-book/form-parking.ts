@@ -23,7 +23,11 @@ export class FormParking {
   private readonly editor = inject(BookEditor);
   private readonly parkedForm = inject(ParkedForm);
   private readonly navigation = inject(NavController);
-  private readonly url = inject(Router).url;
+  private readonly router = inject(Router);
+  private readonly url = this.router.url;
+  /** As the router spells it, which escapes less. */
+  private readonly unlockUrl = this.router.parseUrl(unlockUrl(this.url)).toString();
+  private onReturn?: () => void;
 
   /** Whether this visit takes up a form that was parked when the app was ended. */
   readonly isResumed = this.parkedForm.current?.url === this.url;
@@ -48,17 +52,24 @@ export class FormParking {
     return errand().finally(() => this.release());
   }
 
-  async openUnlock(): Promise<void> {
+  /** Resolves when the form shows again. */
+  async visitUnlock(): Promise<void> {
     await this.park();
-    if (!(await this.navigation.navigateForward(unlockUrl(this.url)))) this.release();
+    if (!(await this.navigation.navigateForward(this.unlockUrl))) return this.release();
+    await new Promise<void>((resolve) => (this.onReturn = resolve));
+  }
+
+  comeBack(): void {
+    this.release();
+    this.onReturn?.();
   }
 
   /** Ionic keeps the form alive beneath that screen. */
   isKeptAt(url: string): boolean {
-    return this.parkedForm.current !== undefined && url === unlockUrl(this.url);
+    return this.parkedForm.current !== undefined && url === this.unlockUrl;
   }
 
-  release(): void {
+  private release(): void {
     this.parkedForm.release();
   }
 

@@ -4,6 +4,8 @@ import type { Message } from '#models/text/message';
 import { Language } from '#services/settings/language';
 
 const SHOWN_MS = 4000;
+/** Above the buttons at the foot of a screen, which the reader may need next. */
+const LIFT = '0 -4.5rem';
 
 /** Good news that asks for nothing, and goes by itself. */
 @Injectable({ providedIn: 'root' })
@@ -16,6 +18,7 @@ export class Toasts {
       message: this.language.text(message),
       duration: SHOWN_MS,
     });
+    toast.style.translate = LIFT;
     await toast.present();
   }
 }

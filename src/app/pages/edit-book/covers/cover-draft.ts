@@ -1,6 +1,7 @@
 import { computed, signal } from '@angular/core';
 import { type BookChange, without } from '#models/book/book-change';
 import { type Cover, coverCountProblem, mainCoverOf, type NewCover } from '#models/covers/cover';
+import { describeFailure } from '#models/failures/problem';
 import type { Message } from '#models/text/message';
 
 export interface CoverSnapshot {
@@ -15,6 +16,7 @@ export class CoverDraft {
   private readonly stored = signal<Cover[]>([]);
   private readonly added = signal<NewCover[]>([]);
   private readonly removedIds = signal<string[]>([]);
+  private download?: Promise<NewCover>;
 
   readonly chosenId = signal<string | null>(null);
   readonly error = signal<Message | null>(null);
@@ -53,32 +55,41 @@ export class CoverDraft {
     return this.error() === null;
   }
 
-  add(cover: NewCover): void {
+  /** A cover that is fetched again takes the place of the first. */
+  add(cover: NewCover, isOwnWork = true): void {
+    if (isOwnWork) this.ownIds.update((ids) => [...ids, cover.id]);
+    const replaced = this.covers().find(({ kind }) => kind === 'fetched' && cover.kind === kind);
+    if (replaced && replaced.id === this.mainId()) this.chosenId.set(cover.id);
+    if (replaced) this.remove(replaced.id);
     if (this.hasRoom()) this.added.update((covers) => [...covers, cover]);
   }
 
   async prepare(photo: Promise<NewCover>): Promise<void> {
     this.preparing.update((photos) => [...photos, photo]);
     try {
-      const cover = await photo;
-      this.ownIds.update((ids) => [...ids, cover.id]);
-      // A cover that is fetched again takes the place of the first.
-      const replaced = this.covers().find(({ kind }) => kind === 'fetched' && cover.kind === kind);
-      if (replaced && replaced.id === this.mainId()) this.chosenId.set(cover.id);
-      if (replaced) this.remove(replaced.id);
-      this.add(cover);
+      this.add(await photo);
     } finally {
       this.preparing.update((photos) => without(photos, [photo]));
     }
   }
 
+  fetch(download: Promise<NewCover>): Promise<void> {
+    this.download = download;
+    return this.prepare(download);
+  }
+
+  /** Throws if a photo fails. The network must not block a save, so its failure is only given. */
+  async whenReady(): Promise<Message | null> {
+    const download = this.preparing().find((cover) => cover === this.download);
+    await Promise.all(this.preparing().filter((cover) => cover !== download));
+    return download ? download.then(() => null, describeFailure) : null;
+  }
+
   remove(id: string): void {
     this.error.set(null);
-    if (this.added().some((cover) => cover.id === id)) {
-      this.added.update((covers) => covers.filter((cover) => cover.id !== id));
-    } else {
+    this.added.update((covers) => covers.filter((cover) => cover.id !== id));
+    if (this.stored().some((cover) => cover.id === id))
       this.removedIds.update((ids) => [...ids, id]);
-    }
   }
 
   snapshot(): CoverSnapshot {

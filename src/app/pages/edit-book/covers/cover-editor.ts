@@ -59,12 +59,14 @@ export class CoverEditor implements OnInit {
     return this.receive(() => this.parking.during(() => this.picker.pick(source)));
   }
 
-  protected takePhoto(): Promise<void> {
-    return this.entitlements.isUnlocked() ? this.addPhoto('camera') : this.parking.openUnlock();
+  protected async takePhoto(): Promise<void> {
+    const { isUnlocked } = this.entitlements;
+    if (!isUnlocked()) await this.parking.visitUnlock();
+    if (isUnlocked()) await this.addPhoto('camera');
   }
 
   protected fetchCover(isbn13: string): Promise<void> {
-    return this.attempt((draft) => draft.prepare(this.remoteCovers.fetchByIsbn(isbn13)));
+    return this.attempt((draft) => draft.fetch(this.remoteCovers.fetchByIsbn(isbn13)));
   }
 
   private receive(getPhoto: () => Promise<Blob | null>): Promise<void> {

@@ -5,8 +5,8 @@ import { clip } from '#models/text/text';
 import { Prefill } from '#services/lookup/prefill';
 import { Trail } from '#services/platform/trail';
 import { Toasts } from '#services/text/toasts';
-import { BookEditor } from './book-editor';
-import { toFields } from './book-form';
+import { BookEditor } from '../book-editor';
+import { toFields } from '../book-form';
 
 const NEW_BOOK = '/books/new';
 
