@@ -30,7 +30,7 @@ async function killAndRestart({ page }) {
   return restarted;
 }
 
-test('Take photo leads to Unlock and back with all that was typed, then makes a cover', async ({
+test('Take photo leads to Unlock and back with all that was typed, and Buy opens the camera', async ({
   app,
   page,
 }) => {
@@ -39,16 +39,19 @@ test('Take photo leads to Unlock and back with all that was typed, then makes a 
   phone.overrides.takePhoto = () => photo;
   await page.goto('/library');
   await page.getByRole('link', { name: 'Add manually' }).click();
+  await app.fill({ Title: 'The one before' });
+  await app.button('Save and add next').click();
+  await expect(app.field('Title')).toHaveValue('');
   await app.fill(TYPED);
   for (const leave of [() => pressBack(page), () => app.button('Buy').click()]) {
     await takePhoto(app);
     await expect(app.heading('Unlock')).toBeVisible();
+    expect(phone.callsTo('takePhoto')).toEqual([]);
     await leave();
     await expectTyped(app);
   }
-  expect(phone.callsTo('takePhoto')).toEqual([]);
-  await takePhoto(app);
   await expect.poll(() => colourAt(photos(app))).toBe('red');
+  expect(phone.callsTo('takePhoto')).toHaveLength(1);
   await app.fill({ Year: '2004' });
   await app.save();
   expect((await storedRows(page)).covers).toMatchObject([{ kind: 'user_photo', height: 1600 }]);

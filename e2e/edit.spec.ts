@@ -219,3 +219,48 @@ test('the key for an ISBN’s X keeps its label on one line', async ({ app, page
   });
   expect(lines).toBe(1);
 });
+
+test('in a new form, Wishlist switches Owned off until the reader sets it', async ({
+  app,
+  page,
+}) => {
+  await page.goto('/books/new');
+  await app.toggle('Wishlist').check();
+  await expect(app.toggle('Owned')).not.toBeChecked();
+  await app.toggle('Wishlist').uncheck();
+  await expect(app.toggle('Owned')).toBeChecked();
+  await app.toggle('Owned').uncheck();
+  await app.toggle('Owned').check();
+  await app.toggle('Wishlist').check();
+  await expect(app.toggle('Owned')).toBeChecked();
+});
+
+test('Save knows a book without its ISBN, and a doubt or a further volume is no copy', async ({
+  app,
+}) => {
+  const authors = ['Mira Kel'];
+  const books = [
+    book(1, { title: 'The Weir', authors }),
+    book(2, { title: 'Ember', authors, owned: false, wishlist: true }),
+  ];
+  await app.seed({ books }, '/books/new');
+  await app.fill({ Title: 'Weir, The', Authors: 'Mira Kel' });
+  await app.button('Save').click();
+  await expect(app.dialog).toContainText('You have this book: “The Weir”');
+  await app.answer('Cancel');
+  await app.fill({ Title: 'The Weir (Book 2)' });
+  await app.button('Save and add next').click();
+
+  await expect(app.field('Title')).toHaveValue('');
+  const toast = app.page.locator('ion-toast .toast-wrapper', { hasText: 'is saved' });
+  await expect(toast).toBeInViewport({ ratio: 1 });
+  const { y, height } = await toast.boundingBox();
+  expect(y + height).toBeLessThan((await app.screen.locator('footer').boundingBox()).y);
+
+  await app.fill({ Title: 'Ember: Ash Gate', Authors: 'Mira Kel' });
+  await app.button('Save').click();
+  await expect(app.dialog).toContainText('This may be on your wishlist: “Ember”');
+  await app.answer('Add as a new book');
+  await app.back();
+  await expect(app.books).toHaveCount(4);
+});

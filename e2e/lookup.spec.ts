@@ -1,5 +1,6 @@
 import { expect, test } from './support/app';
-import { colourAt, paint } from './support/images';
+import { colourAt, paint, picture } from './support/images';
+import { book, cover as storedCover, uuid } from './support/records';
 import {
   crossrefReply,
   fakeSources,
@@ -269,5 +270,83 @@ test.describe('while the cover and the details are on their way', () => {
     await expect(app.heading('Add book')).toBeVisible();
     await expect(app.field('ISBN')).toHaveValue('');
     await expect(card(app, 'Tide')).toHaveCount(0);
+  });
+});
+
+test('"I bought it" saves the corrected form into the wish, with one fetched cover', async ({
+  app,
+  page,
+}) => {
+  await fakeSources(page, {
+    openLibrary: openLibraryReply(WITH_COVER),
+    cover: { body: await paint(page, { colour: 'lime' }) },
+  });
+  const wish = { title: 'Tide', authors: ['Mira Kel'], owned: false, wishlist: true };
+  const covers = [{ ...storedCover(2, 1, await picture(page)), kind: 'fetched' }];
+  await app.seed({ books: [book(1, { ...wish, mainCoverId: uuid(2) })], covers }, '/add');
+  await app.lookUp(ISBN);
+  await app.screen.locator('app-edition-card button').click();
+  await expect(app.button('Main cover')).toBeVisible();
+  await app.fill({ Title: 'The Tide' });
+  await app.button('Save').click();
+  await app.answer('I bought it');
+  await expect(app.heading('The Tide')).toBeVisible();
+  await expect.poll(() => colourAt(app.screen.locator('img'))).toBe('lime');
+  expect(await app.exportBackup()).toMatchObject({
+    books: [{ id: uuid(1), isbn13: ISBN, owned: true, wishlist: false }],
+    covers: { length: 1 },
+  });
+});
+
+test('a Fetch cover that fails lets the waiting Save through, and says so', async ({
+  app,
+  page,
+}) => {
+  const { opened, open } = gate();
+  await fakeSources(page, { openLibrary: () => opened });
+  await app.button('Manual').click();
+  await expect(app.heading('New book')).toBeVisible();
+  await app.fill({ Title: 'Tide', ISBN });
+  await app.button('Fetch cover').click();
+  await app.button('Save').click();
+  await expect(app.text('Saving as soon as')).toBeVisible();
+  open({ status: 503 });
+  await expect(app.heading('Tide')).toBeVisible();
+  await expect(page.getByRole('alert')).toContainText('“Tide” is saved. The cover could not be');
+});
+
+test('a second pick by title replaces the first, but for what the reader typed', async ({
+  app,
+  page,
+}) => {
+  const { opened, open } = gate();
+  await fakeSources(page, {
+    openLibrary: openLibraryReply(
+      { ...WITH_COVER, publisher: ['Gull'], publish_date: ['1931'], isbn: [ISBN] },
+      { title: 'Tide', publisher: ['Tern'], publish_date: ['2004'] },
+    ),
+    cover: { body: await paint(page) },
+    details: () => opened,
+  });
+  const pick = async (publisher) => {
+    await app.button('Find by title').click();
+    await app.screen.getByRole('dialog').getByLabel('Title').fill('The Tide');
+    await app.button('Find editions').click();
+    await card(app, publisher).click();
+    await expect(app.field('Publisher')).toHaveValue(publisher);
+  };
+  await pick('Gull');
+  await expect(app.button('Main cover')).toBeVisible();
+  await app.fill({ Year: '1999' });
+  await pick('Tern');
+  const lateReply = page.waitForResponse('**/books/OL1M*');
+  open({ json: { number_of_pages: 212 } });
+  await lateReply;
+  await app.save();
+  expect(await app.exportBackup()).toMatchObject({
+    books: [
+      { publisher: 'Tern', publishedYear: 1999, isbn13: null, language: null, pageCount: null },
+    ],
+    covers: [],
   });
 });

@@ -62,6 +62,19 @@ test.describe('in the form', () => {
     await stored(page).toMatchObject({ ...THEN, earlierReadings: [] });
   });
 
+  test('a new reading with typed dates stands beside the old one', async ({ app, page }) => {
+    await app.seed(READ, `${DETAIL}/edit`);
+    await app.field('Reading').click();
+    await app.answer('New reading');
+    await app.fill({ Started: '2026-03-01', Finished: '2026-02-01' });
+    await app.field('Read').check();
+    await expect(app.field('Finished')).toHaveAccessibleDescription(/before the day you started/);
+    await app.fill({ Finished: '2026-04-01' });
+    await app.save();
+    await expect(app.text('Finished April 1, 2026')).toBeVisible();
+    await stored(page).toMatchObject({ readingStatus: 'read', earlierReadings: [THEN] });
+  });
+
   test('saving as Unread asks', async ({ app, page }) => {
     await app.seed(READ, `${DETAIL}/edit`);
     await app.field('Unread').check();
@@ -83,5 +96,32 @@ test.describe('in the form', () => {
     await app.fill({ Finished: '2062-01-01' });
     await app.button('Save').click();
     await expect(app.field('Finished')).toHaveAccessibleDescription(/still to come/);
+  });
+});
+
+test.describe('a book given up, with rough dates', () => {
+  test.use({ timezoneId: 'Pacific/Pago_Pago' });
+  const dates = { startedAt: '2019', finishedAt: null, stoppedAt: '2019-05' };
+  const extras = { format: 'ebook', series: [{ name: 'Tides', number: '2' }] };
+  const givenUp = { readingStatus: 'stopped', ...dates, progress: { page: 212 }, ...extras };
+
+  test('shows as it is, outlasts an edit, and can be read anew', async ({ app, page }) => {
+    await app.seed({ books: [book(1, givenUp)] }, DETAIL);
+    const facts = ['Started in 2019', 'Gave up in May 2019', 'At page 212'];
+    await expect(app.screen.locator('.dates span')).toHaveText(facts);
+    await app.edit();
+    await expect(app.text('Gave up in May 2019')).toBeVisible();
+    await app.field('Started').press('Tab');
+    await expect(app.field('Started')).toHaveValue('2019');
+    await app.fill({ Notes: 'Too slow' });
+    await app.save();
+    await stored(page).toMatchObject({ ...givenUp, notes: 'Too slow' });
+
+    await app.field('Reading').click();
+    await expect(app.dialog).toContainText('Gave up in May 2019');
+    await app.answer('New reading');
+    await expect(app.text('Earlier reading: 2019 – May 2019 (gave up)')).toBeVisible();
+    await stored(page).toMatchObject({ startedAt: NOW, earlierReadings: [dates], ...extras });
+    await expect(app.screen.locator('.dates span')).toHaveText(['Started May 5, 2026']);
   });
 });

@@ -64,3 +64,20 @@ test('in Collections, it neither complains nor opens the menu', async ({ app, pa
   await app.button('C 0 books').click({ trial: true });
   await expect(page.locator('ion-action-sheet, [role=alert]')).toHaveCount(0);
 });
+
+test('a question cannot be answered as it appears, whatever opened it', async ({ app, page }) => {
+  const read = { readingStatus: 'read', finishedAt: '2019-07-24T12:00:00.000Z' };
+  await app.seed({ books: [book(1, read)] }, `/books/${uuid(1)}`);
+  // Held, so that a busy machine cannot outlast the guard.
+  await page.evaluate(() =>
+    addEventListener('ionAlertWillPresent', () =>
+      document.querySelector('app-double-tap-guard').getAnimations().at(-1).pause(),
+    ),
+  );
+  await app.field('Reading').tap();
+  await expect(app.dialog).toBeVisible();
+  await app.dialog.getByRole('button', { name: 'Same reading' }).tap({ force: true });
+  await page.locator('app-double-tap-guard').evaluate((guard) => guard.getAnimations()[0].finish());
+  await app.answer('New reading');
+  await expect(app.text('Earlier reading: July 24, 2019')).toBeVisible();
+});
