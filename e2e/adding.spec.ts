@@ -17,7 +17,45 @@ test('a typed ISBN names its book and shelf at once, offline too', async ({ app 
   await app.button('Back').click();
   await expect(app.heading('Add book')).toBeVisible();
   await app.fill({ ISBN: OTHER_ISBN });
-  await expect(app.screen.getByRole('status')).toHaveCount(0);
+  await expect(app.screen.getByRole('status')).toContainText('Not in your library');
+  await app.fill({ 'Search your library by title': 'book 1' });
+  await app.button('Search').click();
+  await expect(app.field('Search')).toHaveValue('book 1');
+  await expect(app.titles).toHaveText(['Book 1']);
+});
+
+test('a book that is neither owned nor wished for is not called owned', async ({ app }) => {
+  await app.seed({ books: [book(1, { isbn13: ISBN, owned: false })] }, '/add');
+  await app.fill({ ISBN });
+  await expect(app.screen.getByRole('status')).toContainText('In your library, but not owned');
+});
+
+test('"I bought it" fills in a wish that lacks the ISBN, and shelves it', async ({ app, page }) => {
+  const edition = { key: '/books/OL1M', title: 'The Weir', cover_i: 7, publisher: ['Gull'] };
+  await fakeSources(page, {
+    openLibrary: openLibraryReply(edition),
+    cover: { body: await paint(page) },
+    details: { json: { number_of_pages: 212 } },
+  });
+  const wish = { ...WISH, isbn13: null, title: 'Weir, The', authors: ['Kel, Mira'] };
+  await app.seed({ books: [wish, book(2, { shelfLocation: 'Hall' })] }, '/shelves');
+  await app.text('Hall').click();
+  await app.screen.getByRole('link', { name: 'Add book' }).click();
+  await app.lookUp(ISBN);
+  await app.button('I bought it').dblclick();
+  await expect(app.text('You have this book')).toContainText('Hall');
+  await app.screen.getByRole('link', { name: 'Weir, The' }).click();
+  await expect(app.text('212')).toBeAttached();
+  await expect(app.screen.locator('app-book-cover img')).toBeVisible();
+  const { books, covers } = await app.exportBackup();
+  expect([books.length, covers.length]).toEqual([2, 1]);
+  expect(books.find(({ id }) => id === wish.id)).toMatchObject({
+    isbn13: ISBN,
+    publisher: 'Gull',
+    owned: true,
+    wishlist: false,
+    notes: 'Heard of it',
+  });
 });
 
 test('"I bought it" turns a wish into an owned book', async ({ app }) => {
@@ -39,12 +77,19 @@ test('the form offers it too, and keeps what was typed', async ({ app }) => {
   ]);
 });
 
-test('a card says that the reader has another edition', async ({ app, page }) => {
-  await fakeSources(page, { crossref: crossrefReply(SEA_GLASS) });
-  const own = { title: 'Sea glass', authors: ['Ruiz, Ana'], shelfLocation: 'Hall' };
+test('a card claims another edition, doubts a shorter title, and knows other volumes', async ({ app, page }) => {
+  const volume = (subtitle) => ({ ...SEA_GLASS, subtitle: [subtitle] });
+  await fakeSources(page, {
+    crossref: crossrefReply(volume('The Ebb'), volume('The Flood'), { ...SEA_GLASS, publisher: 'Gull' }),
+  });
+  const own = { title: 'Sea glass', subtitle: 'The Ebb', authors: ['Ruiz, Ana'], shelfLocation: 'Hall' };
   await app.seed({ books: [book(1, own)] }, '/add');
   await app.lookUp(ISBN);
-  await expect(card(app, 'Sea Glass')).toContainText('You have another edition. Hall');
+  await expect(card(app, 'Acme').first()).toContainText('You have another edition. Hall');
+  await expect(card(app, 'The Flood')).not.toContainText('Hall');
+  await expect(card(app, 'Gull')).toContainText('This may be in your library: Sea glass: The Ebb');
+  await app.fill({ ISBN: OTHER_ISBN });
+  await expect(app.screen.locator('app-edition-card')).toHaveCount(0);
 });
 
 test('each further book takes three taps and its ISBN', async ({ app, page }) => {

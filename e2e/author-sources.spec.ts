@@ -41,13 +41,19 @@ for (const [source, route, empty, others] of [
   ['Open Library', 'people', docsReply(), ['Emma', 'Lady Susan']],
 ]) {
   test(`${source} hanging hides nothing, and ends after ten seconds`, async ({ app, page }) => {
+    await page.clock.install();
     await fakeSources(page, { ...AUSTEN_SOURCES, [route]: never });
-    await app.seed(EMMA, AUTHOR);
+    const books = Array.from({ length: 12 }, (_, at) => austen(at + 1, 'Emma'));
+    await app.seed({ books }, AUTHOR);
     await expect(works(app)).toHaveText(others);
     await expect(app.text('1775 – 1817')).toBeVisible();
     await expect(app.text('Looking for works')).toBeVisible();
-    await expect(alert(app)).toContainText(`${source} did not answer in time`, { timeout: 11_000 });
-    await expect(app.text('Looking for works')).toBeHidden();
+    await page.clock.fastForward(6000);
+    await expect(app.text(`${source} is slow to answer`)).toBeInViewport();
+    await page.clock.fastForward(4000);
+    await expect(alert(app)).toContainText(`${source} did not answer in time`, { timeout: 1000 });
+    await expect(alert(app)).toBeInViewport();
+    await expect(app.text('is slow to answer')).toBeHidden();
   });
 
   test(`${source} failing is named, not cached, and asked again alone`, async ({ app, page }) => {

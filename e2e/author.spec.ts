@@ -55,6 +55,21 @@ test('an author shows years, own books in any spelling, and each work once', asy
   await expect(app.heading('Jane Austen')).toBeVisible();
 });
 
+test('a sequel is a work of its own, and a doubt blocks nothing', async ({ app, page }) => {
+  const titles = ['Starfall', 'Starfall: The Lost Moon', 'Ember: Ash Gate'];
+  await fakeSources(page, { gutendex: gutendexReply(titles.map((title, id) => gutendexBook(id, title))) });
+  await app.seed({ books: [austen(1, 'Starfall'), austen(2, 'Ember')] }, AUTHOR);
+  await expect(app.screen.locator('app-work-list app-work-card')).toHaveText([
+    /Starfall\s*In your library$/,
+    /Starfall: The Lost Moon$/,
+    /Ash Gate\s*Perhaps in your library$/,
+  ]);
+  await works(app).last().click();
+  await expect(preview(app).getByRole('status')).toHaveText(/This may be in your library:\s*Ember/);
+  await app.button('Add to wishlist').click();
+  await expect(ownTitles(app)).toHaveCount(3);
+});
+
 test.describe('on a German device', () => {
   test.use({ locale: 'de-AT' });
 

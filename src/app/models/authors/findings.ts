@@ -58,6 +58,8 @@ export function appliesTo({ people, match }: Findings, { book }: AuthorQuery): b
 /** Whether asking anew, with this book's ISBN, may tell who is meant and when they lived. */
 export function isbnMayHelp({ people, match, isbn13 }: Findings, { book }: AuthorQuery): boolean {
   if (!book.isbn13 || book.isbn13 === isbn13 || match?.workId) return false;
-  const [author, ...namesakes] = match ? people : people.filter((one) => hasWritten(one, book.title));
+  const [author, ...namesakes] = match
+    ? people
+    : people.filter((one) => hasWritten(one, book.title));
   return !author || namesakes.length > 0 || (author.born ?? author.died) === null;
 }

@@ -25,7 +25,9 @@ const workSchema = v.object({
   first_publish_year: loose(v.number()),
   cover_i: coverId,
   editions: loose(
-    v.object({ docs: v.array(v.object({ title: text, subtitle: text, language: texts, cover_i: coverId })) }),
+    v.object({
+      docs: v.array(v.object({ title: text, subtitle: text, language: texts, cover_i: coverId })),
+    }),
   ),
 });
 const replySchema = v.object({
@@ -58,7 +60,9 @@ function readWork(record: WorkRecord, person: Person, language: string, page: Pa
   const edition = record.editions?.docs[0];
   // A work with no edition escapes the filter of the request.
   if (!edition?.language?.some((code) => toIso6391(code) === language)) return null;
-  const names = [edition, record].flatMap(({ title, subtitle }) => (title === null ? [] : { title, subtitle }));
+  const names = [edition, record].flatMap(({ title, subtitle }) =>
+    title === null ? [] : { title, subtitle },
+  );
   const [name] = names;
   if (!name || !names.every(({ title }) => isABookBy(person, title))) return null;
   // A title that only lacks the subtitle may be that of another work.

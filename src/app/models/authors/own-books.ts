@@ -34,7 +34,9 @@ export function markOwnWorks(works: readonly Work[], books: readonly CatalogEntr
     work,
     matches: index.matches(...identitiesOf(work, work.fields.authors.slice(0, 1))),
   }));
-  const sure = found.flatMap(({ matches }) => matches).filter(({ sameness }) => sameness === 'same');
+  const sure = found
+    .flatMap(({ matches }) => matches)
+    .filter(({ sameness }) => sameness === 'same');
   // A book that is known to be one of the works raises no doubt about the others.
   const placed = new Set(sure.map(({ item }) => item));
   return found.map(({ work, matches }) =>

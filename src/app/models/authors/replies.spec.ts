@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import { expect, it } from 'vitest';
 import { BLANK_BOOK } from '#models/book/book';
 import { bookFieldsSchema } from '#models/book/book-schema';
-import { NOTHING_FOUND } from './findings';
+import { isbnMayHelp, NOTHING_FOUND } from './findings';
 import { addGutendexPage, gutendexUrls } from './gutendex';
 import { readPeople } from './open-library-people';
 import { addOpenLibraryPage, worksUrl } from './open-library-works';
@@ -47,6 +47,23 @@ it('keeps only the written works of that person in that language', () => {
     'Sea Glass: A Tale',
     'The Better Part I Chose',
   ]);
+});
+
+it("keeps a subtitle of Open Library's, and not the bare title beside it", () => {
+  const edition = { title: 'Tides', subtitle: 'The Ebb', language: ['eng'] };
+  const docs = [{ key: 'a', title: 'Tides', editions: { docs: [edition] } }];
+  const known = readPeople({ docs: [ana] }, query(), []);
+  const { people } = addOpenLibraryPage(known, page({ docs }), query());
+  expect(people[0].works[0].titles).toEqual(['Tides: The Ebb']);
+});
+
+it('asks again with an ISBN only where that may bring the years', () => {
+  const dated = { ...ana, birth_date: '1950' };
+  const mayHelp = (docs, isbn13 = null) =>
+    isbnMayHelp({ ...readPeople({ docs }, query(), []), isbn13 }, { book: { title: 'Mine', isbn13: 'A' } });
+  const namesakes = [dated, { ...dated, key: 'OL2A' }];
+  expect([mayHelp(namesakes), mayHelp(namesakes, 'B'), mayHelp(namesakes, 'A')]).toEqual([true, true, false]);
+  expect(mayHelp([{ ...dated, top_work: 'Mine' }])).toBe(false);
 });
 
 it("leaves out Open Library's recordings, box sets and books about the author", () => {

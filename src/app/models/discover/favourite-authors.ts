@@ -61,7 +61,10 @@ export function* favouriteAuthors(entries: readonly CatalogEntry[]): Generator<F
   }
 }
 
-export function booksByAny(entries: readonly CatalogEntry[], keys: Iterable<string | null>): CatalogEntry[] {
+export function booksByAny(
+  entries: readonly CatalogEntry[],
+  keys: Iterable<string | null>,
+): CatalogEntry[] {
   const wanted = new Set(keys);
   return wanted.size === 0 ? [] : entries.filter(({ authorKey }) => wanted.has(authorKey));
 }
@@ -71,7 +74,11 @@ export function badlyRatedAuthors(entries: readonly CatalogEntry[]): string[] {
   const rated = entries.filter(({ rating, authorKey }) => rating !== null && authorKey !== null);
   const disliked = rated.filter(({ rating }) => (rating ?? Infinity) <= BAD_RATING);
   const groups = new Map<string | null, CatalogEntry[]>();
-  for (const entry of booksByAny(rated, disliked.map(({ authorKey }) => authorKey))) addToGroup(groups, entry.authorKey, entry);
+  for (const entry of booksByAny(
+    rated,
+    disliked.map(({ authorKey }) => authorKey),
+  ))
+    addToGroup(groups, entry.authorKey, entry);
   return [...groups.values()]
     .filter(isRatedBadly)
     .flatMap(([book]) => book?.authors[0] ?? [])

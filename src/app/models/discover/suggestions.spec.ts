@@ -3,7 +3,7 @@ import { expect, it } from 'vitest';
 import { book } from '#testing/records';
 import { toWork } from '#models/authors/work';
 import { toCatalogEntry } from '#models/catalog/catalog-entry';
-import { favouriteAuthors } from './favourite-authors';
+import { badlyRatedAuthors, favouriteAuthors } from './favourite-authors';
 import { mixed, unknownWorks, withCardsInPlace } from './suggestions';
 
 const entry = (author, fields = {}) =>
@@ -40,7 +40,26 @@ it('offers no work that the reader has or has dismissed, under any of its titles
     { author: 'Another Writer', titles: ['Rome'] },
   ];
   const own = [entry('Émile Zola', { title: 'GERMINAL (Folio)' })];
-  expect(unknownWorks(works, own, dismissed).map(({ id }) => id)).toEqual(['Nana', 'Rome']);
+  expect(unknownWorks(works, own, dismissed).map(({ work }) => work.id)).toEqual(['Nana', 'Rome']);
+});
+
+it('hides no work for a doubt', () => {
+  const works = [work('Rome: The Return'), work('Nana: The Years After')];
+  const dismissed = [{ author: 'Émile Zola', titles: ['Rome'] }];
+  const own = entry('Émile Zola', { title: 'Nana' });
+  expect(unknownWorks(works, [own], dismissed).map(({ doubt }) => doubt)).toEqual([null, own]);
+});
+
+it('names just the authors who are left out for their ratings', () => {
+  const rating = fc.constantFrom(null, 0.5, 2, 2.5, 5);
+  const books = fc.array(fc.tuple(fc.constantFrom('Ana Ruiz', 'Mira Kel', 'Luc Marin'), rating));
+  fc.assert(
+    fc.property(books, (pairs) => {
+      const entries = pairs.map(([name, rating]) => entry(name, { rating }));
+      const favoured = [...favouriteAuthors(entries)].map(({ name }) => name);
+      expect([...favoured, ...badlyRatedAuthors(entries)].sort()).toEqual([...new Set(pairs.map(([name]) => name))].sort());
+    }),
+  );
 });
 
 const cards = (ids) => ids.map((id) => ({ work: { id } }));

@@ -25,7 +25,9 @@ export function unknownWorks(
   const unwanted = indexOfWorks(
     dismissed.filter(({ author }) => names.some((name) => samePerson(author, name))),
   );
-  return markOwnWorks(works, ownBooks).filter(({ work, book }) => !book && !unwanted.findSame(...identitiesOf(work)));
+  return markOwnWorks(works, ownBooks).filter(
+    ({ work, book }) => !book && !unwanted.findSame(...identitiesOf(work)),
+  );
 }
 
 /** Each author's first work, then each one's second, and so on. A joint work comes once. */

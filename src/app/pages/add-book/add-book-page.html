@@ -16,7 +16,7 @@
             inputmode="numeric"
             spellcheck="false"
             enterkeyhint="search"
-            (input)="error.set(null); typed.set(control.value)"
+            (input)="onTyped(control.value)"
           />
           <button [appFinalX]="control"></button>
           <ion-button type="submit">{{ 'lookup.lookUp' | translate }}</ion-button>
@@ -25,7 +25,7 @@
       <p class="hint">{{ 'add.isbnHint' | translate }}</p>
     </form>
 
-    <app-own-copies [isbn13]="isbn13()" />
+    <app-isbn-in-library [isbn13]="isbn13()" [lookup]="result()" />
     @if (result(); as result) {
       <app-lookup-results [state]="result" (picked)="pick($event)" />
     }

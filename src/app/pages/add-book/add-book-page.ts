@@ -21,8 +21,8 @@ import { barcodeIcon } from '#shared/shell/unlock-icons';
 import { FinalX } from '#shared/controls/final-x';
 import { Icon } from '#shared/controls/icon';
 import { LookupResults } from '#shared/lookup/lookup-results';
-import { OwnCopies } from '#shared/book/own-copies';
 import { TitleLookup } from '#shared/lookup/title-lookup';
+import { IsbnInLibrary } from './isbn-in-library';
 
 @Component({
   selector: 'app-add-book-page',
@@ -33,9 +33,9 @@ import { TitleLookup } from '#shared/lookup/title-lookup';
     IonContent,
     IonHeader,
     Icon,
+    IsbnInLibrary,
     LockBadge,
     LookupResults,
-    OwnCopies,
     RouterLink,
     TitleBar,
     TitleLookup,
@@ -79,6 +79,12 @@ export default class AddBookPage {
 
   ionViewDidEnter(): void {
     if (!this.result()) this.isbnInput().nativeElement.focus({ preventScroll: true });
+  }
+
+  protected onTyped(text: string): void {
+    this.error.set(null);
+    this.typed.set(text);
+    if (this.result()?.isbn13 !== this.isbn13()) this.requests.next(null);
   }
 
   protected lookUp(event: Event): void {

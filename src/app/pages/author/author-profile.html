@@ -36,22 +36,22 @@
 }
 
 @if (works.length > 0 || !isStatusOnTop() || inquiry().hasMore()) {
-<section class="stack ruled">
-  <div class="heading">
-    <h2>{{ 'author.works' | translate }}</h2>
-    <p class="hint">{{ language() }}</p>
-  </div>
-  @if (profile().isAmbiguous && works.length > 0) {
-    <p class="hint">{{ 'author.ambiguous' | translate }}</p>
-  }
-  <app-work-list class="on-boards" [cards]="cards()" />
- @if (!isStatusOnTop()) {
-<app-inquiry-status [inquiry]="inquiry()" [hasWorks]="works.length > 0" />
-}
-  @if (inquiry().hasMore()) {
-    <ion-button fill="outline" (click)="loadMoreWorks()">{{
-      'author.moreWorks' | translate
-    }}</ion-button>
-  }
-</section>
+  <section class="stack ruled">
+    <div class="heading">
+      <h2>{{ 'author.works' | translate }}</h2>
+      <p class="hint">{{ language() }}</p>
+    </div>
+    @if (profile().isAmbiguous && works.length > 0) {
+      <p class="hint">{{ 'author.ambiguous' | translate }}</p>
+    }
+    <app-work-list class="on-boards" [cards]="cards()" />
+    @if (!isStatusOnTop()) {
+      <app-inquiry-status [inquiry]="inquiry()" [hasWorks]="works.length > 0" />
+    }
+    @if (inquiry().hasMore()) {
+      <ion-button fill="outline" (click)="loadMoreWorks()">{{
+        'author.moreWorks' | translate
+      }}</ion-button>
+    }
+  </section>
 }

@@ -55,7 +55,9 @@
       <p role="alert">{{ 'author.offline' | translate }}</p>
     } @else if (suggestions.firstNew() === -1 && round.failures().length === 0) {
       <p role="status">
-        {{ (suggestions.isExhausted() ? 'discover.nothingNew' : 'discover.nothingYet') | translate }}
+        {{
+          (suggestions.isExhausted() ? 'discover.nothingNew' : 'discover.nothingYet') | translate
+        }}
       </p>
     }
     <!-- Above the cards, a notice would move them under the reader's finger. -->

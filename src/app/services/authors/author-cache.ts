@@ -25,7 +25,10 @@ function authorKey({ name, language }: AuthorQuery): string {
 
 /** Tells whether any source's answer about an author is kept. Null if the cache is empty. */
 export async function cachedAuthorTest(): Promise<((query: AuthorQuery) => boolean) | null> {
-  const keys = await deviceDb.cache.toCollection().primaryKeys().catch(() => []);
+  const keys = await deviceDb.cache
+    .toCollection()
+    .primaryKeys()
+    .catch(() => []);
   const authors = new Set(keys.map((key) => key.slice(key.indexOf('/') + 1)));
   return authors.size === 0 ? null : (query) => authors.has(authorKey(query));
 }

@@ -14,7 +14,9 @@ export class AuthorInquiry {
   readonly sources: SourceInquiry[];
 
   readonly isPending = computed(() => this.sources.some(({ isPending }) => isPending()));
-  readonly slowSources = computed(() => this.sources.filter(({ patience }) => patience.isOver()).map(({ name }) => name));
+  readonly slowSources = computed(() =>
+    this.sources.filter(({ patience }) => patience.isOver()).map(({ name }) => name),
+  );
   readonly hasMore = computed(() => this.sources.some(({ hasMore }) => hasMore()));
   readonly failures = computed(() => [
     ...new Set(this.sources.flatMap(({ failure }) => failure() ?? [])),

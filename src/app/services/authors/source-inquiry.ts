@@ -45,7 +45,8 @@ export class SourceInquiry {
   /** The answer that need not be asked for again. A failed, missing or old one is none. */
   validAnswer(): Answer | null {
     const known = this.answer();
-    const isValid = known && isFresh(known) && !this.source.mayKnowBetter?.(known.findings, this.query);
+    const isValid =
+      known && isFresh(known) && !this.source.mayKnowBetter?.(known.findings, this.query);
     return isValid ? known : null;
   }
 

@@ -1,14 +1,17 @@
 import { inject, Injectable } from '@angular/core';
 import { toObservable } from '@angular/core/rxjs-interop';
 import { filter, firstValueFrom } from 'rxjs';
+import { boughtWish } from '#models/authors/bought-wish';
 import type { Work } from '#models/authors/work';
+import type { Edition } from '#models/lookup/edition';
 import { Books } from '#services/book/books';
 import { Catalog } from '#services/catalog/catalog';
-import { RemoteCovers } from '#services/lookup/remote-covers';
+import { LateArrivals } from '#services/lookup/late-arrivals';
+import { Prefill } from '#services/lookup/prefill';
 
 interface Wish {
   bookId: string;
-  /** The book does not wait for its cover. False if that could not be fetched after all. */
+  /** The book does not wait for its cover. False if that has failed, and is owed. */
   coverSaved: Promise<boolean>;
 }
 
@@ -16,7 +19,8 @@ interface Wish {
 export class Wishlist {
   private readonly books = inject(Books);
   private readonly entries = toObservable(inject(Catalog).entries);
-  private readonly covers = inject(RemoteCovers);
+  private readonly prefill = inject(Prefill);
+  private readonly late = inject(LateArrivals);
   private readonly saving = new Map<string, Promise<Wish>>();
 
   /** Asking again while the work is being saved makes no second book. */
@@ -27,9 +31,23 @@ export class Wishlist {
     return wish;
   }
 
-  private async save({ fields, cover }: Work): Promise<Wish> {
-    const bookId = await this.books.create({ fields: { ...fields, owned: false, wishlist: true } });
-    const coverSaved = this.saveCover(bookId, cover);
+  /** Shelves a wish where new books go, and fills it in from the edition, if one is known. */
+  async buy(id: string, edition?: Edition): Promise<void> {
+    const { shelfLocation, collectionIds } = this.prefill.placement();
+    await this.books.update(id, boughtWish({ ...edition?.fields, shelfLocation }, collectionIds));
+    if (!edition) return;
+    const hasCover = (await this.books.find(id))?.book.mainCoverId;
+    await this.late.complete(
+      id,
+      this.prefill.draftOf(hasCover ? { ...edition, cover: null } : edition),
+    );
+  }
+
+  private async save(work: Work): Promise<Wish> {
+    const bookId = await this.books.create({
+      fields: { ...work.fields, owned: false, wishlist: true },
+    });
+    const coverSaved = this.saveCover(bookId, work);
     // Until the catalog has the book, the work's card would offer it again.
     await firstValueFrom(
       this.entries.pipe(filter((all) => all?.some(({ id }) => id === bookId) ?? true)),
@@ -37,10 +55,11 @@ export class Wishlist {
     return { bookId, coverSaved };
   }
 
-  private async saveCover(bookId: string, urls: Work['cover']): Promise<boolean> {
+  private async saveCover(bookId: string, { fields, cover: urls }: Work): Promise<boolean> {
     if (!urls?.fullUrl) return true;
-    const cover = await this.covers.fetch({ ...urls, fullUrl: urls.fullUrl });
-    const saving = cover && this.books.update(bookId, { addCovers: [cover] }).then(() => true);
-    return saving?.catch(() => false) ?? false;
+    const cover = { ...urls, fullUrl: urls.fullUrl };
+    const draft = this.prefill.draftOf({ fields, cover, detailsUrl: null, sources: [] });
+    await this.late.completeAll(new Map([[bookId, draft]]));
+    return Boolean(await draft.cover);
   }
 }

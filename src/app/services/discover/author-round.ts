@@ -111,13 +111,19 @@ export class AuthorRound implements OnDestroy {
     }
     const inquiries = this.batch.flatMap(({ sources }) => sources);
     const laneOf = ({ name }: { name: string }): SourceLane =>
-      new SourceLane(name, inquiries.filter((one) => one.name === name), wantsMore);
+      new SourceLane(
+        name,
+        inquiries.filter((one) => one.name === name),
+        wantsMore,
+      );
     this.lanes.set(AUTHOR_SOURCES.map(laneOf));
   }
 
   private unheardAuthors(limit: number): FavouriteAuthor[] {
     const isHeard = ({ key }: FavouriteAuthor): boolean | undefined =>
-      this.inquiryByKey().get(key)?.sources.some((source) => source.validAnswer());
+      this.inquiryByKey()
+        .get(key)
+        ?.sources.some((source) => source.validAnswer());
     return this.ranked(limit, (author) => !isHeard(author));
   }
 

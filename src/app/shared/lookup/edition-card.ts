@@ -1,9 +1,11 @@
 import { Component, computed, inject, input, output } from '@angular/core';
 import { TranslatePipe } from '@ngx-translate/core';
+import { claimAbout } from '#models/authors/claims';
+import { fullTitle } from '#models/authors/same-book/title-parts';
 import { isOnlyWished } from '#models/book/book';
 import { type Edition, imprintOf } from '#models/lookup/edition';
 import { authorLine } from '#models/catalog/catalog-entry';
-import { OwnWorks } from '#services/authors/own-books';
+import { OwnEditions } from '#services/authors/own-editions';
 import { BookCover } from '#shared/book/book-cover';
 
 @Component({
@@ -24,10 +26,7 @@ import { BookCover } from '#shared/book/book-cover';
         <span class="hint">{{ imprint() }}</span>
         <span class="hint">{{ book.isbn13 }}</span>
         @if (ownEdition(); as own) {
-          <strong class="source">
-            {{ (isOnlyWished(own) ? 'copies.otherWished' : 'copies.otherOwned') | translate }}
-            {{ own.shelfLocation }}
-          </strong>
+          <strong class="source"> {{ own.claim | translate }} {{ own.details }} </strong>
         }
         <span class="source">{{
           'lookup.source' | translate: { source: edition().sources.join(', ') }
@@ -69,20 +68,26 @@ import { BookCover } from '#shared/book/book-cover';
   `,
 })
 export class EditionCard {
-  private readonly ownWorks = inject(OwnWorks);
+  private readonly ownEditions = inject(OwnEditions);
 
   readonly edition = input.required<Edition>();
   /** The book that is being edited is not another edition. */
   readonly exceptId = input<string>();
   readonly picked = output();
 
-  protected readonly isOnlyWished = isOnlyWished;
   protected readonly ownEdition = computed(() => {
     const { fields } = this.edition();
-    const own = this.ownWorks.find(fields);
-    const isThisOne =
-      own?.id === this.exceptId() || (fields.isbn13 !== null && own?.isbn13 === fields.isbn13);
-    return isThisOne ? undefined : own;
+    const own = this.ownEditions.of(fields).find(({ item }) => item.id !== this.exceptId());
+    // A copy with this very ISBN is named beside the ISBN's field.
+    if (!own || (fields.isbn13 !== null && own.item.isbn13 === fields.isbn13)) return null;
+    const { item, sameness } = own;
+    if (sameness === 'perhaps') {
+      const details = [fullTitle(item), item.shelfLocation].filter(Boolean).join(' · ');
+      return { claim: claimAbout(item, 'doubt'), details };
+    }
+    const isForAnyEdition = isOnlyWished(item) && item.isbn13 === null;
+    const claim = isForAnyEdition ? 'author.onWishlist' : claimAbout(item, 'otherEdition');
+    return { claim, details: item.shelfLocation };
   });
   protected readonly authors = computed(() => authorLine(this.edition().fields.authors));
   protected readonly imprint = computed(() => imprintOf(this.edition()));

@@ -34,7 +34,10 @@ import { WorkCover } from './work-cover';
         <app-work-cover class="stand" [work]="work" [mayFetch]="mayFetch()" />
         <span class="title">{{ fullTitle(work.fields) }}</span>
         @if (doubt(); as doubt) {
-          <span class="mark doubt">{{ (isOnlyWished(doubt) ? 'author.perhapsOnWishlist' : 'author.perhapsInLibrary') | translate }}</span>
+          <span class="mark doubt">{{
+            (isOnlyWished(doubt) ? 'author.perhapsOnWishlist' : 'author.perhapsInLibrary')
+              | translate
+          }}</span>
         }
       </button>
     }

@@ -31,6 +31,7 @@ const PAIRS = {
     ['Chapterhouse: Dune', 'Chapterhouse Dune'],
     ['L’Écume des jours', "Ecume Des Jours, L'"],
     ['Emma: A Novel', 'Emma. Roman'],
+    ['Emma (Roman)', 'Emma [1815] (Folio)'],
   ],
   perhaps: [
     ['Ember', 'Ember: Ash Gate'],

@@ -27,9 +27,14 @@ const SUBTITLE_MARK = /\s*[:;]\s+|\s[—–/-]\s/u;
 const SECOND_TITLE = /(?:[,;:]\s+or,?|\sor,)\s[^:;]*?(?=$|[:;]|[,.]\s+(?:vol|part|book)\b)/iu;
 const GENRE =
   /(?:[:;,.]|\s[—–-])\s+(?:a (?:novel|play|memoir)|(?:kriminal)?roman|novela|erzählung|thriller)\.?$/iu;
-/** Folded. Such a remark tells editions apart, not books. */
-const EDITION =
-  /edition|edicion|ausgabe|auflage|classics|paperback|hardcover|taschenbuch|poche|illustrated|unabridged|^(?:a novel|roman|novela|\d{4})$/;
+/** Folded words by which a remark tells editions apart, and not books. */
+const EDITION_WORDS = new Set(
+  `edition edicion ausgabe auflage classics classiques clasicos klassiker illustrated unabridged
+  annotated paperback hardcover taschenbuch poche pocket bolsillo ebook kindle penguin puffin oxford
+  vintage signet everymans folio reclam dtv austral`.split(/\s+/),
+);
+/** A longer remark describes the book, and is no part of its name. */
+const MAX_REMARK_WORDS = 10;
 const LAST_ARTICLE = /,\s*(?:the|an?|der|die|das|eine?|les?|la|l['’]|une?|el|l[ao]s|una)$/iu;
 const FILLER = / (?:and|und|et|y|the)(?= )/g;
 
@@ -63,6 +68,12 @@ function phrasesOf(text: string): { phrases: string[]; volumes: string[] } {
   return { phrases: phrases.map((phrase) => phrase.replace(LAST_ARTICLE, '')), volumes };
 }
 
+function mayNameAnotherBook(remark: string): boolean {
+  const words = fold(remark).split(' ');
+  if (/^\d{4}$/.test(remark) || GENRE.test(`: ${remark}`)) return false;
+  return words.length <= MAX_REMARK_WORDS && !words.some((word) => EDITION_WORDS.has(word));
+}
+
 function shortFormsOf(phrases: string[]): string[] {
   return phrases
     .slice(1)
@@ -92,7 +103,7 @@ export function titlePartsOf({ title, subtitle, series = [] }: Titled): TitlePar
     const split = splitAtVolume(remark);
     if (split?.before) places.push({ name: split.before, number: split.volume });
     else if (split) volumes.push(split.volume);
-    else if (!EDITION.test(fold(remark))) remarks.push(keyOf(remark));
+    else if (mayNameAnotherBook(remark)) remarks.push(keyOf(remark));
   }
   const whole = keyOf(phrases.join(' '));
   const volume = volumes.join() || null;

@@ -1,0 +1,57 @@
+import { Component, input, output } from '@angular/core';
+import { RouterLink } from '@angular/router';
+import { IonButton } from '@ionic/angular/ion-button';
+import { TranslatePipe } from '@ngx-translate/core';
+import { claimAbout, type Holding } from '#models/authors/claims';
+import { fullTitle } from '#models/authors/same-book/title-parts';
+import { type Book, isOnlyWished } from '#models/book/book';
+
+/** Names a book of the library that is the one in question, or may be, and where it stands. */
+@Component({
+  selector: 'app-own-book',
+  imports: [IonButton, RouterLink, TranslatePipe],
+  template: `
+    <p>
+      {{ claimAbout(book(), isDoubt() ? 'doubt' : 'copy') | translate }}
+      <a [routerLink]="['/books', book().id]">{{ fullTitle(book()) }}</a>
+      @if (book().shelfLocation; as shelf) {
+        <strong>{{ shelf }}</strong>
+      }
+    </p>
+    @if (offersBuying() && isOnlyWished(book())) {
+      <ion-button fill="outline" (click)="bought.emit()">{{
+        'copies.bought' | translate
+      }}</ion-button>
+    }
+  `,
+  styles: `
+    :host(.callout) {
+      display: flex;
+      flex-wrap: wrap;
+      align-items: center;
+      justify-content: space-between;
+      gap: 8px 16px;
+      border-color: var(--accent);
+    }
+    a {
+      display: block;
+      align-content: center;
+      min-height: 44px;
+      color: var(--accent);
+      font: 600 1.125rem / 1.25 var(--serif);
+    }
+  `,
+  host: { class: 'callout', role: 'status' },
+})
+export class OwnBook {
+  readonly book = input.required<
+    Holding & Pick<Book, 'id' | 'title' | 'subtitle' | 'shelfLocation'>
+  >();
+  readonly isDoubt = input(false);
+  readonly offersBuying = input(false);
+  readonly bought = output();
+
+  protected readonly claimAbout = claimAbout;
+  protected readonly fullTitle = fullTitle;
+  protected readonly isOnlyWished = isOnlyWished;
+}
