@@ -12,6 +12,10 @@ const LIBRARY = entriesOf([
   { title: 'The Idiot', authors: ['Fyodor Dostoyevsky'] },
   { title: 'The Hobbit', authors: ['J.R.R. Tolkien'] },
   { title: '1984' },
+  { title: 'Der Process', authors: ['Franz Kafka'] },
+  { title: 'Boy', authors: ['Roald Dahl'], notes: 'As odd as Matilda' },
+  { title: 'Matilda', authors: ['Roald Dahl'] },
+  { title: 'Anthem', authors: ['Ayn Rand'] },
 ]);
 const titlesFor = (query, entries = LIBRARY) =>
   nearMatches(query, [], (test) => entries.filter(test)).map(({ title }) => title);
@@ -23,11 +27,33 @@ it.each([
   ['Dostoyevski', ['The Idiot', 'Der Spieler']],
   ['tolkein hobit', ['The Hobbit']],
   ['spiel dostojevski', ['Der Spieler']],
+  ['Kafak', ['Der Process']],
+  ['Akfka', ['Der Process']],
+  ['Rolad Dahl', ['Boy', 'Matilda']],
+  ['Ayn Rnad', ['Anthem']],
+  ['Any Rand', ['Anthem']],
+  ['teh hobbit', ['The Hobbit']],
+  ['Neitzshce', ['Ecce homo']],
+  ['Neitsche', ['Ecce homo']],
+  ['Rolad matilda', ['Matilda', 'Boy']],
+  ['Akfak', []],
+  ['bay', []],
+  ['1948', []],
   ['xqzvwk', []],
   ['nietsche xqzvwk', []],
   ['1985', []],
   ['margarethe', []],
 ])('%j finds %j', (query, titles) => expect(titlesFor(query)).toEqual(titles));
+
+it('finds a word with any two neighbouring letters swapped', () => {
+  fc.assert(
+    fc.property(fc.stringMatching(/^[a-z]{3,12}$/), fc.nat(), (word, number) => {
+      const at = number % (word.length - 1);
+      const typed = word.slice(0, at) + word[at + 1] + word[at] + word.slice(at + 2);
+      expect(titlesFor(typed, entriesOf([{ title: word }]))).toEqual([word]);
+    }),
+  );
+});
 
 it('finds a word with any one letter changed, added or left out', () => {
   const letter = fc.stringMatching(/^[a-z]?$/);

@@ -7,6 +7,9 @@ const LOOSE_PARTS =
   /(?<!\S)(?:\p{L}\.(?: \p{L}\.)+|\d{1,3}(?: \d{3})+|(?:L[ae]|D[aeiu]|Del|V[ao]n|Ma?c|St\.?) \p{Lu}\p{L}+)/gu;
 /** A word with an umlaut, or with punctuation inside it. */
 const HAS_OTHER_SPELLING = /[äöü]|[^\s\p{P}]\p{P}+[^\s\p{P}]/iu;
+/** A sign that is read as a word, which is then typed in any of the app's languages. */
+const AND_SIGN = /&| \+ /;
+const AND_WORDS = ['and', 'und', 'et', 'y'];
 
 /** A word folded, then run together (E-Mail as email), then with its umlauts spelt out. */
 export function spellingsOf(word: string): string[] {
@@ -27,5 +30,6 @@ export function searchableText(text: string): string {
   const others = [...words, ...(text.match(LOOSE_PARTS) ?? [])].flatMap((word) =>
     spellingsOf(word).slice(1),
   );
+  if (AND_SIGN.test(text)) others.push(...AND_WORDS);
   return [fold(text), ...new Set(others)].join(' ');
 }

@@ -2,8 +2,9 @@ import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { anyBook } from '#testing/arbitraries';
 import { book, collection, uuid } from '#testing/records';
-import { searchTest } from './search';
+import { namesTest, searchTest } from './search';
 import { toCatalogEntry } from '../catalog-entry';
+import { CatalogIndex } from '../catalog-index';
 
 const collections = [collection(1, 'Lesekreis Köln'), collection(2, 'Signed')];
 const finds = (query, fields) =>
@@ -45,6 +46,14 @@ it.each([
   ['C#', { title: 'C# in Depth' }],
   ['C++', { title: 'Effective C++' }],
   ['#2', { title: 'Saga#2' }],
+  ['pride and prejudice', { title: 'Pride & Prejudice' }],
+  ['pride & prejudice', pride],
+  ['pride + prejudice', pride],
+  ['Stolz und Vorurteil', { title: 'Stolz & Vorurteil' }],
+  ['orgueil et prejuges', { title: 'Orgueil & Préjugés' }],
+  ['marta y maria', { title: 'Marta&María' }],
+  ['romeo and juliet', { title: 'Romeo + Juliet' }],
+  ['simon and schuster', { publisher: 'Simon & Schuster' }],
   ['room 7', { shelfLocation: 'Room 7' }],
   ['كتاب', { title: 'كِتَاب' }],
   ['الف', { title: 'ألف' }],
@@ -54,6 +63,8 @@ it.each([
 it.each([
   ['austen emma', pride],
   ['signed', pride],
+  ['pride and prejudice', { title: 'Pride, Prejudice' }],
+  ['c and', { title: 'C++ Primer' }],
   ['C#', { title: 'C in Practice' }],
   ['C++', { title: 'C# in Depth' }],
   ['room 7', { ...pride, shelfLocation: 'Room 2' }],
@@ -63,6 +74,33 @@ it.each([
   ['whale', { description: 'A whale.' }],
   ['b-3', { shelfLocation: 'B-4', notes: '3 copies' }],
 ])('%j does not match', (query, fields) => expect(finds(query, fields)).toBe(false));
+
+function ranked(query, books, filter?) {
+  const index = new CatalogIndex('en');
+  index.change(
+    [],
+    books.map((fields, at) => toCatalogEntry(book(at, fields), [], 0)),
+  );
+  const scan = index.scan(searchTest(query, [])).favouring(namesTest(query));
+  const sort = { sortKey: 'title', sortDir: 'asc' };
+  return index.list(sort, scan, filter ? index.scan(filter) : null).map(({ title }) => title);
+}
+
+it.each([
+  ['why we sleep', { title: 'Why We Sleep' }],
+  ['walker', { title: 'Zzz', authors: ['Matthew Walker'] }],
+  ['dreams', { title: 'Zzz', subtitle: 'On dreams' }],
+  ['walker sleep', { title: 'Why We Sleep', authors: ['Matthew Walker'] }],
+])('%j lists its title or author before a note', (query, fields) => {
+  const noted = { title: 'Breath', notes: `Read after ${query}` };
+  expect(ranked(query, [noted, fields])).toEqual([fields.title, 'Breath']);
+});
+
+it('keeps the saved order among title hits and among the others, under a filter too', () => {
+  const books = ['D', 'C sea', 'B', 'E sea', 'F'].map((title) => ({ title, notes: 'sea' }));
+  expect(ranked('sea', books)).toEqual(['C sea', 'E sea', 'B', 'D', 'F']);
+  expect(ranked('sea', books, ({ title }) => title > 'D')).toEqual(['E sea', 'F']);
+});
 
 it('finds every book by its own title, note and author', () => {
   fc.assert(

@@ -49,9 +49,30 @@ function wordTest(word: string, collections: readonly Collection[]): EntryTest {
     (named.size > 0 && entry.collectionIds.some((id) => named.has(id)));
 }
 
-/** Every word must match, in any field and order. Null when the query holds no word. */
-export function searchTest(query: string, collections: readonly Collection[]): EntryTest | null {
+/** A plus on its own joins words, as an ampersand does. */
+export function wordsOf(query: string): string[] {
   const isIsbn = parseIsbn(query) !== null;
   const words = isIsbn ? [query] : [...new Set(query.split(/[\s;]+|,(?!\d{3})/))];
-  return allOf(words.filter(fold).map((word) => wordTest(word, collections)));
+  return words.filter((word) => fold(word) && (word !== '+' || words.length === 1));
+}
+
+/** Every word must match, in any field and order. Null when the query holds no word. */
+export function searchTest(query: string, collections: readonly Collection[]): EntryTest | null {
+  return allOf(wordsOf(query).map((word) => wordTest(word, collections)));
+}
+
+/** Every word must be in the title or the authors. */
+export function namesTest(query: string): EntryTest | null {
+  return allOf(wordsOf(query).map(inNames));
+}
+
+function inNames(word: string): EntryTest {
+  const spellings = spellingsOf(word);
+  return ({ searchText, namesLength }) => {
+    for (const spelling of spellings) {
+      const at = searchText.indexOf(spelling);
+      if (at >= 0 && at < namesLength) return true;
+    }
+    return false;
+  };
 }
