@@ -98,7 +98,7 @@ test('a collection opened from a book starts at its top', async ({ app }) => {
   await app.seed({ books, collections: [collection(11, 'A')], bookCollections });
   await expect(app.text('300 books')).toBeVisible();
   await app.screen
-    .locator('cdk-virtual-scroll-viewport')
+    .locator('app-row-scroller')
     .evaluate((element) => (element.scrollTop = (element.scrollHeight * 147) / 300));
   await app.screen.getByRole('link', { name: 'Book 150' }).click();
   await expect(app.heading('Book 150')).toBeVisible();

@@ -112,7 +112,7 @@ test('the 800th of 7,000 books is edited, and the Library is as it was left', as
   await app.field('Search').fill('book');
   await expect(app.text('7,000 books')).toBeVisible();
   await page.waitForTimeout(400);
-  const viewport = app.screen.locator('cdk-virtual-scroll-viewport');
+  const viewport = app.screen.locator('app-row-scroller');
   await viewport.evaluate((element) => (element.scrollTop = (element.scrollHeight * 795) / 7000));
   const tile = app.screen.getByRole('link', { name: 'Book 800', exact: true });
   await expect(tile).toBeInViewport({ ratio: 1 });
@@ -213,7 +213,7 @@ test('a visit to Collections and Settings keeps the place', async ({ app }) => {
   await app.seed({ books: manyBooks(300) });
   await expect(app.text('300 books')).toBeVisible();
   await app.screen
-    .locator('cdk-virtual-scroll-viewport')
+    .locator('app-row-scroller')
     .evaluate((element) => (element.scrollTop = (element.scrollHeight * 147) / 300));
   const tile = app.screen.getByRole('link', { name: 'Book 150' });
   await expect(tile).toBeInViewport();

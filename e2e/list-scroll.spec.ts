@@ -5,7 +5,7 @@ import { cover, manyBooks, uuid } from './support/records';
 const BOOKS = manyBooks(60);
 /** Four kinds, so that the rows of one batch all differ. */
 const COLOURS = ['red', 'lime', null, 'white'];
-const viewport = (app) => app.screen.locator('cdk-virtual-scroll-viewport');
+const viewport = (app) => app.screen.locator('app-row-scroller');
 const row = (app, index) => app.screen.locator(`a[href="/books/${BOOKS[index].id}"]`);
 const scrollTo = (app, top) =>
   viewport(app).evaluate((element, top) => {

@@ -54,7 +54,7 @@ test('30 scattered books join a collection in 34 taps, and leave it', async ({ a
     addEventListener('pointerdown', () => window.taps++);
   });
   await app.button('Select').click();
-  const list = app.screen.locator('cdk-virtual-scroll-viewport');
+  const list = app.screen.locator('app-row-scroller');
   // The list gets its height a frame after its first rows.
   await expect.poll(() => list.evaluate((rows) => rows.scrollHeight)).toBeGreaterThan(20_000);
   for (let number = 40; number <= 1200; number += 40) {

@@ -22,6 +22,15 @@ export function shelfTest(name: string): EntryTest {
   return byShelf((other) => shelfKey(other) === key);
 }
 
+/** Of the names that a shelf has had, oldest first, the one that its books have now. */
+export function presentName(
+  names: readonly string[],
+  entries: readonly CatalogEntry[],
+): string | undefined {
+  const isInUse = (name: string): boolean => entries.some((entry) => entry.shelfLocation === name);
+  return names.find(isInUse) ?? names.at(-1);
+}
+
 /** Each value with how often it comes, the commonest first. */
 export function byFrequency(
   entries: readonly CatalogEntry[],

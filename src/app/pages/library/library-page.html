@@ -80,11 +80,16 @@
         [entries]="catalogQuery.results()"
         [viewMode]="preferences.viewMode()"
         [sortKey]="catalogQuery.isNear() ? null : preferences.sort().sortKey"
-        [request]="request()"
+        [isRanked]="catalogQuery.isRanked()"
       />
     }
     @case ('none') {
-      <ng-container *ngComponentOutlet="noBooks()" />
+      <!-- Its buttons would slow every start of a library that has books. -->
+      @defer (on immediate) {
+        <app-no-books />
+      } @error {
+        <ng-container appNotLoaded />
+      }
     }
     @case ('loading') {
       <p class="loading" role="status">{{ 'library.loading' | translate }}</p>
@@ -101,4 +106,10 @@
   </a>
 </ion-content>
 
-<ng-container *ngComponentOutlet="selectionBar()" />
+@if (selection.isActive()) {
+  @defer (on immediate) {
+    <app-selection-bar />
+  } @error {
+    <ng-container appNotLoaded />
+  }
+}

@@ -1,4 +1,3 @@
-import { NgComponentOutlet } from '@angular/common';
 import { Component, computed, inject, viewChild, ViewContainerRef } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { IonContent } from '@ionic/angular/ion-content';
@@ -23,12 +22,14 @@ import { Notices } from '#services/text/notices';
 import { Preferences } from '#services/settings/preferences';
 import { Icon } from '#shared/controls/icon';
 import { IconButton } from '#shared/controls/icon-button';
-import { lazyComponent } from '#shared/shell/lazy-component';
+import { NotLoaded } from '#shared/shell/not-loaded';
 import { SortSelect } from '#shared/controls/sort-select';
 import { TitleBar } from '#shared/shell/title-bar';
 import { Bookcase } from './bookcase/bookcase';
 import { ExportReminder } from './export-reminder';
 import { FilterChips } from './filter-chips';
+import { NoBooks } from './no-books';
+import { SelectionBar } from './selection/selection-bar';
 import { ShelfOffers } from './shelf-offers';
 import type { ViewExport } from './view-export';
 
@@ -42,8 +43,10 @@ import type { ViewExport } from './view-export';
     IonContent,
     IonHeader,
     Icon,
-    NgComponentOutlet,
+    NoBooks,
+    NotLoaded,
     RouterLink,
+    SelectionBar,
     ShelfOffers,
     SortSelect,
     TitleBar,
@@ -60,9 +63,6 @@ export class LibraryPage {
   private viewExport?: ViewExport;
   protected readonly catalogQuery = inject(CatalogQuery);
   protected readonly selection = inject(Selection);
-  protected readonly selectionBar = lazyComponent(this.selection.isActive, () =>
-    import('./selection/selection-bar').then(({ SelectionBar }) => SelectionBar),
-  );
   protected readonly preferences = inject(Preferences);
 
   protected readonly icons = {
@@ -84,28 +84,18 @@ export class LibraryPage {
     if (this.catalogQuery.results().length > 0) return 'books';
     return this.catalogQuery.isComplete() ? 'none' : 'loading';
   });
-  /** Its buttons would slow every start of a library that has books. */
-  protected readonly noBooks = lazyComponent(
-    () => this.content() === 'none',
-    () => import('./no-books').then(({ NoBooks }) => NoBooks),
-  );
   protected readonly hasBooks = computed(() => this.summary.bookCount() > 0);
   /** The whole library is exported in Settings. */
   protected readonly isNarrowed = computed(
     () => this.catalogQuery.isFiltered() || this.catalogQuery.query() !== '',
   );
-  /** A new value means that the reader asked for other books, which start at the top. */
-  protected readonly request = computed(() => [
-    this.catalogQuery.query(),
-    this.catalogQuery.filter(),
-    this.preferences.sort(),
-  ]);
 
   ionViewDidEnter(): void {
     this.chips()?.revealPlace();
   }
 
   protected async exportView(): Promise<void> {
+    this.catalogQuery.settle();
     try {
       const { ViewExport } = await import('./view-export');
       await (this.viewExport ??= this.exporting().createComponent(ViewExport).instance).ask();

@@ -12,7 +12,7 @@
         [hint]="'shelves.emptyHint' | translate"
       />
     }
-    <ul #rows="nearRows" [appNearRows]="shelves()">
+    <ul #rows="nearRows" [appNearRows]="shelves()" [startAt]="origin?.row">
       @for (shelf of shelves(); track $index) {
         <li>
           @if (renaming()?.name === shelf.name) {
@@ -25,7 +25,7 @@
               (cancelled)="endRenaming()"
             />
           } @else if (rows.has($index)) {
-            <button type="button" class="open" (click)="open(shelf.name)">
+            <button type="button" class="open" (click)="open(shelf.name, rows.placeOf($index))">
               <span class="name">{{ shelf.name }}</span>&ngsp;
               <span class="hint">{{ 'library.count' | translate: shelf }}</span>
             </button>
@@ -40,7 +40,7 @@
       }
       @if (unshelved(); as count) {
         <li class="unshelved">
-          <button type="button" class="open" (click)="open('')">
+          <button type="button" class="open" (click)="open('', rows.placeOf(shelves().length))">
             <span class="name">{{ 'shelves.none' | translate }}</span>&ngsp;
             <span class="hint">{{ 'library.count' | translate: { count } }}</span>
           </button>

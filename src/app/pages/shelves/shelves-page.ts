@@ -9,8 +9,8 @@ import { tidyLine } from '#models/text/text';
 import { BulkChanges } from '#services/book/bulk-changes';
 import { Catalog } from '#services/catalog/catalog';
 import { CatalogQuery } from '#services/catalog/catalog-query';
+import { LibraryVisits, type RowPlace } from '#services/catalog/library-visits';
 import { Shelves } from '#services/catalog/shelves';
-import { Trail } from '#services/platform/trail';
 import { Dialogs } from '#shared/dialogs/dialogs';
 import { EmptyState } from '#shared/shell/empty-state';
 import { IconButton } from '#shared/controls/icon-button';
@@ -38,10 +38,11 @@ export default class ShelvesPage {
   private readonly query = inject(CatalogQuery);
   private readonly dialogs = inject(Dialogs);
   private readonly injector = inject(Injector);
-  private readonly trail = inject(Trail);
+  private readonly visits = inject(LibraryVisits);
   protected readonly entries = inject(Catalog).unsorted;
   protected readonly shelves = inject(Shelves).all;
 
+  protected readonly origin = this.visits.takeOrigin('shelves');
   protected readonly renameIcon = createOutline;
   protected readonly renaming = signal<Shelf | null>(null);
   protected readonly unshelved = computed(() => this.entries()?.filter(shelfTest('')).length ?? 0);
@@ -55,7 +56,9 @@ export default class ShelvesPage {
     );
     if (other && !(await this.confirmMerge(shelf, other))) return;
     const ids = (this.entries() ?? []).filter(shelfTest(shelf.name)).map(({ id }) => id);
-    await this.bulk.apply(ids, { fields: { shelfLocation: other?.name ?? name } });
+    const shelfLocation = other?.name ?? name;
+    this.query.followShelf(shelf.name, shelfLocation);
+    await this.bulk.apply(ids, { fields: { shelfLocation } });
     this.endRenaming();
   };
 
@@ -68,9 +71,8 @@ export default class ShelvesPage {
     });
   }
 
-  protected open(shelf: string): void {
-    this.query.showOnly({ shelf });
-    void this.trail.onward('/library');
+  protected open(shelf: string, row: RowPlace): void {
+    this.visits.open({ shelf }, { list: 'shelves', row });
   }
 
   private confirmMerge(shelf: Shelf, other: Shelf): Promise<boolean> {

@@ -3,6 +3,7 @@ import { toSignal } from '@angular/core/rxjs-interop';
 import {
   debounce,
   interval,
+  merge,
   type Observable,
   of,
   Subject,
@@ -15,7 +16,8 @@ import type { CatalogEntry } from '#models/catalog/catalog-entry';
 import { type Filter, filterTest } from '#models/catalog/filter';
 import type { nearMatches } from '#models/catalog/search/near-search';
 import type { Scan } from '#models/catalog/search/scan';
-import { allOf, searchTest } from '#models/catalog/search/search';
+import { allOf, namesTest, searchTest } from '#models/catalog/search/search';
+import { presentName, shelfKey } from '#models/catalog/shelves';
 import { LibrarySummary } from '#services/storage/library-summary';
 import { Preferences } from '#services/settings/preferences';
 import { Catalog } from './catalog';
@@ -33,23 +35,38 @@ export class CatalogQuery {
   private readonly collections = inject(LibrarySummary).collections;
   private readonly sort = inject(Preferences).sort;
   private readonly typing = new Subject<string>();
+  private readonly settling = new Subject<void>();
   private readonly nearMatches = signal<typeof nearMatches | null>(null);
   private readonly chosenFilter = signal<Filter>({});
+  /** The names that the open shelf has been given since it was opened. */
+  private readonly laterShelfNames = signal<string[]>([]);
 
   readonly typed = toSignal(this.typing, { initialValue: '' });
   readonly query = toSignal(
-    this.typing.pipe(debounce((text) => (text ? timer(SEARCH_DEBOUNCE_MS) : of(0)))),
+    this.typing.pipe(
+      debounce((text) => (text ? merge(timer(SEARCH_DEBOUNCE_MS), this.settling) : of(0))),
+    ),
     { initialValue: '' },
   );
   readonly filter = computed(
     (): Filter => {
-      const { collectionId, ...rest } = this.chosenFilter();
-      const isThere = this.collections().some(({ id }) => id === collectionId);
-      return isThere ? this.chosenFilter() : rest;
+      const [filter, laterNames] = [{ ...this.chosenFilter() }, this.laterShelfNames()];
+      if (!this.collections().some(({ id }) => id === filter.collectionId)) {
+        delete filter.collectionId;
+      }
+      if (filter.shelf && laterNames.length > 0) {
+        filter.shelf = presentName([filter.shelf, ...laterNames], this.catalog.unsorted() ?? []);
+      }
+      return filter;
     },
     { equal: isSame },
   );
   readonly isFiltered = computed(() => filterTest(this.filter()) !== null);
+  /** A new value means that the reader asked for other books. */
+  readonly request = computed(
+    () => [this.query(), this.chosenFilter(), this.filter().collectionId, this.sort()],
+    { equal: isSame },
+  );
 
   private readonly searchTest = computed(() => searchTest(this.query(), this.collections()));
   private readonly filterScan = computed(() => {
@@ -63,7 +80,8 @@ export class CatalogQuery {
     return (text: string): Scan | null => {
       if (last?.text === text) return last.scan;
       const test = searchTest(text, collections);
-      return (last = { text, scan: test && index && index.scan(test) }).scan;
+      last = { text, scan: test && index && index.scan(test).favouring(namesTest(text)) };
+      return last.scan;
     };
   });
   private readonly searchScan = computed(() => this.scanner()(this.query()));
@@ -80,6 +98,8 @@ export class CatalogQuery {
   /** Whether the results are only near the search, which had no exact hit. */
   readonly isNear = computed(() => this.near().length > 0);
   readonly results = computed(() => (this.isNear() ? this.near() : this.exact()));
+  /** Whether hits in titles and authors stand before others, each in the saved order. */
+  readonly isRanked = computed(() => this.searchScan()?.isRanked() ?? false);
 
   /** How many books the search finds without the filter. */
   readonly unfilteredCount = computed(() =>
@@ -108,8 +128,20 @@ export class CatalogQuery {
       .catch(console.warn);
   }
 
+  /** Ends the pause after a key, for an action that needs the results of what is typed. */
+  settle(): void {
+    this.settling.next();
+  }
+
   filterBy(filter: Filter): void {
     this.chosenFilter.set(filter);
+    this.laterShelfNames.set([]);
+  }
+
+  /** Keeps the open shelf open when it is renamed or merged, and when that is undone. */
+  followShelf(from: string, to: string): void {
+    if (shelfKey(this.filter().shelf ?? '') !== shelfKey(from)) return;
+    this.laterShelfNames.update((names) => [...names, to]);
   }
 
   /** Ends the search, so that all of the filter's books show. */

@@ -7,10 +7,12 @@ import {
   Injector,
   input,
   signal,
+  untracked,
 } from '@angular/core';
 import { toSignal } from '@angular/core/rxjs-interop';
 import { IonContent } from '@ionic/angular/ion-content';
 import { from } from 'rxjs';
+import type { RowPlace } from '#services/catalog/library-visits';
 
 const BLOCK_ROWS = 10;
 /** More than a block's height, since only its first row is watched. */
@@ -31,8 +33,16 @@ export class NearRows {
 
   /** One item for each child of the element. */
   readonly appNearRows = input.required<readonly unknown[]>();
+  /** Where the list is to start. */
+  readonly startAt = input<RowPlace>();
 
   constructor() {
+    const start = afterRenderEffect(() => {
+      const [scroller, place] = [this.scroller(), this.startAt()];
+      if (!scroller || this.appNearRows().length === 0) return;
+      start.destroy();
+      if (place) untracked(() => this.goTo(place, scroller));
+    });
     afterRenderEffect((onCleanup) => {
       this.appNearRows();
       const root = this.scroller();
@@ -54,12 +64,23 @@ export class NearRows {
     return this.filled().has(blockOf(index));
   }
 
-  /** The rows above it are filled first, or their growth would push it out of view again. */
+  placeOf(index: number): RowPlace {
+    const topOf = (element?: Element): number => element?.getBoundingClientRect().top ?? 0;
+    return { index, top: topOf(this.rows[index]) - topOf(this.scroller()) };
+  }
+
   reveal(index: number): void {
+    this.fillAbove(index, () => this.rows[index]?.scrollIntoView({ block: 'nearest' }));
+  }
+
+  private goTo({ index, top }: RowPlace, scroller: HTMLElement): void {
+    this.fillAbove(index, () => (scroller.scrollTop += this.placeOf(index).top - top));
+  }
+
+  /** The rows above are filled before a scroll, or their growth would push the row away again. */
+  private fillAbove(index: number, scroll: () => void): void {
     this.fill([0, 1, 2].map((above) => blockOf(index) - above));
-    afterNextRender(() => this.rows[index]?.scrollIntoView({ block: 'nearest' }), {
-      injector: this.injector,
-    });
+    afterNextRender(scroll, { injector: this.injector });
   }
 
   private fill(blocks: number[]): void {

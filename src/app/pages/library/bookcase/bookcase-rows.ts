@@ -19,7 +19,7 @@ export class BookcaseRows {
   constructor(
     books: number,
     sections: YearSection[] | null,
-    private readonly columns: number,
+    readonly columns: number,
     isList: boolean,
   ) {
     this.isHeaded = sections !== null;

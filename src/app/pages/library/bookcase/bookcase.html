@@ -1,12 +1,14 @@
 <div #ruler class="ruler" aria-hidden="true"></div>
 @if (layout(); as layout) {
-  <cdk-virtual-scroll-viewport
+  <app-row-scroller
+    #scroller
     class="ion-content-scroll-host"
     [class]="viewMode()"
     [class.headed]="sections()"
-    [itemSize]="layout.rowHeight"
-    [minBufferPx]="leastBuffer"
-    [maxBufferPx]="layout.buffer"
+    [count]="rows().count"
+    [rowHeight]="layout.rowHeight"
+    [buffer]="layout.buffer"
+    [height]="height()"
     [appThumbnailsAhead]="entries()"
     [rows]="rows()"
     [style.--columns]="layout.columns"
@@ -14,7 +16,7 @@
     [style.--cover-height.px]="layout.coverHeight"
     [style.--row-height.px]="layout.rowHeight"
   >
-    <div *cdkVirtualFor="let _ of slots(); let index = index; trackBy: rowNumber" class="row">
+    <div *appRecycledRows="scroller.drawn(); let index" class="row">
       @let row = rows().at(index);
       @if (row.heading; as section) {
         <h2>
@@ -25,9 +27,17 @@
       @for (entry of entries().slice(row.start, row.end); track $index) {
         <div class="cell" (appLongPress)="selection.add([entry.id])">
           @if (viewMode() === 'grid') {
-            <app-book-tile [entry]="entry" [inert]="selection.isActive()" />
+            <app-book-tile
+              [entry]="entry"
+              [inert]="selection.isActive()"
+              (click)="noteOpened(row.start + $index)"
+            />
           } @else {
-            <app-book-row [entry]="entry" [inert]="selection.isActive()" />
+            <app-book-row
+              [entry]="entry"
+              [inert]="selection.isActive()"
+              (click)="noteOpened(row.start + $index)"
+            />
           }
           @if (selection.ids(); as ids) {
             <input
@@ -42,8 +52,8 @@
         </div>
       }
     </div>
-  </cdk-virtual-scroll-viewport>
-  @if (longList(); as list) {
-    <app-fast-scroll [list]="list" [label]="topLabel()" />
+  </app-row-scroller>
+  @if (isLong()) {
+    <app-fast-scroll [list]="scroller" [label]="topLabel()" />
   }
 }

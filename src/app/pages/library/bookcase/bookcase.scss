@@ -15,10 +15,7 @@
   }
 }
 
-cdk-virtual-scroll-viewport {
-  height: 100%;
-  overflow-x: hidden;
-  overflow-anchor: none;
+app-row-scroller {
   --above: 18px;
 
   &.headed {

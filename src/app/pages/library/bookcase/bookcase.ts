@@ -1,16 +1,11 @@
 import {
-  CdkFixedSizeVirtualScroll,
-  CdkVirtualForOf,
-  CdkVirtualScrollViewport,
-} from '@angular/cdk/scrolling';
-import {
   afterNextRender,
   afterRenderEffect,
   Component,
   computed,
   DestroyRef,
   effect,
-  type ElementRef,
+  ElementRef,
   inject,
   input,
   signal,
@@ -21,14 +16,19 @@ import { TranslatePipe } from '@ngx-translate/core';
 import type { SortKey, ViewMode } from '#models/settings/settings';
 import type { CatalogEntry } from '#models/catalog/catalog-entry';
 import { indexLabel, yearSections } from '#models/catalog/sections';
+import type { Place } from '#models/catalog/place';
+import { LibraryPlace } from '#services/catalog/library-place';
 import { Selection } from '#services/catalog/selection';
 import { Language } from '#services/settings/language';
 import { BookRow } from './book-row';
 import { BookTile } from './book-tile';
-import { bookcaseLayout, LEAST_BUFFER } from './bookcase-layout';
+import { bookcaseLayout } from './bookcase-layout';
+import { BookcasePlaces } from './bookcase-places';
 import { BookcaseRows } from './bookcase-rows';
-import { FastScroll } from './fast-scroll';
 import { LongPress } from './long-press';
+import { FastScroll } from './scrolling/fast-scroll';
+import { RecycledRows } from './scrolling/recycled-rows';
+import { RowScroller } from './scrolling/row-scroller';
 import { ThumbnailsAhead } from './thumbnails-ahead';
 
 const LONG_LIST_ROWS = 40;
@@ -39,11 +39,10 @@ const LONG_LIST_ROWS = 40;
   imports: [
     BookRow,
     BookTile,
-    CdkFixedSizeVirtualScroll,
-    CdkVirtualForOf,
-    CdkVirtualScrollViewport,
     FastScroll,
     LongPress,
+    RecycledRows,
+    RowScroller,
     ThumbnailsAhead,
     TranslatePipe,
   ],
@@ -53,29 +52,32 @@ const LONG_LIST_ROWS = 40;
 export class Bookcase {
   readonly entries = input.required<readonly CatalogEntry[]>();
   readonly viewMode = input.required<ViewMode>();
-  /** When this changes, the bookcase scrolls to the top. */
-  readonly request = input.required<unknown>();
   /** Null for books that are in no order of their own. */
   readonly sortKey = input.required<SortKey | null>();
+  /** Whether the better hits of a search come first, so that the order starts twice. */
+  readonly isRanked = input.required<boolean>();
 
+  private readonly element = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
   private readonly language = inject(Language).current;
+  private readonly wantedPlace = inject(LibraryPlace).current;
   protected readonly selection = inject(Selection);
-  private readonly viewport = viewChild(CdkVirtualScrollViewport);
+  private readonly scroller = viewChild(RowScroller);
   private readonly ruler = viewChild.required<ElementRef<HTMLElement>>('ruler');
   private readonly width = signal(0);
   private readonly em = signal(0);
   private readonly topBook = signal(0);
-  private isRewindDue = false;
-  private isCovered = false;
+  /** A swipe that is still running must not change the place of the next search. */
+  private shownPlace: Place = { book: 0 };
 
-  protected readonly leastBuffer = LEAST_BUFFER;
+  protected readonly height = signal(0);
+  private readonly isHeaded = computed(() => this.sortKey() === 'finished' && !this.isRanked());
   protected readonly layout = computed(() =>
     this.width() > 0
-      ? bookcaseLayout(this.viewMode(), this.width(), this.em(), this.sortKey() === 'finished')
+      ? bookcaseLayout(this.viewMode(), this.width(), this.em(), this.isHeaded())
       : null,
   );
   protected readonly sections = computed(() =>
-    this.sortKey() === 'finished' ? yearSections(this.entries()) : null,
+    this.isHeaded() ? yearSections(this.entries()) : null,
   );
   protected readonly rows = computed(
     () =>
@@ -86,11 +88,11 @@ export class Bookcase {
         this.viewMode() === 'list',
       ),
   );
-  protected readonly slots = computed(() => new Array<undefined>(this.rows().count));
-  protected readonly longList = computed(() =>
-    this.sortKey() && this.rows().count > LONG_LIST_ROWS
-      ? this.viewport()?.elementRef.nativeElement
-      : undefined,
+  private readonly places = computed(
+    () => new BookcasePlaces(this.rows(), this.layout()?.rowHeight ?? 1),
+  );
+  protected readonly isLong = computed(
+    () => this.sortKey() !== null && this.rows().count > LONG_LIST_ROWS,
   );
   protected readonly topLabel = computed(() => {
     const [entry, sortKey] = [this.entries()[this.topBook()], this.sortKey()];
@@ -100,46 +102,36 @@ export class Bookcase {
   constructor() {
     const observer = new ResizeObserver(() => this.measure());
     inject(DestroyRef).onDestroy(() => observer.disconnect());
-    afterNextRender(() => observer.observe(this.ruler().nativeElement));
+    afterNextRender(() => {
+      observer.observe(this.element);
+      observer.observe(this.ruler().nativeElement);
+    });
     afterRenderEffect(() => {
-      this.request();
-      this.topBook.set(0);
-      this.isRewindDue = true;
-      untracked(() => this.rewind());
+      this.shownPlace = this.wantedPlace();
+      this.topBook.set(this.shownPlace.book);
+      const scroller = this.scroller();
+      const offset = this.places().offsetOf(this.shownPlace, this.height());
+      untracked(() => scroller?.show(offset));
     });
-    // A listener in the template would have the whole screen checked at each row.
-    effect(() =>
-      this.viewport()?.scrolledIndexChange.subscribe((row) =>
-        this.topBook.set(this.rows().at(row).start),
-      ),
-    );
-    // Keeps the reader's place when the view changes or the device turns.
-    effect(() => {
-      const [layout, book] = [this.layout(), untracked(this.topBook)];
-      if (!layout || book === 0) return;
-      requestAnimationFrame(() => this.viewport()?.scrollToIndex(this.rows().rowOf(book)));
-    });
+    // A listener in the template would have the whole screen checked at each frame.
+    effect(() => this.scroller()?.moves.subscribe((offset) => this.noteMove(offset)));
   }
 
-  protected rowNumber(index: number): number {
-    return index;
+  protected noteOpened(book: number): void {
+    this.shownPlace.opened = book;
+  }
+
+  private noteMove(offset: number): void {
+    Object.assign(this.shownPlace, this.places().placeAt(offset), { opened: undefined });
+    this.topBook.set(this.shownPlace.book);
   }
 
   private measure(): void {
+    this.height.set(this.element.clientHeight);
     const { clientWidth, clientHeight } = this.ruler().nativeElement;
     // The Library has no size while another screen covers it.
-    this.isCovered = clientWidth === 0;
-    if (this.isCovered) return;
+    if (clientWidth === 0) return;
     this.width.set(clientWidth);
     this.em.set(clientHeight);
-    this.rewind();
-    this.viewport()?.checkViewportSize();
-  }
-
-  /** A covered screen cannot scroll, so this waits until the Library shows again. */
-  private rewind(): void {
-    if (!this.isRewindDue || this.isCovered) return;
-    this.isRewindDue = false;
-    this.viewport()?.scrollToOffset(0);
   }
 }

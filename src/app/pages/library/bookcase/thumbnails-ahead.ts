@@ -1,9 +1,9 @@
-import { CdkVirtualScrollViewport } from '@angular/cdk/scrolling';
-import { Directive, inject, input } from '@angular/core';
-import { pairwise } from 'rxjs';
+import { Directive, effect, inject, input, untracked } from '@angular/core';
 import type { CatalogEntry } from '#models/catalog/catalog-entry';
 import { CoverImages } from '#services/covers/cover-images';
 import type { BookcaseRows } from './bookcase-rows';
+import type { RowRange } from './scrolling/recycled-rows';
+import { RowScroller } from './scrolling/row-scroller';
 
 /** So many books' thumbnails are read in one go. */
 const BLOCK = 12;
@@ -17,14 +17,19 @@ export class ThumbnailsAhead {
   readonly rows = input.required<BookcaseRows>();
 
   constructor() {
-    inject(CdkVirtualScrollViewport)
-      .renderedRangeStream.pipe(pairwise())
-      .subscribe(([was, now]) => {
-        // After a jump, nothing tells where the reader goes next.
-        if (now.start > was.start && now.start < was.end) this.readFrom(this.blockOf(was.end));
-        if (now.start < was.start && now.end > was.start)
-          this.readFrom(this.blockOf(was.start) - 1);
-      });
+    const { drawn } = inject(RowScroller);
+    let was = drawn();
+    effect(() => {
+      const now = drawn();
+      untracked(() => this.readBeyond(was, now));
+      was = now;
+    });
+  }
+
+  /** After a jump, nothing tells where the reader goes next. */
+  private readBeyond(was: RowRange, now: RowRange): void {
+    if (now.start > was.start && now.start < was.end) this.readFrom(this.blockOf(was.end));
+    if (now.start < was.start && now.end > was.start) this.readFrom(this.blockOf(was.start) - 1);
   }
 
   private blockOf(row: number): number {

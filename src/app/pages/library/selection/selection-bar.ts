@@ -51,12 +51,12 @@ export class SelectionBar {
     params: { count: this.count() },
   }));
   protected readonly hasAllInView = computed(
-    () => this.count() > 0 && this.query.results().every(({ id }) => this.selection.ids()?.has(id)),
+    () => this.count() > 0 && this.query.results().every(({ id }) => this.isSelected(id)),
   );
 
   protected readonly apply = async (change: BulkChange): Promise<void> => {
     await this.bulk.apply(this.ids(), change);
-    this.selection.end();
+    this.placing.set(null);
   };
 
   constructor() {
@@ -67,9 +67,10 @@ export class SelectionBar {
   }
 
   protected toggleAll(): void {
-    const inView = this.query.results().map(({ id }) => id);
-    if (this.hasAllInView()) this.selection.remove(inView);
-    else this.selection.add(inView);
+    const isSelecting = !this.hasAllInView();
+    const inView = this.idsInView();
+    if (isSelecting) this.selection.add(inView);
+    else this.selection.remove(inView);
   }
 
   protected mark(): void {
@@ -81,15 +82,27 @@ export class SelectionBar {
   }
 
   protected async delete(): Promise<void> {
+    const unseen = this.count() - this.idsInView().filter((id) => this.isSelected(id)).length;
     const isSure = await this.dialogs.confirm({
       title: { key: 'bulk.deleteTitle', params: { count: this.count() } },
-      message: 'bulk.deleteMessage',
+      message: unseen
+        ? { key: 'bulk.deleteUnseen', params: { count: unseen } }
+        : 'bulk.deleteMessage',
       yes: 'actions.delete',
       isDestructive: true,
     });
     if (!isSure) return;
     const deleting = this.books.deleteAll(this.ids()).then(() => this.selection.end());
     await this.wait(deleting, 'errors.notDeleted');
+  }
+
+  private isSelected(id: string): boolean {
+    return this.selection.ids()?.has(id) ?? false;
+  }
+
+  private idsInView(): string[] {
+    this.query.settle();
+    return this.query.results().map(({ id }) => id);
   }
 
   private async wait(write: Promise<void>, failure?: string): Promise<void> {

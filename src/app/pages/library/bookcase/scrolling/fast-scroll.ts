@@ -1,5 +1,6 @@
 import { Component, effect, type ElementRef, input, signal, viewChild } from '@angular/core';
 import { TranslatePipe } from '@ngx-translate/core';
+import type { RowScroller } from './row-scroller';
 
 const LINGER_MS = 2000;
 /** The share of the list that each key moves. */
@@ -30,7 +31,7 @@ const KEY_STEPS: Record<string, number> = { ArrowUp: -0.02, ArrowDown: 0.02, Hom
   styleUrl: './fast-scroll.scss',
 })
 export class FastScroll {
-  readonly list = input.required<HTMLElement>();
+  readonly list = input.required<RowScroller>();
   /** The letter or year at the top of the list. */
   readonly label = input.required<string>();
 
@@ -40,28 +41,28 @@ export class FastScroll {
 
   constructor() {
     effect((onCleanup) => {
-      const [list, follow] = [this.list(), (): void => this.follow()];
-      list.addEventListener('scroll', follow, { passive: true });
-      onCleanup(() => list.removeEventListener('scroll', follow));
+      const [{ element }, follow] = [this.list(), (): void => this.follow()];
+      element.addEventListener('scroll', follow, { passive: true });
+      onCleanup(() => element.removeEventListener('scroll', follow));
     });
   }
 
   protected drag({ clientY }: PointerEvent): void {
     const { top, height } = this.track().getBoundingClientRect();
-    this.list().scrollTop = ((clientY - top) / height) * this.range();
+    this.list().share = (clientY - top) / height;
   }
 
   protected step(event: KeyboardEvent): void {
     const share = KEY_STEPS[event.key];
     if (!share) return;
     event.preventDefault();
-    this.list().scrollTop += share * this.range();
+    this.list().share += share;
   }
 
   /** Runs at every frame of a scroll, so it goes past Angular. */
   private follow(): void {
     const handle = this.handle().nativeElement;
-    const percent = (100 * this.list().scrollTop) / this.range();
+    const percent = 100 * this.list().share;
     // In a long list, most frames then leave it as it is.
     handle.style.translate = `0 ${percent.toFixed(1)}cqh`;
     handle.ariaValueNow = percent.toFixed();
@@ -72,9 +73,5 @@ export class FastScroll {
 
   private track(): HTMLElement {
     return this.handle().nativeElement.parentElement as HTMLElement;
-  }
-
-  private range(): number {
-    return this.list().scrollHeight - this.list().clientHeight;
   }
 }
