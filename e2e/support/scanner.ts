@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import { installCamera } from './camera';
 import { fakeSources, openLibraryReply } from './sources';
+import { storedRows } from './storage';
 import { unlock } from './store';
 
 export const PRICE_CODE = '1920055025004';
@@ -22,6 +23,14 @@ export async function openScanner(app, options) {
   await app.screen.locator('ion-button:has(app-lock-badge)').click();
   await expect(app.screen.locator('app-viewfinder')).toBeVisible();
 }
+
+export async function openMany(app) {
+  await openScanner(app);
+  await app.button('Scan many').click();
+}
+
+export const savedBooks = async (page) =>
+  (await storedRows(page)).books.toSorted((a, b) => `${a.isbn13}`.localeCompare(`${b.isbn13}`));
 
 /** Holds up one book after another, each until it is on the list. */
 export async function scanAll(app, isbns) {

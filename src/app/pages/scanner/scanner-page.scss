@@ -6,8 +6,8 @@ ion-content {
   --picture-height: clamp(160px, 52vh, 520px);
   display: flex;
   flex-direction: column;
-  gap: 12px;
-  padding-top: 12px;
+  gap: 8px;
+  padding-top: 8px;
 }
 
 .many {
@@ -21,25 +21,6 @@ ion-content {
     flex: 1 1 0;
     padding-inline: 6px;
     font-size: min(0.9375rem, 22px);
-  }
-}
-
-section {
-  --gap: 4px;
-}
-
-.count {
-  display: flex;
-  flex-wrap: wrap;
-  align-items: center;
-  justify-content: space-between;
-  column-gap: 8px;
-  min-height: 44px;
-
-  ion-button {
-    --padding-start: 4px;
-    --padding-end: 4px;
-    font-size: 0.9375rem;
   }
 }
 
@@ -58,17 +39,38 @@ section {
   }
 }
 
-@container (min-width: 44rem) {
+@mixin side-by-side {
   .many {
-    --picture-height: clamp(140px, 44vh, 400px);
     display: grid;
     grid-template: auto 1fr / repeat(2, minmax(0, 1fr));
     align-items: start;
-    column-gap: 32px;
+    column-gap: clamp(20px, 3vw, 32px);
     max-width: 62rem;
+
+    .working {
+      position: sticky;
+      top: 8px;
+    }
   }
 
-  section {
+  app-scan-sheet {
     grid-area: 1 / 2 / span 2;
+  }
+}
+
+@container (min-width: 44rem) {
+  @include side-by-side;
+
+  .many {
+    --picture-height: clamp(140px, 44vh, 400px);
+  }
+}
+
+// A phone on its side.
+@media (max-height: 480px) and (min-width: 540px) {
+  @include side-by-side;
+
+  .sheet {
+    --picture-height: max(120px, 100vh - 190px);
   }
 }

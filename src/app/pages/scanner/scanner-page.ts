@@ -1,64 +1,45 @@
 import { Component, computed, inject, signal, viewChild } from '@angular/core';
 import { Router } from '@angular/router';
-import { IonButton } from '@ionic/angular/ion-button';
 import { IonContent } from '@ionic/angular/ion-content';
 import { IonHeader } from '@ionic/angular/ion-header';
 import { NavController } from '@ionic/angular/nav-controller';
 import { TranslatePipe } from '@ngx-translate/core';
-import { placementIn } from '#models/lookup/placement';
-import { describeScan, isUnresolved, type ScanRow } from '#models/scanner/scan-row';
-import { CatalogQuery } from '#services/catalog/catalog-query';
-import { Prefill } from '#services/lookup/prefill';
+import { describeScan } from '#models/scanner/scan-words';
 import { Trail } from '#services/platform/trail';
 import { ScanList } from '#services/scanner/scan-list';
+import { ScanRows } from '#services/scanner/scan-rows';
 import { ScannedIsbn } from '#services/scanner/scanned-isbn';
-import { Dialogs } from '#shared/dialogs/dialogs';
-import { Outcome } from '#shared/tasks/outcome';
+import { ScanSheet } from '#shared/scan-list/scan-sheet';
 import { Task } from '#shared/tasks/task';
 import { TitleBar } from '#shared/shell/title-bar';
-import { PlacementForm } from './placement-form';
-import { ScannedBook } from './scanned-book';
 import { Viewfinder } from './viewfinder';
 
 @Component({
   selector: 'app-scanner-page',
-  imports: [
-    IonButton,
-    IonContent,
-    IonHeader,
-    Outcome,
-    PlacementForm,
-    ScannedBook,
-    TitleBar,
-    TranslatePipe,
-    Viewfinder,
-  ],
+  imports: [IonContent, IonHeader, ScanSheet, TitleBar, TranslatePipe, Viewfinder],
   templateUrl: './scanner-page.html',
   styleUrl: './scanner-page.scss',
 })
 export class ScannerPage {
   private readonly router = inject(Router);
   private readonly navigation = inject(NavController);
-  private readonly dialogs = inject(Dialogs);
-  private readonly prefill = inject(Prefill);
   private readonly scannedIsbn = inject(ScannedIsbn);
+  private readonly list = inject(ScanList);
+  private readonly rows = inject(ScanRows).all;
   private readonly viewfinder = viewChild.required(Viewfinder);
-  private readonly placementForm = viewChild.required(PlacementForm);
   private readonly lastScan = signal<{ isbn13: string; isNew: boolean } | null>(null);
   protected readonly trail = inject(Trail);
-  protected readonly list = inject(ScanList);
 
-  protected readonly isMany = signal(this.list.rows().length > 0);
+  protected readonly isMany = signal(this.rows().length > 0);
   protected readonly task = new Task();
-  protected readonly unresolved = computed(() => this.list.rows().filter(isUnresolved));
   protected readonly news = computed(() => {
     const scan = this.lastScan();
-    const row = this.list.rows().find(({ isbn13 }) => isbn13 === scan?.isbn13);
+    const row = this.rows().find(({ isbn13 }) => isbn13 === scan?.isbn13);
     return scan && row && this.isMany() ? describeScan(row, scan.isNew) : null;
   });
 
   constructor() {
-    if (this.list.rows().length === 0) this.list.place(placementIn(inject(CatalogQuery).filter()));
+    this.list.placeIfNew();
   }
 
   ionViewDidEnter(): void {
@@ -78,34 +59,12 @@ export class ScannerPage {
       return this.showAddBook();
     }
     await this.task.attempt(async () => {
-      this.lastScan.set({ isbn13, isNew: await this.list.add(isbn13) });
+      this.lastScan.set({ isbn13, isNew: await this.list.scan(isbn13) });
     });
   }
 
   protected showAddBook(): void {
     this.viewfinder().stop();
     void this.navigation.navigateBack('/add', { replaceUrl: true });
-  }
-
-  protected addManually({ isbn13 }: ScanRow): void {
-    const { shelfLocation, collectionIds } = this.list.placement();
-    const fields = { isbn13, shelfLocation, owned: true, wishlist: false };
-    this.prefill.offer({ fields, collectionIds });
-    void this.navigation.navigateForward('/books/new');
-  }
-
-  protected async clear(): Promise<void> {
-    const question = { title: 'scan.clearTitle', message: 'scan.clearMessage', yes: 'scan.clear' };
-    if (await this.dialogs.confirm({ ...question, isDestructive: true })) {
-      this.list.drop(this.list.rows());
-    }
-  }
-
-  protected save(): Promise<void> {
-    return this.task.run(async () => {
-      const placement = await this.placementForm().confirm();
-      if (!placement) return;
-      this.task.succeed({ key: 'scan.saved', params: { count: await this.list.save(placement) } });
-    });
   }
 }

@@ -1,150 +1,151 @@
-import { computed, inject, Injectable, signal } from '@angular/core';
-import { filter, last, Subject, takeUntil } from 'rxjs';
+import { computed, inject, Injectable } from '@angular/core';
+import { boughtWish } from '#models/authors/bought-wish';
+import type { BookFields } from '#models/book/book';
 import type { Edition } from '#models/lookup/edition';
 import type { Placement } from '#models/lookup/placement';
-import {
-  newRow,
-  type ScanRow,
-  withCopies,
-  withEdition,
-  withResult,
-} from '#models/scanner/scan-row';
-import { describeFailure } from '#models/failures/problem';
+import { isKnown, type ScanRow, withCopies, withEdition, withWish } from '#models/scanner/scan-row';
+import { isUnplaced, planSave } from '#models/scanner/scan-saving';
+import { OwnEditions } from '#services/authors/own-editions';
 import { Books } from '#services/book/books';
-import { LateArrivals } from '#services/lookup/late-arrivals';
-import { Lookup } from '#services/lookup/lookup';
-import { type Draft, Prefill } from '#services/lookup/prefill';
-import { DeviceValue } from '#services/storage/device-db';
-import { Notices } from '#services/text/notices';
+import { type Arriving, LateArrivals } from '#services/lookup/late-arrivals';
+import { Prefill } from '#services/lookup/prefill';
+import { ScanLookups } from './scan-lookups';
+import { ScanRows } from './scan-rows';
 
-const NOWHERE: Placement = { shelfLocation: null, collectionIds: [] };
-const storedRows = new DeviceValue<ScanRow[]>('scan-rows');
-const storedPlacement = new DeviceValue<Placement>('scan-placement');
+function fieldsOf({ editions, placement }: ScanRow): Partial<BookFields> {
+  return { ...editions[0]?.fields, shelfLocation: placement.shelfLocation };
+}
 
-/** The books of "Scan many" that are not saved yet. Each change is stored as it is made. */
+/** What the reader can do with the list of Scan many, which a file of ISBNs joins too. */
 @Injectable({ providedIn: 'root' })
 export class ScanList {
   private readonly books = inject(Books);
-  private readonly lookup = inject(Lookup);
+  private readonly rows = inject(ScanRows);
+  private readonly lookups = inject(ScanLookups);
+  private readonly ownEditions = inject(OwnEditions);
   private readonly prefill = inject(Prefill);
   private readonly late = inject(LateArrivals);
-  private readonly notices = inject(Notices);
-  private readonly all = signal<ScanRow[]>([]);
-  private readonly where = signal(NOWHERE);
-  private readonly drops = new Subject<string>();
-  /** Covers and details are fetched while the reader scans, so that they are there for the save. */
-  private readonly drafts = new WeakMap<Edition, Draft>();
-  private isLoaded = false;
+  private readonly isUnplaced = computed(() => isUnplaced(this.rows.all()));
+  /** Their covers are fetched while the reader scans. Those of a file would fill the memory. */
+  private readonly heldUp = new Set<string>();
+  private readonly arriving = new WeakMap<Edition, Arriving>();
 
-  /** The newest comes first. */
-  readonly rows = this.all.asReadonly();
-  readonly placement = this.where.asReadonly();
-  readonly chosenEditions = computed(() => this.all().flatMap(({ editions }) => editions[0] ?? []));
-
-  /** Brings the list up to date with the library. */
-  async open(): Promise<void> {
-    const isFirstVisit = !this.isLoaded;
-    if (isFirstVisit) await this.load();
-    await this.followLibrary();
-    if (isFirstVisit) this.lookUp(this.all().filter(({ state }) => state === 'waiting'));
+  constructor() {
+    this.lookups.answered$.subscribe((isbn13) => this.changeEdition(isbn13, (row) => row));
+    this.prefill.saved$.subscribe(() => void this.followLibrary().catch(console.warn));
   }
 
-  place(placement: Placement): void {
-    this.where.set(placement);
-    this.keep(storedPlacement.write(placement));
+  /** Resolves once the stored rows show. They are then brought up to date, and looked up. */
+  async open(): Promise<void> {
+    await this.rows.load();
+    void this.followLibrary()
+      .catch(console.warn)
+      .then(() => this.lookups.resume());
+  }
+
+  /** A new list starts out in the part of the Library that is open. */
+  placeIfNew(): void {
+    if (this.rows.all().length === 0) this.rows.place(this.prefill.placement());
   }
 
   /** Answers false for a book that is on the list already. */
-  async add(isbn13: string): Promise<boolean> {
-    const row = newRow(isbn13, await this.books.withIsbn(isbn13));
-    if (this.all().some((other) => other.isbn13 === isbn13)) return false;
-    this.setRows([row, ...this.all()]);
-    if (row.state === 'waiting') this.lookUp([row]);
-    return true;
+  async scan(isbn13: string): Promise<boolean> {
+    this.heldUp.add(isbn13);
+    return (await this.addAll([isbn13])) > 0;
   }
 
-  /** In the order in which they were scanned. */
-  lookUp(rows: readonly ScanRow[]): void {
-    for (const { isbn13 } of rows.toReversed()) {
-      this.change(isbn13, (row) => ({ ...row, state: 'waiting' }));
-      this.lookup
-        .byIsbn(isbn13, 'background')
-        .pipe(last(), takeUntil(this.drops.pipe(filter((dropped) => dropped === isbn13))))
-        .subscribe((result) => this.changeEdition(isbn13, (row) => withResult(row, result)));
-    }
+  /** Gives the number of new rows. */
+  async addAll(isbns: readonly string[]): Promise<number> {
+    const added = this.rows.add(await this.withCopies([...new Set(isbns)]));
+    this.lookups.start(added.filter(({ state }) => state === 'waiting'));
+    return added.length;
   }
 
   choose({ isbn13 }: ScanRow, edition: Edition): void {
     this.changeEdition(isbn13, (row) => withEdition(row, edition));
   }
 
-  drop(rows: readonly ScanRow[]): void {
-    for (const { isbn13 } of rows) this.change(isbn13, () => null);
+  answer(row: ScanRow, answer: ScanRow['answer']): void {
+    this.rows.change([row], (now) => ({ ...now, answer }));
+    if (row.state === 'inLibrary') this.lookups.start([row]);
   }
 
-  /** Saves every book that has an edition, or none. Gives their number. */
-  async save({ shelfLocation, collectionIds }: Placement): Promise<number> {
+  placementOf(row: ScanRow): Placement {
+    return this.isUnplaced() ? this.rows.placement() : row.placement;
+  }
+
+  moveHere(rows: readonly ScanRow[]): void {
+    const placement = this.rows.placement();
+    this.rows.change(rows, (row) => ({ ...row, placement }));
+  }
+
+  /** Saves all the new books or none, and then each bought wish. Gives their number. */
+  async save(): Promise<number> {
     await this.followLibrary();
-    const done = this.all().filter(({ state }) => state === 'found' || state === 'inLibrary');
-    const drafts = this.chosenEditions()
-      .toReversed()
-      .map((edition) => this.draftOf(edition));
+    const placement = this.isUnplaced() ? this.rows.placement() : null;
+    const placed = this.rows.all().map((row) => (placement ? { ...row, placement } : row));
+    const { fresh, boughtByWish } = planSave(placed);
+    await this.create(fresh);
+    // The rows that stay belong with those that were saved.
+    if (placement) this.moveHere(placed);
+    for (const [wishId, row] of boughtByWish) await this.buy(wishId, row);
+    this.rows.drop(placed.filter(isKnown));
+    return fresh.length + boughtByWish.size;
+  }
+
+  private async create(rows: ScanRow[]): Promise<void> {
     const ids = await this.books.createAll(
-      drafts.map(({ fields }) => ({
-        fields: { ...fields, shelfLocation },
-        joinCollectionIds: collectionIds,
+      rows.map((row) => ({
+        fields: fieldsOf(row),
+        joinCollectionIds: row.placement.collectionIds,
       })),
     );
-    this.drop(done);
-    drafts.forEach((draft, index) => this.late.complete(ids[index] as string, draft));
-    return ids.length;
+    this.rows.drop(rows);
+    await this.late.completeAll(
+      new Map(rows.map((row, at) => [ids[at] as string, this.arrivingFor(row)])),
+    );
   }
 
-  private async load(): Promise<void> {
-    const [rows, placement] = await Promise.all([storedRows.read(), storedPlacement.read()]);
-    this.all.set(rows ?? []);
-    this.where.set(placement ?? NOWHERE);
-    this.isLoaded = true;
+  private async buy(wishId: string, row: ScanRow): Promise<void> {
+    await this.books.update(wishId, boughtWish(fieldsOf(row), row.placement.collectionIds));
+    this.rows.drop([row]);
+    const arriving = new Map([[wishId, this.arrivingFor(row)]]);
+    await this.late.completeAll(arriving, row.wish?.mainCoverId ? ['cover'] : []);
+  }
+
+  private arrivingFor({ editions: [edition] }: ScanRow): Arriving {
+    return edition ? (this.arriving.get(edition) ?? { links: edition }) : {};
   }
 
   private async followLibrary(): Promise<void> {
-    const isbns = this.all().map(({ isbn13 }) => isbn13);
-    const copies = await Promise.all(isbns.map((isbn13) => this.books.withIsbn(isbn13)));
-    isbns.forEach((isbn13, i) => this.change(isbn13, (row) => withCopies(row, copies[i] ?? [])));
-  }
-
-  private draftOf(edition: Edition): Draft {
-    const draft = this.drafts.get(edition) ?? this.prefill.draftOf(edition, 'background');
-    this.drafts.set(edition, draft);
-    return draft;
-  }
-
-  private changeEdition(isbn13: string, edit: (row: ScanRow) => ScanRow): void {
-    const [chosen] = this.change(isbn13, edit)?.editions ?? [];
-    if (chosen) this.draftOf(chosen);
-  }
-
-  /** Null from `edit` drops the row, and ends its lookup. */
-  private change(isbn13: string, edit: (row: ScanRow) => ScanRow | null): ScanRow | null {
-    const row = this.all().find((other) => other.isbn13 === isbn13);
-    if (!row) return null;
-    const edited = edit(row);
-    if (!edited) this.drops.next(isbn13);
-    this.setRows(this.all().flatMap((other) => (other === row ? (edited ?? []) : other)));
-    return edited;
-  }
-
-  private setRows(rows: ScanRow[]): void {
-    this.all.set(rows);
-    // The changes of one moment are stored in one write.
-    queueMicrotask(() => {
-      if (rows === this.all()) this.keep(storedRows.write(rows));
+    if (this.rows.all().length === 0) return;
+    await this.ownEditions.whenLoaded();
+    const scans = await this.withCopies(this.rows.all().map(({ isbn13 }) => isbn13));
+    const copiesByIsbn = new Map(scans.map(({ isbn13, copies }) => [isbn13, copies]));
+    this.rows.change(scans, (row) => {
+      const followed = withCopies(row, copiesByIsbn.get(row.isbn13) ?? []);
+      return followed && this.withWish(followed);
     });
   }
 
-  private keep(write: Promise<void>): void {
-    write.catch((error: unknown) =>
-      this.notices.current.set({ key: 'scan.notKept', params: { reason: describeFailure(error) } }),
+  private withCopies(isbns: string[]): Promise<Pick<ScanRow, 'isbn13' | 'copies'>[]> {
+    return Promise.all(
+      isbns.map(async (isbn13) => ({ isbn13, copies: await this.books.withIsbn(isbn13) })),
     );
+  }
+
+  private withWish(row: ScanRow): ScanRow {
+    const [edition] = row.editions;
+    const match = edition && this.ownEditions.wishFor(edition.fields);
+    if (!match) return withWish(row);
+    const { id, title, coverId } = match.item;
+    return withWish(row, { id, title, mainCoverId: coverId, isSure: match.sameness === 'same' });
+  }
+
+  private changeEdition(isbn13: string, edit: (row: ScanRow) => ScanRow): void {
+    this.rows.change([{ isbn13 }], (row) => this.withWish(edit(row)));
+    const chosen = this.rows.all().find((row) => row.isbn13 === isbn13)?.editions[0];
+    if (!chosen || !this.heldUp.has(isbn13) || this.arriving.has(chosen)) return;
+    this.arriving.set(chosen, this.prefill.draftOf(chosen, 'background'));
   }
 }

@@ -17,8 +17,7 @@ export class DeviceRecords<T> {
   }
 
   async write(records: readonly T[]): Promise<void> {
-    const keys = this.keysOf(records);
-    await deviceDb.transaction('rw', deviceDb.values, () => deviceDb.values.bulkPut(records, keys));
+    await deviceDb.values.bulkPut(records, this.keysOf(records));
   }
 
   delete(records: readonly T[]): Promise<void> {

@@ -37,10 +37,21 @@ h3 {
   text-wrap: pretty;
 }
 
-.chip {
+.place {
+  font-family: var(--serif);
+}
+
+.chips {
   grid-column: 2 / -1;
-  justify-self: start;
+}
+
+.chip:not([aria-pressed='true']) {
   color: var(--accent);
+}
+
+// Clear of the Save bar.
+button {
+  scroll-margin-bottom: 6rem;
 }
 
 app-edition-card {

@@ -1,0 +1,26 @@
+import { isOnlyWished } from '#models/book/book';
+import type { Message } from '#models/text/message';
+import type { Copy, ScanRow, Wish } from './scan-row';
+
+export function titleOf({ editions, copies, isbn13 }: ScanRow): string {
+  return editions[0]?.fields.title ?? copies[0]?.title ?? isbn13;
+}
+
+/** Where the reader's own copies are. Null if the library has none, or only wishes. */
+export function describeCopies(copies: readonly Copy[]): Message | null {
+  const owned = copies.filter((copy) => copy.owned);
+  if (owned.length === 0) return copies.every(isOnlyWished) ? null : { key: 'scan.notOwned' };
+  const shelves = [...new Set(owned.flatMap(({ shelfLocation }) => shelfLocation ?? []))];
+  if (shelves.length === 0) return { key: 'scan.inLibrary' };
+  return { key: 'scan.onShelf', params: { shelf: shelves.join(' · ') } };
+}
+
+export function describeWish({ title, isSure }: Wish): Message {
+  return { key: isSure ? 'scan.wished' : 'scan.perhapsWished', params: { title } };
+}
+
+/** What the reader is told while still holding the book. */
+export function describeScan(row: ScanRow, isNew: boolean): Message {
+  const onList = { key: isNew ? 'scan.added' : 'scan.onList', params: { title: titleOf(row) } };
+  return describeCopies(row.copies) ?? (row.wish ? describeWish(row.wish) : onList);
+}
