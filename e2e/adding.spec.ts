@@ -77,12 +77,23 @@ test('the form offers it too, and keeps what was typed', async ({ app }) => {
   ]);
 });
 
-test('a card claims another edition, doubts a shorter title, and knows other volumes', async ({ app, page }) => {
+test('a card claims another edition, doubts a shorter title, and knows other volumes', async ({
+  app,
+  page,
+}) => {
   const volume = (subtitle) => ({ ...SEA_GLASS, subtitle: [subtitle] });
   await fakeSources(page, {
-    crossref: crossrefReply(volume('The Ebb'), volume('The Flood'), { ...SEA_GLASS, publisher: 'Gull' }),
+    crossref: crossrefReply(volume('The Ebb'), volume('The Flood'), {
+      ...SEA_GLASS,
+      publisher: 'Gull',
+    }),
   });
-  const own = { title: 'Sea glass', subtitle: 'The Ebb', authors: ['Ruiz, Ana'], shelfLocation: 'Hall' };
+  const own = {
+    title: 'Sea glass',
+    subtitle: 'The Ebb',
+    authors: ['Ruiz, Ana'],
+    shelfLocation: 'Hall',
+  };
   await app.seed({ books: [book(1, own)] }, '/add');
   await app.lookUp(ISBN);
   await expect(card(app, 'Acme').first()).toContainText('You have another edition. Hall');

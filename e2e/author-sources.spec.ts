@@ -48,12 +48,10 @@ for (const [source, route, empty, others] of [
     await expect(works(app)).toHaveText(others);
     await expect(app.text('1775 – 1817')).toBeVisible();
     await expect(app.text('Looking for works')).toBeVisible();
-    await page.clock.fastForward(6000);
-    await expect(app.text(`${source} is slow to answer`)).toBeInViewport();
-    await page.clock.fastForward(4000);
-    await expect(alert(app)).toContainText(`${source} did not answer in time`, { timeout: 1000 });
+    await page.clock.fastForward(10_000);
+    await expect(alert(app)).toContainText(`${source} did not answer in time`, { timeout: 3000 });
     await expect(alert(app)).toBeInViewport();
-    await expect(app.text('is slow to answer')).toBeHidden();
+    await expect(app.text('Looking for works')).toBeHidden();
   });
 
   test(`${source} failing is named, not cached, and asked again alone`, async ({ app, page }) => {
@@ -87,6 +85,21 @@ for (const [source, route, empty, others] of [
     await expect(app.text(NOTHING)).toBeHidden();
   });
 }
+
+test('a source whose calls add up is named before ten seconds', async ({ app, page }) => {
+  await page.clock.install();
+  let answer;
+  const credits = new Promise((resolve) => (answer = resolve));
+  await fakeSources(page, { openLibrary: () => credits, people: never });
+  await app.seed({ books: [austen(1, 'Emma', { isbn13: ISBN })] }, AUTHOR);
+  await expect.poll(() => cacheRows(page)).toHaveLength(1);
+  await page.clock.fastForward(3000);
+  const nextCall = page.waitForRequest(/authors\.json/);
+  answer(docsReply());
+  await nextCall;
+  await page.clock.fastForward(5000);
+  await expect(app.text('Open Library is slow to answer')).toBeInViewport({ timeout: 3000 });
+});
 
 test('both sources empty say so, beside the own books', async ({ app, page }) => {
   await fakeSources(page);

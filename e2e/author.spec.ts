@@ -57,7 +57,9 @@ test('an author shows years, own books in any spelling, and each work once', asy
 
 test('a sequel is a work of its own, and a doubt blocks nothing', async ({ app, page }) => {
   const titles = ['Starfall', 'Starfall: The Lost Moon', 'Ember: Ash Gate'];
-  await fakeSources(page, { gutendex: gutendexReply(titles.map((title, id) => gutendexBook(id, title))) });
+  await fakeSources(page, {
+    gutendex: gutendexReply(titles.map((title, id) => gutendexBook(id, title))),
+  });
   await app.seed({ books: [austen(1, 'Starfall'), austen(2, 'Ember')] }, AUTHOR);
   await expect(app.screen.locator('app-work-list app-work-card')).toHaveText([
     /Starfall\s*In your library$/,

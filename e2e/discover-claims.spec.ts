@@ -68,12 +68,17 @@ test('a hanging source is named, holds up no other, and rests', async ({ app, pa
   const requests = await fakeSources(page, { gutendex: never });
   const books = [...'abcde'].map((letter, at) => book(at, { authors: [`Ana Writer${letter}`] }));
   await app.seed({ books }, '/discover');
-  await find(app);
-  await expect.poll(() => searchesTo(requests, 'openlibrary.org')).toHaveLength(5);
-  await page.clock.runFor(2000);
-  await expect(app.text('Gutendex is slow to answer')).toBeInViewport({ timeout: 1000 });
-  await page.clock.runFor(6000);
-  await expect(app.button('Try again')).toBeInViewport({ timeout: 1000 });
+  await expect(app.button('Find suggestions')).toBeEnabled();
+  await page.clock.pauseAt(Date.now() + 60_000);
+  await app.button('Find suggestions').dispatchEvent('click');
+  const passSeconds = async (seconds) => {
+    for (let step = 0; step < seconds * 2; step++) await page.clock.runFor(500);
+  };
+  await passSeconds(9.5);
+  expect(searchesTo(requests, 'openlibrary.org')).toHaveLength(5);
+  await expect(app.text('Gutendex is slow to answer')).toBeInViewport();
+  await passSeconds(3);
+  await expect(app.button('Try again')).toBeInViewport();
   await page.clock.runFor(30_000);
   expect(searchesTo(requests, 'gutendex.com').length).toBeLessThan(5);
   await expect(app.text('Nothing more')).toBeHidden();

@@ -60,9 +60,16 @@ it("keeps a subtitle of Open Library's, and not the bare title beside it", () =>
 it('asks again with an ISBN only where that may bring the years', () => {
   const dated = { ...ana, birth_date: '1950' };
   const mayHelp = (docs, isbn13 = null) =>
-    isbnMayHelp({ ...readPeople({ docs }, query(), []), isbn13 }, { book: { title: 'Mine', isbn13: 'A' } });
+    isbnMayHelp(
+      { ...readPeople({ docs }, query(), []), isbn13 },
+      { book: { title: 'Mine', isbn13: 'A' } },
+    );
   const namesakes = [dated, { ...dated, key: 'OL2A' }];
-  expect([mayHelp(namesakes), mayHelp(namesakes, 'B'), mayHelp(namesakes, 'A')]).toEqual([true, true, false]);
+  expect([mayHelp(namesakes), mayHelp(namesakes, 'B'), mayHelp(namesakes, 'A')]).toEqual([
+    true,
+    true,
+    false,
+  ]);
   expect(mayHelp([{ ...dated, top_work: 'Mine' }])).toBe(false);
 });
 

@@ -57,7 +57,9 @@ it('names just the authors who are left out for their ratings', () => {
     fc.property(books, (pairs) => {
       const entries = pairs.map(([name, rating]) => entry(name, { rating }));
       const favoured = [...favouriteAuthors(entries)].map(({ name }) => name);
-      expect([...favoured, ...badlyRatedAuthors(entries)].sort()).toEqual([...new Set(pairs.map(([name]) => name))].sort());
+      expect([...favoured, ...badlyRatedAuthors(entries)].sort()).toEqual(
+        [...new Set(pairs.map(([name]) => name))].sort(),
+      );
     }),
   );
 });

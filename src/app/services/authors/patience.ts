@@ -1,7 +1,7 @@
 import { signal } from '@angular/core';
 
-/** One answer can take several calls of 10 s each. The reader is told well before the first ends. */
-const PATIENCE_MS = 6000;
+/** Less than one call may take, and more than the pauses between calls add up to. */
+const PATIENCE_MS = 8000;
 
 /** Tells when a source has kept the reader waiting for so long that it should be named. */
 export class Patience {

@@ -21,7 +21,7 @@ export class AuthorRound implements OnDestroy {
   private readonly remote = inject(Remote);
   private readonly entries = inject(Catalog).unsorted;
   private readonly inquiryByKey = signal(new Map<string, AuthorInquiry>());
-  /** Those asked longest ago come first, so that a source that is down starves nobody. */
+  /** In this visit. Those asked longest ago come first, so that a source that is down starves nobody. */
   private readonly askedInOrder = new Set<AuthorInquiry>();
   private readonly lanes = signal<SourceLane[]>([]);
   private batch: AuthorInquiry[] = [];
@@ -65,7 +65,7 @@ export class AuthorRound implements OnDestroy {
     for (const author of cached.slice(0, RECALL.authors)) this.consult(author);
   }
 
-  /** False if some source has answered for every author. */
+  /** False if every author has had a turn. */
   askNextAuthors(): boolean {
     const next = this.unheardAuthors(AUTHORS_PER_TAP).map((author) => this.consult(author));
     if (next.length > 0) this.ask([...new Set([...next, ...this.unfinished(false)])], false);
@@ -90,13 +90,13 @@ export class AuthorRound implements OnDestroy {
   stop(): void {
     for (const lane of this.lanes()) lane.stop();
     this.lanes.set([]);
+    this.askedInOrder.clear();
   }
 
   forget(): void {
     this.stop();
     for (const inquiry of this.inquiryByKey().values()) inquiry.stop();
     this.inquiryByKey.set(new Map());
-    this.askedInOrder.clear();
   }
 
   ngOnDestroy(): void {
@@ -120,11 +120,16 @@ export class AuthorRound implements OnDestroy {
   }
 
   private unheardAuthors(limit: number): FavouriteAuthor[] {
-    const isHeard = ({ key }: FavouriteAuthor): boolean | undefined =>
-      this.inquiryByKey()
-        .get(key)
-        ?.sources.some((source) => source.validAnswer());
-    return this.ranked(limit, (author) => !isHeard(author));
+    return this.ranked(limit, ({ key }) => !this.isHeard(this.inquiryByKey().get(key)));
+  }
+
+  /** A missing answer waits behind other authors, unless it may be all there is to show. */
+  private isHeard(inquiry: AuthorInquiry | undefined): boolean {
+    const answers = inquiry?.sources.map((source) => source.validAnswer()) ?? [];
+    if (!inquiry || !answers.some(Boolean)) return false;
+    return (
+      answers.every(Boolean) || this.askedInOrder.has(inquiry) || inquiry.profile().works.length > 0
+    );
   }
 
   private unfinished(wantsMore: boolean): AuthorInquiry[] {

@@ -18,9 +18,9 @@ const askedCount = (all) => all.filter(({ ask }) => ask.mock.calls.length > 0).l
 it('names a silent source, rests it after two hangs, and counts nobody as asked', async () => {
   const all = inquiries(Array(12).fill(10));
   const lane = new SourceLane('Slow', all, false);
-  await vi.advanceTimersByTimeAsync(6000);
+  await vi.advanceTimersByTimeAsync(8000);
   expect(lane.patience.isOver()).toBe(true);
-  await vi.advanceTimersByTimeAsync(4000);
+  await vi.advanceTimersByTimeAsync(2000);
   expect([lane.isRunning(), lane.patience.isOver()]).toEqual([false, false]);
   await vi.advanceTimersByTimeAsync(60_000);
   expect(askedCount(all)).toBe(4);
