@@ -1,8 +1,8 @@
 import { computed, inject, Injectable, signal } from '@angular/core';
 import { fromEvent } from 'rxjs';
 import type { BookFields } from '#models/book/book';
-import { fieldsToFill, without } from '#models/book/book-change';
-import { coverCountProblem, type NewCover } from '#models/covers/cover';
+import { without } from '#models/book/book-change';
+import { coverCountProblem } from '#models/covers/cover';
 import {
   type Debt,
   debtId,
@@ -80,20 +80,6 @@ export class LateArrivals {
     await this.debts.loaded;
     this.resting.clear();
     await this.collectAll();
-  }
-
-  async addDetails(id: string, details: Partial<BookFields>): Promise<void> {
-    const fields = (book: BookFields): Partial<BookFields> => {
-      this.filledByBook.set(id, fieldsToFill(book, details));
-      return this.filledInto(id);
-    };
-    await this.books.update(id, { fields }).catch(console.warn);
-  }
-
-  async addCover(id: string, cover: NewCover | null): Promise<void> {
-    await (cover
-      ? this.books.update(id, { addCovers: [cover] })
-      : this.reportIfMissing(id, undefined));
   }
 
   private async takeOver(debt: Debt, request: Request): Promise<void> {

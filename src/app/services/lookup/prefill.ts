@@ -12,7 +12,7 @@ import { RemoteDetails } from './remote-details';
 import type { Urgency } from './request-queue';
 
 /** How a new book starts. The promises are still on their way, and give null if they fail. */
-export interface Draft {
+export interface Draft extends Pick<Edition, 'isByTitle'> {
   fields: Partial<BookFields>;
   collectionIds?: string[];
   /** Where the promises fetch from, so that a saved book can ask again. */
@@ -47,8 +47,8 @@ export class Prefill {
   }
 
   /** Starts to fetch what an edition's card lacks. */
-  draftOf({ fields, cover, detailsUrl }: Edition, urgency?: Urgency): Draft {
-    const draft: Draft = { fields, links: { cover, detailsUrl } };
+  draftOf({ fields, cover, detailsUrl, isByTitle }: Edition, urgency?: Urgency): Draft {
+    const draft: Draft = { fields, isByTitle, links: { cover, detailsUrl } };
     if (detailsUrl) draft.details = this.details.find(detailsUrl, urgency).catch(() => null);
     if (cover) draft.cover = this.covers.fetch(cover, urgency);
     return draft;
