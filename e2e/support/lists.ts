@@ -1,5 +1,7 @@
 import fc from 'fast-check';
-import { localDay, timeOnDay } from '#models/book/reading-dates';
+import { CONTRIBUTOR_ROLES } from '#models/book/book';
+import { isMonthOrYear, localDay, timeOnDay } from '#models/book/reading-dates';
+import { encodingOf } from '#models/lists/file/list-file';
 import { readList } from '#models/lists/list-reader';
 import { anyBook } from './arbitraries';
 
@@ -7,8 +9,10 @@ export const noon = timeOnDay;
 
 /** Takes text or bytes. Each of `books` has its fields beside its collections. */
 export function readText(content, choices = {}, library = []) {
-  const context = { library, notFinishedName: 'Not finished' };
-  const { books: listed, preview } = readList(Buffer.from(content), choices, context);
+  const bytes = Buffer.from(content);
+  const encoding = choices.encoding ?? encodingOf(new TextDecoder().decode(bytes));
+  const text = new TextDecoder(encoding).decode(bytes);
+  const { books: listed, preview } = readList(text, { ...choices, encoding }, library);
   return { listed, preview, books: listed.map(({ fields, ...rest }) => ({ ...fields, ...rest })) };
 }
 
@@ -38,6 +42,10 @@ const risky = fc.constantFrom(
 /** A description is stored with the white space around it. */
 const edge = fc.constantFrom('', ' ', '  ', '\t', '\n', '\u00a0');
 
+const rough = fc.constantFrom('2019', '2019-05', noon('2020-02-29'));
+const some = (item) => fc.array(item, { minLength: 1, maxLength: 2 });
+const name = fc.oneof(risky, fc.constantFrom('Jo (editor)', 'Ember (#2)'));
+
 export const anyListedBooks = fc.array(
   fc
     .tuple(
@@ -45,8 +53,17 @@ export const anyListedBooks = fc.array(
       fc.record(
         {
           title: risky,
-          authors: fc.array(risky, { maxLength: 3 }),
+          authors: fc.array(name, { maxLength: 3 }),
           description: fc.tuple(edge, risky, edge).map((parts) => parts.join('')),
+          contributors: some(fc.record({ name, role: fc.constantFrom(...CONTRIBUTOR_ROLES) })),
+          series: some(fc.record({ name, number: risky }, { requiredKeys: ['name'] })),
+          originalYear: fc.integer({ min: -9999, max: 9999 }).filter(Boolean),
+          readingStatus: fc.constant('stopped'),
+          startedAt: rough,
+          stoppedAt: rough,
+          earlierReadings: some(
+            fc.record({ startedAt: rough, finishedAt: fc.constant(null), stoppedAt: rough }),
+          ),
           notes: risky.map((text) => ` ${text}\n`),
         },
         { requiredKeys: [] },
@@ -57,11 +74,13 @@ export const anyListedBooks = fc.array(
   { minLength: 1, maxLength: 8 },
 );
 
+const dayOf = (time) => (isMonthOrYear(time) ? time : localDay(time));
+
 /** All but what only a backup holds: ids, covers, the source and the time of day. */
 export function exportedFields(book) {
   const omitted = ['id', 'updatedAt', 'mainCoverId', 'sourceRef'];
   const replacer = (key, value) =>
-    omitted.includes(key) ? undefined : key.endsWith('At') && value ? localDay(value) : value;
+    omitted.includes(key) ? undefined : key.endsWith('At') && value ? dayOf(value) : value;
   return JSON.parse(JSON.stringify(book, replacer));
 }
 

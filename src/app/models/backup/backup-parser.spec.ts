@@ -3,6 +3,7 @@ import { expect, it } from 'vitest';
 import { anyBooks } from '#testing/arbitraries';
 import { backup, book } from '#testing/records';
 import { BackupParser } from './backup-parser';
+import { BACKUP_FORMAT } from './backup-schema';
 
 function booksIn(text, pieceSize = 1000) {
   const [bytes, parser, items] = [new TextEncoder().encode(text), new BackupParser(), []];
@@ -39,9 +40,11 @@ it('gives back every book, however the file is saved and cut into pieces', () =>
   );
 });
 
-it('refuses a file that is cut off anywhere', () => {
+it('refuses a file that is cut off anywhere, as incomplete once it is known to be ours', () => {
   for (let length = 0; length < good.length; length++) {
-    expect(() => booksIn(good.slice(0, length))).toThrow('backup.notRecognized');
+    const start = good.slice(0, length);
+    const isOurs = start.includes(`"${BACKUP_FORMAT}"`);
+    expect(() => booksIn(start)).toThrow(isOurs ? 'backup.incomplete' : 'backup.notRecognized');
   }
 });
 

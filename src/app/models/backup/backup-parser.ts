@@ -59,6 +59,9 @@ export class BackupParser {
   }
 
   end(): void {
+    if (this.header.format === BACKUP_FORMAT && !this.json.isEnded) {
+      throw new Problem('backup.incomplete');
+    }
     const lists = KINDS.filter((kind) => RECORD_KINDS[kind].since <= Number(this.header.version));
     const isWhole =
       this.json.isEnded && [...BACKUP_VALUES, ...lists].every((key) => this.seenKeys.has(key));

@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
-import type { Book, ReadingDates } from '#models/book/book';
-import { localDay } from '#models/book/reading-dates';
+import type { Book, ReadingDates, SeriesPlace } from '#models/book/book';
+import { isMonthOrYear, localDay } from '#models/book/reading-dates';
 
 interface ExportedBook extends Book {
   collections: string[];
@@ -10,10 +10,16 @@ interface ExportedBook extends Book {
 const FORMULA = /^'*(?:\s*[=+\-@＝＋－＠]|[\t\r])/;
 export const OWN_MARKS = ['Shelf Location', 'Earlier Readings'];
 
-const day = (time: string | null): string => (time ? localDay(time) : '');
+/** Ends a series' name, as in "Culture (#3)". */
+export const SERIES_NUMBER = / \(#((?:(?! \(#).)*)\)$/;
+
+const day = (time?: string | null): string =>
+  !time || isMonthOrYear(time) ? (time ?? '') : localDay(time);
 const yesOrNo = (answer: boolean): string => (answer ? 'yes' : 'no');
-const period = ({ startedAt, finishedAt }: ReadingDates): string =>
-  `${day(startedAt)}..${day(finishedAt)}`;
+const period = ({ startedAt, finishedAt, stoppedAt }: ReadingDates): string =>
+  [startedAt, finishedAt, ...(stoppedAt ? [stoppedAt] : [])].map(day).join('..');
+const seriesPlace = ({ name, number }: SeriesPlace): string =>
+  number || SERIES_NUMBER.test(name) ? `${name} (#${number ?? ''})` : name;
 const joinItems = (items: string[]): string =>
   items.map((item) => item.replaceAll(';', ';;')).join('; ');
 
@@ -30,10 +36,14 @@ const COLUMNS: Record<string, (book: ExportedBook, decimalMark: string) => strin
     Title: (book) => book.title,
     Subtitle: (book) => book.subtitle,
     Authors: (book) => joinItems(book.authors),
+    Contributors: ({ contributors = [] }) =>
+      joinItems(contributors.map(({ name, role }) => `${name} (${role})`)),
+    Series: ({ series = [] }) => joinItems(series.map(seriesPlace)),
     // Without a hyphen, a spreadsheet takes it for a number and rounds it.
     ISBN: (book) => book.isbn13?.replace(/^.../, '$&-') ?? null,
     Publisher: (book) => book.publisher,
     Year: (book) => book.publishedYear,
+    'Original Year': (book) => book.originalYear?.toString() ?? null,
     Language: (book) => book.language,
     Pages: (book) => book.pageCount,
     Owned: (book) => yesOrNo(book.owned),
@@ -44,6 +54,7 @@ const COLUMNS: Record<string, (book: ExportedBook, decimalMark: string) => strin
     Collections: (book) => joinItems(book.collections),
     'Date Started': (book) => day(book.startedAt),
     'Date Finished': (book) => day(book.finishedAt),
+    'Date Stopped': (book) => day(book.stoppedAt),
     'Earlier Readings': (book) => joinItems(book.earlierReadings.map(period)),
     'Date Added': (book) => day(book.createdAt),
     Description: (book) => book.description,

@@ -6,7 +6,6 @@ import type { ListChoices } from '#models/lists/list-preview';
 import { describeFailure } from '#models/failures/problem';
 import type { Message } from '#models/text/message';
 import { Catalog } from '#services/catalog/catalog';
-import { Language } from '#services/settings/language';
 import { LibrarySummary } from '#services/storage/library-summary';
 import { openList, readInWorker, type ReadList } from './list-files';
 
@@ -27,7 +26,6 @@ interface Result {
 @Injectable()
 export class ListDraft {
   private readonly catalog = inject(Catalog);
-  private readonly language = inject(Language);
   private readonly request = signal<Request | null>(null);
   private readonly collections = inject(LibrarySummary).collections;
   /** A new cover or status changes nothing about what the list would add. */
@@ -82,11 +80,7 @@ export class ListDraft {
   private read(request: Request | null): Observable<Pick<Result, 'list' | 'failure'>> {
     const library = this.catalog.entries();
     if (!request || !library) return EMPTY;
-    const job = {
-      choices: request.choices,
-      collections: this.collections(),
-      notFinishedName: this.language.text('lists.notFinished'),
-    };
+    const job = { choices: request.choices, collections: this.collections() };
     return readInWorker(request.file, job, library).pipe(
       map((list) => ({ list })),
       catchError((error: unknown) => of({ failure: describeFailure(error) })),

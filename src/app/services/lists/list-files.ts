@@ -2,11 +2,11 @@ import type { Remote } from 'comlink';
 import { defer, finalize, type Observable } from 'rxjs';
 import type { Collection } from '#models/book/collection';
 import type { CatalogEntry } from '#models/catalog/catalog-entry';
-import type { KnownBook } from '#models/lists/already-here';
+import { checkListFile, START_BYTES } from '#models/lists/file/list-file';
+import { hasTitleColumn } from '#models/lists/file/table';
 import { BOOKS_PER_PIECE, type ListAddition } from '#models/lists/list-addition';
-import { checkListFile, decode, START_BYTES } from '#models/lists/list-file';
 import type { ListPreview } from '#models/lists/list-preview';
-import { hasTitleColumn } from '#models/lists/table';
+import type { KnownBook } from '#models/lists/list-reader';
 import { batches } from '#models/storage/batches';
 import { bytesOf } from '#services/platform/file-bytes';
 import { withWorker } from '#services/platform/workers';
@@ -24,20 +24,24 @@ export interface ReadList {
 
 const BOOKS_PER_MESSAGE = 4000;
 
+async function startOf(file: Blob): Promise<string> {
+  return new TextDecoder().decode(await bytesOf(file.slice(0, START_BYTES)));
+}
+
 /** For a file that was taken for a backup. */
 export async function isList(file: Blob): Promise<boolean> {
-  const start = decode(await bytesOf(file.slice(0, START_BYTES)));
+  const start = await startOf(file);
   return !/^\s*[[{]/.test(start) && hasTitleColumn(start);
 }
 
 /** Gives a copy, since the file may be changed or withdrawn during the preview. */
 export async function openList(file: Blob): Promise<Blob> {
-  checkListFile(await bytesOf(file.slice(0, START_BYTES)), file.size);
+  checkListFile(await startOf(file), file.size);
   return new Blob([await bytesOf(file)]);
 }
 
-function toKnownBook({ title, authors, isbn13, searchText }: CatalogEntry): KnownBook {
-  return { title, authors, isbn13, searchText };
+function toKnownBook({ title, subtitle, authors, isbn13, series }: CatalogEntry): KnownBook {
+  return { title, subtitle, authors, isbn13, series };
 }
 
 /** Reads in a worker of its own, which starts while the file opens. Unsubscribing ends it. */

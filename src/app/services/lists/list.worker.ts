@@ -1,17 +1,19 @@
 import type { CheckedEdit } from '#models/book/book-edit';
 import type { Collection } from '#models/book/collection';
-import type { KnownBook } from '#models/lists/already-here';
+import { encodingOf, START_BYTES } from '#models/lists/file/list-file';
 import { type ListAddition, prepareAddition } from '#models/lists/list-addition';
 import type { ListChoices, ListPreview } from '#models/lists/list-preview';
-import { readList } from '#models/lists/list-reader';
+import { type KnownBook, readList } from '#models/lists/list-reader';
 import type { ListedBook } from '#models/lists/row-reader';
 import { expose } from '#services/platform/workers';
 
 export interface ListJob {
   choices: ListChoices;
   collections: Collection[];
-  notFinishedName: string;
 }
+
+/** Only workers have it, so the page's types lack it. It follows a byte-order mark. */
+declare const FileReaderSync: new () => { readAsText(file: Blob, encoding: string): string };
 
 const library: KnownBook[] = [];
 let newBooks: ListedBook[] = [];
@@ -22,9 +24,10 @@ const reader = {
   addToLibrary(part: KnownBook[]): void {
     library.push(...part);
   },
-  async preview(file: Blob, { choices, notFinishedName }: ListJob): Promise<ListPreview> {
-    const bytes = new Uint8Array(await file.arrayBuffer());
-    const { books, preview } = readList(bytes, choices, { library, notFinishedName });
+  async preview(file: Blob, { choices }: ListJob): Promise<ListPreview> {
+    const encoding = choices.encoding ?? encodingOf(await file.slice(0, START_BYTES).text());
+    const text = new FileReaderSync().readAsText(file, encoding);
+    const { books, preview } = readList(text, { ...choices, encoding }, library);
     newBooks = books;
     return preview;
   },

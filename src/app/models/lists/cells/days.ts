@@ -1,4 +1,4 @@
-import { timeOnDay } from '#models/book/reading-dates';
+import { isMonthOrYear, timeOnDay } from '#models/book/reading-dates';
 import { UI_LANGUAGES } from '#models/settings/language';
 import { memoized } from '#models/text/memoized';
 import { fold } from '#models/text/text';
@@ -75,6 +75,20 @@ const DAY_READERS = {
 /** The day as it is written, whatever time and zone follow. Nothing unless it names a real day. */
 export function readDay(text: string, order: DayOrder): string | undefined {
   return DAY_READERS[order](text) ?? undefined;
+}
+
+/** "2019", "05/2019", "2019-05-00" or "May 2019", as `2019` or `2019-05`. No day is made up. */
+export function readMonthOrYear(text: string): string | undefined {
+  const parts = fold(withoutTime(text)).split(' ');
+  const year = parts.find((part) => /^(?:19|20)\d\d$/.test(part));
+  const others = parts.filter((part) => part !== year && !/^(?:0+|of|in|im|en|de)$/.test(part));
+  const [month] = others.map((part) => Number(part) || monthOf(part));
+  const time = month === undefined ? year : `${year}-${String(month).padStart(2, '0')}`;
+  return time && others.length < 2 && isMonthOrYear(time) ? time : undefined;
+}
+
+export function isDate(text: string): boolean {
+  return DAY_ORDERS.some((order) => readDay(text, order)) || readMonthOrYear(text) !== undefined;
 }
 
 interface OrderClues {

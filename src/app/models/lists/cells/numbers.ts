@@ -1,12 +1,14 @@
 import { BOOK_LIMITS } from '#models/book/book';
 import { parseWholeNumber } from '#models/book/book-schema';
 import { parseIsbn } from '#models/book/isbn';
+import { readDay } from './days';
 
 // Each reader gives null for a cell that says "none", and undefined for one that it cannot read.
 
 const ZERO_DECIMALS = /[.,]00?$/;
 /** A spreadsheet took the ISBN for a number, and kept only its first digits. */
 export const ROUNDED_ISBN = /^\d[.,]\d{1,11}E\+?\d+$|^97\d{5}0{6}$/i;
+const BEFORE_CHRIST = /^[-−]\d|\d\s*(?:B\.?C|v\. ?Chr|av\. ?J|a\. ?C)/;
 const OTHER_BARCODE = /^(?!97[89])\d{13}$/;
 
 function wholeNumber(text: string, max: number): number | null | undefined {
@@ -18,26 +20,26 @@ export function readPages(text: string): number | null | undefined {
   return wholeNumber(text.replace(/(?<=\d)\s*[ps]\p{L}*\.?$/iu, ''), BOOK_LIMITS.pageCount);
 }
 
+/** A year, or the year of a date. */
 export function readYear(text: string): number | null | undefined {
-  const inDate = /^[-−(]\d|\b(BCE?|v\. ?Chr)/.test(text)
-    ? null
-    : /(?<!\d)[12]\d{3}(?!\d)/.exec(text);
-  return inDate ? Number(inDate[0]) : wholeNumber(text, BOOK_LIMITS.publishedYear);
+  if (BEFORE_CHRIST.test(text) || text.startsWith('(')) return undefined;
+  const year = /(?<!\d)[12]\d{3}(?!\d)/.exec(text)?.[0];
+  if (year) return Number(year);
+  // The date may be a spreadsheet's count of days, or have a year of two digits.
+  const day = readDay(text, 'dayFirst') ?? readDay(text, 'monthFirst');
+  return day ? new Date(day).getFullYear() : wholeNumber(text, BOOK_LIMITS.publishedYear);
 }
 
-/** "4,25", "4 stars", "8/10" or "★★★½", to the nearest half. */
-export function readRating(text: string): number | undefined {
-  const plain = /^(?:[★⭐*½☆ ]\ufe0f?)+$/u.test(text)
-    ? String((text.match(/[★⭐*]/gu)?.length ?? 0) + (text.includes('½') ? 0.5 : 0))
-    : text.normalize('NFKC').replace(',', '.').replace(/ ?1⁄2/, '.5');
-  const [, value, scale = BOOK_LIMITS.rating] =
-    /^\+?((?:\d+|\d*\.\d+)(?:E\+0+)?)(?:\s*(?:\/|of|out of|von|sur|de)\s*(\d+))?[\s\p{L}★]*$/u.exec(
-      plain,
-    ) ?? [];
-  const share = Number(value) / Number(scale);
-  return share <= 1
-    ? Math.round((Number(value) * 2 * BOOK_LIMITS.rating) / Number(scale)) / 2
-    : undefined;
+/** "-700" and "700 BC" too. */
+export function readOriginalYear(text: string): number | null | undefined {
+  if (!BEFORE_CHRIST.test(text)) return readYear(text);
+  const year = wholeNumber(/\d[\d.,]*/.exec(text)?.[0] ?? '', BOOK_LIMITS.publishedYear);
+  return year ? -year : undefined;
+}
+
+/** "8.0" and "Vol. 8" are 8. What is no plain number, such as "1-3", stays as it is. */
+export function plainVolume(text: string): string {
+  return text.replace(/^(?:#|\p{L}+[. ])\s*(?=\d)/u, '').replace(ZERO_DECIMALS, '');
 }
 
 /** Apps wrap an ISBN, as in `="0300220111"`, so that a spreadsheet leaves it alone. */
