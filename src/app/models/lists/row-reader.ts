@@ -1,11 +1,5 @@
 import { BOOK_LIMITS, type BookFields, type SeriesPlace } from '#models/book/book';
-import {
-  plainVolume,
-  readIsbn,
-  readOriginalYear,
-  readPages,
-  readYear,
-} from './cells/numbers';
+import { plainVolume, readIsbn, readOriginalYear, readPages, readYear } from './cells/numbers';
 import { readRating } from './cells/ratings';
 import { readLanguage, readYesOrNo } from './cells/words';
 import { SERIES_NUMBER, splitItems } from './list-writer';

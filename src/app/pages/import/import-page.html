@@ -41,15 +41,16 @@
         <app-file-button (chosen)="open($event)">{{ 'lists.choose' | translate }}</app-file-button>
       </div>
       @if (draft.list()?.preview; as preview) {
-        @if (draft.obstacle(); as obstacle) {
-          <app-outcome [message]="obstacle" [isFailure]="true" />
-        } @else {
-          <app-list-summary class="stack" [preview]="preview" />
+        @if (preview.isbns && !preview.obstacle) {
+          @if (preview.remarks.length; as count) {
+            <details>
+              <summary>{{ 'lists.remarks' | translate: { count } }}</summary>
+              <app-remark-list [remarks]="preview.remarks" />
+            </details>
+          }
+        } @else if (!isbnImport.isOpen()) {
+          <app-file-preview [preview]="preview" [isUrgent]="hasTried()" />
         }
-        @if (addable() > 0) {
-          <app-list-questions [preview]="preview" [isUrgent]="hasTried()" />
-        }
-        <app-file-settings class="stack ruled" [preview]="preview" />
       } @else if (draft.failure(); as failure) {
         <app-outcome [message]="failure" [isFailure]="true">
           @if (failure.key === 'lists.isBackup') {
@@ -63,6 +64,10 @@
           <ion-spinner aria-hidden="true" />{{ 'lists.reading' | translate }}
         </p>
       }
+    } @else if (isbnImport.isOpen()) {
+      <div class="file">
+        <app-file-button (chosen)="open($event)">{{ 'lists.choose' | translate }}</app-file-button>
+      </div>
     } @else {
       @if (isUndone()) {
         <app-outcome [message]="{ key: 'lists.undone' }" />
@@ -77,6 +82,7 @@
         <p class="hint">{{ 'lists.otherTables' | translate }}</p>
       </div>
     }
+    <app-isbn-import #isbnImport [isbns]="draft.isbns()" [isHidden]="showsOtherList()" />
   </div>
 </ion-content>
 

@@ -6,8 +6,8 @@ import { IonHeader } from '@ionic/angular/ion-header';
 import { IonSpinner } from '@ionic/angular/ion-spinner';
 import { TranslatePipe } from '@ngx-translate/core';
 import type { HasUnsavedChanges } from '#guards/unsaved-changes';
-import { APP_NAMES } from '#models/lists/apps';
-import type { Remark } from '#models/lists/list-preview';
+import { APP_NAMES } from '#models/lists/apps/apps';
+import { allRemarks, type Remark } from '#models/lists/list-preview';
 import { Problem } from '#models/failures/problem';
 import { CatalogQuery } from '#services/catalog/catalog-query';
 import { ListDraft } from '#services/lists/list-draft';
@@ -19,11 +19,10 @@ import { FetchCovers } from '#shared/lookup/fetch-covers';
 import { FileButton } from '#shared/controls/file-button';
 import { Outcome } from '#shared/tasks/outcome';
 import { ProgressDialog } from '#shared/dialogs/progress-dialog';
+import { IsbnImport } from '#shared/scan-list/isbn-import';
 import { Task } from '#shared/tasks/task';
 import { TitleBar } from '#shared/shell/title-bar';
-import { FileSettings } from './file-settings';
-import { ListQuestions } from './list-questions';
-import { ListSummary } from './list-summary';
+import { FilePreview } from './preview/file-preview';
 import { RemarkList } from './remark-list';
 
 @Component({
@@ -32,13 +31,12 @@ import { RemarkList } from './remark-list';
     EmptyState,
     FetchCovers,
     FileButton,
-    FileSettings,
+    FilePreview,
     IonButton,
     IonContent,
     IonHeader,
     IonSpinner,
-    ListQuestions,
-    ListSummary,
+    IsbnImport,
     Outcome,
     ProgressDialog,
     RemarkList,
@@ -48,7 +46,7 @@ import { RemarkList } from './remark-list';
   ],
   providers: [ListDraft],
   templateUrl: './import-page.html',
-  styleUrl: './import-page.scss',
+  styleUrls: ['./fold.scss', './import-page.scss'],
 })
 export class ImportPage implements HasUnsavedChanges {
   private readonly listImport = inject(ListImport);
@@ -68,6 +66,9 @@ export class ImportPage implements HasUnsavedChanges {
     const preview = this.draft.list()?.preview;
     return preview && !preview.obstacle ? preview.counts.fresh : 0;
   });
+  protected readonly showsOtherList = computed(
+    () => this.added() !== null || (this.draft.fileName() !== null && !this.draft.isbns()),
+  );
 
   hasUnsavedChanges(): boolean {
     return this.addable() > 0 && (this.hasTried() || Object.keys(this.draft.choices()).length > 0);
@@ -101,7 +102,7 @@ export class ImportPage implements HasUnsavedChanges {
         onProgress(fraction);
       });
       this.draft.close();
-      this.added.set({ books, remarks: list.preview.remarks });
+      this.added.set({ books, remarks: allRemarks(list.preview) });
     });
   }
 

@@ -4,7 +4,7 @@ import { TranslatePipe } from '@ngx-translate/core';
 import type { Remark } from '#models/lists/list-preview';
 import { MessagePipe } from '#shared/tasks/message-pipe';
 
-const PAGE = 50;
+export const ROWS_PER_PAGE = 50;
 
 @Component({
   selector: 'app-remark-list',
@@ -29,41 +29,17 @@ const PAGE = 50;
       }}</ion-button>
     }
   `,
-  styles: `
-    :host {
-      display: grid;
-      gap: 12px;
-      overflow-wrap: anywhere;
-    }
-    ul {
-      margin: 0;
-      padding: 0;
-      list-style: none;
-    }
-    li {
-      padding-block: 8px;
-    }
-    li + li {
-      border-top: 1px solid var(--rule);
-    }
-    .row {
-      margin-right: 4px;
-      color: var(--accent);
-      font-size: 0.8125rem;
-      font-weight: 600;
-    }
-    .title {
-      font-family: var(--serif);
-      font-weight: 500;
-    }
-  `,
+  styleUrl: './row-list.scss',
 })
 export class RemarkList {
   readonly remarks = input.required<Remark[]>();
 
-  protected readonly shown = linkedSignal({ source: this.remarks, computation: () => PAGE });
+  protected readonly shown = linkedSignal({
+    source: this.remarks,
+    computation: () => ROWS_PER_PAGE,
+  });
 
   protected showMore(): void {
-    this.shown.update((count) => count + PAGE);
+    this.shown.update((count) => count + ROWS_PER_PAGE);
   }
 }

@@ -49,6 +49,7 @@ export class ListDraft {
   readonly list = computed(() => this.shown()?.list ?? null);
   /** Equal messages are no news, so that another choice does not scroll back to them. */
   readonly obstacle = computed(() => this.list()?.preview.obstacle ?? null, { equal: isSame });
+  readonly isbns = computed(() => this.list()?.preview.isbns ?? null, { equal: isSame });
   readonly damage = computed(
     () => {
       const params = this.list()?.preview.damage;

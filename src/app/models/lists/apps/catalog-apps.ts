@@ -115,12 +115,18 @@ export const CATALOG_APPS: ListApp[] = [
     name: 'CLZ Books',
     marks: [['loanedto', 'loandate'], ['collectionstatus']],
     roles: { collectionstatus: 'owned', issue: 'volume', issuenr: 'volume' },
-    tidy: { collectionstatus: (text) => (/collection|sale/i.test(text) && !/not/i.test(text) ? 'yes' : 'no') },
+    tidy: {
+      collectionstatus: (text) =>
+        /collection|sale/i.test(text) && !/not/i.test(text) ? 'yes' : 'no',
+    },
     implies: { wishlist: (cell) => (/wish/i.test(cell('collectionstatus')) ? 'yes' : '') },
   },
   {
     name: 'Zotero',
-    marks: [['itemtype', 'abstractnote'], ['itemtype', 'publicationtitle']],
+    marks: [
+      ['itemtype', 'abstractnote'],
+      ['itemtype', 'publicationtitle'],
+    ],
     // Pages is an article's range, and Series is a publisher's. The automatic tags are a library's.
     roles: {
       itemtype: 'kind',

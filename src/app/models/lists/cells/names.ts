@@ -76,7 +76,8 @@ export function splitPeople(text: string, order: NameOrder): string[] {
     const person = part.trim();
     const names = splitAtCommas(person);
     if (names.length === 1) return order === 'surnameFirst' ? fromSurnameFirst(person) : person;
-    if (names.length === 2) return order === 'surnameAndComma' || isOnePerson(names) ? person : names;
+    if (names.length === 2)
+      return order === 'surnameAndComma' || isOnePerson(names) ? person : names;
     return names.filter((name) => name.includes(' ')).length >= 2 ? names : person;
   });
 }
@@ -90,6 +91,9 @@ export function givenNameFirst(name: string): string {
 /** "Hugo Victor". Capitals or a double space may end the surname, else the last word is given. */
 export function fromSurnameFirst(name: string): string {
   const [, surname, given] =
-    CAPITALS_FIRST.exec(name) ?? /^(.+?) {2,}(.+)$/.exec(name) ?? SURNAME_AND_GIVEN.exec(name) ?? [];
+    CAPITALS_FIRST.exec(name) ??
+    /^(.+?) {2,}(.+)$/.exec(name) ??
+    SURNAME_AND_GIVEN.exec(name) ??
+    [];
   return surname && !name.includes(',') ? givenNameFirst(`${surname.trim()}, ${given}`) : name;
 }

@@ -2,7 +2,8 @@ import { plainText } from '#models/text/markup';
 
 const NOTHING = /^(?:[-–—?]+|#?n\/a|null|nan|k\. ?a\.|0000-00-00.*)?$/i;
 /** `="0300220111"`, or a link with its text. */
-const FORMULA = /^=(?:(?:HYPERLINK|LIEN_HYPERTEXTE|HIPERV[IÍ]NCULO)\("[^"]*"\s*[,;]\s*)?"(.*)"\)?$/is;
+const FORMULA =
+  /^=(?:(?:HYPERLINK|LIEN_HYPERTEXTE|HIPERV[IÍ]NCULO)\("[^"]*"\s*[,;]\s*)?"(.*)"\)?$/is;
 /** In "'Salem's Lot" and "'48", the apostrophe belongs to the title. */
 const GUARD_IN_TEXT = /^'(?=\d{3,}$|[=+@-]|$)/;
 const LINE_BREAK = /<br\s*\/?>|\n/gi;

@@ -54,7 +54,9 @@ function roleOf(column: number, roles: Roles, { header, textsOf }: Contents): Ro
       return roles.includes('volume') ? role : null;
     case 'editor':
       // In Spanish it is the publisher too.
-      return header.map(keyOf).includes('titulo') && !roles.includes('publisher') ? 'publisher' : role;
+      return header.map(keyOf).includes('titulo') && !roles.includes('publisher')
+        ? 'publisher'
+        : role;
     default:
       return role;
   }
@@ -62,9 +64,13 @@ function roleOf(column: number, roles: Roles, { header, textsOf }: Contents): Ro
 
 /** A sheet may give an author whole, in parts, and turned round. The whole name is enough. */
 function withoutRepeatedNames(roles: Roles, { textsOf }: Contents): Roles {
-  const columns = [...roles.keys()].filter((at) => ['authors', 'givenName'].includes(roles[at] ?? ''));
+  const columns = [...roles.keys()].filter((at) =>
+    ['authors', 'givenName'].includes(roles[at] ?? ''),
+  );
   if (columns.length < 2) return roles;
-  const words = new Map(columns.map((at) => [at, textsOf(at).map((text) => fold(text).split(' '))]));
+  const words = new Map(
+    columns.map((at) => [at, textsOf(at).map((text) => fold(text).split(' '))]),
+  );
   const isPartOf = (part: number, whole: number): boolean => {
     const wholes = words.get(whole) ?? [];
     const verdicts = (words.get(part) ?? []).flatMap((names, row) =>
@@ -89,7 +95,8 @@ export function rolesByContents(
 ): Roles {
   const roles = [...named];
   for (const [column, name] of contents.header.entries()) {
-    if (!Object.hasOwn(app.roles ?? {}, keyOf(name))) roles[column] = roleOf(column, roles, contents);
+    if (!Object.hasOwn(app.roles ?? {}, keyOf(name)))
+      roles[column] = roleOf(column, roles, contents);
   }
   return app.name ? roles : withoutRepeatedNames(roles, contents);
 }

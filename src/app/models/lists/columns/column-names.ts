@@ -36,7 +36,9 @@ function byWords(name: string): KnownName | undefined {
   const isIn = (word: string): boolean => words.includes(word) || /^(?:d|de|of)$/.test(word);
   const known = KNOWN.filter(({ words: needed }) => needed.every(isIn)).find(
     ({ role, words: needed }) =>
-      words.every((word) => [needed, FILLERS, companions.get(role)].some((of) => of?.includes(word))),
+      words.every((word) =>
+        [needed, FILLERS, companions.get(role)].some((of) => of?.includes(word)),
+      ),
   );
   return known && { ...known, rank: known.rank + KNOWN.length };
 }
@@ -47,7 +49,8 @@ export function bareName(name: string): string {
 }
 
 const knownAs = memoized((name): KnownName | null => {
-  const byKey = (text: string): KnownName | undefined => KNOWN.find(({ key }) => key === keyOf(text));
+  const byKey = (text: string): KnownName | undefined =>
+    KNOWN.find(({ key }) => key === keyOf(text));
   if (name.length > LONGEST_NAME) return null;
   return byKey(name) ?? byWords(name) ?? byKey(bareName(name)) ?? byWords(bareName(name)) ?? null;
 });
@@ -72,7 +75,9 @@ export function rolesOf(
       (others, { column, role }) => withRole(others, column, role),
       header.map(() => null),
     );
-  const bare = header.findIndex((name) => name.length < 9 && /^(?:name|nom|nombre)$/.test(keyOf(name)));
+  const bare = header.findIndex(
+    (name) => name.length < 9 && /^(?:name|nom|nombre)$/.test(keyOf(name)),
+  );
   return bare < 0 || roles[bare] ? roles : roles.with(bare, roleOfBareName(header, roles));
 }
 

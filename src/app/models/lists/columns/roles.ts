@@ -8,7 +8,8 @@ export const NAMES = {
     auteur, auteurs, autrice, auteure, autora, autor/a, autores, escritor, last name, surname,
     author last name, nachname, nom de famille, apellido, apellidos`,
   givenName: 'first name, given name, author first name, vorname, prénom, nombre de pila',
-  translator: 'translator, translated by, übersetzer, übersetzung, traducteur, traduction, traductor',
+  translator:
+    'translator, translated by, übersetzer, übersetzung, traducteur, traduction, traductor',
   illustrator: 'illustrator, illustrated by, illustrateur, dessinateur, ilustrador',
   narrator: 'narrator, narrated by, sprecher, narrateur, narrador',
   editor: 'editor, edited by, herausgeber',

@@ -26,7 +26,9 @@ export function findBareIsbns(table: readonly Row[]): BareIsbns | null {
   const read = rows.map(({ cells }) => isbnIn(cells[column]));
   const isbns = read.filter((isbn) => isbn !== null);
   // A heading has no long number, and so is no misread ISBN.
-  const others = rows.filter(({ cells }, at) => !read[at] && (at > 0 || /\d{4}/.test(cells.join())));
+  const others = rows.filter(
+    ({ cells }, at) => !read[at] && (at > 0 || /\d{4}/.test(cells.join())),
+  );
   const hasWords = typical.some((cell, at) => at !== column && /\p{L}{4}/u.test(cell));
   return isbns.length >= others.length ? { isbns, others, hasWords } : null;
 }

@@ -1,4 +1,5 @@
 import { distinctNames } from '#models/book/collection';
+import { unwrapped } from '../cells/wrappers';
 import { excerpt, type Sheet } from '../columns/sheet';
 import type { Row } from '../file/table';
 import type { ListColumn, ListPreview, Tally } from '../list-preview';
@@ -25,7 +26,9 @@ function fieldCount({ fields, collections }: ListedBook): number {
 export function overviewOf(
   books: readonly ListedBook[],
 ): Pick<ListPreview, 'tally' | 'examples' | 'sample' | 'collectionCount'> {
-  const [sample = null] = books.slice(0, SAMPLE_WITHIN).sort((a, b) => fieldCount(b) - fieldCount(a));
+  const [sample = null] = books
+    .slice(0, SAMPLE_WITHIN)
+    .sort((a, b) => fieldCount(b) - fieldCount(a));
   return {
     tally: tallyOf(books),
     examples: books.slice(0, EXAMPLES),
@@ -36,9 +39,10 @@ export function overviewOf(
 
 export function columnsOf(sheet: Sheet): ListColumn[] {
   return sheet.roles.map((role, column) => {
+    const textIn = ({ cells }: Row): string => unwrapped(cells[column] ?? '', true);
     const rowWith = (sign: RegExp): Row | undefined =>
-      sheet.table.rows.find(({ cells }) => sign.test(cells[column] ?? ''));
+      sheet.table.rows.find((row) => sign.test(textIn(row)));
     const row = rowWith(/[\p{L}1-9]/u) ?? rowWith(/\S/);
-    return { name: sheet.nameOf(column), role, example: excerpt(row?.cells[column] ?? '') };
+    return { name: sheet.nameOf(column), role, example: row ? excerpt(textIn(row)) : '' };
   });
 }

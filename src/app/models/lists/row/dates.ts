@@ -36,11 +36,16 @@ function readDate(row: RowCells, cell: Cell | undefined): string | null {
 
 /** May 2019 is not before 20 May 2019. */
 function isBefore(end: string, start: string): boolean {
-  const [a = '', b = ''] = [end, start].map((time) => (isMonthOrYear(time) ? time : localDay(time)));
+  const [a = '', b = ''] = [end, start].map((time) =>
+    isMonthOrYear(time) ? time : localDay(time),
+  );
   return a < b.slice(0, a.length);
 }
 
-export function readPeriod(row: RowCells, [start, finish, stop]: (Cell | undefined)[]): ReadingDates {
+export function readPeriod(
+  row: RowCells,
+  [start, finish, stop]: (Cell | undefined)[],
+): ReadingDates {
   const startedAt = readDate(row, start);
   const endIn = (cell: Cell | undefined): string | null => {
     const end = readDate(row, cell);

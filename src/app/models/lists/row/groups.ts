@@ -15,7 +15,9 @@ function statusIn({ text }: Cell): SaidStatus {
 }
 
 function collectionsIn(row: RowCells, cell: Cell, names: string[]): string[] {
-  const isLeftOut = row.styles.crowded.some(({ column, isKept }) => column === cell.column && !isKept);
+  const isLeftOut = row.styles.crowded.some(
+    ({ column, isKept }) => column === cell.column && !isKept,
+  );
   return isLeftOut ? [] : names.flatMap((name) => row.fit(cell, name, COLLECTION_NAME_LIMIT) || []);
 }
 

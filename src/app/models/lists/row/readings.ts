@@ -70,7 +70,11 @@ export function readReadings(row: RowCells, said: SaidStatus): Readings {
   const isFinished = !said && finish && (readYesOrNo(finish.text) ?? /\d/.test(finish.text));
   const word = isFinished ? 'read' : said;
   if (row.sheet.isOwnExport) {
-    return { readingStatus: statusOf(word, lastDateOf(latest) ? latest : undefined), ...latest, earlierReadings: listed };
+    return {
+      readingStatus: statusOf(word, lastDateOf(latest) ? latest : undefined),
+      ...latest,
+      earlierReadings: listed,
+    };
   }
   const all = inOrder(listed, latest);
   const readingStatus = statusOf(word, all.at(-1));

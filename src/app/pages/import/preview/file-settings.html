@@ -7,7 +7,7 @@
     @for (encoding of encodings; track encoding[0]) {
       <option
         [value]="encoding[0]"
-        [selected]="encoding[0] === (draft.choices().encoding ?? 'utf-8')"
+        [selected]="encoding[0] === (draft.choices().encoding ?? list.encoding)"
       >
         {{ encoding[1] }}
       </option>

@@ -1,45 +1,22 @@
 import { Component, computed, inject, input, linkedSignal, signal } from '@angular/core';
 import { TranslatePipe } from '@ngx-translate/core';
-import { type Role, ROLES, withRole } from '#models/lists/columns';
-import { type Encoding, ENCODINGS } from '#models/lists/list-file';
+import { type Role, ROLES, withRole } from '#models/lists/columns/roles';
+import { type Encoding, ENCODINGS } from '#models/lists/file/list-file';
 import type { ListPreview } from '#models/lists/list-preview';
 import { ListDraft } from '#services/lists/list-draft';
 import { Language } from '#services/settings/language';
 import { Field } from '#shared/controls/field';
 import { MessagePipe } from '#shared/tasks/message-pipe';
 import { Outcome } from '#shared/tasks/outcome';
-import { RemarkList } from './remark-list';
-
-const ROLE_LABELS: Record<Role, string> = {
-  title: 'book.title',
-  subtitle: 'book.subtitle',
-  authors: 'book.authors',
-  givenName: 'lists.givenName',
-  isbn: 'book.isbn',
-  publisher: 'book.publisher',
-  year: 'book.year',
-  language: 'book.language',
-  pages: 'book.pages',
-  description: 'book.description',
-  status: 'book.status',
-  rating: 'book.rating',
-  startedAt: 'book.startedAt',
-  finishedAt: 'book.finishedAt',
-  readings: 'lists.readings',
-  addedAt: 'detail.added',
-  owned: 'book.owned',
-  wishlist: 'book.wishlist',
-  shelf: 'book.shelfLocation',
-  notes: 'book.notes',
-  collections: 'collections.title',
-};
+import { RemarkList } from '../remark-list';
+import { ROLE_LABELS } from './role-labels';
 
 /** What will not be kept, and the reader's means to correct how the file is read. */
 @Component({
   selector: 'app-file-settings',
   imports: [Field, MessagePipe, Outcome, RemarkList, TranslatePipe],
   templateUrl: './file-settings.html',
-  styleUrl: './file-settings.scss',
+  styleUrls: ['../fold.scss', './file-settings.scss'],
 })
 export class FileSettings {
   private readonly language = inject(Language);

@@ -11,25 +11,6 @@ h3 {
   font-size: 0.9375rem;
 }
 
-details {
-  border-top: 1px solid var(--rule);
-
-  &[open] {
-    padding-bottom: 16px;
-  }
-}
-
-summary {
-  padding-block: 13px;
-  color: var(--accent);
-  font-weight: 600;
-  cursor: pointer;
-
-  &:active {
-    background: var(--wash);
-  }
-}
-
 .chip {
   margin-bottom: 14px;
 }

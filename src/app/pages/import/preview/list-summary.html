@@ -17,8 +17,21 @@
   </p>
   @if (list.counts.fresh === 0) {
     <p class="hint">{{ 'lists.nothingNew' | translate }}</p>
-  } @else if (list.collectionCount; as count) {
+  } @else {
+    <p class="tally">
+      @for (part of tally(); track part.key) {
+        <span>{{ part.key | translate: { count: part.count } }}</span>&ngsp;
+      }
+    </p>
+  }
+  @if (list.tally.rated > 0 && list.ratingScale.best !== stars) {
+    <p class="hint">{{ 'lists.scale' | translate: { best: list.ratingScale.best } }}</p>
+  }
+  @if (list.collectionCount; as count) {
     <p class="hint">{{ 'lists.inCollections' | translate: { count } }}</p>
+  }
+  @if (list.otherItemCount; as count) {
+    <p class="hint">{{ 'lists.otherItems' | translate: { count } }}</p>
   }
 </section>
 

@@ -32,6 +32,16 @@ h2 {
   }
 }
 
+.tally {
+  display: flex;
+  flex-wrap: wrap;
+  justify-content: center;
+  gap: 2px 16px;
+  padding-top: 10px;
+  border-top: 1px solid var(--rule);
+  font: 500 0.9375rem / 1.4 var(--serif);
+}
+
 .fresh {
   color: var(--accent);
 }

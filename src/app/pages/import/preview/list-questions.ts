@@ -1,16 +1,18 @@
 import { Component, computed, inject, input } from '@angular/core';
 import { TranslatePipe } from '@ngx-translate/core';
 import { DAY_ORDERS, readDay } from '#models/lists/cells/days';
+import { RATING_SCALES } from '#models/lists/cells/ratings';
 import type { ListPreview } from '#models/lists/list-preview';
 import { ListDraft } from '#services/lists/list-draft';
 import { Language } from '#services/settings/language';
+import { MessagePipe } from '#shared/tasks/message-pipe';
 import { Outcome } from '#shared/tasks/outcome';
 import { type Answer, Question } from './question';
 
 /** What the file cannot say. */
 @Component({
   selector: 'app-list-questions',
-  imports: [Outcome, Question, TranslatePipe],
+  imports: [MessagePipe, Outcome, Question, TranslatePipe],
   template: `
     @let choices = draft.choices();
     @if (preview().ambiguousDate; as date) {
@@ -23,6 +25,23 @@ import { type Answer, Question } from './question';
       @if (isUrgent() && !choices.dayOrder) {
         <app-outcome [message]="{ key: 'lists.dayOrderNeeded' }" [isFailure]="true" />
       }
+    }
+    @if (preview().ratingScale.isOpen) {
+      <app-question
+        [text]="'lists.askScale' | translate"
+        [answers]="scales"
+        [chosen]="choices.ratingScale ?? preview().ratingScale.best"
+        (answered)="draft.choose({ ratingScale: $event })"
+      />
+    }
+    @for (crowded of preview().crowded; track crowded.column) {
+      @let column = preview().columns[crowded.column]!.name | message;
+      <app-question
+        [text]="'lists.askCollections' | translate: { column, count: crowded.count }"
+        [answers]="yesOrNo()"
+        [chosen]="choices.keepsCollections?.[crowded.column] ?? crowded.isKept"
+        (answered)="keepCollections(crowded.column, $event)"
+      />
     }
     @if (preview().areOwned !== null) {
       <app-question
@@ -66,4 +85,10 @@ export class ListQuestions {
       label: this.language.day(readDay(this.preview().ambiguousDate ?? '', value) ?? ''),
     })),
   );
+  protected readonly scales = RATING_SCALES.map((value) => ({ value, label: String(value) }));
+
+  protected keepCollections(column: number, isKept: boolean): void {
+    const { keepsCollections } = this.draft.choices();
+    this.draft.choose({ keepsCollections: { ...keepsCollections, [column]: isKept } });
+  }
 }

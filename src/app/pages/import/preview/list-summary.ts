@@ -1,6 +1,6 @@
-import { Component, input } from '@angular/core';
+import { Component, computed, input } from '@angular/core';
 import { TranslatePipe } from '@ngx-translate/core';
-import { isOnlyWished } from '#models/book/book';
+import { BOOK_LIMITS, isOnlyWished } from '#models/book/book';
 import { authorLine } from '#models/catalog/catalog-entry';
 import type { ListPreview } from '#models/lists/list-preview';
 import { BookCover } from '#shared/book/book-cover';
@@ -17,6 +17,18 @@ import { StatusBadge } from '#shared/book/status-badge';
 export class ListSummary {
   readonly preview = input.required<ListPreview>();
 
+  protected readonly tally = computed(() => {
+    const { read, reading, stopped, unread, wished, rated } = this.preview().tally;
+    return [
+      { key: 'lists.tally.read', count: read },
+      ...(reading > 0 ? [{ key: 'lists.tally.reading', count: reading }] : []),
+      ...(stopped > 0 ? [{ key: 'lists.tally.stopped', count: stopped }] : []),
+      { key: 'lists.tally.unread', count: unread },
+      { key: 'lists.tally.wished', count: wished },
+      { key: 'lists.tally.rated', count: rated },
+    ];
+  });
+  protected readonly stars = BOOK_LIMITS.rating;
   protected readonly authorLine = authorLine;
   protected readonly isOnlyWished = isOnlyWished;
 }
