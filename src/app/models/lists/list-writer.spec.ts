@@ -62,7 +62,7 @@ it('writes for the spreadsheets of the locale, and notes only when asked', () =>
   const fields = { title: 'Été', isbn13: '9780306406157', rating: 4.5, notes: 'Secret' };
   const books = [{ ...book(1, fields), collections: [] }];
   expect(write(books, 'de')).toMatch(
-    /^\ufeffTitle;.*\r\nÉté;;;978-0306406157;.*;"4,5";.*Secret\r\n$/,
+    /^\ufeffTitle;.*\r\nÉté;;;;;978-0306406157;.*;"4,5";.*Secret\r\n$/,
   );
   expect(write(books, 'en', false)).toMatch(/^\ufeffTitle,.*,Description\r\n.*,4\.5,[^S]*$/);
 });

@@ -24,19 +24,15 @@ export interface ReadList {
 
 const BOOKS_PER_MESSAGE = 4000;
 
-async function startOf(file: Blob): Promise<string> {
-  return new TextDecoder().decode(await bytesOf(file.slice(0, START_BYTES)));
-}
-
 /** For a file that was taken for a backup. */
 export async function isList(file: Blob): Promise<boolean> {
-  const start = await startOf(file);
+  const start = new TextDecoder().decode(await bytesOf(file.slice(0, START_BYTES)));
   return !/^\s*[[{]/.test(start) && hasTitleColumn(start);
 }
 
 /** Gives a copy, since the file may be changed or withdrawn during the preview. */
 export async function openList(file: Blob): Promise<Blob> {
-  checkListFile(await startOf(file), file.size);
+  checkListFile(await bytesOf(file.slice(0, START_BYTES)), file.size);
   return new Blob([await bytesOf(file)]);
 }
 

@@ -22,7 +22,7 @@ it('reads Goodreads', () => {
     },
     { readingStatus: 'unread', owned: false, wishlist: true, rating: null, collections: [] },
     { readingStatus: 'reading', ...NO_DATES, earlierReadings: [period(null, '2018-01-15')] },
-    { readingStatus: 'unread', isbn13: null, collections: ['Not finished'] },
+    { readingStatus: 'stopped', isbn13: null, collections: [] },
   ]);
 });
 
@@ -59,10 +59,11 @@ Reef,Kel,,currently-reading,,2025/01/19-,,No`);
       earlierReadings: [period(null, '2019-05-06')],
     },
     {
-      readingStatus: 'unread',
-      ...NO_DATES,
-      earlierReadings: [period('2023-01-02', '2023-01-09')],
-      collections: ['Not finished'],
+      readingStatus: 'stopped',
+      ...period('2023-01-02', null),
+      stoppedAt: noon('2023-01-09'),
+      earlierReadings: [],
+      collections: [],
     },
     { readingStatus: 'reading', owned: false, ...period('2025-01-19', null) },
   ]);
@@ -79,6 +80,7 @@ Reef||||||||Your library, Currently reading|||[2007-04-16]`;
     {
       title: '"Salt',
       authors: ['Ana Ruiz', 'Jo Lind'],
+      contributors: [{ name: 'Mira Kel', role: 'translator' }],
       publisher: 'Acme',
       language: 'fr',
       notes: 'One\nTwo',
@@ -125,7 +127,7 @@ Reef,Ana Ruiz,x,,,read,Gelesen`);
   expect(preview.app).toBe('BookWyrm');
   expect(books).toMatchObject([
     { readingStatus: 'read', collections: ['Sea'], shelfLocation: null },
-    { readingStatus: 'unread', collections: ['Sea', 'Not finished'] },
+    { readingStatus: 'stopped', stoppedAt: noon('2022-10-10'), collections: ['Sea'] },
     { readingStatus: 'read', collections: [] },
   ]);
 });

@@ -14,17 +14,15 @@ interface KnownName {
 
 const LONGEST_NAME = 60;
 
-/** Without accents or a plural s. "FechaPrimeraPublicacion" has three. */
+/** "FechaPrimeraPublicacion" has three. */
 function wordsOf(name: string): string[] {
-  const spaced = name.replace(/(?<=\p{Ll})(?=\p{Lu})|(?<=\p{L})(?=\d)|['’`°º]/gu, ' ');
-  return fold(spaced)
-    .split(' ')
-    .map((word) => word.replace(/(?<=...)s$/, ''));
+  return fold(name.replace(/(?<=\p{Ll})(?=\p{Lu})|(?<=\p{L})(?=\d)|['’`°º]/gu, ' ')).split(' ');
 }
 
 const FILLERS = wordsOf(
   's the of my book der des mein meine buch d de du l la le ma mon mes livre del el mi libro',
 );
+const LINKS = ['d', 'de', 'of'];
 const companions = new Map(ROLES.map((role) => [role, wordsOf(COMPANIONS[role] ?? '')]));
 const KNOWN: KnownName[] = ROLES.flatMap((role) =>
   NAMES[role].split(',').map((name) => ({ role, key: keyOf(name), words: wordsOf(name) })),
@@ -33,13 +31,13 @@ const KNOWN: KnownName[] = ROLES.flatMap((role) =>
 /** Every word must be accounted for: "Average Rating" and "Original Title" are something else. */
 function byWords(name: string): KnownName | undefined {
   const words = wordsOf(name);
-  const isIn = (word: string): boolean => words.includes(word) || /^(?:d|de|of)$/.test(word);
-  const known = KNOWN.filter(({ words: needed }) => needed.every(isIn)).find(
-    ({ role, words: needed }) =>
-      words.every((word) =>
-        [needed, FILLERS, companions.get(role)].some((of) => of?.includes(word)),
-      ),
-  );
+  const isPresent = (known: string): boolean =>
+    words.includes(known) || words.includes(`${known}s`) || LINKS.includes(known);
+  const known = KNOWN.find(({ role, words: needed }) => {
+    if (!needed.every(isPresent)) return false;
+    const allowed = [...needed, ...FILLERS, ...(companions.get(role) ?? [])];
+    return words.every((word) => allowed.some((other) => word === other || word === `${other}s`));
+  });
   return known && { ...known, rank: known.rank + KNOWN.length };
 }
 

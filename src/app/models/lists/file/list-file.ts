@@ -23,20 +23,27 @@ const MAX_MEGABYTES = 100;
 /** Enough of a file to tell what it is. */
 export const START_BYTES = 2 ** 16;
 
-// The patterns below are for a file's start, decoded as UTF-8.
-
 /** Excel, Numbers and OpenDocument files are zip archives. The second is Excel's older format. */
-const WORKBOOK = /^(?:PK\p{Cc}{2}|\ufffd{2}\p{Cc}\u0871)/u;
+const WORKBOOK_STARTS = ['PK\x03\x04', '\xd0\xcf\x11\xe0'];
+const PDF_AND_PHOTO_STARTS = ['%PDF', '\x89PNG', '\xff\xd8\xff'];
+const UTF_16_MARKS = ['\xff\xfe', '\xfe\xff'];
 const BACKUP = new RegExp(`^\\s*\\{[^]*"(?:${BACKUP_FORMAT}|readingStatus)"`);
-/** PDF, PNG, JPEG, GIF, WebP and HEIC; then JSON, web pages and rich text. */
-const OTHER_FILE =
-  /^(?:%PDF|\ufffdPNG|\ufffd{3}[^]?\0|GIF8|RIFF[^]{2,4}WEBP|\0{3}[^]ftyp|\s*(?:\[\s*)?\{\s*["}]|\s*<[!?h]|\{\\rtf)/;
+const JSON_OR_MARKUP = /^\s*(?:(?:\[\s*)?\{\s*["}]|<[!?h]|\{\\rtf)/;
+
+/** Text has hardly any control bytes below the tab, but for the zeros of UTF-16. */
+function isBinary(start: Uint8Array): boolean {
+  return start.filter((byte) => byte > 0 && byte < 9).length > start.length / 100;
+}
 
 /** Throws for a file that is not worth reading. */
-export function checkListFile(start: string, size: number): void {
-  if (WORKBOOK.test(start)) throw new Problem('lists.isWorkbook');
-  if (BACKUP.test(start)) throw new Problem('lists.isBackup');
-  if (OTHER_FILE.test(start)) throw new Problem('lists.notAList');
+export function checkListFile(start: Uint8Array, size: number): void {
+  const text = new TextDecoder().decode(start);
+  const opensWith = (marks: string[]): boolean =>
+    marks.some((mark) => String.fromCharCode(...start.subarray(0, mark.length)) === mark);
+  if (opensWith(WORKBOOK_STARTS)) throw new Problem('lists.isWorkbook');
+  if (BACKUP.test(text)) throw new Problem('lists.isBackup');
+  const isOther = opensWith(PDF_AND_PHOTO_STARTS) || JSON_OR_MARKUP.test(text) || isBinary(start);
+  if (isOther && !opensWith(UTF_16_MARKS)) throw new Problem('lists.notAList');
   if (size > MAX_MEGABYTES * 1e6) throw new Problem('lists.tooLarge', { limit: MAX_MEGABYTES });
 }
 

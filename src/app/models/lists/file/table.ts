@@ -94,10 +94,10 @@ export function hasTitleColumn(text: string): boolean {
   return rolesOf(headerOf(text)).includes('title');
 }
 
-/** Where most rows go on past the header, that is a column without a name. */
+/** Where nearly all rows go on past the header, that is a column without a name. */
 function widthOf(names: string[], rows: Row[]): number {
   const lengths = Uint32Array.from(rows, ({ cells }) => cells.length).sort();
-  const usual = rows.length > 2 ? lengths[(rows.length - 1) >> 1] : undefined;
+  const usual = rows.length > 2 ? lengths[Math.floor(rows.length / 10)] : undefined;
   return Math.max(names.length, usual ?? 0);
 }
 
