@@ -32,6 +32,9 @@ async function visitScreens(app, check) {
   await app.button('Diese Bücher exportieren').click();
   await app.answer('Liste exportieren');
   await at(app.text('1 Buch exportiert'));
+  await chooseList(app, `Titel;Autor;Note\nReef;Jo Lind;9\nReef: ${LONG};Jo Lind;4\nHal`);
+  await app.text('vielleicht schon da').click();
+  await at(app.screen.getByRole('checkbox'));
 }
 
 checkEverywhere(visitScreens);

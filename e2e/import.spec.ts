@@ -29,6 +29,10 @@ test('a Goodreads library moves in from the empty Library, and nothing is sent',
   await chooseList(app, GOODREADS);
   await expect(app.heading('From Goodreads')).toBeVisible();
   await expect(app.text('4 new 0 already here 1 unusable')).toBeVisible();
+  await expect(
+    app.text('1 read 1 being read 1 given up 1 unread 1 wished for 2 rated'),
+  ).toBeVisible();
+  await expect(app.screen.locator('app-sample-book')).toContainText('FinishedOctober 25, 2020');
   await expect(app.text('Book Id, Author l-f, Binding')).toBeVisible();
   const tide = app.screen.getByRole('listitem').filter({ hasText: 'Tide' });
   await expect(tide).toContainText('Wishlist');
@@ -46,7 +50,6 @@ test('a Goodreads library moves in from the empty Library, and nothing is sent',
   await expect(app.titles).toHaveCount(4);
   for (const [chip, title] of [
     ['Wishlist', /Tide/],
-    ['Not finished', 'Reef'],
     ['club', 'Sea Glass'],
   ]) {
     await app.button('All').click();
@@ -72,6 +75,47 @@ test('it adds and never replaces, and a second time adds nothing', async ({ app 
   await chooseList(app, list);
   await expect(app.text('0 new 3 already here')).toBeVisible();
   await expect(addButton(app)).toHaveCount(0);
+});
+
+test('further volumes are added, and the reader decides on each book that may be here', async ({
+  app,
+}) => {
+  await importList(app, 'Title,Author,Volume\nTide,Kel,1\nEmber,Kel,');
+  const list = 'Title,Author,Volume\nTide,Kel,1\nTide,Kel,3\nEmber: Ash Gate,Kel,';
+  await app.page.reload();
+  await chooseList(app, list);
+  await expect(app.button('Add 2 books')).toBeEnabled();
+  await app.text('1 book is perhaps already here').click();
+  await app.screen.getByRole('checkbox', { name: /Ash Gate.*In your library: Ember/ }).uncheck();
+  await expect(app.button('Add 1 book')).toBeEnabled();
+  await app.text('1 book is already in your library').click();
+  await app.screen.getByRole('checkbox', { name: /Row 2 Tide/ }).check();
+  await app.button('Add 2 books').click();
+  await expect(app.screen.getByRole('listitem')).toHaveText([/Ash Gate.*you left it out/]);
+  const { books } = await app.exportBackup();
+  expect(books.map(({ series }) => series?.[0].number).sort()).toEqual(['1', '1', '3', undefined]);
+});
+
+test('the preview names damage, and asks about a scale and a flood of tags', async ({ app }) => {
+  const rows = Array.from({ length: 501 }, (_, at) => `Été ${at}\t${at % 2 ? 4 : 9}\ttag ${at}`);
+  const list = `\ufeffTitle\tRating\tTags\n${rows.join('\n')}\nHal`;
+  await chooseList(app, Buffer.from(list, 'utf16le'));
+  await expect(alert(app)).toContainText('The file seems cut off: its last row, 503');
+  const sample = app.screen.locator('app-sample-book');
+  await expect(sample).toContainText(/Été 0.*4.5 of 5 stars/);
+  await answer(app, 'best possible rating', '20');
+  await expect(sample).toContainText('2.5 of 5 stars');
+  await expect(sample).not.toContainText('tag 0');
+  await answer(app, '“Tags” would give 501 collections', 'Yes');
+  await expect(sample).toContainText('tag 0');
+});
+
+test('bare ISBNs are offered for lookup, and their misread lines named', async ({ app }) => {
+  await chooseList(app, '9780306406157\r\n9780306406158\r\n9791032305690\r\n', 'scans.txt');
+  await expect(app.button('Look up 2 ISBNs')).toBeVisible();
+  await expect(alert(app)).toHaveCount(0);
+  await app.text('1 row skipped').click();
+  await expect(app.screen.getByRole('listitem')).toHaveText([/Row 2.*not a valid ISBN/]);
 });
 
 for (const isFull of [false, true]) {
@@ -190,6 +234,7 @@ test('a file that is no list is told why, and each importer points to the other'
   for (const [content, message] of [
     ['PK\x03\x04', 'workbook'],
     ['', 'no rows'],
+    ['%PDF-1.7', 'This is not a list'],
     [JSON.stringify(OLD), 'This is a backup'],
   ]) {
     await chooseList(app, content);

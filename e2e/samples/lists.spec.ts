@@ -2,9 +2,11 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { BLANK_BOOK } from '#models/book/book';
 import { expect, test } from '../support/app';
 import { addButton, booksOf, chooseList, exportedFields, importList } from '../support/lists';
+import { MORE_EXPORTS } from './lists-more-exports';
 import { SAMPLES } from './replies';
 
 const EXPORTS = `${SAMPLES}/../exports`;
+const MORE = `${SAMPLES}/../more-exports`;
 const WITHOUT_TITLES = 'openlibrary-reading-log.csv';
 
 const BLANK = exportedFields({ ...BLANK_BOOK, readingStatus: 'read', collections: [] });
@@ -31,6 +33,7 @@ const EXPECTED = {
       isbn13: '9780684818689',
       publisher: 'Touchstone',
       publishedYear: 1996,
+      originalYear: 1985,
       pageCount: 200,
       readingStatus: 'reading',
       createdAt: '2024-03-28',
@@ -54,6 +57,7 @@ const EXPECTED = {
       authors: ['Jules César'],
       isbn13: '9782363071200',
       publishedYear: 2011,
+      originalYear: -50,
       finishedAt: '2020-08-23',
       createdAt: '2020-08-23',
     },
@@ -181,6 +185,7 @@ const EXPECTED = {
     {
       title: "That Ain't Witchcraft",
       authors: ['Seanan McGuire'],
+      series: [{ name: 'InCryptid', number: '8' }],
       isbn13: '9780756411800',
       publisher: 'Daw Books',
       publishedYear: 2019,
@@ -194,27 +199,55 @@ const EXPECTED = {
   ],
 };
 
-const index = readFileSync(`${EXPORTS}/index.tsv`, 'utf8')
-  .split('\n')
-  .map((line) => line.split('\t'));
+const filesIn = (folder) =>
+  readdirSync(folder).filter((name) => !['index.tsv', WITHOUT_TITLES].includes(name));
 
-for (const file of readdirSync(EXPORTS).filter(
-  (name) => !['index.tsv', WITHOUT_TITLES].includes(name),
-)) {
+function rowCountOf(folder, file) {
+  const index = readFileSync(`${folder}/index.tsv`, 'utf8').split('\n');
+  return Number(index.map((line) => line.split('\t')).find(([other]) => other === file)[1]);
+}
+
+/** Gives the library's books. */
+async function importTwice(app, folder, file, { app: name, records, otherItems = 0 }) {
+  const count = rowCountOf(folder, file) - otherItems;
+  const content = readFileSync(`${folder}/${file}`);
+  await importList(app, content);
+  const books = booksOf(await app.exportBackup()).map(exportedFields);
+  expect(books).toHaveLength(count);
+  for (const record of records) {
+    expect(books.find(({ title }) => title === record.title)).toEqual({ ...BLANK, ...record });
+  }
+
+  await chooseList(app, content);
+  await expect(app.heading(`From ${name}`)).toBeVisible();
+  await expect(app.text(`0 new ${count} already here ${otherItems} unusable`)).toBeVisible();
+  return books;
+}
+
+function totalsOf(books) {
+  const count = (test) => books.filter(test).length || undefined;
+  const having = (status) => count(({ readingStatus }) => readingStatus === status);
+  return {
+    read: having('read'),
+    reading: having('reading'),
+    stopped: having('stopped'),
+    wished: count(({ wishlist, owned }) => wishlist && !owned),
+    rated: count(({ rating }) => rating !== null),
+    collections: new Set(books.flatMap(({ collections }) => collections)).size || undefined,
+  };
+}
+
+for (const file of filesIn(EXPORTS)) {
   test(`${file} is imported whole, and only once`, async ({ app }) => {
     const [name, ...records] = EXPECTED[file];
-    const count = Number(index.find(([other]) => other === file)[1]);
-    const content = readFileSync(`${EXPORTS}/${file}`);
-    await importList(app, content);
-    const books = booksOf(await app.exportBackup()).map(exportedFields);
-    expect(books).toHaveLength(count);
-    for (const record of records) {
-      expect(books.find(({ title }) => title === record.title)).toEqual({ ...BLANK, ...record });
-    }
+    await importTwice(app, EXPORTS, file, { app: name, records });
+  });
+}
 
-    await chooseList(app, content);
-    await expect(app.heading(`From ${name}`)).toBeVisible();
-    await expect(app.text(`0 new ${count} already here 0 unusable`)).toBeVisible();
+for (const file of filesIn(MORE)) {
+  test(`${file} is imported as it was meant, and only once`, async ({ app }) => {
+    const books = await importTwice(app, MORE, file, MORE_EXPORTS[file]);
+    expect(totalsOf(books)).toEqual(MORE_EXPORTS[file].totals);
   });
 }
 

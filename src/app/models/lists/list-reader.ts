@@ -114,7 +114,7 @@ export function readList(
     ambiguousDate: styles.ambiguousDate,
     ratingScale: styles.ratingScale,
     crowded: styles.crowded,
-    damage: findGarbledCells(sheet),
+    damage: findGarbledCells(sheet, text),
   };
   return { books, preview };
 }

@@ -1,4 +1,5 @@
 import { BOOK_LIMITS } from '#models/book/book';
+import { memoized } from '#models/text/memoized';
 
 export const RATING_SCALES = [5, 10, 20, 100];
 
@@ -17,16 +18,16 @@ export const SCALE_IN_NAME = new RegExp(
 );
 
 /** "4,25", "4 stars", "8/10" or "★★★½". Only some cells name their scale. */
-export function parseRating(text: string): { value: number; scale?: number } | undefined {
+export const parseRating = memoized((text): { value: number; scale?: number } | null => {
   if (STARS.test(text)) {
     const value = (text.match(/[★⭐*]/gu)?.length ?? 0) + (text.includes('½') ? 0.5 : 0);
     return { value, scale: BOOK_LIMITS.rating };
   }
   const plain = text.normalize('NFKC').replace(',', '.').replace(/ ?1⁄2/, '.5');
   const [, value, scale, percent] = NUMBER.exec(plain) ?? [];
-  if (!value) return undefined;
+  if (!value) return null;
   return { value: Number(value), scale: percent ? 100 : Number(scale) || undefined };
-}
+});
 
 /** In stars, to the nearest half. Null for "unrated", and undefined for what is no rating. */
 export function readRating(text: string, columnScale: number): number | null | undefined {

@@ -49,7 +49,7 @@ export function checkListFile(start: Uint8Array, size: number): void {
 
 /** Nothing is guessed: it is UTF-8, unless the header is that of an app that writes another. */
 export function encodingOf(start: string): Encoding {
-  const header = headerOf(start);
+  const header = start.includes('\ufffd') ? headerOf(start) : [];
   const isWestern = appOf(header).writesWindows1252 && header.join().includes('\ufffd');
   return isWestern ? 'windows-1252' : 'utf-8';
 }

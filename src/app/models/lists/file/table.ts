@@ -40,8 +40,9 @@ function saysSomething(cells: string[]): boolean {
 
 function toRow(number: number, cells: string[]): Row {
   const row: Row = { number, cells };
+  if (!cells.some((cell) => cell[0] === STRAY)) return row;
   for (const [column, cell] of cells.entries()) {
-    if (!cell.startsWith(STRAY)) continue;
+    if (cell[0] !== STRAY) continue;
     cells[column] = cell.slice(STRAY.length);
     if (cell.indexOf('"') === cell.lastIndexOf('"')) row.flaw = 'openQuote';
   }

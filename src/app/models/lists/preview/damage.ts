@@ -6,7 +6,8 @@ import type { ListPreview } from '../list-preview';
 /** A byte that the encoding does not know, or UTF-8 that was read in a Western encoding. */
 const GARBLED = /\ufffd|Ã[\u0080-\u00bf]|√[§©®º∂±°≠≥]/;
 
-export function findGarbledCells(sheet: Sheet): ListPreview['damage'] {
+export function findGarbledCells(sheet: Sheet, fileText: string): ListPreview['damage'] {
+  if (!GARBLED.test(fileText)) return null;
   let damage: ListPreview['damage'] = null;
   const { header, rows } = sheet.table;
   // A damaged name may be why its column was not recognised.

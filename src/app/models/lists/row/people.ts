@@ -15,16 +15,17 @@ function namesIn(row: RowCells, cell: Cell): string[] {
 /** A role in brackets counts for more than the column's. */
 function peopleIn(row: RowCells, cell: Cell, columnRole: PersonRole): Person[] {
   const isLiteral = row.sheet.isOwnExport && columnRole === 'author';
-  return namesIn(row, cell).flatMap((written) => {
+  const people = [];
+  for (const written of namesIn(row, cell)) {
     const marked = isLiteral ? null : withoutRoles(written.trim());
-    const roles = marked?.roles.length ? marked.roles : [columnRole];
-    return roles.flatMap((role) => {
+    for (const role of marked?.roles.length ? marked.roles : [columnRole]) {
       // No field holds such a role, so it stays in the name.
       const text = role === 'other' ? written : (marked?.name ?? written);
       const name = row.fit(cell, text, BOOK_LIMITS.author);
-      return name ? { name, role } : [];
-    });
-  });
+      if (name) people.push({ name, role });
+    }
+  }
+  return people;
 }
 
 function authorCells(row: RowCells): Cell[] {
