@@ -31,6 +31,7 @@
     }
 
     <div class="stack ruled">
+      <app-waiting-books />
       <ion-button fill="outline" (click)="scan()">
         <app-icon slot="start" [icon]="scanIcon" />
         {{ 'scan.title' | translate }}<app-lock-badge />

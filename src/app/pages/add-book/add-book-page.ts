@@ -22,6 +22,7 @@ import { FinalX } from '#shared/controls/final-x';
 import { Icon } from '#shared/controls/icon';
 import { LookupResults } from '#shared/lookup/lookup-results';
 import { TitleLookup } from '#shared/lookup/title-lookup';
+import { WaitingBooks } from '#shared/scan-list/waiting-books';
 import { IsbnInLibrary } from './isbn-in-library';
 
 @Component({
@@ -40,6 +41,7 @@ import { IsbnInLibrary } from './isbn-in-library';
     TitleBar,
     TitleLookup,
     TranslatePipe,
+    WaitingBooks,
   ],
   templateUrl: './add-book-page.html',
   styles: `

@@ -18,7 +18,7 @@ import { Field } from '#shared/controls/field';
       <app-field [label]="'add.searchByTitle' | translate">
         <div class="with-button wrapping">
           <input #control class="control" type="text" autocomplete="off" enterkeyhint="search" />
-          <ion-button type="submit" fill="outline">{{ 'library.search' | translate }}</ion-button>
+          <ion-button type="submit" fill="outline">{{ 'add.search' | translate }}</ion-button>
         </div>
       </app-field>
     </form>

@@ -7,12 +7,12 @@
   @if (hasAuthors()) {
     <div class="sheet stack">
       @let whatIsSent = 'discover.whatIsSent' | translate: { limit };
-      @if (cards.length > 0) {
+      @if (isOnline() && cards.length === 0) {
+        <app-source-notices />
+      }
+      @if (cards.length > 0 || hasAsked()) {
         <p class="hint">{{ whatIsSent }}</p>
       } @else {
-        @if (isOnline()) {
-          <app-source-notices />
-        }
         <app-empty-state [heading]="'discover.heading' | translate" [hint]="whatIsSent" />
       }
       @if (leftOut(); as leftOut) {
