@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { book } from '#testing/records';
 import { toCatalogEntry } from '#models/catalog/catalog-entry';
-import { markOwnWorks } from './own-books';
+import { markOwnWorks } from './own/own-books';
 import { sameBook } from './same-book/same-book';
 import { toWork, withoutDoubles } from './work';
 

@@ -1,4 +1,4 @@
-import { type MarkedWork, markOwnWorks } from '#models/authors/own-books';
+import { type MarkedWork, markOwnWorks } from '#models/authors/own/own-books';
 import { samePerson } from '#models/authors/same-person';
 import { identitiesOf, indexOfWorks, type Work } from '#models/authors/work';
 import type { CatalogEntry } from '#models/catalog/catalog-entry';

@@ -1,6 +1,6 @@
 import { computed, inject, type Signal } from '@angular/core';
-import { authorTest, type MarkedWork, markOwnWorks } from '#models/authors/own-books';
-import { mayBeBy } from '#models/authors/own-editions';
+import { authorTest, type MarkedWork, markOwnWorks } from '#models/authors/own/own-books';
+import { mayBeBy } from '#models/authors/own/own-editions';
 import type { CatalogEntry } from '#models/catalog/catalog-entry';
 import { Catalog } from '#services/catalog/catalog';
 import { Preferences } from '#services/settings/preferences';

@@ -1,7 +1,7 @@
 import { computed, inject, Injectable } from '@angular/core';
 import { toObservable } from '@angular/core/rxjs-interop';
 import { filter, firstValueFrom } from 'rxjs';
-import { type OwnEdition, OwnEditionFinder } from '#models/authors/own-editions';
+import { type OwnEdition, OwnEditionFinder } from '#models/authors/own/own-editions';
 import type { BookIdentity } from '#models/authors/same-book/same-book';
 import { isOnlyWished } from '#models/book/book';
 import { Catalog } from '#services/catalog/catalog';

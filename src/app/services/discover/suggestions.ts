@@ -1,5 +1,5 @@
 import { computed, inject, Injectable, linkedSignal, signal } from '@angular/core';
-import { mayBeBy } from '#models/authors/own-editions';
+import { mayBeBy } from '#models/authors/own/own-editions';
 import { lastNamesOf } from '#models/authors/same-person';
 import {
   mixed,

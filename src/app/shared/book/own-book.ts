@@ -2,7 +2,7 @@ import { Component, input, output } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { IonButton } from '@ionic/angular/ion-button';
 import { TranslatePipe } from '@ngx-translate/core';
-import { claimAbout, type Holding } from '#models/authors/claims';
+import { claimAbout, type Holding } from '#models/authors/own/claims';
 import { fullTitle } from '#models/authors/same-book/title-parts';
 import { type Book, isOnlyWished } from '#models/book/book';
 

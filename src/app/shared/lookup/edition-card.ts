@@ -1,6 +1,6 @@
 import { Component, computed, inject, input, output } from '@angular/core';
 import { TranslatePipe } from '@ngx-translate/core';
-import { claimAbout } from '#models/authors/claims';
+import { claimAbout } from '#models/authors/own/claims';
 import { fullTitle } from '#models/authors/same-book/title-parts';
 import { isOnlyWished } from '#models/book/book';
 import { type Edition, imprintOf } from '#models/lookup/edition';

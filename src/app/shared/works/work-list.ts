@@ -1,5 +1,5 @@
 import { Component, ElementRef, inject, input, signal } from '@angular/core';
-import type { MarkedWork } from '#models/authors/own-books';
+import type { MarkedWork } from '#models/authors/own/own-books';
 import { WorkCard } from './work-card';
 import { WorkPreview } from './work-preview';
 

@@ -1,10 +1,10 @@
 import type { CatalogEntry } from '#models/catalog/catalog-entry';
 import type { EntryTest } from '#models/catalog/search/search';
 import { memoized } from '#models/text/memoized';
-import { BookIndex, type Match } from './same-book/book-index';
-import type { BookIdentity } from './same-book/same-book';
-import { tellingWords } from './same-book/title-parts';
-import { lastNamesOf } from './same-person';
+import { BookIndex, type Match } from '../same-book/book-index';
+import type { BookIdentity } from '../same-book/same-book';
+import { tellingWords } from '../same-book/title-parts';
+import { lastNamesOf } from '../same-person';
 
 /** A book of the library that is, or may be, an edition of the one in question. */
 export type OwnEdition = Match<CatalogEntry>;
