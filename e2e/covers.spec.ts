@@ -111,7 +111,7 @@ test('the grid holds only the thumbnails in view', async ({ app, page }) => {
   });
   for (let top = 0; top < 12_000; top += 1500) {
     await app.screen
-      .locator('cdk-virtual-scroll-viewport')
+      .locator('app-row-scroller')
       .evaluate((element, y) => (element.scrollTop = y), top);
     await expect(image(app).nth(6)).toBeInViewport();
   }

@@ -83,7 +83,7 @@ for (const [message, replies] of Object.entries({
   test(`no cards: ${message}`, async ({ app, page }) => {
     await fakeSources(page, replies);
     await app.lookUp(ISBN);
-    await expect(app.screen.locator('.callout')).toContainText(message);
+    await expect(app.screen.locator('app-lookup-results .callout')).toContainText(message);
     await expectManualKeepsIsbn(app);
   });
 }

@@ -68,6 +68,7 @@ test('in Collections, it neither complains nor opens the menu', async ({ app, pa
 test('a question cannot be answered as it appears, whatever opened it', async ({ app, page }) => {
   const read = { readingStatus: 'read', finishedAt: '2019-07-24T12:00:00.000Z' };
   await app.seed({ books: [book(1, read)] }, `/books/${uuid(1)}`);
+  await expect(app.field('Read')).toBeChecked();
   // Held, so that a busy machine cannot outlast the guard.
   await page.evaluate(() =>
     addEventListener('ionAlertWillPresent', () =>

@@ -11,8 +11,7 @@ import { authorLine } from '#models/catalog/catalog-entry';
 import type { Filter } from '#models/catalog/filter';
 import { clip } from '#models/text/text';
 import { Books } from '#services/book/books';
-import { CatalogQuery } from '#services/catalog/catalog-query';
-import { Trail } from '#services/platform/trail';
+import { LibraryVisits } from '#services/catalog/library-visits';
 import { LibrarySummary } from '#services/storage/library-summary';
 import { Optimistic } from '#services/storage/optimistic';
 import { BookCover } from '#shared/book/book-cover';
@@ -51,10 +50,9 @@ type Edit = (book: Book) => Partial<BookFields>;
 })
 export default class BookDetailPage {
   private readonly books = inject(Books);
-  private readonly catalogQuery = inject(CatalogQuery);
   private readonly dialogs = inject(Dialogs);
   private readonly questions = inject(ReadingQuestions);
-  private readonly trail = inject(Trail);
+  private readonly visits = inject(LibraryVisits);
   private readonly allCollections = inject(LibrarySummary).collections;
   protected readonly readingTexts = inject(ReadingTexts);
   protected readonly opened = new OpenedBook();
@@ -97,8 +95,7 @@ export default class BookDetailPage {
     this.save(() => fields);
 
   protected openLibrary(filter: Filter): void {
-    this.catalogQuery.showOnly(filter);
-    void this.trail.onward('/library');
+    this.visits.open(filter);
   }
 
   protected async delete({ title }: Book): Promise<void> {
