@@ -73,7 +73,7 @@ export class BookEditor {
     for (const earlier of replaced) earlier.withdraw();
     const hasCover = this.covers.covers().length > 0 || this.covers.isFetching();
     const draft = this.prefill.draftOf(hasCover ? { ...edition, cover: null } : edition);
-    const taken = new TakenEdition({ ...draft, isByTitle: true }, this.form, this.covers);
+    const taken = new TakenEdition(draft, this.form, this.covers);
     this.editions = [...without(this.editions, replaced), taken];
   }
 

@@ -19,7 +19,7 @@ export class TakenEdition {
 
   /** `untouched` follows the edition that a form opens with, since that is not the reader's work. */
   constructor(
-    readonly draft: Draft & { isByTitle?: boolean },
+    readonly draft: Draft,
     private readonly form: BookForm,
     private readonly covers: CoverDraft,
     private readonly untouched?: FormValue,

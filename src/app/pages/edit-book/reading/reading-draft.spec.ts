@@ -77,6 +77,14 @@ it('refuses a finish before the start, once the status is Read', async () => {
   expect(form.controls.finishedAt.errors.message.key).toBe('invalid.finishedBeforeStart');
 });
 
+it('refuses a start after the book was given up', () => {
+  const { form, draft } = openForm({ readingStatus: 'stopped', stoppedAt: '2026-03' });
+  draft.type('startedAt', MARCH);
+  expect(form.valid).toBe(true);
+  draft.type('startedAt', APRIL);
+  expect(form.controls.startedAt.errors.message.key).toBe('invalid.startedAfterStop');
+});
+
 it('gives an unread book no typed date, and brings it back with the next status', async () => {
   const { draft, tap } = openForm({});
   await tap('read');

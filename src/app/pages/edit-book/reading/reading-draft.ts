@@ -12,7 +12,7 @@ import {
   withoutEarlier,
   withTap,
 } from '#models/book/reading-choices';
-import type { Reading } from '#models/book/reading-dates';
+import { isDayBefore, type Reading } from '#models/book/reading-dates';
 import type { ReadingQuestions } from '#shared/book/reading-questions';
 import type { BookForm } from '../book-form';
 
@@ -27,7 +27,14 @@ export class ReadingDraft {
   constructor(
     private readonly form: BookForm,
     private readonly questions: ReadingQuestions,
-  ) {}
+  ) {
+    // The day of giving up has no control, so the start bears the message.
+    form.controls.startedAt.addValidators(({ dirty }) => {
+      const { startedAt, stoppedAt } = this.value();
+      const isTooLate = dirty && isDayBefore(stoppedAt, startedAt);
+      return isTooLate ? { message: { key: 'invalid.startedAfterStop' } } : null;
+    });
+  }
 
   start(stored: Reading): void {
     this.stored.set(stored);

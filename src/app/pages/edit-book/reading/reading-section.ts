@@ -13,8 +13,8 @@ import { DayField } from './day-field';
   template: `
     @let book = draft.value();
     <app-status-picker [status]="book.readingStatus" [pick]="draft.setStatus" />
-    @for (fact of texts.outsideForm(book); track $index) {
-      <p>{{ fact }}</p>
+    @if (texts.outsideForm(book).join(' · '); as facts) {
+      <p>{{ facts }}</p>
     }
     @if (draft.takesDates()) {
       <div class="dates">
