@@ -135,6 +135,28 @@ test('the 800th of 7,000 books is edited, and the Library is as it was left', as
   await expect(app.titles.getByText('Book 800', { exact: true })).toBeInViewport();
 });
 
+test('a device that is turned while a book is open still shows that book', async ({
+  app,
+  page,
+}) => {
+  await app.seed({ books: manyBooks(900) });
+  await expect(app.text('900 books')).toBeVisible();
+  await app.screen
+    .locator('app-row-scroller')
+    .evaluate((element) => (element.scrollTop = (element.scrollHeight * 795) / 900));
+  const tile = app.screen.getByRole('link', { name: 'Book 804', exact: true });
+  for (const size of [
+    { width: 844, height: 390 },
+    { width: 390, height: 844 },
+  ]) {
+    await tile.click();
+    await expect(app.heading('Book 804')).toBeVisible();
+    await page.setViewportSize(size);
+    await app.back();
+    await expect(tile).toBeInViewport({ ratio: 0.8 });
+  }
+});
+
 test('a search typed while books load never shows "Nothing matches"', async ({ app, page }) => {
   await app.seed({ books: [...manyBooks(3000), book(9000, { title: 'Zebra' })] });
   await page.addInitScript(() => {
@@ -230,6 +252,21 @@ test('at 320 px, the add button covers no other, and a long chip fits', async ({
   const button = await app.button('Show all books').boundingBox();
   const add = await app.screen.getByRole('link', { name: 'Add book' }).boundingBox();
   expect(button.y + button.height).toBeLessThan(add.y);
+});
+
+test('a title comes before a note, and the years then have no headings', async ({ app }) => {
+  await app.seed({
+    books: [
+      book(1, { notes: 'After Why We Sleep', finishedAt: '2026-01-01' }),
+      book(2, { title: 'Why We Sleep', finishedAt: '2025-01-01' }),
+    ],
+  });
+  await app.field('Sort').selectOption({ label: 'Finished, newest first' });
+  await app.field('Search').fill('why we sleep');
+  await expect(app.screen.locator('app-bookcase :is(h2, .title)')).toHaveText([
+    'Why We Sleep',
+    'Book 1',
+  ]);
 });
 
 test('a search without an exact hit shows the near ones, and says so', async ({ app }) => {

@@ -71,7 +71,6 @@ test('30 scattered books join a collection in 34 taps, and leave it', async ({ a
   expect(await page.evaluate(() => window.taps)).toBe(34);
 
   await app.button('Club').click();
-  await selectAll(app);
   await app.button('Collection').click();
   await app.button('Remove from collection').click();
   await expect(app.text('Choose a collection first')).toBeVisible();
@@ -99,13 +98,13 @@ test('each change is undone exactly, and Read stamps no date', async ({ app, pag
     await app.fill({ 'Shelf location': 'Attic' });
     await app.field('Shelf location').press('Enter');
   };
+  await selectAll(app);
   for (const [change, fields] of [
     [setShelf, { shelfLocation: 'Attic' }],
     [() => mark(app, 'Read'), { readingStatus: 'read' }],
     [() => mark(app, 'Owned'), { owned: true, wishlist: false }],
     [() => mark(app, 'On the wishlist'), { wishlist: true }],
   ]) {
-    await selectAll(app);
     await change();
     await expect(banner(page)).toContainText('changed');
     const stored = async () => withoutTimes((await storedRows(page)).books);
@@ -113,22 +112,55 @@ test('each change is undone exactly, and Read stamps no date', async ({ app, pag
     await page.getByRole('button', { name: 'Undo' }).click();
     await expect.poll(stored).toEqual(books);
   }
+  await expect(app.text('2 selected')).toBeVisible();
   await app.button('A').click();
   await expect(app.titles).toHaveText(['Book 1']);
 });
 
-test('Select all takes the books in view, and deleting asks with the count', async ({ app }) => {
+test('Select all takes what was just typed, and Delete counts what is out of view', async ({
+  app,
+  page,
+}) => {
+  await page.clock.install();
   await app.seed({ books: manyBooks(12) });
-  await app.field('Search').fill('book 1');
-  await expect(app.text('4 books')).toBeVisible();
   await app.button('Select').press('Enter');
+  await expect(app.button('Select all')).toBeEnabled();
+  await page.clock.pauseAt(Date.now() + 60_000);
+  await app.field('Search').fill('book 1');
   await app.button('Select all').press('Enter');
-  await expect(box(app, 1)).toBeChecked();
+  await page.clock.resume();
+  await expect(app.text('4 selected')).toBeVisible();
   await box(app, 1).press('Space');
+  await app.field('Search').fill('book 12');
   await app.button('Delete').press('Enter');
   await expect(app.dialog).toContainText('Delete 3 books?');
+  await expect(app.dialog).toContainText('2 selected books are out of view');
   await app.answer('Delete');
+  await app.field('Search').fill('book 1');
   await expect(app.titles).toHaveText(['Book 1']);
+});
+
+test('on a small screen the dialog shows its buttons and its message', async ({ app, page }) => {
+  await page.setViewportSize({ width: 320, height: 480 });
+  const collections = Array.from({ length: 40 }, (_, at) => collection(at + 11, `Set ${at}`));
+  await app.seed({ books: manyBooks(3), collections });
+  await selectAll(app);
+  await app.button('Collection').press('Enter');
+  await expect(app.button('Remove from collection')).toBeInViewport({ ratio: 1 });
+  await app.button('Add to collection').click();
+  await expect(app.text('Choose a collection first')).toBeInViewport({ ratio: 1 });
+  await app.field('Set 29').check();
+  await app.button('Add to collection').click();
+  await expect(banner(page)).toContainText('3 books changed');
+  await expect(app.button('Collection')).toBeFocused();
+});
+
+test('a selection bar that cannot be loaded says so', async ({ app, page }) => {
+  await app.seed({ books: manyBooks(1) });
+  await expect(app.text('1 book')).toBeVisible();
+  await page.route('**/chunk-*.js', (route) => route.abort());
+  await app.button('Select').click();
+  await expect(banner(page)).toContainText('could not be loaded');
 });
 
 test('a bulk write that fails or is killed changes no book', async ({ app, page, context }) => {

@@ -53,6 +53,7 @@ test('a shelf of 100 moves in four taps and its name, and moves back', async ({ 
 
 test('of 2,000 shelves only those near the screen are drawn, and the last can be renamed', async ({
   app,
+  page,
 }) => {
   const books = manyBooks(2000).map((record, at) => ({ ...record, shelfLocation: `S${at + 1}` }));
   await app.seed({ books: [...books, book(2001)] }, '/shelves');
@@ -65,8 +66,52 @@ test('of 2,000 shelves only those near the screen are drawn, and the last can be
   await app.button('Rename S2000').click();
   await app.fill({ Name: 'Top' });
   await app.button('Save').click();
+  await app.button('Top 1 book').hover();
+  const place = await app.button('Top 1 book').boundingBox();
   await app.button('Top 1 book').click();
   await expect(app.titles).toHaveText(['Book 2000']);
+  await page.goBack();
+  await expect(app.button('Top 1 book')).toBeInViewport();
+  expect((await app.button('Top 1 book').boundingBox()).y).toBeCloseTo(place.y, -1);
+});
+
+test('the open shelf stays open under its new name, and after Undo', async ({ app, page }) => {
+  await app.seed(LIBRARY, '/shelves');
+  await app.button('Room 7 3 books').click();
+  for (const [from, to, isUndone] of [
+    ['Room 7', 'Attic', false],
+    ['Attic', 'Cellar', true],
+  ]) {
+    await app.menu('Shelves');
+    await app.button(`Rename ${from}`).click();
+    await app.fill({ Name: to });
+    await app.button('Save').click();
+    if (isUndone) await page.getByRole('button', { name: 'Undo' }).click();
+    await app.menu('Library');
+    await expect(app.button('Attic')).toHaveAttribute('aria-pressed', 'true');
+    await expect(app.titles).toHaveCount(3);
+  }
+});
+
+test('Back from a shelf label finds the Library as it was left', async ({ app, page }) => {
+  await app.seed({ books: manyBooks(300).with(149, on('Attic', 150)) });
+  await app.field('Search').fill('boo');
+  await expect(app.button('Export these books')).toBeEnabled();
+  await app.button('Unread').click();
+  await app.screen
+    .locator('app-row-scroller')
+    .evaluate((element) => (element.scrollTop = (element.scrollHeight * 147) / 300));
+  const tile = app.screen.getByRole('link', { name: 'Book 150' });
+  await tile.hover();
+  const place = await tile.boundingBox();
+  await tile.click();
+  await app.button('Attic').click();
+  await expect(app.titles).toHaveText(['Book 150']);
+  await page.goBack();
+  await app.back();
+  await expect.poll(() => tile.boundingBox()).toEqual(place);
+  await expect(app.field('Search')).toHaveValue('boo');
+  await expect(app.button('Unread')).toHaveAttribute('aria-pressed', 'true');
 });
 
 test('renaming to a shelf that exists merges after a question', async ({ app }) => {

@@ -6,10 +6,19 @@ import { toCatalogEntry } from './catalog-entry';
 import { CatalogIndex } from './catalog-index';
 import { filterTest } from './filter';
 import { yearSections } from './sections';
-import { shelvesNamed, shelvesOf } from './shelves';
+import { presentName, shelvesNamed, shelvesOf } from './shelves';
 
 const entriesOf = (books) => books.map((record) => toCatalogEntry(record, [], 0));
 const onShelves = (...names) => entriesOf(names.map((shelfLocation) => book(1, { shelfLocation })));
+
+it.each([
+  [['Hall', 'Attic'], 'Hall'],
+  [['Attic', 'Study'], 'Attic'],
+  [['Cellar'], 'Cellar'],
+  [[], 'Cellar'],
+])('with books on %j, a shelf that was renamed twice is %j', (inUse, name) => {
+  expect(presentName(['Hall', 'Attic', 'Cellar'], onShelves(...inUse))).toBe(name);
+});
 
 it('lists shelves in natural order, whatever their case and spacing', () => {
   const entries = onShelves('Room 10', 'room7', 'Room 7', 'Room 7', 'A 1 12', 'A 11 2', null);

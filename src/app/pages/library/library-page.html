@@ -10,7 +10,7 @@
         [appIcon]="icons.select"
         [label]="'bulk.select' | translate"
         [attr.aria-pressed]="selection.isActive()"
-        (click)="selection.isActive() ? selection.end() : selection.add()"
+        (click)="selection.startOrEnd()"
       ></button>
       <button
         [appIcon]="icons[otherView()]"
@@ -21,30 +21,11 @@
   </app-title-bar>
   @if (hasBooks()) {
     <div class="tools">
-      <div class="search" role="search">
-        <app-icon [icon]="icons.search" />
-        <input
-          #search
-          class="control"
-          type="search"
-          autocomplete="off"
-          autocorrect="off"
-          autocapitalize="off"
-          spellcheck="false"
-          enterkeyhint="search"
-          [attr.aria-label]="'library.search' | translate"
-          [placeholder]="'library.searchHint' | translate"
-          [value]="catalogQuery.typed()"
-          (input)="catalogQuery.search(search.value)"
-        />
-        @if (catalogQuery.typed()) {
-          <button
-            [appIcon]="icons.clear"
-            [label]="'library.clearSearch' | translate"
-            (click)="catalogQuery.search(''); search.focus()"
-          ></button>
-        }
-      </div>
+      <app-search-box
+        [hint]="'library.searchHint' | translate"
+        [text]="catalogQuery.typed()"
+        (typed)="catalogQuery.search($event)"
+      />
       @if (isNarrowed()) {
         <button
           [appIcon]="icons.export"
@@ -67,7 +48,7 @@
     <app-shelf-offers />
   }
   <ng-container #exporting />
-  <app-export-reminder />
+  <app-export-reminder [class.crowded]="selection.isActive()" />
   @if (catalogQuery.isNear()) {
     <p class="near hint" role="status">{{ 'library.near' | translate }}</p>
   }

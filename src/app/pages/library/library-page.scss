@@ -20,7 +20,10 @@
   padding: 0 var(--gutter-right) 10px var(--gutter-left);
 }
 
-.search,
+app-search-box {
+  flex: 1;
+}
+
 .sort {
   position: relative;
 
@@ -39,25 +42,6 @@
     padding-block: 4px;
     padding-left: 40px;
     text-overflow: ellipsis;
-  }
-}
-
-.search {
-  flex: 1;
-  min-width: 0;
-
-  .control:not(:placeholder-shown) {
-    padding-right: 44px;
-  }
-
-  ::-webkit-search-cancel-button {
-    display: none;
-  }
-
-  button {
-    position: absolute;
-    top: calc(50% - 22px);
-    right: 0;
   }
 }
 
@@ -81,6 +65,13 @@ app-filter-chips {
     flex: 1.4 1 0;
     margin-left: 0;
     padding-left: 4px;
+  }
+}
+
+// The selection bar and Undo leave a small screen little room for books.
+@media (max-height: 600px) {
+  .crowded {
+    display: none;
   }
 }
 

@@ -6,10 +6,8 @@ import { TranslatePipe } from '@ngx-translate/core';
 import {
   add,
   checkmarkCircleOutline,
-  closeOutline,
   gridOutline,
   listOutline,
-  searchOutline,
   shareOutline,
   swapVerticalOutline,
 } from 'ionicons/icons';
@@ -23,6 +21,7 @@ import { Preferences } from '#services/settings/preferences';
 import { Icon } from '#shared/controls/icon';
 import { IconButton } from '#shared/controls/icon-button';
 import { NotLoaded } from '#shared/shell/not-loaded';
+import { SearchBox } from '#shared/controls/search-box';
 import { SortSelect } from '#shared/controls/sort-select';
 import { TitleBar } from '#shared/shell/title-bar';
 import { Bookcase } from './bookcase/bookcase';
@@ -46,6 +45,7 @@ import type { ViewExport } from './view-export';
     NoBooks,
     NotLoaded,
     RouterLink,
+    SearchBox,
     SelectionBar,
     ShelfOffers,
     SortSelect,
@@ -67,11 +67,9 @@ export class LibraryPage {
 
   protected readonly icons = {
     add,
-    clear: closeOutline,
     export: shareOutline,
     grid: gridOutline,
     list: listOutline,
-    search: searchOutline,
     select: checkmarkCircleOutline,
     sort: swapVerticalOutline,
   };

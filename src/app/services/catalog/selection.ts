@@ -1,7 +1,12 @@
 import { computed, effect, inject, Injectable, signal } from '@angular/core';
 import { LibrarySummary } from '#services/storage/library-summary';
 
-/** The books that the reader has ticked. It outlasts searches, so that scattered ones add up. */
+type Items = readonly { id: string }[];
+
+/**
+ * The books that the reader has ticked. It outlasts searches, so that scattered ones add up. A
+ * screen that selects something else provides its own.
+ */
 @Injectable({ providedIn: 'root' })
 export class Selection {
   /** Null while the reader is not selecting. */
@@ -16,14 +21,28 @@ export class Selection {
     });
   }
 
-  add(ids: Iterable<string> = []): void {
-    this.ids.update((known) => new Set([...(known ?? []), ...ids]));
+  /** Starts selecting, if the reader was not. */
+  set(items: Items, isSelected: boolean): void {
+    const ids = new Set(this.ids());
+    for (const { id } of items) {
+      if (isSelected) ids.add(id);
+      else ids.delete(id);
+    }
+    this.ids.set(ids);
   }
 
-  remove(ids: Iterable<string>): void {
-    const rest = new Set(this.ids());
-    for (const id of ids) rest.delete(id);
-    this.ids.set(rest);
+  among<Item extends { id: string }>(items: readonly Item[]): Item[] {
+    const ids = this.ids();
+    return items.filter(({ id }) => ids?.has(id));
+  }
+
+  hasAll(items: Items): boolean {
+    const ids = this.ids();
+    return items.length > 0 && items.every(({ id }) => ids?.has(id));
+  }
+
+  startOrEnd(): void {
+    this.ids.update((ids) => (ids ? null : new Set()));
   }
 
   end(): void {

@@ -26,6 +26,31 @@
   padding: 44px 20px 20px;
 }
 
+.end:empty {
+  display: none;
+}
+
+:host([open]:has(footer)) {
+  display: flex;
+  flex-direction: column;
+
+  // On a phone on its side, the buttons then share one row.
+  @media (max-height: 480px) {
+    width: min(100vw - 24px, 36rem);
+  }
+
+  .card {
+    min-height: 88px;
+    overflow-y: auto;
+  }
+}
+
+.end {
+  flex: none;
+  padding: 12px 20px;
+  border-top: 1px solid var(--rule);
+}
+
 button {
   position: absolute;
   top: 0;

@@ -6,7 +6,10 @@ import { closeOutline } from 'ionicons/icons';
 import { takeBackButton } from './dialog-back';
 import { IconButton } from '#shared/controls/icon-button';
 
-/** A native dialog that opens with its template, and closes by ×, Escape, Back or its backdrop. */
+/**
+ * A native dialog that opens with its template, and closes by ×, Escape, Back or its backdrop. A
+ * `footer` in it stays in view while the rest scrolls.
+ */
 @Component({
   selector: 'dialog[appModal]',
   imports: [IconButton, TranslatePipe],
@@ -19,6 +22,7 @@ import { IconButton } from '#shared/controls/icon-button';
         (click)="dialog.close()"
       ></button>
     </div>
+    <div class="end"><ng-content select="footer" /></div>
   `,
   styleUrl: './modal.scss',
   host: { '[attr.aria-label]': 'appModal()', '(mousedown)': 'closeIfOutside($event)' },

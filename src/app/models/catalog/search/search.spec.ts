@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { anyBook } from '#testing/arbitraries';
 import { book, collection, uuid } from '#testing/records';
-import { namesTest, searchTest } from './search';
+import { collectionsNamed, namesTest, searchTest } from './search';
 import { toCatalogEntry } from '../catalog-entry';
 import { CatalogIndex } from '../catalog-index';
 
@@ -74,6 +74,14 @@ it.each([
   ['whale', { description: 'A whale.' }],
   ['b-3', { shelfLocation: 'B-4', notes: '3 copies' }],
 ])('%j does not match', (query, fields) => expect(finds(query, fields)).toBe(false));
+
+it.each([
+  ['', ['Lesekreis Köln', 'Signed']],
+  ['KOELN lese', ['Lesekreis Köln']],
+  ['koln signed', []],
+])('%j finds the collections %j', (query, names) => {
+  expect(collectionsNamed(query, collections).map(({ name }) => name)).toEqual(names);
+});
 
 function ranked(query, books, filter?) {
   const index = new CatalogIndex('en');

@@ -9,6 +9,8 @@ export type EntryTest = (entry: CatalogEntry) => boolean;
 
 /** Fewer digits than this would be found in many an ISBN by chance. */
 const TELLING_DIGITS = 6;
+/** There may be thousands of collections, and each key searches them all. */
+const searchableName = memoized(searchableText);
 
 /** Null stands for a test that every entry passes. */
 export function allOf(tests: (EntryTest | null)[]): EntryTest | null {
@@ -33,15 +35,23 @@ export function byShelf(test: (name: string) => boolean): EntryTest {
   return ({ shelfLocation }) => shelfLocation !== null && passes(shelfLocation);
 }
 
-function wordTest(word: string, collections: readonly Collection[]): EntryTest {
+function textTest(word: string): (text: string) => boolean {
   const [plain = '', ...others] = spellingsOf(word);
-  const isIn = (text: string): boolean =>
+  return (text) =>
     text.includes(plain) || (others.length > 0 && others.some((other) => text.includes(other)));
+}
+
+/** The collections that have every word in their name. */
+export function collectionsNamed(query: string, all: readonly Collection[]): readonly Collection[] {
+  const tests = wordsOf(query).map(textTest);
+  return all.filter(({ name }) => tests.every((isIn) => isIn(searchableName(name))));
+}
+
+function wordTest(word: string, collections: readonly Collection[]): EntryTest {
+  const isIn = textTest(word);
   const digits = isbnDigits(word);
-  const named = new Set(
-    collections.filter(({ name }) => isIn(searchableText(name))).map(({ id }) => id),
-  );
-  const isOnShelf = byShelf((name) => isIn(searchableText(name)));
+  const named = new Set(collectionsNamed(word, collections).map(({ id }) => id));
+  const isOnShelf = byShelf((name) => isIn(searchableName(name)));
   return (entry) =>
     isIn(entry.searchText) ||
     isOnShelf(entry) ||

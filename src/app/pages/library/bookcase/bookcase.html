@@ -25,7 +25,7 @@
         </h2>
       }
       @for (entry of entries().slice(row.start, row.end); track $index) {
-        <div class="cell" (appLongPress)="selection.add([entry.id])">
+        <div class="cell" (appLongPress)="selection.set([entry], true)">
           @if (viewMode() === 'grid') {
             <app-book-tile
               [entry]="entry"
@@ -44,9 +44,7 @@
               type="checkbox"
               [attr.aria-label]="entry.title"
               [checked]="ids.has(entry.id)"
-              (change)="
-                ids.has(entry.id) ? selection.remove([entry.id]) : selection.add([entry.id])
-              "
+              (change)="tick(entry, !ids.has(entry.id))"
             />
           }
         </div>

@@ -1,6 +1,7 @@
 import {
   afterNextRender,
   afterRenderEffect,
+  ChangeDetectorRef,
   Component,
   computed,
   DestroyRef,
@@ -57,6 +58,7 @@ export class Bookcase {
   /** Whether the better hits of a search come first, so that the order starts twice. */
   readonly isRanked = input.required<boolean>();
 
+  private readonly view = inject(ChangeDetectorRef);
   private readonly element = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
   private readonly language = inject(Language).current;
   private readonly wantedPlace = inject(LibraryPlace).current;
@@ -115,6 +117,12 @@ export class Bookcase {
     });
     // A listener in the template would have the whole screen checked at each frame.
     effect(() => this.scroller()?.moves.subscribe((offset) => this.noteMove(offset)));
+  }
+
+  protected tick(entry: CatalogEntry, isSelected: boolean): void {
+    this.selection.set([entry], isSelected);
+    // A scroll may give the box to another book before the next frame, with its tick unnoticed.
+    this.view.detectChanges();
   }
 
   protected noteOpened(book: number): void {

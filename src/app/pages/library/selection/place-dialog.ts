@@ -23,26 +23,34 @@ import { TextField } from '#shared/controls/text-field';
         <form class="stack" (submit)="$event.preventDefault(); setShelf()">
           <app-text-field label="book.shelfLocation" suggest="shelves" [field]="shelf" />
           <p class="hint">{{ 'bulk.shelfHint' | translate }}</p>
-          <ion-button type="submit">{{ 'actions.save' | translate }}</ion-button>
         </form>
       } @else {
         <app-collection-picker [chosen]="chosen" [draft]="draft" />
-        <div class="actions">
-          <ion-button (click)="link('joinCollectionIds')">{{ 'bulk.join' | translate }}</ion-button>
-          <ion-button fill="outline" (click)="link('leaveCollectionIds')">{{
-            'bulk.leave' | translate
-          }}</ion-button>
+      }
+      <footer class="stack">
+        @if (isBusy()) {
+          <p class="busy" role="status">{{ 'bulk.working' | translate }}</p>
+        } @else if (failure(); as message) {
+          <app-outcome [message]="message" [isFailure]="true" />
+        }
+        <div class="actions wide">
+          @if (place() === 'shelf') {
+            <ion-button (click)="setShelf()">{{ 'actions.save' | translate }}</ion-button>
+          } @else {
+            <ion-button (click)="link('joinCollectionIds')">{{
+              'bulk.join' | translate
+            }}</ion-button>
+            <ion-button fill="outline" (click)="link('leaveCollectionIds')">{{
+              'bulk.leave' | translate
+            }}</ion-button>
+          }
         </div>
-      }
-      @if (isBusy()) {
-        <p class="busy" role="status">{{ 'bulk.working' | translate }}</p>
-      } @else if (failure(); as message) {
-        <app-outcome [message]="message" [isFailure]="true" />
-      }
+      </footer>
     </dialog>
   `,
 })
 export class PlaceDialog {
+  private readonly modal = viewChild.required(Modal);
   private readonly picker = viewChild(CollectionPicker);
 
   readonly place = input.required<'shelf' | 'collections'>();
@@ -56,21 +64,31 @@ export class PlaceDialog {
   protected readonly failure = signal<Message | null>(null);
   protected readonly isBusy = signal(false);
 
+  constructor() {
+    this.chosen.valueChanges.subscribe(() => this.failure.set(null));
+  }
+
   protected setShelf(): void {
     if (this.shelf.valid) void this.save({ fields: { shelfLocation: shelfIn(this.shelf) } });
   }
 
   protected async link(list: 'joinCollectionIds' | 'leaveCollectionIds'): Promise<void> {
     if (list === 'joinCollectionIds') await this.picker()?.addDraft();
-    if (this.draft.invalid) return;
-    if (this.chosen.value.length === 0) this.failure.set({ key: 'bulk.chooseCollection' });
+    // The field of the new name may have scrolled out of view.
+    if (this.draft.invalid) this.failure.set(this.draft.getError('message') as Message);
+    else if (this.chosen.value.length === 0) this.failure.set({ key: 'bulk.chooseCollection' });
     else await this.save({ [list]: this.chosen.value });
   }
 
   private async save(change: BulkChange): Promise<void> {
     if (this.isBusy()) return;
     this.isBusy.set(true);
-    await this.apply()(change).catch((error) => this.failure.set(describeFailure(error)));
+    try {
+      await this.apply()(change);
+      this.modal().dialog.close();
+    } catch (error) {
+      this.failure.set(describeFailure(error));
+    }
     this.isBusy.set(false);
   }
 }

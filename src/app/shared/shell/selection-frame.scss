@@ -27,19 +27,24 @@ fieldset {
 
 p {
   flex: 1;
-  font: 600 1rem var(--serif);
+  font: 600 1rem / 1.2 var(--serif);
+}
+
+.chip {
+  padding-inline: 10px;
+  font-size: 0.875rem;
 }
 
 fieldset .chip {
   flex: 1 1 auto;
-  padding-inline: 6px;
-  font-size: 0.875rem;
+  padding-inline: 2px;
 }
 
 .delete {
   color: var(--danger);
 }
 
-.chip:disabled {
+.chip:disabled,
+.chip[aria-disabled] {
   opacity: 0.5;
 }
