@@ -11,17 +11,17 @@ import { authorLine } from '#models/catalog/catalog-entry';
 import type { Filter } from '#models/catalog/filter';
 import { clip } from '#models/text/text';
 import { Books } from '#services/book/books';
-import { CatalogQuery } from '#services/catalog/catalog-query';
-import { Trail } from '#services/platform/trail';
-import { Language } from '#services/settings/language';
+import { LibraryVisits } from '#services/catalog/library-visits';
 import { LibrarySummary } from '#services/storage/library-summary';
 import { Optimistic } from '#services/storage/optimistic';
 import { BookCover } from '#shared/book/book-cover';
 import { Dialogs } from '#shared/dialogs/dialogs';
 import { OpenedBook } from '#shared/book/opened-book';
+import { OwedCovers } from '#shared/lookup/owed-covers';
 import { OwnershipToggles } from '#shared/book/ownership-toggles';
 import { RatingInput } from '#shared/rating/rating-input';
 import { ReadingQuestions } from '#shared/book/reading-questions';
+import { ReadingTexts } from '#shared/book/reading-texts';
 import { StatusPicker } from '#shared/book/status-picker';
 import { TitleBar } from '#shared/shell/title-bar';
 import { EditionDetails } from './edition-details';
@@ -37,6 +37,7 @@ type Edit = (book: Book) => Partial<BookFields>;
     IonContent,
     IonHeader,
     NgComponentOutlet,
+    OwedCovers,
     OwnershipToggles,
     RatingInput,
     RouterLink,
@@ -49,12 +50,11 @@ type Edit = (book: Book) => Partial<BookFields>;
 })
 export default class BookDetailPage {
   private readonly books = inject(Books);
-  private readonly catalogQuery = inject(CatalogQuery);
   private readonly dialogs = inject(Dialogs);
   private readonly questions = inject(ReadingQuestions);
-  private readonly trail = inject(Trail);
+  private readonly visits = inject(LibraryVisits);
   private readonly allCollections = inject(LibrarySummary).collections;
-  protected readonly language = inject(Language);
+  protected readonly readingTexts = inject(ReadingTexts);
   protected readonly opened = new OpenedBook();
   protected readonly id = this.opened.id;
   private readonly record = this.opened.record;
@@ -95,8 +95,7 @@ export default class BookDetailPage {
     this.save(() => fields);
 
   protected openLibrary(filter: Filter): void {
-    this.catalogQuery.showOnly(filter);
-    void this.trail.onward('/library');
+    this.visits.open(filter);
   }
 
   protected async delete({ title }: Book): Promise<void> {
