@@ -26,10 +26,20 @@ summary {
     box-sizing: border-box;
     min-height: calc(1.225rem + 54px);
     margin-left: calc(54% + 10px);
-    padding: calc(1.225rem + 18px) 0 12px;
-    overflow: hidden;
-    text-overflow: ellipsis;
+    align-content: center;
+    padding: calc(1.225rem + 6px) 0 0;
     white-space: nowrap;
+
+    .label {
+      margin-inline: 0;
+    }
+  }
+
+  .names {
+    display: block;
+    overflow: hidden;
+    font-size: 0.875rem;
+    text-overflow: ellipsis;
   }
 
   app-collection-picker {

@@ -20,7 +20,7 @@ import { collectionNamesOf } from './collection-names';
     <details #details>
       <summary>
         <span class="label">{{ 'collections.title' | translate }}</span>
-        {{ collectionNames() }}
+        <span class="names">{{ collectionNames() }}</span>
       </summary>
       <app-collection-picker [chosen]="form.controls.collectionIds" [draft]="collectionDraft" />
     </details>
