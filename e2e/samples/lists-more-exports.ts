@@ -42,6 +42,7 @@ export const MORE_EXPORTS = {
         finishedAt: '2023-12-11',
         earlierReadings: [{ startedAt: '2023-07-03', finishedAt: '2023-07-06' }],
         createdAt: '2023-07-03',
+        notes: '(masked)',
         collections: ['wmpa'],
       },
       {

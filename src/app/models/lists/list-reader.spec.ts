@@ -138,6 +138,12 @@ describe('a reading', () => {
     ['2021', '2021-01-01'],
   ])('from %s can end %s', (start, finish) => expect(causes(period(start, finish))).toEqual([]));
 
+  it('has its status from whichever column names one', () => {
+    expect(readText('Titel;Status;Gelesen\nSalz;verliehen;ja').books).toMatchObject([
+      { readingStatus: 'read', collections: ['verliehen'] },
+    ]);
+  });
+
   it('has the status of its column, whatever the tags say', () => {
     const { books } = readText('Title,Status,Genres\nA,read,Abandoned\nB,to read,DNF\nC,,DNF');
     expect(books).toMatchObject([

@@ -56,7 +56,7 @@ export class ImportPage implements HasUnsavedChanges {
   protected readonly draft = inject(ListDraft);
   protected readonly trail = inject(Trail);
 
-  protected readonly appNames = APP_NAMES.join(' · ');
+  protected readonly appNames = APP_NAMES.join('\u00a0· ');
   protected readonly task = new Task();
   protected readonly added = signal<{ books: Added; remarks: Remark[] } | null>(null);
   protected readonly isUndone = signal(false);

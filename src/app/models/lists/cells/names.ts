@@ -13,7 +13,7 @@ const GIVEN_PART = /^(?:sir|dame|lord|lady) | (?:\p{L}\.?|de|du|von|van|zu)$/iu;
 const PARTICLE_FIRST = /^(?:de|del|della|di|du|da|la|le|van|von) /i;
 const CAPITALS_FIRST = /^((?:[\p{Lu}'’-]{2,} )+)(\p{Lu}\p{Ll}.*)$/u;
 const SURNAME_AND_GIVEN = /^(.+?) (\S+(?: (?:\p{Lu}\.)+| de| du| von| van)*)$/u;
-const ROLE_MARK = /\s*\(([^()]{1,40})\)$|\s+- ([^-]{1,40})$/;
+const ROLE_MARK = / ?\(([^()]{1,40})\)$| - ([^-]{1,40})$/;
 
 const ROLES = meanings({
   author: 'author, co-author, goodreads author, writer, autor, autorin, autora, auteur, autrice',

@@ -25,7 +25,7 @@ const STATUSES = meanings({
 });
 export type StatusWord = NonNullable<ReturnType<typeof STATUSES.get>>;
 /** "gelesen (2x)", "read 3 times ✓" */
-const STATUS_REMARK = /[([].*|\d+\s*(?:x|×|times|mal|fois|veces)|[\p{So}\ufe0f]/gisu;
+const STATUS_REMARK = /[([].*|\d{1,3}\s?(?:x|×|times|mal|fois|veces)|[\p{So}\ufe0f]/gisu;
 
 /** A CD may be an audiobook, so it stays. */
 const KINDS = meanings({

@@ -107,6 +107,7 @@ const OF_SEVERAL_COLUMNS: Role[] = [
   'isbn',
   'year',
   'originalYear',
+  'status',
   'notes',
   'collections',
   'kind',

@@ -23,6 +23,10 @@ describe('a file that is cut off', () => {
     }
   });
 
+  it('shows in an app’s file that got a line end afterwards', () => {
+    expect(warnings(readText(`${GOODREADS}6,Half a ti\n`))).toEqual([['lists.seemsCutOff', 7]]);
+  });
+
   it('makes no books of the lines of a review', () => {
     const result = readText('Title,Author,Notes\nSalt,Kel,\nTide,Kel,"Slow, at first.\nThen, sud');
     expect(titles(result)).toEqual(['Salt']);

@@ -137,7 +137,9 @@ export function readTable(rawText: string, hasHeader: boolean): Table {
   if (rows.length > MAX_BOOKS) throw new Problem('lists.tooManyRows', { limit: MAX_BOOKS });
   const width = widthOf(names, rows);
   flagShifted(names, rows, width);
+  // An app writes whole rows, so half of one is damage even if a line end follows.
   if (!text.endsWith('\n')) flagCutOff(rows, width);
+  else if (app.name) flagCutOff(rows, width / 2);
   const header = Array.from({ length: Math.min(width, MAX_COLUMNS) }, (_, column) =>
     hasHeader ? (names[column]?.trim() ?? '') : '',
   );

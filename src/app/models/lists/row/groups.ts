@@ -24,17 +24,20 @@ function collectionsIn(row: RowCells, cell: Cell, names: string[]): string[] {
 /** Apps keep the status among the shelves, and the reader's own shelves in the status. */
 export function readGroups(row: RowCells): { said: SaidStatus; collections: string[] } {
   const { app, isOwnExport } = row.sheet;
-  const [status] = row.all('status');
+  const statuses = row.all('status');
+  const status = statuses.find(statusIn);
   const stated = status && statusIn(status);
-  let names = row
-    .all('collections')
-    .flatMap((cell) => collectionsIn(row, cell, app.collections(cell.text)));
-  if (status && !stated) names = collectionsIn(row, status, [status.text]).concat(names);
-  if (status && stated && !isOwnExport) {
+  let names = [
+    ...statuses.flatMap((cell) => (statusIn(cell) ? [] : collectionsIn(row, cell, [cell.text]))),
+    ...row
+      .all('collections')
+      .flatMap((cell) => collectionsIn(row, cell, app.collections(cell.text))),
+  ];
+  if (status && !isOwnExport) {
     names = names.filter((name) => keyOf(name) !== keyOf(status.text));
   }
   // A status column always wins over a tag. What an app only implies does not.
-  const isOpen = !stated || (status.column < 0 && stated !== 'reading');
+  const isOpen = !status || (status.column < 0 && stated !== 'reading');
   const others = isOpen ? names.filter((name) => statusWord(name) !== 'stopped') : names;
   return {
     said: others.length < names.length ? 'stopped' : stated,

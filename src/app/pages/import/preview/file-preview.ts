@@ -21,17 +21,16 @@ import { SampleBook } from './sample-book';
       @for (warning of list.warnings; track warning.key) {
         <p class="callout error" role="alert">{{ warning | message }}</p>
       }
-      <app-list-summary class="stack" [preview]="list" />
-      @if (list.sample) {
-        <app-list-questions [preview]="list" [isUrgent]="isUrgent()" />
-      }
-      @if (list.matches.length > 0) {
-        <div class="matches">
-          <app-match-list sameness="perhaps" [matches]="list.matches" />
-          <app-match-list sameness="same" [matches]="list.matches" />
-        </div>
-      }
+      <app-list-summary class="stack" [preview]="list">
+        @if (list.matches.length > 0) {
+          <div>
+            <app-match-list sameness="perhaps" [matches]="list.matches" />
+            <app-match-list sameness="same" [matches]="list.matches" />
+          </div>
+        }
+      </app-list-summary>
       @if (list.sample; as sample) {
+        <app-list-questions [preview]="list" [isUrgent]="isUrgent()" />
         <app-sample-book class="ruled" [book]="sample" />
       }
     }
@@ -40,9 +39,6 @@ import { SampleBook } from './sample-book';
   styles: `
     :host {
       display: contents;
-    }
-    .matches {
-      margin-bottom: -20px;
     }
   `,
 })

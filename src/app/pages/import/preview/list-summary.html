@@ -35,6 +35,8 @@
   }
 </section>
 
+<ng-content />
+
 @if (list.examples.length > 0) {
   <ul [attr.aria-label]="'lists.examples' | translate">
     @for (example of list.examples; track $index) {

@@ -51,6 +51,10 @@ const HEADINGS = { same: 'lists.sureMatches', perhaps: 'lists.doubtfulMatches' }
   `,
   styleUrls: ['../fold.scss', '../row-list.scss'],
   styles: `
+    details {
+      border-block: 0 solid var(--rule);
+      border-bottom-width: 1px;
+    }
     label {
       display: flex;
       align-items: center;

@@ -39,7 +39,7 @@ export interface Answer<Value> {
       margin-top: 8px;
     }
     .chip {
-      flex: 1 1 5rem;
+      flex: 1 1 3.5rem;
       text-align: center;
     }
   `,
