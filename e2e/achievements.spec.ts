@@ -78,13 +78,11 @@ test('after any changes, the counts equal a recount', async ({ app, page }) => {
         await changes[change](id);
         const rows = await storedRows(page);
         books = rows.books;
-        expect(rows.head[0]).toMatchObject({
-          bookCount: books.length,
-          tally: {
-            owned: books.filter(({ owned }) => owned).length,
-            read: books.filter(({ readingStatus }) => readingStatus === 'read').length,
-            withNotes: books.filter(({ notes }) => notes).length,
-          },
+        expect(rows.tally[0]).toEqual({
+          books: books.length,
+          owned: books.filter(({ owned }) => owned).length,
+          read: books.filter(({ readingStatus }) => readingStatus === 'read').length,
+          withNotes: books.filter(({ notes }) => notes).length,
         });
       }
     }),

@@ -99,7 +99,7 @@ test('a book, its covers and its links are saved together or not at all', async 
     covers: [],
     images: [],
     thumbnails: [],
-    standings: [],
+    tally: [{ books: 0 }],
   });
 });
 

@@ -121,7 +121,7 @@ test('leaving with unsaved changes asks first, also by the back button', async (
 test('a full storage is reported, and the form is kept', async ({ app, page }) => {
   await page.goto('/books/new');
   await app.fill({ Title: 'Kept' });
-  await fillStorage(page, 'packs');
+  await fillStorage(page, 'books');
   await app.button('Save').click();
   await expect(app.screen.getByRole('alert')).toContainText('storage is full');
   await freeStorage(page);

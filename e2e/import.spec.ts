@@ -54,9 +54,7 @@ test('a Goodreads library moves in from the empty Library, and nothing is sent',
     await expect(app.titles).toHaveText([title]);
   }
   expect(sent).toEqual([]);
-  expect((await storedRows(page)).head).toMatchObject([
-    { bookCount: 4, tally: { owned: 3, read: 1, withNotes: 1 } },
-  ]);
+  expect((await storedRows(page)).tally).toEqual([{ books: 4, owned: 3, read: 1, withNotes: 1 }]);
 });
 
 test('it adds and never replaces, and a second time adds nothing', async ({ app }) => {
@@ -81,7 +79,7 @@ for (const isFull of [false, true]) {
   }) => {
     await app.importBackup(OLD);
     await importList(app, manyRows(600));
-    if (isFull) await fillStorage(page, 'packs');
+    if (isFull) await fillStorage(page, 'deletions');
     await app.button('Undo').click();
     await expect(app.text('The import was undone')).toBeVisible();
     if (!isFull) expect((await storedRows(page)).head).toMatchObject([{ unexportedChanges: 0 }]);
@@ -94,7 +92,7 @@ for (const isFull of [false, true]) {
 
 for (const [table, after] of [
   ['books', 400],
-  ['packs', 100],
+  ['tally', 1],
   ['head', 0],
 ]) {
   test(`a page that is closed while writing ${table} adds nothing`, async ({

@@ -136,20 +136,20 @@ test('the 800th of 7,000 books is edited, and the Library is as it was left', as
 });
 
 test('a search typed while books load never shows "Nothing matches"', async ({ app, page }) => {
-  await app.seed({ books: [...manyBooks(3000), book(9000, { title: 'Zebra' })] });
+  await app.seed({ books: [...manyBooks(3000), book(9000, { title: 'Zebra' })] }, '/icon.svg');
   await page.addInitScript(() => {
     new MutationObserver(() => {
       window.sawNoMatch ||= document.body?.textContent.includes('Nothing matches');
     }).observe(document, { childList: true, subtree: true });
-    // Keeps each read of a pack busy until the test lets go.
+    // Keeps each read of the books busy until the test lets go.
     const { getAll } = IDBObjectStore.prototype;
     IDBObjectStore.prototype.getAll = function (...args) {
       const hold = () => window.isReleased || (this.count().onsuccess = hold);
-      if (this.name === 'packs') hold();
+      if (this.name === 'books') hold();
       return getAll.apply(this, args);
     };
   });
-  await page.reload();
+  await page.goto('/');
   await app.field('Search').fill('zebra');
   await expect(app.text('Loading your books')).toBeVisible();
   await page.evaluate(() => (window.isReleased = true));

@@ -134,7 +134,7 @@ test('Select all takes the books in view, and deleting asks with the count', asy
 test('a bulk write that fails or is killed changes no book', async ({ app, page, context }) => {
   const books = manyBooks(600);
   await app.seed({ books });
-  await fillStorage(page, 'standings', 150);
+  await fillStorage(page, 'books', 400);
   await selectAll(app);
   await mark(app, 'Read');
   await expect(app.dialog).toContainText('storage is full');
@@ -142,7 +142,7 @@ test('a bulk write that fails or is killed changes no book', async ({ app, page,
   await expect(app.text('600 selected')).toBeVisible();
 
   await page.reload();
-  await stallWrite(page, 'standings', 200);
+  await stallWrite(page, 'books', 400);
   const stalled = page.waitForEvent('console', (message) => message.text() === 'stalled');
   await selectAll(app);
   await mark(app, 'Read');

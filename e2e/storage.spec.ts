@@ -1,7 +1,7 @@
 import { contentOf, expect, test } from './support/app';
-import { paint, picture } from './support/images';
+import { colourAt, paint, picture } from './support/images';
 import { backup, book, collection, cover, link, manyBooks, uuid } from './support/records';
-import { storedRows } from './support/storage';
+import { damageRow, storedRows } from './support/storage';
 
 test('the library is adopted when only the registry is lost', async ({ app, page }) => {
   await app.seed({ books: [book(1)] }, '/icon.svg');
@@ -56,9 +56,42 @@ test('with the storage full, a book, a photo and a collection are deleted all th
 
   await context.clearCookies();
   await app.addBook({ Title: 'Later' });
-  const rows = await storedRows(page);
-  expect(rows.head).toMatchObject([{ bookCount: 2 }]);
-  expect(JSON.stringify(rows)).not.toContain(uuid(1));
+  await expect
+    .poll(() => storedRows(page))
+    .toMatchObject({ tally: [{ books: 2 }], deletions: { length: 3 } });
+  expect(JSON.stringify(await storedRows(page))).not.toContain('Book 1');
+});
+
+test('damage costs only what is damaged, and the reader is told', async ({ app, page }) => {
+  const [red, lime] = [await picture(page), await picture(page, 'lime')];
+  await app.seed(
+    { books: manyBooks(3), covers: [cover(5, 1, red), cover(6, 2, lime)] },
+    '/icon.svg',
+  );
+  await damageRow(page, 'books', uuid(3), { junk: 1 });
+  await damageRow(page, 'thumbnails', uuid(5), { jpeg: 'junk' });
+  await damageRow(page, 'catalogCache', 0, 'junk');
+  await damageRow(page, 'head', 0);
+  // This is how Chromium fails when the file that holds a large value is gone.
+  await page.addInitScript((lost) => {
+    const { get } = IDBObjectStore.prototype;
+    IDBObjectStore.prototype.get = function (key) {
+      if (this.name === 'images' && key === lost) throw new DOMException('', 'NotReadableError');
+      return get.call(this, key);
+    };
+  }, uuid(6));
+  await page.goto('/');
+  await expect(app.titles).toHaveText(['Book 1', 'Book 2']);
+  await expect(app.text('2 books')).toBeVisible();
+  await expect(page.getByRole('alert')).toContainText('1 book is damaged');
+  await expect.poll(() => colourAt(app.books.first().locator('img'))).toBe('red');
+  expect(await app.exportBackup()).toMatchObject({
+    books: [{ mainCoverId: uuid(5) }, { mainCoverId: null }],
+    covers: [{ id: uuid(5) }],
+  });
+  await expect(
+    app.text(/Images left out: 1. Entries left out in whole or in part: 1/),
+  ).toBeVisible();
 });
 
 test('a start that is kept waiting says why, and goes on when it can', async ({

@@ -1,9 +1,10 @@
 import { readFileSync } from 'node:fs';
 import { test as base, expect } from '@playwright/test';
-import { backup } from './records';
+import { seedLibrary } from './seed';
 import { countLibraries } from './storage';
 
 export { expect };
+export { contentOf } from './records';
 
 /** The app as a reader uses it. */
 export class App {
@@ -133,7 +134,7 @@ export class App {
   }
 
   async seed(parts, url = '/library') {
-    await this.importBackup(backup(parts));
+    await seedLibrary(this.page, parts);
     await this.page.goto(url);
   }
 
@@ -153,19 +154,3 @@ export const test = base.extend({
     expect(errors).toEqual([]);
   },
 });
-
-/** What a backup holds, apart from when it was made and the order of its records. */
-export function contentOf(file) {
-  const sorted = (records) =>
-    records.toSorted((a, b) =>
-      (a.id ?? a.bookId + a.collectionId).localeCompare(b.id ?? b.bookId + b.collectionId),
-    );
-  const { settings, books, collections, bookCollections, covers } = file;
-  return {
-    settings,
-    books: sorted(books),
-    collections: sorted(collections),
-    bookCollections: sorted(bookCollections),
-    covers: sorted(covers),
-  };
-}

@@ -59,3 +59,39 @@ export const anyBook = fc
   .map(([book, earlierReadings]) => ({ ...book, earlierReadings }));
 
 export const anyBooks = fc.uniqueArray(anyBook, { selector: (book) => book.id, maxLength: 12 });
+
+const some = (item, options) => fc.uniqueArray(item, { minLength: 1, maxLength: 2, ...options });
+const withIds = (item) => some(item, { selector: ({ id }) => id });
+const roughTime = fc.oneof(time, fc.constantFrom('2019', '2019-05'));
+
+/** What version 6 added to a book. */
+export const anyOptionalFields = fc.record(
+  {
+    readingStatus: fc.constant('stopped'),
+    stoppedAt: roughTime,
+    series: some(
+      fc.record({ name: line, number: fc.constantFrom('0.5', '1-3') }, { requiredKeys: ['name'] }),
+    ),
+    format: fc.constantFrom('hardcover', 'paperback', 'ebook', 'audiobook'),
+    minutes: fc.integer({ min: 1, max: 9999 }),
+    contributors: some(fc.record({ name: line, role: fc.constantFrom('translator', 'editor') })),
+    originalYear: fc.integer({ min: -800, max: 2026 }),
+    progress: fc.oneof(fc.record({ page: fc.nat(900) }), fc.record({ percent: fc.nat(100) })),
+    quotes: withIds(fc.record({ id: fc.uuid(), text: paragraphs, addedAt: time })),
+    loans: withIds(
+      fc.record({
+        id: fc.uuid(),
+        direction: fc.constantFrom('lent', 'borrowed'),
+        person: line,
+        since: time,
+        due: time,
+      }),
+    ),
+    price: fc.record({
+      amount: fc.nat(9999).map((cents) => cents / 100),
+      currency: fc.constant('EUR'),
+    }),
+    acquiredAt: roughTime,
+  },
+  { requiredKeys: [] },
+);

@@ -1,5 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { posix } from 'node:path';
+import { contentOf } from './records';
+import { withWholeBooks } from './storage';
 
 /** What a release stored: its `database` or `safety-copy`. */
 export const frozen = (what, version) =>
@@ -7,7 +9,7 @@ export const frozen = (what, version) =>
 
 /** Puts the databases back with plain IndexedDB, and none of the app's code. */
 export async function thawDatabases(page, databases) {
-  await page.goto('/icon.svg');
+  if (!page.url?.().endsWith('/icon.svg')) await page.goto('/icon.svg');
   await page.evaluate(async (json) => {
     const bytes = (base64) => Uint8Array.from(atob(base64), (letter) => letter.charCodeAt(0));
     const revive = (_, value) => (value?.base64 ? bytes(value.base64).buffer : value);
@@ -31,4 +33,46 @@ export function thawSafetyCopy(phone, files) {
     phone.makeFolder(posix.dirname(path));
     phone.files.set(path, Buffer.from(content, path.endsWith('.jpg') ? 'base64' : 'utf8'));
   }
+}
+
+export const tableOf = (databases, name) =>
+  databases.flatMap(({ stores }) => stores).find((store) => store.name === name);
+
+/** Badges are left out where the old data has none, since opening it earns some. */
+export const wholeContentOf = ({
+  badges,
+  dismissedWorks = [],
+  goals = [],
+  deletions = [],
+  ...file
+}) => ({
+  ...contentOf(file),
+  dismissedWorks,
+  goals,
+  deletions: deletions.toSorted((a, b) => a.id.localeCompare(b.id)),
+  ...(badges && { badges }),
+});
+
+/** What a frozen database and its safety copy hold, as an export must show it. */
+export function contentOfVersion(version) {
+  const stores = frozen('database', version).flatMap((database) => database.stores);
+  const tables = withWholeBooks(Object.fromEntries(stores.map((one) => [one.name, one.rows])));
+  const rows = (name) => tables[name] ?? [];
+  const jpegOf = (id) => rows('images').find((image) => image.id === id).jpeg.base64;
+  // Bare days become times, which the test of the old dates follows to the screen.
+  const withTimes = (record) =>
+    Object.fromEntries(
+      Object.entries(record).filter(([, value]) => !/^\d{4}-\d\d-\d\d$/.test(value)),
+    );
+  return wholeContentOf({
+    badges: tables.badges,
+    dismissedWorks: rows('dismissedWorks'),
+    goals: rows('goals'),
+    deletions: rows('deletions').map(({ kind, id, deletedAt }) => ({ kind, id, deletedAt })),
+    settings: rows('head')[0].settings,
+    books: rows('books').map(withTimes),
+    collections: rows('collections'),
+    bookCollections: rows('bookCollections'),
+    covers: rows('covers').map((cover) => ({ ...cover, jpeg: jpegOf(cover.id) })),
+  });
 }

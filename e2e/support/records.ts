@@ -48,3 +48,19 @@ export const backup = (parts = {}) => ({
   covers: [],
   ...parts,
 });
+
+/** What a backup holds, apart from when it was made and the order of its records. */
+export function contentOf(file) {
+  const sorted = (records) =>
+    records.toSorted((a, b) =>
+      (a.id ?? a.bookId + a.collectionId).localeCompare(b.id ?? b.bookId + b.collectionId),
+    );
+  const { settings, books, collections, bookCollections, covers } = file;
+  return {
+    settings,
+    books: sorted(books),
+    collections: sorted(collections),
+    bookCollections: sorted(bookCollections),
+    covers: sorted(covers),
+  };
+}

@@ -4,12 +4,13 @@ export async function evict(page) {
   await deleteDatabases(page);
 }
 
-export function deleteDatabases(page) {
-  return page.evaluate(async () => {
+export function deleteDatabases(page, prefix = '') {
+  return page.evaluate(async (start) => {
     for (const { name } of await indexedDB.databases()) {
+      if (!name.startsWith(start)) continue;
       await new Promise((resolve) => (indexedDB.deleteDatabase(name).onsuccess = resolve));
     }
-  });
+  }, prefix);
 }
 
 /** Does to the library what a later release might. Gives its name and new version. */
@@ -18,11 +19,56 @@ export function changeSchema(page, { drop }) {
     const databases = await indexedDB.databases();
     const { name, version } = databases.find((db) => db.name.startsWith('personal-book-library-'));
     const opening = indexedDB.open(name, version + 10);
-    opening.onupgradeneeded = () => opening.result.deleteObjectStore(table);
+    opening.onupgradeneeded = () => {
+      opening.result.deleteObjectStore(table);
+      const head = opening.transaction.objectStore('head');
+      head.get(0).onsuccess = ({ target: { result } }) =>
+        head.put({ ...result, formatVersion: result.formatVersion + 1 }, 0);
+    };
     await new Promise((resolve) => (opening.onsuccess = resolve));
     opening.result.close();
     return { name, version: version + 10 };
   }, drop);
+}
+
+/** Replaces a row of the library, or deletes it if there is no value, behind the app's back. */
+export function damageRow(page, table, key, value) {
+  return page.evaluate(
+    async ({ table, key, value }) => {
+      const databases = await indexedDB.databases();
+      const opening = indexedDB.open(
+        databases.find(({ name }) => /^personal-book-library-/.test(name)).name,
+      );
+      await new Promise((resolve) => (opening.onsuccess = resolve));
+      const writing = opening.result.transaction(table, 'readwrite');
+      const store = writing.objectStore(table);
+      const keyFields = [store.keyPath].flat().map((name, at) => [name, [key].flat()[at]]);
+      if (value === undefined) store.delete(key);
+      else if (store.keyPath) store.put({ ...value, ...Object.fromEntries(keyFields) });
+      else store.put(value, key);
+      await new Promise((resolve) => (writing.oncomplete = resolve));
+      opening.result.close();
+    },
+    { table, key, value },
+  );
+}
+
+/** The keys in each of the library's tables. */
+export function storedKeys(page) {
+  return page.evaluate(async () => {
+    const result = (request) =>
+      new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+    const databases = await indexedDB.databases();
+    const db = await result(
+      indexedDB.open(databases.find(({ name }) => /^personal-book-library-/.test(name)).name),
+    );
+    const keys = {};
+    for (const table of db.objectStoreNames) {
+      keys[table] = await result(db.transaction(table).objectStore(table).getAllKeys());
+    }
+    db.close();
+    return keys;
+  });
 }
 
 export async function countLibraries(page) {
@@ -30,9 +76,27 @@ export async function countLibraries(page) {
   return databases.filter(({ name }) => name.startsWith('personal-book-library-')).length;
 }
 
-/** From version 5 on, a book's standing and its links are stored apart from its row. */
+const without = (row, ...names) =>
+  Object.fromEntries(Object.entries(row).filter(([name]) => !names.includes(name)));
+
+/** The rows of any version, with the books and their links as a backup has them, but for stamps. */
 export function withWholeBooks(rows) {
-  if (!rows.standings) return rows;
+  if (rows.standings) return withStandings(rows);
+  if (!rows.deletions) return rows;
+  const bookCollections = rows.books.flatMap(({ id: bookId, collectionIds }) =>
+    rows.collections
+      .filter(({ id }) => collectionIds?.includes(id))
+      .map(({ id }) => ({ bookId, collectionId: id })),
+  );
+  const plain = ['books', 'collections', 'covers', 'dismissedWorks'].map((kind) => [
+    kind,
+    rows[kind]?.map((row) => without(row, 'collectionIds', 'revision', 'edits')),
+  ]);
+  return { ...rows, ...Object.fromEntries(plain), bookCollections };
+}
+
+/** Version 5 stored a book's standing and its links apart from its row. */
+function withStandings(rows) {
   const standings = new Map(
     rows.standings.flatMap(({ lines }) => JSON.parse(`[${lines}]`)).map((one) => [one[0], one]),
   );

@@ -11,6 +11,7 @@ import { IonicRouteStrategy } from '@ionic/angular/ionic-route-strategy';
 import { provideTranslateCompiler, provideTranslateService } from '@ngx-translate/core';
 import { provideTranslateHttpLoader } from '@ngx-translate/http-loader';
 import { routes } from './app.routes';
+import { provideSafetyCopy } from '#services/safety-copy/provide-safety-copy';
 import { Notices } from '#services/text/notices';
 import { provideIonic } from '#services/platform/provide-ionic';
 import { Startup } from '#services/startup/startup';
@@ -33,6 +34,7 @@ export const appConfig: ApplicationConfig = {
       loader: provideTranslateHttpLoader({ prefix: 'i18n/', suffix: '.json' }),
       compiler: provideTranslateCompiler(TranslationCompiler),
     }),
+    provideSafetyCopy(),
     provideAppInitializer(() => void inject(Trail)),
     provideAppInitializer(() => inject(Startup).run()),
   ],

@@ -1,7 +1,6 @@
 import type { Tally } from './tally';
 
 export interface Counts extends Tally {
-  books: number;
   collections: number;
 }
 
@@ -19,6 +18,10 @@ export const BADGE_IDS = Object.keys(GOALS) as BadgeId[];
 interface EarnedBadge {
   id: BadgeId;
   earnedAt: string;
+}
+
+export function goalOf(id: BadgeId): { of: keyof Counts; target: number } {
+  return GOALS[id];
 }
 
 export interface Badge {

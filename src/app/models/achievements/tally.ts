@@ -1,22 +1,37 @@
-import type { Standing } from '#models/book/standing';
-
-/** Counted as the library changes, so that a save never has to look at the other books. */
-export interface Tally {
-  owned: number;
-  read: number;
-  withNotes: number;
+/** Of a book, or of its catalog entry. */
+export interface Counted {
+  owned: boolean;
+  readingStatus?: string;
+  status?: string;
+  notes?: string | null;
+  hasNotes?: boolean;
 }
 
-export const EMPTY_TALLY: Tally = { owned: 0, read: 0, withNotes: 0 };
+export const COUNTS = {
+  books: (): boolean => true,
+  owned: (book: Counted): boolean => book.owned,
+  read: (book: Counted): boolean => (book.readingStatus ?? book.status) === 'read',
+  withNotes: (book: Counted): boolean => book.hasNotes ?? Boolean(book.notes),
+};
 
-/** A change that leaves the notes alone need not know them. */
-export type Counted = Standing & { hasNotes?: boolean };
+/** A cache that follows each change, so that a save never has to look at the other books. */
+export type Tally = Record<keyof typeof COUNTS, number>;
 
-/** The tally with a book counted in (1) or out (-1). */
-export function counted(tally: Tally, entry: Counted, sign: 1 | -1): Tally {
-  return {
-    owned: tally.owned + sign * Number(entry.owned),
-    read: tally.read + sign * Number(entry.status === 'read'),
-    withNotes: tally.withNotes + sign * Number(entry.hasNotes ?? false),
-  };
+export const EMPTY_TALLY: Tally = { books: 0, owned: 0, read: 0, withNotes: 0 };
+const NAMES = Object.keys(COUNTS) as (keyof Tally)[];
+
+export function isTally(row: unknown): row is Tally {
+  return NAMES.every((name) => Number.isInteger((row as Tally | null)?.[name]));
+}
+
+export function tallyAfter(
+  tally: Tally,
+  added: readonly Counted[],
+  removed: readonly Counted[] = [],
+): Tally {
+  const next = { ...tally };
+  for (const name of NAMES) {
+    next[name] += added.filter(COUNTS[name]).length - removed.filter(COUNTS[name]).length;
+  }
+  return next;
 }

@@ -4,8 +4,11 @@ import { describeIssue, timeSchema } from '#models/book/field-rules';
 import { checkCollectionName, type Collection, collectionNameKey } from '#models/book/collection';
 import { type Cover, coverCountProblem } from '#models/covers/cover';
 import { DEFAULT_SETTINGS, type Settings } from '#models/settings/settings';
-import { migrated, type StoredRecord } from '#models/storage/migrations';
+import { bookSchema } from '#models/book/book-schema';
+import type { UncheckedRow } from '#models/storage/salvage';
 import {
+  type Deletion,
+  idOf,
   type Kind,
   type ListKind,
   RECORD_KINDS,
@@ -14,7 +17,7 @@ import {
 import { Problem } from '#models/failures/problem';
 import type { Message } from '#models/text/message';
 import { clip } from '#models/text/text';
-import { settingsSchema } from './backup-schema';
+import { type BackupList, linkSchema, settingsSchema } from './backup-schema';
 
 export type Counts = Record<'books' | 'collections' | 'covers', number>;
 
@@ -26,6 +29,7 @@ export class BackupChecker {
   settings: Settings = DEFAULT_SETTINGS;
   exportedAt: string | null = null;
   readonly lists = new Map<ListKind, Map<string, object>>();
+  readonly deletions: Deletion[] = [];
   readonly collectionIdsByBook = new Map<string, string[]>();
   readonly coversByBook = new Map<string, Cover[]>();
   private readonly books = new Map<string, Pick<Book, 'title' | 'mainCoverId'>>();
@@ -53,7 +57,7 @@ export class BackupChecker {
     if (this.books.size >= MAX_BOOKS) {
       throw new Problem('backup.tooManyBooks', { limit: MAX_BOOKS });
     }
-    const book = this.parse('books', record);
+    const book = this.parseWith(bookSchema, 'books', record);
     if (this.books.has(book.id)) throw this.badRecord('books', book, 'id', TWICE);
     this.books.set(book.id, { title: book.title, mainCoverId: book.mainCoverId });
     return book;
@@ -61,16 +65,18 @@ export class BackupChecker {
 
   addToList(kind: ListKind, unchecked: unknown): void {
     const record = this.parse(kind, unchecked);
-    if (this.has(kind, record.id)) throw this.badRecord(kind, record, 'id', TWICE);
+    const id = idOf(record);
+    if (this.has(kind, id)) throw this.badRecord(kind, record, RECORD_KINDS[kind].keys, TWICE);
     if (kind === 'collections') this.claimName(record as Collection);
-    this.lists.set(
-      kind,
-      (this.lists.get(kind) ?? new Map<string, object>()).set(record.id, record),
-    );
+    this.lists.set(kind, (this.lists.get(kind) ?? new Map<string, object>()).set(id, record));
+  }
+
+  addDeletion(record: unknown): void {
+    this.deletions.push(this.parse('deletions', record));
   }
 
   addLink(record: unknown): void {
-    const { bookId, collectionId } = this.parse('bookCollections', record);
+    const { bookId, collectionId } = this.parseWith(linkSchema, 'bookCollections', record);
     const ids = this.collectionIdsByBook.get(bookId) ?? [];
     if (ids.includes(collectionId)) {
       throw this.badRecord('bookCollections', record, 'collectionId', TWICE);
@@ -86,7 +92,7 @@ export class BackupChecker {
     if (problem) throw this.badRecord('covers', cover, 'bookId', problem);
     this.coverIds.add(cover.id);
     this.coversByBook.set(cover.bookId, [...covers, cover]);
-    return { cover, base64: String((record as StoredRecord)['jpeg']) };
+    return { cover, base64: String((record as UncheckedRow)['jpeg']) };
   }
 
   /** Call last: a record may come before the one that it names. */
@@ -110,8 +116,13 @@ export class BackupChecker {
   }
 
   /** Names a record by its title or its book's, so that the reader knows it. An id comes last. */
-  badRecord(list: Kind | 'settings', record: unknown, field: string, reason: Message): Problem {
-    const { title, name, id, bookId } = Object(record) as StoredRecord;
+  badRecord(
+    list: BackupList | 'settings',
+    record: unknown,
+    field: string,
+    reason: Message,
+  ): Problem {
+    const { title, name, id, bookId } = Object(record) as UncheckedRow;
     const labels = [title, name, this.books.get(bookId as string)?.title, id, bookId];
     const label = labels.find((text) => typeof text === 'string' && text.trim());
     return new Problem('backup.badRecord', {
@@ -137,10 +148,10 @@ export class BackupChecker {
 
   private parseWith<Schema extends v.GenericSchema>(
     schema: Schema,
-    list: Kind | 'settings',
+    list: BackupList | 'settings',
     record: unknown,
   ): v.InferOutput<Schema> {
-    const result = v.safeParse(schema, migrated(list, record), { abortEarly: true });
+    const result = v.safeParse(schema, record, { abortEarly: true });
     if (result.success) return result.output;
     const [issue] = result.issues;
     throw this.badRecord(list, record, v.getDotPath(issue) ?? list, describeIssue(issue));

@@ -1,14 +1,20 @@
 import { JSONParser, TokenType } from '@streamparser/json';
-import { FORMAT_VERSION } from '#models/storage/migrations';
-import { KINDS, RECORD_KINDS } from '#models/storage/record-kinds';
-import { BACKUP_FORMAT, BACKUP_LIMITS, BACKUP_VALUES, type BackupItem } from './backup-schema';
+import {
+  BACKUP_FORMAT,
+  BACKUP_LIMITS,
+  BACKUP_LISTS,
+  BACKUP_VALUES,
+  BACKUP_VERSION,
+  type BackupItem,
+  REQUIRED_SINCE,
+} from './backup-schema';
 import { Problem } from '#models/failures/problem';
 
-const KEYS: readonly unknown[] = [...BACKUP_VALUES, ...KINDS];
-const LISTS: readonly unknown[] = KINDS;
+const KEYS: readonly unknown[] = [...BACKUP_VALUES, ...BACKUP_LISTS];
+const LISTS: readonly unknown[] = BACKUP_LISTS;
 
 function isKnownVersion(version: unknown): boolean {
-  return Number.isInteger(version) && Number(version) >= 1 && Number(version) <= FORMAT_VERSION;
+  return Number.isInteger(version) && Number(version) >= 1 && Number(version) <= BACKUP_VERSION;
 }
 
 function notRecognized(): Problem {
@@ -18,7 +24,7 @@ function notRecognized(): Problem {
 /** Cuts a backup file into its records, piece by piece, and checks the frame around them. */
 export class BackupParser {
   private readonly json = new JSONParser({
-    paths: [...BACKUP_VALUES.map((key) => `$.${key}`), ...KINDS.map((key) => `$.${key}.*`)],
+    paths: [...BACKUP_VALUES.map((key) => `$.${key}`), ...BACKUP_LISTS.map((key) => `$.${key}.*`)],
     keepStack: false,
   });
   private readonly seenKeys = new Set<unknown>();
@@ -59,7 +65,9 @@ export class BackupParser {
   }
 
   end(): void {
-    const lists = KINDS.filter((kind) => RECORD_KINDS[kind].since <= Number(this.header.version));
+    const lists = BACKUP_LISTS.filter(
+      (list) => (REQUIRED_SINCE[list] ?? Infinity) <= Number(this.header.version),
+    );
     const isWhole =
       this.json.isEnded && [...BACKUP_VALUES, ...lists].every((key) => this.seenKeys.has(key));
     if (!isWhole || !this.isRecognized) throw notRecognized();
@@ -69,7 +77,7 @@ export class BackupParser {
     const { format, version } = this.header;
     if (format === undefined) return;
     if (format !== BACKUP_FORMAT) throw notRecognized();
-    if (typeof version === 'number' && version > FORMAT_VERSION) {
+    if (typeof version === 'number' && version > BACKUP_VERSION) {
       throw new Problem('backup.newerVersion', { version });
     }
   }

@@ -4,10 +4,10 @@ const MANY_CHANGES = 25;
 const QUIET_MS = 30 * 24 * 3600 * 1000;
 
 /** Many changes are in no backup, and the reader has neither exported nor waved this off lately. */
-export function isExportDue(head: LibraryInfo, now: number): boolean {
+export function isExportDue(info: LibraryInfo, now: number): boolean {
   const isRecent = (time: string | null): boolean => now - Date.parse(time ?? '') < QUIET_MS;
   return (
-    head.unexportedChanges >= MANY_CHANGES &&
-    ![head.lastExportAt, head.reminderDismissedAt].some(isRecent)
+    info.unexportedChanges >= MANY_CHANGES &&
+    ![info.lastExportAt, info.reminderDismissedAt].some(isRecent)
   );
 }

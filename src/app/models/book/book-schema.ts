@@ -21,6 +21,7 @@ import {
   timeSchema,
   wholeNumber,
 } from './field-rules';
+import { editStampsRule } from './edit-stamps';
 import { parseIsbn } from './isbn';
 
 // The rules of a book, for the form, every write and backups.
@@ -86,7 +87,11 @@ export const bookFieldRules = {
   mainCoverId: nullable(idSchema),
   sourceRef: nullable(line(BOOK_LIMITS.sourceRef)),
   ...readingDateRules,
-  earlierReadings: listOf(v.object(readingDateRules), BOOK_LIMITS.earlierReadings),
+  // Version 1 had none.
+  earlierReadings: v.optional(
+    listOf(v.object(readingDateRules), BOOK_LIMITS.earlierReadings),
+    () => [],
+  ),
   series: optional(listOf(seriesPlace, BOOK_LIMITS.series)),
   format: optional(v.picklist(FORMATS)),
   minutes: optional(wholeNumber(BOOK_LIMITS.minutes)),
@@ -106,6 +111,12 @@ export const bookSchema = v.object({
   ...bookFieldRules,
   createdAt: timeSchema,
   updatedAt: timeSchema,
+  edits: editStampsRule,
+});
+
+export const storedBookSchema = v.object({
+  ...bookSchema.entries,
+  collectionIds: v.array(idSchema),
 });
 
 /** Reads a whole number as people type it, "1.200" and "1 200" included. NaN if it is none. */

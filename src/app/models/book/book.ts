@@ -111,6 +111,12 @@ export interface Book extends BookFields {
   id: string;
   createdAt: string;
   updatedAt: string;
+  edits?: Record<string, string[]>;
+}
+
+/** A book as its row holds it. It may still name a deleted collection, which matches nothing. */
+export interface StoredBook extends Book {
+  collectionIds: string[];
 }
 
 /** A book with everything that is saved and deleted together with it. */

@@ -1,14 +1,20 @@
+import type { BookFields, ReadingStatus, StoredBook } from './book';
 import { type CollectionChange, collectionsAfter, entriesOf, isSame, without } from './book-change';
 import { bookFieldRules } from './book-schema';
 import { checked } from './field-rules';
-import type { Standing } from './standing';
+import { readingOf, withBulkStatus } from './reading-dates';
 
-type BulkFields = Partial<Pick<Standing, 'shelfLocation' | 'status' | 'owned' | 'wishlist'>>;
+type PlainFields = Partial<Pick<BookFields, 'shelfLocation' | 'owned' | 'wishlist'>>;
 
-/** One change for many books. It touches no date, since nobody read them all today. */
+/** One change for many books. It makes up no date, since nobody read them all today. */
 export interface BulkChange extends CollectionChange {
-  fields?: BulkFields;
+  fields?: PlainFields & { status?: ReadingStatus };
 }
+
+/** All of a book that such a change can touch. */
+export type BulkPart = Required<PlainFields> &
+  Pick<StoredBook, 'collectionIds'> &
+  ReturnType<typeof readingOf>;
 
 /** Throws if the shelf's name would break a rule. */
 export function checkBulkChange(change: BulkChange): BulkChange {
@@ -17,22 +23,31 @@ export function checkBulkChange(change: BulkChange): BulkChange {
   return { ...change, fields: { ...change.fields, shelfLocation } };
 }
 
-/** Null if the change leaves the book as it is. */
-export function standingAfter(before: Standing, change: BulkChange): Standing | null {
-  const collectionIds = collectionsAfter(before.collectionIds, change);
-  const isAsBefore =
-    entriesOf(change.fields).every(([key, value]) => before[key] === value) &&
-    isSame(collectionIds, before.collectionIds);
-  return isAsBefore ? null : Object.assign({}, before, change.fields, { collectionIds });
+export function bulkPartOf(book: BulkPart): BulkPart {
+  const { shelfLocation, owned, wishlist, collectionIds } = book;
+  return Object.assign({ shelfLocation, owned, wishlist, collectionIds }, readingOf(book));
 }
 
-/** What takes a change back for one book. What the reader has changed again since then stays. */
-export function undoOf(change: BulkChange, before: Standing, now: Standing): BulkChange {
-  const { fields, joinCollectionIds = [], leaveCollectionIds = [] } = change;
-  const stillSet = entriesOf(fields).filter(([key, value]) => now[key] === value);
-  return {
-    fields: Object.fromEntries(stillSet.map(([key]) => [key, before[key]])),
-    joinCollectionIds: leaveCollectionIds.filter((id) => before.collectionIds.includes(id)),
+export function partAfter(before: BulkPart, change: BulkChange): BulkPart {
+  const { status, ...plain } = change.fields ?? {};
+  const collectionIds = collectionsAfter(before.collectionIds, change);
+  const reading = status && withBulkStatus(before, status);
+  return Object.assign(bulkPartOf(before), plain, reading, { collectionIds });
+}
+
+/** Takes a change back for one book. What the reader has changed again since then stays. */
+export function partUndone(before: BulkPart, change: BulkChange, now: BulkPart): BulkPart {
+  const { fields: { status, ...plain } = {}, joinCollectionIds = [] } = change;
+  const stillSet = entriesOf(plain).filter(([key, value]) => now[key] === value);
+  const isReadingAsSet = status && isSame(readingOf(now), readingOf(partAfter(before, change)));
+  const collectionIds = collectionsAfter(now.collectionIds, {
+    joinCollectionIds: change.leaveCollectionIds?.filter((id) => before.collectionIds.includes(id)),
     leaveCollectionIds: without(joinCollectionIds, before.collectionIds),
+  });
+  return {
+    ...bulkPartOf(now),
+    ...Object.fromEntries(stillSet.map(([key]) => [key, before[key]])),
+    ...(isReadingAsSet && readingOf(before)),
+    collectionIds,
   };
 }

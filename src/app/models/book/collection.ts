@@ -10,11 +10,6 @@ export interface Collection {
   createdAt: string;
 }
 
-export interface BookCollection {
-  bookId: string;
-  collectionId: string;
-}
-
 export function nextSortIndex(all: readonly Collection[]): number {
   return all.reduce((next, { sortIndex }) => Math.max(next, sortIndex + 1), 0);
 }

@@ -3,6 +3,8 @@ const SEPARATORS = /[\s\p{Pd}\u2212.]/gu;
 const ARABIC_DIGIT = /[\u0660-\u0669\u06f0-\u06f9]/g;
 /** The ISBN's forerunner, printed until the 1970s. */
 const SBN = /^\d{8}[\dx]$/;
+/** A barcode on a book may go on with its price or issue. */
+const ADD_ON = /(?<=^97[89]\d{10})(?:\d{2}|\d{5})$/;
 
 function eanCheckDigit(digits: string): number {
   let sum = 0;
@@ -26,6 +28,7 @@ export function parseIsbn(input: string): string | null {
     .replace(LABEL, '')
     .replace(SEPARATORS, '')
     .replace(ARABIC_DIGIT, (digit) => String(digit.charCodeAt(0) % 16))
+    .replace(ADD_ON, '')
     .replace(SBN, '0$&');
   if (/^\d{13}$/.test(code)) return eanCheckDigit(code) === Number(code[12]) ? code : null;
   if (!/^\d{9}[\dx]$/.test(code) || !passesMod11(code)) return null;

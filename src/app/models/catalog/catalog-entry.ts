@@ -1,14 +1,13 @@
-import type { Book, SeriesPlace } from '#models/book/book';
+import type { Book, ReadingStatus, SeriesPlace } from '#models/book/book';
 import { instantOf } from '#models/book/reading-dates';
-import type { Standing } from '#models/book/standing';
 import { UI_LANGUAGES, type UiLanguage } from '#models/settings/language';
 import type { SortKey } from '#models/settings/settings';
 import { authorSortKey, titleSortKey, withoutArticle } from './sort-keys';
-import { fold } from '#models/text/text';
 import { searchableText } from './search/search-text';
 
-/** What the Library needs to show, sort, filter and search one book. Computed on save. */
-export interface CatalogEntry extends Standing {
+/** What the Library needs to show, sort, filter and search one book. It is a cache. */
+export interface CatalogEntry {
+  id: string;
   title: string;
   subtitle: string | null;
   series: SeriesPlace[];
@@ -16,6 +15,12 @@ export interface CatalogEntry extends Standing {
   isbn13: string | null;
   publisher: string | null;
   language: string | null;
+  shelfLocation: string | null;
+  owned: boolean;
+  wishlist: boolean;
+  status: ReadingStatus;
+  /** May still name a deleted collection, which then matches nothing. */
+  collectionIds: string[];
   coverId: string | null;
   hasNotes: boolean;
   rating: number | null;
@@ -27,7 +32,7 @@ export interface CatalogEntry extends Standing {
   /** For a book of unknown language: its key in each interface language that sees an article. */
   titleKeyIn: Partial<Record<UiLanguage, string>> | null;
   authorKey: string | null;
-  /** Without the shelf, which can change while this stays. */
+  /** Without the shelf, which many books share. */
   searchText: string;
   /** So much of `searchText` is the title and the authors. */
   namesLength: number;
@@ -53,18 +58,12 @@ function titleKeysByUiLanguage(title: string): CatalogEntry['titleKeyIn'] {
   return keys.length > 0 ? Object.fromEntries(keys) : null;
 }
 
-export function toCatalogEntry(
-  book: Book,
-  collectionIds: string[],
-  revision: number,
-): CatalogEntry {
+export function toCatalogEntry(book: Book, collectionIds: string[]): CatalogEntry {
   const { title, subtitle, authors, isbn13, publisher, notes, shelfLocation } = book;
-  const names = [title, subtitle, ...authors].join(' ');
+  const names = searchableText([title, subtitle, ...authors].join(' '));
   const finishedAt = [...book.earlierReadings, book].findLast((one) => one.finishedAt)?.finishedAt;
   return {
     id: book.id,
-    revision,
-    updatedAt: book.updatedAt,
     title,
     subtitle,
     series: book.series ?? [],
@@ -86,7 +85,7 @@ export function toCatalogEntry(
     titleKey: titleSortKey(title, book.language ?? ''),
     titleKeyIn: book.language ? null : titleKeysByUiLanguage(title),
     authorKey: authors[0] ? authorSortKey(authors[0]) : null,
-    searchText: searchableText([names, publisher, notes].join(' ')),
-    namesLength: fold(names).length,
+    searchText: `${names} ${searchableText([publisher, notes].join(' '))}`,
+    namesLength: names.length,
   };
 }

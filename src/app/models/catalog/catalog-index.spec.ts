@@ -13,7 +13,7 @@ function indexOf(entries, language) {
 }
 
 function sorted(books, sortKey, sortDir = 'asc', language = 'en') {
-  const entries = books.map((fields, index) => toCatalogEntry(book(index, fields), [], 0));
+  const entries = books.map((fields, index) => toCatalogEntry(book(index, fields), []));
   return indexOf(entries, language).list({ sortKey, sortDir });
 }
 const titles = (...args) => sorted(...args).map(({ title }) => title);
@@ -102,7 +102,7 @@ it('gives the same lists after changes as an index made anew', () => {
   const sorts = SORT_KEYS.flatMap((sortKey) =>
     SORT_DIRECTIONS.map((sortDir) => ({ sortKey, sortDir })),
   );
-  const crowd = manyBooks(40).map((value) => toCatalogEntry(value, [], 0));
+  const crowd = manyBooks(40).map((value) => toCatalogEntry(value, []));
   const isOwned = ({ owned }) => owned;
   fc.assert(
     fc.property(
@@ -112,7 +112,7 @@ it('gives the same lists after changes as an index made anew', () => {
       fc.boolean(),
       fc.constantFrom('de', 'en'),
       (books, kept, stored, isCrowded, language) => {
-        const entries = books.map((value) => toCatalogEntry(value, [], 0));
+        const entries = books.map((value) => toCatalogEntry(value, []));
         const more = isCrowded ? crowd : [];
         const index = indexOf(entries.slice(0, stored), 'de');
         SORT_KEYS.slice(kept).forEach((key) => index.prepare(key));
@@ -137,7 +137,7 @@ it('finds the same books however far a scan was begun, and counts no removed one
   const [isOwned, isRated] = [({ owned }) => owned, ({ rating }) => rating !== null];
   fc.assert(
     fc.property(anyBooks, fc.array(fc.nat(5)), (books, steps) => {
-      const entries = books.map((value) => toCatalogEntry(value, [], 0));
+      const entries = books.map((value) => toCatalogEntry(value, []));
       const index = indexOf(entries, 'en');
       index.list(sort);
       index.change(entries.slice(0, 1), []);

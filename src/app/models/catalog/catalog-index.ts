@@ -1,6 +1,6 @@
 import type { UiLanguage } from '#models/settings/language';
 import type { EntryTest } from './search/search';
-import type { Sort, SortKey } from '#models/settings/settings';
+import { type Sort, SORT_KEYS, type SortKey } from '#models/settings/settings';
 import { type CatalogEntry, sortValue } from './catalog-entry';
 import { Scan } from './search/scan';
 
@@ -42,10 +42,34 @@ function descending({ valueBySlot, slots }: Order): number[] {
  * of slots: visiting 100,000 entries in sorted order would mostly be waiting for memory.
  */
 export class CatalogIndex {
-  private entries: (CatalogEntry | null)[] = [];
   private readonly orders = new Map<SortKey, Order>();
 
-  constructor(private language: UiLanguage) {}
+  /** Entries that come in the order that is asked for first are sorted in one pass. */
+  constructor(
+    private language: UiLanguage,
+    private entries: (CatalogEntry | null)[] = [],
+  ) {}
+
+  get size(): number {
+    return this.orders.get('title')?.slots.length ?? this.entries.length;
+  }
+
+  /** Takes the new entry of each book, or null for one that is gone. */
+  update(changes: ReadonlyMap<string, CatalogEntry | null>): void {
+    const [removed, added] = [[] as CatalogEntry[], new Map(changes)];
+    this.entries.forEach((old, slot) => {
+      const next = old ? changes.get(old.id) : undefined;
+      if (!old || next === undefined) return;
+      if (next && this.isInSamePlace(old, next)) {
+        this.entries[slot] = next;
+        added.delete(next.id);
+      } else {
+        removed.push(old);
+      }
+    });
+    const placed = [...added.values()].filter((entry) => entry !== null);
+    if (removed.length + placed.length > 0) this.change(removed, placed);
+  }
 
   /** A removed entry leaves an empty slot, which is in no order. */
   change(removed: readonly CatalogEntry[], added: readonly CatalogEntry[]): void {
@@ -58,12 +82,6 @@ export class CatalogIndex {
     }
     for (const entry of added) this.insert(entry);
     for (const order of this.orders.values()) order.turned = undefined;
-  }
-
-  /** For entries that keep their sort keys, and so their places. */
-  replace(nextByEntry: ReadonlyMap<CatalogEntry, CatalogEntry>): void {
-    if (nextByEntry.size === 0) return;
-    this.entries = this.entries.map((entry) => entry && (nextByEntry.get(entry) ?? entry));
   }
 
   setLanguage(language: UiLanguage): void {
@@ -96,6 +114,11 @@ export class CatalogIndex {
       listed[at] = this.entries[slots[at] as number] as CatalogEntry;
     }
     return listed;
+  }
+
+  private isInSamePlace(a: CatalogEntry, b: CatalogEntry): boolean {
+    const { language } = this;
+    return SORT_KEYS.every((key) => sortValue(a, key, language) === sortValue(b, key, language));
   }
 
   private slotsIn({ sortKey, sortDir }: Sort): number[] {
@@ -131,19 +154,21 @@ export class CatalogIndex {
   private orderBy(sortKey: SortKey): Order {
     const known = this.orders.get(sortKey);
     if (known) return known;
-    const valueBySlot = this.entries.map(
-      (entry) => entry && sortValue(entry, sortKey, this.language),
-    );
+    const valueBySlot = this.valuesOf(sortKey);
+    const byValue = (a: number, b: number): number => compareValues(valueBySlot[a], valueBySlot[b]);
     // Sorting is stable, so starting from the title order breaks ties by title.
-    const slots =
-      sortKey === 'title'
-        ? this.entries.map((_, slot) => slot).sort(this.byTitle(valueBySlot))
-        : this.orderBy('title').slots.toSorted((a, b) =>
-            compareValues(valueBySlot[a], valueBySlot[b]),
-          );
+    let slots = this.orders.get('title')?.slots.toSorted(byValue);
+    if (!slots) {
+      const byTitle = this.byTitle(sortKey === 'title' ? valueBySlot : this.valuesOf('title'));
+      slots = this.entries.map((_, slot) => slot).sort((a, b) => byValue(a, b) || byTitle(a, b));
+    }
     const order = { valueBySlot, slots };
     this.orders.set(sortKey, order);
     return order;
+  }
+
+  private valuesOf(sortKey: SortKey): Value[] {
+    return this.entries.map((entry) => entry && sortValue(entry, sortKey, this.language));
   }
 
   private byTitle(titles: Value[]): (a: number, b: number) => number {

@@ -8,7 +8,7 @@ import { filterTest } from './filter';
 import { yearSections } from './sections';
 import { shelvesNamed, shelvesOf } from './shelves';
 
-const entriesOf = (books) => books.map((record) => toCatalogEntry(record, [], 0));
+const entriesOf = (books) => books.map((record) => toCatalogEntry(record, []));
 const onShelves = (...names) => entriesOf(names.map((shelfLocation) => book(1, { shelfLocation })));
 
 it('lists shelves in natural order, whatever their case and spacing', () => {

@@ -47,6 +47,13 @@ export function thumbnailSize(source: Size): Size {
   return shrunk(source, Math.max(TILE.width / source.width, TILE.height / source.height));
 }
 
+/** By its first bytes. */
+export function isJpeg(bytes: unknown): bytes is ArrayBuffer {
+  if (!(bytes instanceof ArrayBuffer)) return false;
+  const [first, second] = new Uint8Array(bytes);
+  return first === 0xff && second === 0xd8;
+}
+
 /** Null if a book may have that many covers. */
 export function coverCountProblem(count: number): Problem | null {
   const limit = COVER_LIMITS.perBook;

@@ -10,10 +10,18 @@ export class Problem extends Error implements Message {
   }
 }
 
+/** For a part of the app's code that is loaded when it is needed. */
+export function loaded<Module>(loading: Promise<Module>): Promise<Module> {
+  return loading.catch(() => Promise.reject(new Problem('errors.notLoaded')));
+}
+
+/** Whether the library changed under work that needs it to hold still. */
+export function isOutdated(error: unknown): boolean {
+  return error instanceof Problem && error.key === 'backup.changedMeanwhile';
+}
+
 export function isStorageFull(error: unknown): boolean {
   if (!(error instanceof Error)) return false;
-  // A blob that found no room fails only when it is read.
-  if (error.name === 'NotReadableError') return true;
   // An aborted transaction carries the reason one level down.
   return error.name === 'QuotaExceededError' || ('inner' in error && isStorageFull(error.inner));
 }

@@ -1,4 +1,5 @@
-import { blankRecord, type CheckedEdit, checkEdit } from '#models/book/book-edit';
+import type { StoredBook } from '#models/book/book';
+import { blankRecord, bookAfter } from '#models/book/book-edit';
 import {
   type Collection,
   collectionNameKey,
@@ -12,15 +13,15 @@ import type { ListedBook } from './row-reader';
 export interface ListAddition {
   bookIds: string[];
   newCollections: Collection[];
+  /** The books as JSON, which reaches the page sooner, and is unpacked only when it is stored. */
+  pieces: string[];
 }
 
-export const BOOKS_PER_PIECE = 500;
+/** Few enough that the screen keeps answering while they are stored. */
+const BOOKS_PER_PIECE = 250;
 
-/** A piece checks its books when called. A shelf or tag joins the collection of its name. */
-export function prepareAddition(
-  books: ListedBook[],
-  present: readonly Collection[],
-): { addition: ListAddition; pieces: (() => CheckedEdit[])[] } {
+/** A shelf or tag joins the collection of its name. */
+export function prepareAddition(books: ListedBook[], present: readonly Collection[]): ListAddition {
   const now = new Date().toISOString();
   const firstIndex = nextSortIndex(present);
   const names = [...present.map(({ name }) => name), ...books.flatMap((book) => book.collections)];
@@ -32,16 +33,15 @@ export function prepareAddition(
   );
   // A database takes rising keys faster than scattered ones.
   const bookIds = books.map(() => crypto.randomUUID()).sort();
-  const check = ([at, { fields, addedAt, collections }]: [number, ListedBook]): CheckedEdit => {
+  const toBook = ([at, { fields, addedAt, collections }]: [number, ListedBook]): StoredBook => {
     const joinCollectionIds = collections.flatMap(
       (name) => idByKey.get(collectionNameKey(name)) ?? [],
     );
     const record = blankRecord(addedAt ?? now, bookIds[at]);
-    return checkEdit({ record, change: { fields, joinCollectionIds } }, now);
+    return bookAfter(record, { fields, joinCollectionIds });
   };
-  const pieces = Array.from(
-    batches(books.entries(), BOOKS_PER_PIECE),
-    (piece) => (): CheckedEdit[] => piece.map(check),
+  const pieces = Array.from(batches(books.entries(), BOOKS_PER_PIECE), (piece) =>
+    JSON.stringify(piece.map(toBook)),
   );
-  return { addition: { bookIds, newCollections }, pieces };
+  return { bookIds, newCollections, pieces };
 }

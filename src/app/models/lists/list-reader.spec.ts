@@ -4,6 +4,8 @@ import { describe, expect, it } from 'vitest';
 import { noon, readText } from '#testing/lists';
 import { MAX_BOOKS } from '#models/book/book';
 import { ROLES } from './columns';
+import { storedBookSchema } from '#models/book/book-schema';
+import { checked } from '#models/book/field-rules';
 import { prepareAddition } from './list-addition';
 import { checkListFile } from './list-file';
 
@@ -159,7 +161,8 @@ describe('a file', () => {
       fc.property(rows, (cells) => {
         const table = [['Title', 'Author', ...ROLES.slice(2)], ...cells];
         const { listed, preview } = readText(Papa.unparse(table), { roles: ROLES });
-        expect(prepareAddition(listed, []).pieces.flatMap((piece) => piece())).toHaveLength(
+        const added = prepareAddition(listed, []).pieces.flatMap((piece) => JSON.parse(piece));
+        expect(added.map((one) => checked(storedBookSchema, one))).toHaveLength(
           preview.counts.fresh,
         );
         expect(preview.counts.fresh + preview.counts.unusable).toBe(cells.length);

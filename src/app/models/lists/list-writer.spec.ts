@@ -3,7 +3,8 @@ import Papa from 'papaparse';
 import { expect, it } from 'vitest';
 import { anyListedBooks, exportedFields, readText } from '#testing/lists';
 import { book } from '#testing/records';
-import { bookOf } from '#models/book/standing';
+import { bookSchema } from '#models/book/book-schema';
+import { checked } from '#models/book/field-rules';
 import { toCatalogEntry } from '#models/catalog/catalog-entry';
 import { prepareAddition } from './list-addition';
 import { ListWriter } from './list-writer';
@@ -24,9 +25,9 @@ it('gives every exported field back, and nothing more the second time', () => {
         areOwned: null,
         isToReadWished: null,
       });
-      const edits = prepareAddition(listed, []).pieces.flatMap((piece) => piece());
-      const stored = edits.map(({ row, entry }, at) => ({
-        ...bookOf(row, entry),
+      const added = prepareAddition(listed, []).pieces.flatMap((piece) => JSON.parse(piece));
+      const stored = added.map((one, at) => ({
+        ...checked(bookSchema, one),
         collections: listed[at].collections,
       }));
       expect(stored.map(exportedFields)).toEqual(books.map(exportedFields));

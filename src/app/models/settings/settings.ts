@@ -18,6 +18,13 @@ export interface Settings extends Sort {
   viewMode: ViewMode;
 }
 
+export const SETTING_CHOICES = {
+  language: LANGUAGE_CHOICES,
+  viewMode: VIEW_MODES,
+  sortKey: SORT_KEYS,
+  sortDir: SORT_DIRECTIONS,
+} satisfies { [Name in keyof Settings]: readonly Settings[Name][] };
+
 export const DEFAULT_SETTINGS: Settings = {
   language: 'system',
   viewMode: 'grid',

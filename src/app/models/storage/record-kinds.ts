@@ -1,49 +1,56 @@
 import * as v from 'valibot';
 import { BADGE_IDS } from '#models/achievements/badges';
-import { bookSchema } from '#models/book/book-schema';
-import { idSchema, timeSchema } from '#models/book/field-rules';
+import { BOOK_LIMITS } from '#models/book/book';
+import { storedBookSchema } from '#models/book/book-schema';
+import { editStampsRule } from '#models/book/edit-stamps';
+import { idSchema, optional, timeSchema, wholeNumber } from '#models/book/field-rules';
 import { COVER_KINDS, COVER_LIMITS } from '#models/covers/cover';
 
 interface RecordKind {
-  /** The format version that brought it. Older data has none. */
-  since: number;
   /** The primary key and the indexes, as Dexie writes them. */
   keys: string;
   schema: v.GenericSchema<unknown, object>;
-  /** Its records are kept with their book. Any other kind is a short list, with `id` as its key. */
-  isOfBook?: true;
 }
 
-const side = v.pipe(
-  v.number(),
-  v.integer(),
-  v.minValue(1, 'invalid.tooSmall'),
-  v.maxValue(COVER_LIMITS.longSide, 'invalid.tooLarge'),
-);
+const MAX_GOAL = 10_000_000;
+const side = wholeNumber(COVER_LIMITS.longSide);
 
-/** All that a library holds. The tables, the backup and the safety copy follow this list. */
-export const RECORD_KINDS = {
-  books: { since: 1, keys: 'id, isbn13', isOfBook: true, schema: bookSchema },
+/** The kinds that are few enough to be read, and copied, as one list. */
+const LISTS = {
   collections: {
-    since: 1,
     keys: 'id',
     schema: v.object({
       id: idSchema,
       name: v.string(),
       sortIndex: v.pipe(v.number(), v.safeInteger()),
       createdAt: timeSchema,
+      edits: editStampsRule,
     }),
   },
-  bookCollections: {
-    since: 1,
-    keys: '[bookId+collectionId]',
-    isOfBook: true,
-    schema: v.object({ bookId: idSchema, collectionId: idSchema }),
+  badges: { keys: 'id', schema: v.object({ id: v.picklist(BADGE_IDS), earnedAt: timeSchema }) },
+  dismissedWorks: {
+    keys: 'id',
+    schema: v.object({ id: idSchema, author: v.string(), titles: v.array(v.string()) }),
   },
+  goals: {
+    keys: 'year',
+    schema: v.object({
+      year: wholeNumber(BOOK_LIMITS.publishedYear),
+      books: optional(wholeNumber(MAX_GOAL)),
+      pages: optional(wholeNumber(MAX_GOAL)),
+      edits: editStampsRule,
+    }),
+  },
+} satisfies Record<string, RecordKind>;
+
+export type ListKind = keyof typeof LISTS;
+export const LIST_KINDS = Object.keys(LISTS) as ListKind[];
+
+/** All that a library holds. The tables, the backup and the safety copy follow this list. */
+export const RECORD_KINDS = {
+  books: { keys: 'id, isbn13, revision', schema: storedBookSchema },
   covers: {
-    since: 1,
     keys: 'id, bookId',
-    isOfBook: true,
     schema: v.object({
       id: idSchema,
       bookId: idSchema,
@@ -53,23 +60,32 @@ export const RECORD_KINDS = {
       addedAt: timeSchema,
     }),
   },
-  badges: {
-    since: 2,
-    keys: 'id',
-    schema: v.object({ id: v.picklist(BADGE_IDS), earnedAt: timeSchema }),
-  },
-  dismissedWorks: {
-    since: 2,
-    keys: 'id',
-    schema: v.object({ id: idSchema, author: v.string(), titles: v.array(v.string()) }),
+  ...LISTS,
+  deletions: {
+    keys: '[kind+id], revision',
+    schema: v.object({
+      kind: v.picklist(['books', 'covers', ...LIST_KINDS]),
+      id: v.pipe(v.string(), v.maxLength(36)),
+      deletedAt: timeSchema,
+    }),
   },
 } satisfies Record<string, RecordKind>;
 
-type Kinds = typeof RECORD_KINDS;
-
-export type Kind = keyof Kinds;
-export type RecordOf<K extends Kind> = v.InferOutput<Kinds[K]['schema']>;
-export type ListKind = { [K in Kind]: Kinds[K] extends { isOfBook: true } ? never : K }[Kind];
+export type Kind = keyof typeof RECORD_KINDS;
+export type RecordOf<K extends Kind> = v.InferOutput<(typeof RECORD_KINDS)[K]['schema']>;
+export type Deletion = RecordOf<'deletions'>;
 
 export const KINDS = Object.keys(RECORD_KINDS) as Kind[];
-export const LIST_KINDS = KINDS.filter((kind) => !('isOfBook' in RECORD_KINDS[kind])) as ListKind[];
+
+/** The id by which a deletion names the record. A goal's is its year. */
+export function idOf(record: { id: string } | { year: number }): string {
+  return 'id' in record ? record.id : String(record.year);
+}
+
+/** The rows that are not damaged, as records. */
+export function soundRecords<K extends Kind>(kind: K, rows: readonly unknown[]): RecordOf<K>[] {
+  return rows.flatMap((row) => {
+    const { success, output } = v.safeParse(RECORD_KINDS[kind].schema, row);
+    return success ? [output] : [];
+  });
+}

@@ -1,33 +1,41 @@
 import * as v from 'valibot';
-import { BLANK_BOOK, type Book } from '#models/book/book';
-import { bookSchema } from '#models/book/book-schema';
-import { migrated, type StoredRecord } from './migrations';
+import { BLANK_BOOK, type StoredBook } from '#models/book/book';
+import { storedBookSchema } from '#models/book/book-schema';
+import { timeSchema } from '#models/book/field-rules';
+
+export type UncheckedRow = Record<string, unknown>;
+
+const UNKNOWN_TITLE = '?';
 
 /**
  * A book that the app itself stored, made fit for today's rules. A bad field costs only that field,
- * where an import would refuse the file.
+ * where an import would refuse the file. Null if nothing is left to know the book by.
  */
-export function salvageBook(stored: unknown): { book: Book; isWhole: boolean } {
-  const record = { ...(migrated('books', stored) as StoredRecord) };
-  const result = v.safeParse(bookSchema, record);
+export function salvageBook(row: unknown): { book: StoredBook; isWhole: boolean } | null {
+  const result = v.safeParse(storedBookSchema, row);
   if (result.success) return { book: result.output, isWhole: true };
 
-  const now = new Date().toISOString();
-  const blank: StoredRecord = {
+  const fields = { ...(Object(row) as UncheckedRow) };
+  const time = [fields['createdAt'], fields['updatedAt']].find((one) => v.is(timeSchema, one));
+  const blank: UncheckedRow = {
     ...BLANK_BOOK,
-    id: crypto.randomUUID(),
-    title: '?',
-    createdAt: now,
-    updatedAt: now,
+    title: UNKNOWN_TITLE,
+    collectionIds: [],
+    createdAt: time ?? new Date(0).toISOString(),
+    updatedAt: time ?? new Date(0).toISOString(),
   };
   let isWhole = true;
   for (const { path, message } of result.issues) {
-    const field = String(path?.[0].key);
+    const name = String(path?.[0].key);
     // Version 1 took 30 February, and showed it as a day in March.
-    const shown = message === 'invalid.date' ? new Date(record[field] as string).toJSON() : null;
-    const isKept = v.is(bookSchema.entries.createdAt, shown);
-    record[field] = isKept ? shown : blank[field];
+    const isOddDay = message === 'invalid.date' && path?.length === 1;
+    const shown = isOddDay ? new Date(fields[name] as string).toJSON() : null;
+    const isKept = v.is(timeSchema, shown) && /^\d{4}-/.test(String(fields[name]));
+    fields[name] = isKept ? shown : blank[name];
     isWhole &&= isKept;
   }
-  return { book: v.parse(bookSchema, record), isWhole };
+  const { success, output: book } = v.safeParse(storedBookSchema, fields);
+  if (!success) return null;
+  const isKnown = book.title !== UNKNOWN_TITLE || book.notes || book.isbn13 || book.authors[0];
+  return isKnown ? { book, isWhole } : null;
 }

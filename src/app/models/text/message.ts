@@ -9,3 +9,11 @@ export interface Report {
   message: Message;
   isFailure: boolean;
 }
+
+export type OnProgress = (fraction: number) => void;
+
+export interface Progress {
+  /** A translation key. */
+  label: string;
+  fraction: number;
+}

@@ -23,9 +23,9 @@
           >
             {{ 'lists.toLibrary' | translate }}
           </ion-button>
-          <ion-button fill="outline" (click)="undo(added.books)">{{
-            'lists.undo' | translate
-          }}</ion-button>
+          @if (canUndo()) {
+            <ion-button fill="outline" (click)="undo()">{{ 'lists.undo' | translate }}</ion-button>
+          }
         </div>
       </div>
       <app-fetch-covers class="stack ruled" />
@@ -64,8 +64,8 @@
         </p>
       }
     } @else {
-      @if (isUndone()) {
-        <app-outcome [message]="{ key: 'lists.undone' }" />
+      @if (undone(); as message) {
+        <app-outcome [message]="message" />
       }
       <app-empty-state [heading]="'lists.intro' | translate" [hint]="'lists.introHint' | translate">
         <app-file-button class="solid" (chosen)="open($event)">{{

@@ -9,6 +9,8 @@ import type { HasUnsavedChanges } from '#guards/unsaved-changes';
 import { APP_NAMES } from '#models/lists/apps';
 import type { Remark } from '#models/lists/list-preview';
 import { Problem } from '#models/failures/problem';
+import type { Message } from '#models/text/message';
+import { Undo } from '#services/book/undo';
 import { CatalogQuery } from '#services/catalog/catalog-query';
 import { ListDraft } from '#services/lists/list-draft';
 import { type Added, ListImport } from '#services/lists/list-import';
@@ -53,6 +55,7 @@ import { RemarkList } from './remark-list';
 export class ImportPage implements HasUnsavedChanges {
   private readonly listImport = inject(ListImport);
   private readonly missingCovers = inject(MissingCovers);
+  private readonly undoing = inject(Undo);
   private isLeaving = false;
   protected readonly catalogQuery = inject(CatalogQuery);
   protected readonly draft = inject(ListDraft);
@@ -61,7 +64,8 @@ export class ImportPage implements HasUnsavedChanges {
   protected readonly appNames = APP_NAMES.join(' · ');
   protected readonly task = new Task();
   protected readonly added = signal<{ books: Added; remarks: Remark[] } | null>(null);
-  protected readonly isUndone = signal(false);
+  protected readonly undone = signal<Message | null>(null);
+  protected readonly canUndo = this.undoing.isPossible;
   /** The reader has asked to add this file's books. */
   protected readonly hasTried = signal(false);
   protected readonly addable = computed(() => {
@@ -79,7 +83,6 @@ export class ImportPage implements HasUnsavedChanges {
     this.isLeaving = false;
   }
 
-  /** Undo ends here, since from now on the books may be edited. */
   ionViewDidLeave(): void {
     this.startOver();
   }
@@ -102,24 +105,29 @@ export class ImportPage implements HasUnsavedChanges {
       });
       this.draft.close();
       this.added.set({ books, remarks: list.preview.remarks });
+      this.undoing.offer({ takeBack: () => this.takeBack(books) });
     });
   }
 
-  protected undo(books: Added): void {
-    void this.task.run(async () => {
-      const onProgress = this.task.showProgress('lists.undoing');
-      await this.missingCovers.stop();
-      await this.listImport.undo(books, onProgress);
-      this.added.set(null);
-      this.isUndone.set(true);
-    });
+  protected undo(): void {
+    void this.task.run(() => this.undoing.takeBackLast());
+  }
+
+  private async takeBack(books: Added): Promise<void> {
+    const onProgress = this.task.showProgress('lists.undoing');
+    await this.missingCovers.stop();
+    const count = await this.listImport.takeBack(books, onProgress);
+    this.added.set(null);
+    this.undone.set(
+      count > 0 ? { key: 'lists.undoneInPart', params: { count } } : { key: 'lists.undone' },
+    );
   }
 
   private startOver(): void {
     this.draft.close();
     this.added.set(null);
     this.task.clear();
-    this.isUndone.set(false);
+    this.undone.set(null);
     this.hasTried.set(false);
   }
 }

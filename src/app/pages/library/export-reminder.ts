@@ -39,19 +39,19 @@ import { IconButton } from '#shared/controls/icon-button';
 })
 export class ExportReminder {
   private readonly database = inject(Database);
-  private readonly head = inject(LibrarySummary).head;
+  private readonly info = inject(LibrarySummary).info;
   private readonly isDismissed = signal(false);
 
   protected readonly closeIcon = closeOutline;
   protected readonly isDue = computed(() => {
-    const head = this.head();
-    return head !== null && !this.isDismissed() && isExportDue(head, Date.now());
+    const info = this.info();
+    return info !== null && !this.isDismissed() && isExportDue(info, Date.now());
   });
 
   protected dismiss(): void {
     this.isDismissed.set(true);
     this.database
-      .write((_, head) => (head.reminderDismissedAt = new Date().toISOString()))
+      .write((_, info) => (info.reminderDismissedAt = new Date().toISOString()))
       .catch(console.warn);
   }
 }

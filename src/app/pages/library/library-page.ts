@@ -79,7 +79,7 @@ export class LibraryPage {
     this.preferences.viewMode() === 'grid' ? 'list' : 'grid',
   );
   protected readonly content = computed(() => {
-    if (!this.summary.head()) return 'unreadable';
+    if (!this.summary.info()) return 'unreadable';
     if (this.summary.bookCount() === 0) return 'none';
     if (this.catalogQuery.results().length > 0) return 'books';
     return this.catalogQuery.isComplete() ? 'none' : 'loading';

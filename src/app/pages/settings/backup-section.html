@@ -2,7 +2,7 @@
 <p>{{ 'backup.hint' | translate }}</p>
 <p>{{ 'backup.changingPhones' | translate }}</p>
 <p class="hint">
-  @if (head()?.lastExportAt; as time) {
+  @if (info()?.lastExportAt; as time) {
     {{ 'backup.lastExport' | translate: { day: language.day(time) } }}
   } @else {
     {{ 'backup.neverExported' | translate }}

@@ -5,8 +5,9 @@ import { TranslatePipe } from '@ngx-translate/core';
 import type { Counts } from '#models/backup/backup-checker';
 import { Problem } from '#models/failures/problem';
 import type { Message } from '#models/text/message';
-import { BackupExport } from '#services/backup/backup-export';
+import { BackupExport, type LeftOut } from '#services/backup/backup-export';
 import { BackupImport, type Replacement } from '#services/backup/backup-import';
+import { Catalog } from '#services/catalog/catalog';
 import { isList } from '#services/lists/list-files';
 import { MissingCovers } from '#services/lookup/missing-covers';
 import { Language } from '#services/settings/language';
@@ -28,6 +29,11 @@ function summary({ books, collections, covers }: Counts): Message {
   };
 }
 
+function exported({ records, images }: LeftOut): Message {
+  if (records + images === 0) return { key: 'backup.exported' };
+  return { key: 'backup.exportedInPart', params: { records, images } };
+}
+
 @Component({
   selector: 'app-backup-section',
   imports: [FileButton, IonButton, Outcome, ProgressDialog, RouterLink, TranslatePipe],
@@ -36,25 +42,27 @@ function summary({ books, collections, covers }: Counts): Message {
 export class BackupSection {
   private readonly backupExport = inject(BackupExport);
   private readonly backupImport = inject(BackupImport);
+  private readonly catalog = inject(Catalog);
   private readonly dialogs = inject(Dialogs);
   private readonly missingCovers = inject(MissingCovers);
-  protected readonly head = inject(LibrarySummary).head;
+  protected readonly info = inject(LibrarySummary).info;
   protected readonly language = inject(Language);
 
   protected readonly task = new Task();
 
   protected export(): Promise<void> {
-    return this.run('backup.exported', () =>
-      this.backupExport.run({
+    return this.run(async () => {
+      const leftOut = await this.backupExport.run({
         onProgress: this.task.showProgress('backup.exporting'),
         confirmSaved: () => this.confirmSaved(),
-      }),
-    );
+      });
+      if (leftOut) this.task.succeed(exported(leftOut));
+    });
   }
 
   protected import(file: File): Promise<void> {
-    return this.run('backup.imported', () =>
-      this.backupImport
+    return this.run(async () => {
+      const isReplaced = await this.backupImport
         .run(file, {
           onChecking: this.task.showProgress('backup.checking'),
           confirm: (replacement) => this.confirmReplacing(replacement),
@@ -63,8 +71,11 @@ export class BackupSection {
         .catch(async (error: unknown) => {
           const isForeign = error instanceof Problem && error.key === 'backup.notRecognized';
           throw isForeign && (await isList(file)) ? new Problem('backup.isList') : error;
-        }),
-    );
+        });
+      if (!isReplaced) return;
+      await this.catalog.settle();
+      this.task.succeed({ key: 'backup.imported' });
+    });
   }
 
   private confirmSaved(): Promise<boolean> {
@@ -96,11 +107,11 @@ export class BackupSection {
     });
   }
 
-  private run(success: string, work: () => Promise<boolean>): Promise<void> {
+  private run(work: () => Promise<void>): Promise<void> {
     return this.task.run(async () => {
       // A backup needs a library that holds still.
       await this.missingCovers.stop();
-      if (await work()) this.task.succeed({ key: success });
+      await work();
     });
   }
 }

@@ -3,19 +3,20 @@ import { toSignal } from '@angular/core/rxjs-interop';
 import { shareReplay } from 'rxjs';
 import { type Badge, badgesOf } from '#models/achievements/badges';
 import { Language } from '#services/settings/language';
+import { countsOf } from '#services/storage/award-badges';
+import { readList } from '#services/storage/row-reads';
 import { Database } from '#services/storage/database';
 import { watch } from '#services/storage/watch';
 import { Toasts } from '#services/text/toasts';
 import { Entitlements } from '#services/unlock/entitlements';
-import { countsOf } from './award-badges';
 
 @Injectable({ providedIn: 'root' })
 export class Achievements {
   private readonly entitlements = inject(Entitlements);
   private readonly language = inject(Language);
   private readonly toasts = inject(Toasts);
-  private readonly badges$ = watch(inject(Database), async (db, head) =>
-    badgesOf(await countsOf(db, head), await db.badges.toArray()),
+  private readonly badges$ = watch(inject(Database), async (db) =>
+    badgesOf(await countsOf(db), await readList(db, 'badges')),
   ).pipe(shareReplay(1));
   private readonly seen = new Set<string>();
 

@@ -4,7 +4,8 @@ import { BackupParser } from '#models/backup/backup-parser';
 import { newLibraryInfo } from '#models/storage/library-info';
 import { ImageResizer } from '#services/covers/image-resizer';
 import { bytesOf } from '#services/platform/file-bytes';
-import { Database, type OnProgress } from '#services/storage/database';
+import type { OnProgress } from '#models/text/message';
+import { Database } from '#services/storage/database';
 import { LibraryBuilder } from './library-builder';
 import { LibrarySummary } from '#services/storage/library-summary';
 import { switchToNewLibrary } from '#services/storage/library-switch';
@@ -53,7 +54,7 @@ export class BackupImport {
       const current = await this.countCurrent();
       if (!(await steps.confirm({ current, incoming, exportedAt }))) return false;
       steps.onWriting(0);
-      const lastExportAt = this.summary.head()?.lastExportAt ?? null;
+      const lastExportAt = this.summary.info()?.lastExportAt ?? null;
       await builder.finish({ ...newLibraryInfo(id), lastExportAt }, steps.onWriting);
       return true;
     });

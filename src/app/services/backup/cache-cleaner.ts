@@ -1,5 +1,5 @@
 import { Injectable } from '@angular/core';
-import { deleteOldExports } from './export-target';
+import { deleteExports } from './export-target';
 import { deviceDb } from '#services/storage/device-db';
 import { deleteUnusedLibraries } from '#services/storage/registry';
 
@@ -9,6 +9,6 @@ export class CacheCleaner {
   async clear(): Promise<void> {
     await deviceDb.cache.clear();
     await deleteUnusedLibraries();
-    await deleteOldExports();
+    await deleteExports(() => false);
   }
 }

@@ -1,7 +1,7 @@
 import { Capacitor } from '@capacitor/core';
 import { Directory, Encoding } from '@capacitor/filesystem';
 import { Share } from '@capacitor/share';
-import type { ExportTarget } from '#models/backup/export-target';
+import { type ExportTarget, mayBeInUse, newExportName } from '#models/backup/export-target';
 import { Problem } from '#models/failures/problem';
 import { deleteSpillFiles, downloadTarget } from './download-target';
 import { PrivateFiles } from '#services/platform/private-files';
@@ -11,7 +11,7 @@ const cache = new PrivateFiles(Directory.Cache);
 const FOLDER = 'exports';
 
 function shareSheet(fileName: string): ExportTarget {
-  const path = `${FOLDER}/${fileName}`;
+  const path = `${FOLDER}/${newExportName()}/${fileName}`;
   let isCreated = false;
   return {
     async append(text) {
@@ -32,11 +32,10 @@ function shareSheet(fileName: string): ExportTarget {
 }
 
 export async function openExportTarget(fileName: string, type: string): Promise<ExportTarget> {
-  await deleteOldExports();
+  await deleteExports(mayBeInUse);
   return Capacitor.isNativePlatform() ? shareSheet(fileName) : downloadTarget(fileName, type);
 }
 
-/** A file must outlive its export, since the browser or another app may read it later. */
-export function deleteOldExports(): Promise<void> {
-  return Capacitor.isNativePlatform() ? cache.prune(FOLDER) : deleteSpillFiles();
+export function deleteExports(isKept: (name: string) => boolean): Promise<void> {
+  return Capacitor.isNativePlatform() ? cache.prune(FOLDER, isKept) : deleteSpillFiles(isKept);
 }

@@ -1,18 +1,19 @@
 import { toUint8Array } from 'js-base64';
 import { BackupChecker } from '#models/backup/backup-checker';
 import type { BackupItem } from '#models/backup/backup-schema';
-import type { Book } from '#models/book/book';
-import { rowOf } from '#models/book/standing';
-import { type Cover, mainCoverOf } from '#models/covers/cover';
+import type { Book, StoredBook } from '#models/book/book';
+import { EMPTY_TALLY, tallyAfter } from '#models/achievements/tally';
+import type { Cover } from '#models/covers/cover';
 import { batches } from '#models/storage/batches';
 import type { LibraryInfo } from '#models/storage/library-info';
 import { LIST_KINDS, type ListKind } from '#models/storage/record-kinds';
 import { Problem } from '#models/failures/problem';
-import type { Message } from '#models/text/message';
+import type { Message, OnProgress } from '#models/text/message';
 import type { ImageResizer } from '#services/covers/image-resizer';
-import type { OnProgress } from '#services/storage/database';
-import { PackBuilder } from '#services/storage/pack-writes';
-import type { LibraryDb } from '#services/storage/tables';
+import { awardBadges } from '#services/storage/award-badges';
+import { recordDeletions } from '#services/storage/deletions';
+import { withCovers } from '#services/storage/row-reads';
+import { type LibraryDb, ONLY_ROW } from '#services/storage/tables';
 
 interface EncodedCover {
   cover: Cover;
@@ -44,6 +45,7 @@ export class LibraryBuilder {
         if (key === 'books') books.push(checker.addBook(value));
         else if (key === 'covers') covers.push(checker.addCover(value));
         else if (key === 'bookCollections') checker.addLink(value);
+        else if (key === 'deletions') checker.addDeletion(value);
         else if (key === 'settings') checker.addSettings(value);
         else if (key === 'exportedAt') checker.addExportTime(value);
         else if (LIST_KINDS.includes(key as ListKind)) checker.addToList(key as ListKind, value);
@@ -61,21 +63,23 @@ export class LibraryBuilder {
     }
   }
 
-  /** Writes all that was added. */
-  async finish(head: LibraryInfo, onProgress?: OnProgress): Promise<void> {
+  /** Writes all that was added, with its stamps as they are. */
+  async finish(info: LibraryInfo, onProgress?: OnProgress): Promise<void> {
     const { db, checker } = this;
     await this.imagesStored;
-    const packs = new PackBuilder({ ...head, settings: checker.settings });
+    let tally = EMPTY_TALLY;
     const pieces = await db.incoming.toCollection().primaryKeys();
     for (const [index, piece] of pieces.entries()) {
-      for (const book of await this.storeBooks(piece)) {
-        packs.add(book, this.collectionIdsOf(book));
-      }
+      tally = tallyAfter(tally, await this.storeBooks(piece, info));
       onProgress?.(index / pieces.length);
     }
-    for (const [kind, records] of checker.lists)
+    for (const [kind, records] of checker.lists) {
       await db.table(kind).bulkAdd([...records.values()]);
-    await packs.write(db);
+    }
+    await recordDeletions(db, info, checker.deletions);
+    await db.tally.put(tally, ONLY_ROW);
+    await awardBadges(db);
+    await db.head.put({ ...info, settings: checker.settings }, ONLY_ROW);
   }
 
   private collectionIdsOf(book: Book): string[] {
@@ -83,26 +87,25 @@ export class LibraryBuilder {
     return ids.filter((id) => this.checker.has('collections', id));
   }
 
-  private async storeBooks(piece: number): Promise<Book[]> {
+  private async storeBooks(piece: number, { revision }: LibraryInfo): Promise<StoredBook[]> {
     const { db } = this;
     const books = JSON.parse((await db.incoming.get(piece)) as string) as Book[];
-    const covers = books.flatMap((book) => {
+    const records = books.map((book) => {
       const all = this.checker.coversByBook.get(book.id) ?? [];
       const whole = all.filter(({ id }) => !this.damagedCoverIds.has(id));
-      book.mainCoverId = mainCoverOf(
-        book.mainCoverId,
-        whole.map(({ id }) => id),
-      );
-      return whole;
+      return withCovers({ book, collectionIds: this.collectionIdsOf(book), covers: whole }, whole);
     });
+    const rows = records.map(({ book, collectionIds }) =>
+      Object.assign(book, { collectionIds, revision }),
+    );
     await db.transaction('rw', db.tables, () =>
       Promise.all([
-        db.books.bulkAdd(books.map(rowOf)),
-        db.covers.bulkAdd(covers),
+        db.books.bulkAdd(rows),
+        db.covers.bulkAdd(records.flatMap(({ covers }) => covers)),
         db.incoming.delete(piece),
       ]),
     );
-    return books;
+    return rows;
   }
 
   private async storeImages(covers: EncodedCover[]): Promise<void> {

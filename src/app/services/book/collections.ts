@@ -6,10 +6,11 @@ import {
   newCollection,
   nextSortIndex,
 } from '#models/book/collection';
-import { awardBadges } from '#services/achievements/award-badges';
 import { Database } from '#services/storage/database';
 import { collectionsInOrder } from '#services/storage/tables';
 import { LibrarySummary } from '#services/storage/library-summary';
+import { saveRecords } from '#services/storage/row-writes';
+import { readList } from '#services/storage/row-reads';
 import { Optimistic } from '#services/storage/optimistic';
 
 function checkAgainst(others: Collection[], input: string): string {
@@ -27,20 +28,24 @@ export class Collections {
 
   /** Gives the id of the new collection. */
   create(name: string): Promise<string> {
-    return this.database.write(async (db, head) => {
-      const others = await db.collections.toArray();
-      const id = await db.collections.add(
-        newCollection(checkAgainst(others, name), nextSortIndex(others)),
-      );
-      await awardBadges(db, head);
-      return id;
+    return this.database.write(async (db, info) => {
+      const others = await collectionsInOrder(db);
+      const after = newCollection(checkAgainst(others, name), nextSortIndex(others));
+      await saveRecords(db, info, 'collections', [{ after }]);
+      return after.id;
     });
   }
 
-  rename(id: string, name: string): Promise<void> {
-    return this.database.write(async (db) => {
-      const others = (await db.collections.toArray()).filter((other) => other.id !== id);
-      await db.collections.update(id, { name: checkAgainst(others, name) });
+  rename(id: string, input: string): Promise<void> {
+    return this.database.write(async (db, info) => {
+      const all = await readList(db, 'collections');
+      const name = checkAgainst(
+        all.filter((other) => other.id !== id),
+        input,
+      );
+      const before = all.find((other) => other.id === id);
+      if (before)
+        await saveRecords(db, info, 'collections', [{ before, after: { ...before, name } }]);
     });
   }
 
@@ -49,9 +54,12 @@ export class Collections {
       all
         .filter((other) => other.id !== id)
         .toSpliced(position, 0, ...all.filter((other) => other.id === id));
-    const saving = this.database.write(async (db) => {
-      const order = moved(await collectionsInOrder(db));
-      await db.collections.bulkPut(order.map((other, sortIndex) => ({ ...other, sortIndex })));
+    const saving = this.database.write(async (db, info) => {
+      const all = await readList(db, 'collections');
+      const changes = moved(all.sort((a, b) => a.sortIndex - b.sortIndex))
+        .map((before, sortIndex) => ({ before, after: { ...before, sortIndex } }))
+        .filter(({ before, after }) => before.sortIndex !== after.sortIndex);
+      await saveRecords(db, info, 'collections', changes);
     });
     return this.shown.change(
       moved,
@@ -60,7 +68,10 @@ export class Collections {
   }
 
   /** Its books stay. */
-  delete(id: string): Promise<void> {
-    return this.database.erase((db) => db.collections.delete(id));
+  async delete(id: string): Promise<void> {
+    await this.database.delete(async (db) => {
+      await db.collections.delete(id);
+      return { deleted: [{ kind: 'collections', id }] };
+    });
   }
 }

@@ -1,48 +1,34 @@
 import { computed, effect, inject, Injectable, signal } from '@angular/core';
-import {
-  animationFrames,
-  concat,
-  concatMap,
-  from,
-  ignoreElements,
-  mergeAll,
-  mergeMap,
-  take,
-} from 'rxjs';
-import { CatalogChanges } from '#models/catalog/catalog-changes';
-import { batches } from '#models/storage/batches';
-import { describeFailure } from '#models/failures/problem';
+import { animationFrames, concat, debounceTime, ignoreElements, Subject, take } from 'rxjs';
+import type { CatalogIndex } from '#models/catalog/catalog-index';
+import { describeFailure, isOutdated } from '#models/failures/problem';
 import { SORT_KEYS } from '#models/settings/settings';
-import type { CatalogEntry } from '#models/catalog/catalog-entry';
-import { CatalogIndex } from '#models/catalog/catalog-index';
-import { entriesIn } from '#models/catalog/pack';
-import { standingsIn } from '#models/catalog/standing-pack';
 import type { LibraryInfo } from '#models/storage/library-info';
-import { Database } from '#services/storage/database';
 import { Language } from '#services/settings/language';
-import { arePacksExact } from '#services/storage/tables';
-import { LibrarySummary } from '#services/storage/library-summary';
 import { Preferences } from '#services/settings/preferences';
-import { readPacksSince } from '#services/storage/pack-reads';
+import { Database } from '#services/storage/database';
+import { LibrarySummary } from '#services/storage/library-summary';
+import { CatalogLoader } from './catalog-loader';
 import { FirstScreen } from './first-screen';
 
-/** Few enough that the screen keeps answering while 100,000 books load. */
-const PACKS_PER_READ = 16;
 /** The first screen is drawn within these, and the other books must not compete with it. */
 const FIRST_FRAMES = 3;
 const PAUSE_BETWEEN_SORTS_MS = 300;
+const IDLE_MS = 2000;
 
-/** Every book's catalog entry, in memory. After the first load, only changed packs are read. */
+/** Every book's catalog entry, in memory. */
 @Injectable({ providedIn: 'root' })
 export class Catalog {
   private readonly database = inject(Database);
+  private readonly loader = inject(CatalogLoader);
   private readonly summary = inject(LibrarySummary);
   private readonly language = inject(Language).current;
   private readonly sort = inject(Preferences).sort;
-  private readonly entriesByPack = new Map<number, CatalogEntry[]>();
-  private readonly loadedHead = signal<LibraryInfo | null>(null);
+  private readonly caughtUp = new Subject<void>();
+  private readonly loadedInfo = signal<LibraryInfo | null>(null);
   /** The index changes in place, so the same object may be news. */
   private readonly loadedIndex = signal<CatalogIndex | null>(null, { equal: () => false });
+  private lastRound = Promise.resolve();
 
   /** Null until every book has loaded. */
   readonly index = computed(
@@ -60,12 +46,13 @@ export class Catalog {
   constructor() {
     const firstScreen = inject(FirstScreen);
     const wait = animationFrames().pipe(take(firstScreen.entries().length > 0 ? FIRST_FRAMES : 0));
-    concat(wait.pipe(ignoreElements()), this.database.changes$)
-      .pipe(concatMap(() => this.catchUp()))
-      .subscribe();
+    concat(wait.pipe(ignoreElements()), this.database.changes$).subscribe(() => {
+      this.lastRound = this.lastRound.then(() => this.catchUp());
+    });
+    this.caughtUp.pipe(debounceTime(IDLE_MS)).subscribe(() => void this.settle());
     effect(() => {
-      const [head, entries] = [this.loadedHead(), this.entries()];
-      if (head && entries) firstScreen.save(head, entries);
+      const [info, entries] = [this.loadedInfo(), this.entries()];
+      if (info && entries) firstScreen.save(info, entries);
     });
     effect((onCleanup) => {
       const index = this.index();
@@ -76,54 +63,42 @@ export class Catalog {
     });
   }
 
+  /** Resolves once the catalog shows every write that has ended. */
+  upToDate(): Promise<void> {
+    return this.lastRound;
+  }
+
+  /** Resolves once the next start will be a quick one too, as far as there is room for that. */
+  async settle(): Promise<void> {
+    await this.upToDate();
+    await this.loader.renewSnapshot(this.sort().sortKey).catch(console.warn);
+  }
+
   private async catchUp(): Promise<void> {
+    const { loader } = this;
     try {
-      await this.readChangedPacks();
+      const info = await this.database.read((_, current) => current);
+      const known = loader.current;
+      if (known && (known.libraryId !== info.id || known.revision > info.revision)) this.forget();
+      if (await loader.catchUp(info)) this.show();
+      if (this.loadedInfo()?.revision !== info.revision) this.loadedInfo.set(info);
+      if (await loader.repair(info)) this.show();
+      this.caughtUp.next();
     } catch (error) {
+      // The change that came between has a round of its own.
+      if (isOutdated(error)) return;
       this.forget();
       this.summary.failure.set(describeFailure(error));
     }
   }
 
-  private forget(): void {
-    this.entriesByPack.clear();
-    this.loadedHead.set(null);
-    this.loadedIndex.set(null);
+  private show(): void {
+    this.loadedIndex.set(this.loader.current?.index ?? null);
   }
 
-  private async readChangedPacks(): Promise<void> {
-    const known = this.loadedHead();
-    const { head, since, numbers, liveIds } = await this.database.read(async (db, head) => {
-      const isExact = await arePacksExact(db);
-      const since = isExact && known?.id === head.id ? known.revision : -1;
-      const numbers = await db.standings.where('revision').above(since).primaryKeys();
-      const liveIds = isExact ? null : new Set(await db.books.toCollection().primaryKeys());
-      return { head, since, numbers: numbers.sort((a, b) => a - b), liveIds };
-    });
-    if (known?.id !== head.id) this.forget();
-    else if (known.revision === head.revision && !liveIds) return;
-
-    const changes = new CatalogChanges();
-    const isLive = ({ id }: CatalogEntry): boolean => liveIds?.has(id) ?? true;
-    const read = (batch: number[]): ReturnType<typeof readPacksSince> =>
-      // If the library is replaced meanwhile, the next round loads it.
-      this.database.read((db, { id }) => (id === head.id ? readPacksSince(db, batch, since) : []));
-    // The database fetches the next packs while these are taken in.
-    await from(batches(numbers, PACKS_PER_READ))
-      .pipe(mergeMap(read, 2), mergeAll())
-      .forEach(([pack, texts]) => {
-        const before = this.entriesByPack.get(pack.number) ?? [];
-        const after = texts
-          ? changes.withEntries(before, entriesIn(pack, texts).filter(isLive))
-          : changes.withStandings(before, standingsIn(pack));
-        this.entriesByPack.set(pack.number, after);
-      });
-    if (!this.loadedIndex() || numbers.length > 0) {
-      const index = this.loadedIndex() ?? new CatalogIndex(this.language());
-      index.replace(changes.replaced);
-      index.change(changes.removed, changes.added);
-      this.loadedIndex.set(index);
-    }
-    this.loadedHead.set(head);
+  private forget(): void {
+    this.loader.current = null;
+    this.loadedInfo.set(null);
+    this.show();
   }
 }

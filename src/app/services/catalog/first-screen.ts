@@ -3,9 +3,8 @@ import type { CatalogEntry } from '#models/catalog/catalog-entry';
 import type { LibraryInfo } from '#models/storage/library-info';
 import { Language } from '#services/settings/language';
 import { Preferences } from '#services/settings/preferences';
-import { Database } from '#services/storage/database';
 import { LibrarySummary } from '#services/storage/library-summary';
-import { ONLY_ROW, type SavedScreen } from '#services/storage/tables';
+import { CatalogCache, type SavedScreen } from './catalog-cache';
 
 /** Enough to fill a large tablet. */
 const BOOKS = 60;
@@ -13,32 +12,25 @@ const BOOKS = 60;
 /** The first books in the saved order, kept to show at the next start while the rest load. */
 @Injectable({ providedIn: 'root' })
 export class FirstScreen {
-  private readonly database = inject(Database);
-  private readonly head = inject(LibrarySummary).head;
+  private readonly cache = inject(CatalogCache);
+  private readonly info = inject(LibrarySummary).info;
   private readonly language = inject(Language).current;
   private readonly sort = inject(Preferences).sort;
-  private readonly saved = signal<SavedScreen | undefined>(undefined);
+  private readonly saved = signal<SavedScreen | null>(null);
 
   /** Empty if the library, its order or the language has changed since. */
   readonly entries = computed(() => {
-    const [saved, head] = [this.saved(), this.head()];
-    return head && saved?.stamp === this.stampOf(head) ? saved.entries : [];
+    const [saved, info] = [this.saved(), this.info()];
+    return info && saved?.stamp === this.stampOf(info) ? saved.entries : [];
   });
 
   async read(): Promise<void> {
-    await this.database
-      .read(async (db) => this.saved.set(await db.firstScreen.get(ONLY_ROW)))
-      .catch(console.warn);
+    this.saved.set(await this.cache.readFirstScreen());
   }
 
-  save(head: LibraryInfo, all: readonly CatalogEntry[]): void {
-    const screen = { stamp: this.stampOf(head), entries: all.slice(0, BOOKS) };
-    this.database
-      .writeDerived(async (db, { id, revision }) => {
-        if (id === head.id && revision === head.revision)
-          await db.firstScreen.put(screen, ONLY_ROW);
-      })
-      .catch(console.warn);
+  save(info: LibraryInfo, all: readonly CatalogEntry[]): void {
+    const screen = { stamp: this.stampOf(info), entries: all.slice(0, BOOKS) };
+    this.cache.writeFirstScreen(screen).catch(console.warn);
   }
 
   private stampOf({ id, revision }: LibraryInfo): string {

@@ -1,6 +1,7 @@
-import { inject, Injectable } from '@angular/core';
+import { inject, Injectable, Injector } from '@angular/core';
 import { fromUint8Array } from 'js-base64';
 import { catchError, defer, map, Observable, of, ReplaySubject, switchMap } from 'rxjs';
+import { isJpeg } from '#models/covers/cover';
 import { Database } from '#services/storage/database';
 import type { StoredImage } from '#services/storage/tables';
 
@@ -22,6 +23,7 @@ function dataUrl(jpeg: ArrayBuffer): string {
 @Injectable({ providedIn: 'root' })
 export class CoverImages {
   private readonly database = inject(Database);
+  private readonly injector = inject(Injector);
   private readonly wanted: string[] = [];
   private batch?: Promise<(StoredImage | undefined)[]>;
   private ahead = new Map<string, Observable<ArrayBuffer>>();
@@ -50,11 +52,25 @@ export class CoverImages {
   }
 
   private async load(coverId: string, size: Size): Promise<ArrayBuffer> {
-    const image = await (size === 'full'
-      ? this.database.read((db) => db.images.get(coverId))
-      : this.thumbnail(coverId));
-    if (!image) throw new Error(`Cover ${coverId} has no image.`);
+    if (size === 'full') return this.image(coverId);
+    const stored = await this.thumbnail(coverId).catch(() => undefined);
+    return isJpeg(stored?.jpeg) ? stored.jpeg : this.remakeThumbnail(coverId);
+  }
+
+  private async image(coverId: string): Promise<ArrayBuffer> {
+    const image = await this.database.read((db) => db.images.get(coverId));
+    if (!isJpeg(image?.jpeg)) throw new Error(`Cover ${coverId} has no image.`);
     return image.jpeg;
+  }
+
+  private async remakeThumbnail(id: string): Promise<ArrayBuffer> {
+    const image = await this.image(id);
+    const { ImageResizer } = await import('./image-resizer');
+    const jpeg = await this.injector.get(ImageResizer).makeThumbnail(image);
+    this.database
+      .writeCache(async (db) => (await db.covers.get(id)) && db.thumbnails.put({ id, jpeg }))
+      .catch(console.warn);
+    return jpeg;
   }
 
   /** Covers that are drawn together share one transaction, which costs more than a read in it. */

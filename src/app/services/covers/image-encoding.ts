@@ -2,6 +2,7 @@ import { imageSize } from 'image-size';
 import {
   COVER_LIMITS,
   type CoverKind,
+  isJpeg,
   type NewCover,
   type Size,
   storedSize,
@@ -62,8 +63,7 @@ export async function encodeCover(file: Blob, kind: CoverKind): Promise<NewCover
 }
 
 export async function encodeThumbnail(jpeg: ArrayBuffer): Promise<ArrayBuffer> {
-  const [first, second] = new Uint8Array(jpeg);
-  if (first !== 0xff || second !== 0xd8) throw new Problem('covers.unreadable');
+  if (!isJpeg(jpeg)) throw new Problem('covers.unreadable');
   const { width, height } = declaredSize(jpeg);
   if (Math.max(width, height) > COVER_LIMITS.longSide) {
     throw new Problem('invalid.tooLarge', { limit: COVER_LIMITS.longSide });

@@ -1,16 +1,15 @@
 import { inject, Injectable } from '@angular/core';
 import type { ExportTarget } from '#models/backup/export-target';
 import { localDay } from '#models/book/reading-dates';
-import { bookOf } from '#models/book/standing';
 import type { CatalogEntry } from '#models/catalog/catalog-entry';
 import { ListWriter } from '#models/lists/list-writer';
 import { batches } from '#models/storage/batches';
 import { openExportTarget } from '#services/backup/export-target';
 import { Language } from '#services/settings/language';
-import { Database, type OnProgress } from '#services/storage/database';
+import type { OnProgress } from '#models/text/message';
+import { Database } from '#services/storage/database';
+import { readBooks, ROWS_AT_ONCE } from '#services/storage/row-reads';
 import { collectionsInOrder } from '#services/storage/tables';
-
-const BOOKS_PER_PIECE = 1000;
 
 @Injectable({ providedIn: 'root' })
 export class ListExport {
@@ -32,11 +31,12 @@ export class ListExport {
     const nameById = new Map(all.map(({ id, name }) => [id, name]));
     await target.append(writer.header());
     let done = 0;
-    for (const piece of batches(entries, BOOKS_PER_PIECE)) {
-      const rows = await this.database.read((db) => db.books.bulkGet(piece.map(({ id }) => id)));
-      const listed = piece.flatMap((entry, at) => {
-        const collections = entry.collectionIds.flatMap((id) => nameById.get(id) ?? []);
-        return rows[at] ? { ...bookOf(rows[at], entry), collections } : [];
+    for (const piece of batches(entries, ROWS_AT_ONCE)) {
+      const ids = piece.map(({ id }) => id);
+      const records = await this.database.read((db) => readBooks(db, ids));
+      const listed = records.map(({ book, collectionIds }) => {
+        const collections = collectionIds.flatMap((id) => nameById.get(id) ?? []);
+        return Object.assign(book, { collections });
       });
       await target.append(writer.rows(listed));
       onProgress((done += piece.length) / entries.length);

@@ -1,9 +1,9 @@
 import type { Remote } from 'comlink';
-import { defer, finalize, type Observable } from 'rxjs';
+import { defer, type Observable } from 'rxjs';
 import type { Collection } from '#models/book/collection';
 import type { CatalogEntry } from '#models/catalog/catalog-entry';
 import type { KnownBook } from '#models/lists/already-here';
-import { BOOKS_PER_PIECE, type ListAddition } from '#models/lists/list-addition';
+import type { ListAddition } from '#models/lists/list-addition';
 import { checkListFile, decode, START_BYTES } from '#models/lists/list-file';
 import type { ListPreview } from '#models/lists/list-preview';
 import { hasTitleColumn } from '#models/lists/table';
@@ -14,10 +14,7 @@ import type { ListJob, ListReader } from './list.worker';
 
 export interface ReadList {
   preview: ListPreview;
-  /** Null if the reading was ended early. */
-  addition: Promise<ListAddition | null>;
-  /** The checked books as JSON. A piece is undefined until it arrives, and null if it never will. */
-  pieces: (string | null | undefined)[];
+  addition: ListAddition;
   /** The library that the list was compared with. */
   basis: { bookCount: number; collections: Collection[] };
 }
@@ -49,27 +46,13 @@ export function readInWorker(
   const basis = { bookCount: library.length, collections: job.collections };
   return withWorker(
     () => new Worker(new URL('./list.worker', import.meta.url), { type: 'module' }),
-    (reader: Remote<ListReader>) => {
-      let settle: (addition: ListAddition | null) => void;
-      const addition = new Promise<ListAddition | null>((resolve) => (settle = resolve));
-      let pieces: ReadList['pieces'] = [];
-      const end = (): void => {
-        settle(null);
-        for (const at of pieces.keys()) pieces[at] ??= null;
-      };
-      return defer(async function* () {
+    (reader: Remote<ListReader>) =>
+      defer(async () => {
         for (const part of batches(library, BOOKS_PER_MESSAGE)) {
           await reader.addToLibrary(part.map(toKnownBook));
         }
         const preview = await reader.preview(await file, job);
-        pieces = Array.from({ length: Math.ceil(preview.counts.fresh / BOOKS_PER_PIECE) });
-        yield { preview, addition, pieces, basis };
-        // The books are checked while the reader looks at the preview, or the first are stored.
-        await Promise.all([
-          reader.prepare(job.collections).then(settle),
-          ...pieces.map(async (_, at) => (pieces[at] = await reader.piece(at))),
-        ]);
-      }).pipe(finalize(end));
-    },
+        return { preview, addition: await reader.prepare(job.collections), basis };
+      }),
   );
 }

@@ -1,40 +1,29 @@
 import { inject, Injectable } from '@angular/core';
+import type { StoredBook } from '#models/book/book';
 import { isSame } from '#models/book/book-change';
-import type { CheckedEdit } from '#models/book/book-edit';
-import { batches } from '#models/storage/batches';
 import { Problem } from '#models/failures/problem';
-import {
-  BOOKS_PER_WRITE,
-  deleteBooks,
-  followErasures,
-  forgetBooks,
-  storeEdits,
-} from '#services/book/book-rows';
-import { Database, type OnProgress } from '#services/storage/database';
-import { readAllStandings } from '#services/storage/pack-reads';
-import { collectionsInOrder, type LibraryDb } from '#services/storage/tables';
+import { batches } from '#models/storage/batches';
+import type { LibraryInfo } from '#models/storage/library-info';
+import type { OnProgress } from '#models/text/message';
+import { deleteBooks, deleteUnusedCollections } from '#services/book/book-writes';
+import { checkLibrary } from '#services/book/undo';
+import { Database } from '#services/storage/database';
+import { type ReadBook, readBooks, ROWS_AT_ONCE } from '#services/storage/row-reads';
+import { saveRecords } from '#services/storage/row-writes';
+import { collectionsInOrder } from '#services/storage/tables';
+import { countBooks } from '#services/storage/tally';
 import type { ReadList } from './list-files';
 
 /** What an import has added. */
 export interface Added {
+  info: LibraryInfo;
   bookIds: string[];
   collectionIds: string[];
 }
 
-function* editsIn(
-  db: LibraryDb,
-  pieces: ReadList['pieces'],
-  onProgress: OnProgress,
-): Generator<Promise<CheckedEdit[]>> {
-  const unpack = async (at: number): Promise<CheckedEdit[]> => {
-    // While a piece is late, only a request keeps the transaction open.
-    for (; ; await db.head.count()) {
-      onProgress(at / pieces.length);
-      if (pieces[at] === null) throw new Problem('lists.stopped');
-      if (pieces[at]) return JSON.parse(pieces[at]) as CheckedEdit[];
-    }
-  };
-  for (const at of pieces.keys()) yield unpack(at);
+/** A cover that was fetched for it is no work of the reader's. */
+function isUntouched({ book, covers }: ReadBook): boolean {
+  return !book.edits && covers.every(({ kind }) => kind === 'fetched');
 }
 
 @Injectable({ providedIn: 'root' })
@@ -42,47 +31,52 @@ export class ListImport {
   private readonly database = inject(Database);
 
   /** One transaction. If anything throws, `onProgress` included, the library is unchanged. */
-  async add(
-    { addition: prepared, pieces, basis }: ReadList,
-    onProgress: OnProgress,
-  ): Promise<Added> {
-    const addition = await prepared;
-    return this.database.write(async (db, head) => {
-      await followErasures(db, head);
+  add({ addition, basis }: ReadList, onProgress: OnProgress): Promise<Added> {
+    const { bookIds, newCollections, pieces } = addition;
+    return this.database.write(async (db, info) => {
       // Another window may just have added the same list.
-      const present = { bookCount: head.bookCount, collections: await collectionsInOrder(db) };
-      if (!addition || !isSame(present, basis)) {
-        throw new Problem('lists.changedMeanwhile');
-      }
-      await db.collections.bulkAdd(addition.newCollections);
-      await storeEdits(db, head, editsIn(db, pieces, onProgress));
-      return {
-        bookIds: addition.bookIds,
-        collectionIds: addition.newCollections.map(({ id }) => id),
+      const present = {
+        bookCount: await countBooks(db),
+        collections: await collectionsInOrder(db),
       };
+      if (!isSame(present, basis)) throw new Problem('lists.changedMeanwhile');
+      await saveRecords(
+        db,
+        info,
+        'collections',
+        newCollections.map((after) => ({ after })),
+      );
+      for (const [at, piece] of pieces.entries()) {
+        onProgress(at / pieces.length);
+        const books = JSON.parse(piece) as StoredBook[];
+        await saveRecords(
+          db,
+          info,
+          'books',
+          books.map((after) => ({ after })),
+        );
+      }
+      return { info, bookIds, collectionIds: newCollections.map(({ id }) => id) };
     });
   }
 
-  /** A new collection stays if another book has joined it since. */
-  undo({ bookIds, collectionIds }: Added, onProgress: OnProgress): Promise<void> {
-    return this.database.erase(
-      async (db) => {
-        let done = 0;
-        for (const ids of batches(bookIds, BOOKS_PER_WRITE)) {
-          await deleteBooks(db, ids);
-          onProgress((done += ids.length) / bookIds.length);
+  /** What has been changed or used since stays. Gives the number of such books. */
+  async takeBack(added: Added, onProgress: OnProgress): Promise<number> {
+    const { kept } = await this.database.delete(async (db, info) => {
+      checkLibrary(info, added.info);
+      const [untouched, changed] = [[] as string[], [] as string[]];
+      for (const ids of batches(added.bookIds, ROWS_AT_ONCE)) {
+        for (const record of await readBooks(db, ids)) {
+          (isUntouched(record) ? untouched : changed).push(record.book.id);
         }
-        const others = await readAllStandings(db);
-        for (const id of bookIds) others.delete(id);
-        const inUse = new Set([...others.values()].flatMap((other) => other.collectionIds));
-        await db.collections.bulkDelete(collectionIds.filter((id) => !inUse.has(id)));
-      },
-      async (db, head) => {
-        await followErasures(db, head);
-        await forgetBooks(db, head, bookIds);
-        // Adding and removing them is nothing to remind the reader of.
-        head.unexportedChanges = Math.max(0, head.unexportedChanges - 2 * bookIds.length);
-      },
-    );
+        onProgress(untouched.length / added.bookIds.length / 2);
+      }
+      const { deleted, books } = await deleteBooks(db, info, untouched);
+      // Adding and removing them is nothing to remind the reader of.
+      info.unexportedChanges = Math.max(0, info.unexportedChanges - 2 * books.length);
+      const collections = await deleteUnusedCollections(db, added.collectionIds);
+      return { deleted: deleted.concat(collections), books, kept: changed.length };
+    });
+    return kept;
   }
 }

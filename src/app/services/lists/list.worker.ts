@@ -1,4 +1,3 @@
-import type { CheckedEdit } from '#models/book/book-edit';
 import type { Collection } from '#models/book/collection';
 import type { KnownBook } from '#models/lists/already-here';
 import { type ListAddition, prepareAddition } from '#models/lists/list-addition';
@@ -15,7 +14,6 @@ export interface ListJob {
 
 const library: KnownBook[] = [];
 let newBooks: ListedBook[] = [];
-let pieces: (() => CheckedEdit[])[] = [];
 
 /** Reads one list. Its methods are called in this order. */
 const reader = {
@@ -29,14 +27,7 @@ const reader = {
     return preview;
   },
   prepare(collections: Collection[]): ListAddition {
-    const prepared = prepareAddition(newBooks, collections);
-    pieces = prepared.pieces;
-    return prepared.addition;
-  },
-
-  /** As JSON, it reaches the page sooner, and is unpacked only when it is stored. */
-  piece(number: number): string {
-    return JSON.stringify(pieces[number]?.());
+    return prepareAddition(newBooks, collections);
   },
 };
 

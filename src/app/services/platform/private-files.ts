@@ -59,11 +59,11 @@ export class PrivateFiles {
     await Filesystem.rmdir({ path, directory: this.directory, recursive: true }).catch(fail);
   }
 
-  /** Deletes every file and folder in a folder, but for the names to keep. */
-  async prune(folder: string, keep: ReadonlySet<string> = new Set()): Promise<void> {
+  /** Deletes every file and folder in a folder, but for those to keep. */
+  async prune(folder: string, isKept: (name: string) => boolean): Promise<void> {
     const { directory } = this;
     for (const { name, type } of await this.entries(folder)) {
-      if (keep.has(name)) continue;
+      if (isKept(name)) continue;
       const path = `${folder}/${name}`;
       if (type === 'directory') await this.deleteFolder(path);
       else await Filesystem.deleteFile({ path, directory }).catch(fail);

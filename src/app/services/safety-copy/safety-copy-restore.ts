@@ -7,64 +7,38 @@ import { LIST_KINDS } from '#models/storage/record-kinds';
 import { salvageBook } from '#models/storage/salvage';
 import { Problem } from '#models/failures/problem';
 import { ImageResizer } from '#services/covers/image-resizer';
-import type { OnProgress } from '#services/storage/database';
+import type { OnProgress } from '#models/text/message';
 import { LibraryBuilder } from '#services/backup/library-builder';
 import { switchToNewLibrary } from '#services/storage/library-switch';
 import { Notices } from '#services/text/notices';
-import {
-  allCopies,
-  type CopyFolder,
-  type CopyHead,
-  type CopyPack,
-  HEAD_FOLDER,
-  imageName,
-  isNewer,
-} from './safety-copy-files';
+import { copiesNewestFirst, type Copy, imageName, isNewer, listIn } from './safety-copy-files';
 
 const COVERS_AT_ONCE = 8;
 
-interface Copy {
-  folder: CopyFolder;
-  head: CopyHead | undefined;
-  packs: string[];
-}
-
-/** One without a head counts as just begun, unless another says that it replaces it. */
-async function copiesNewestFirst(): Promise<Copy[]> {
-  const copies: Copy[] = [];
-  for (const folder of await allCopies()) {
-    const packs = (await folder.files.folders(folder.path)).filter((part) => part !== HEAD_FOLDER);
-    copies.push({ folder, head: await folder.readHead(), packs });
-  }
-  const replaced = new Set(copies.flatMap(({ head }) => head?.replaces ?? []));
-  const rank = ({ folder, head }: Copy): string =>
-    `${Number(!replaced.has(folder.path))}${head?.savedAt ?? '9'}`;
-  return copies.sort((a, b) => (rank(a) < rank(b) ? 1 : -1));
-}
-
-function listOf<T>(list: T[] | undefined): T[] {
-  return Array.isArray(list) ? list.filter(Boolean) : [];
-}
-
-/** Adds the books that the builder lacks. Answers whether they all were sound. */
+/** Adds the books that the builder lacks, unless a newer copy has seen them deleted. Answers whether they all were sound. */
 async function addBooks(
   builder: LibraryBuilder,
   readImage: (coverId: string) => Promise<string>,
   stored: BookRecord[],
+  deletedIds: ReadonlySet<string>,
 ): Promise<boolean> {
-  const records = stored
-    .map((record) => ({ ...record, ...salvageBook(record.book) }))
-    .filter(({ book }) => !builder.checker.has('books', book.id));
+  const salvaged = stored.flatMap(({ book, collectionIds, covers }) => {
+    const found = salvageBook({ ...book, collectionIds });
+    return found ? { ...found, covers, collectionIds: found.book.collectionIds } : [];
+  });
+  const records = salvaged.filter(
+    ({ book }) => !builder.checker.has('books', book.id) && !deletedIds.has(book.id),
+  );
   await builder.add(
     records.flatMap(({ book, collectionIds }): BackupItem[] => [
       { key: 'books', value: book },
-      ...listOf(collectionIds).map((collectionId): BackupItem => ({
+      ...collectionIds.map((collectionId): BackupItem => ({
         key: 'bookCollections',
         value: { bookId: book.id, collectionId },
       })),
     ]),
   );
-  const covers = records.flatMap((record) => listOf(record.covers));
+  const covers = records.flatMap((record) => listIn(record.covers));
   for (const batch of batches(covers, COVERS_AT_ONCE)) {
     const items = batch.map(async (cover): Promise<BackupItem> => ({
       key: 'covers',
@@ -72,7 +46,7 @@ async function addBooks(
     }));
     await builder.add(await Promise.all(items));
   }
-  return records.every(({ isWhole }) => isWhole);
+  return salvaged.length === stored.length && records.every(({ isWhole }) => isWhole);
 }
 
 /** Adds what can be read of a copy. Answers whether that is all of it. */
@@ -82,20 +56,20 @@ async function addCopy(
   onProgress: OnProgress,
 ): Promise<boolean> {
   const { folder, head, packs } = copy;
+  const deletedBooks = builder.checker.deletions.filter(({ kind }) => kind === 'books');
+  const deletedIds = new Set(deletedBooks.map(({ id }) => id));
   await builder.add(
-    LIST_KINDS.flatMap((key) => listOf(head?.[key]).map((value) => ({ key, value }))),
+    LIST_KINDS.flatMap((key) => listIn(head?.[key]).map((value) => ({ key, value }))),
   );
   let isWhole = head !== undefined && Object.keys(head.packs ?? {}).every((n) => packs.includes(n));
   for (const [index, pack] of packs.entries()) {
     onProgress(index / packs.length);
-    const file = await folder.readRecords<CopyPack | BookRecord[]>(pack).catch(() => undefined);
-    // Version 1 stored the bare list.
-    const content = Array.isArray(file?.content)
-      ? { version: 1, records: file.content }
-      : file?.content;
+    const file = await folder.readPack(pack).catch(() => undefined);
+    const content = file?.content;
     if (isNewer(content)) throw new Problem('errors.newerLibrary');
     const readImage = (id: string): Promise<string> => folder.read(pack, imageName(id));
-    const isSound = await addBooks(builder, readImage, listOf(content?.records));
+    const isSound = await addBooks(builder, readImage, listIn(content?.records), deletedIds);
+    await builder.add(listIn(content?.deletions).map((value) => ({ key: 'deletions', value })));
     const isCurrent = !head?.packs || head.packs[pack] === file?.revision;
     isWhole &&= isSound && isCurrent && Array.isArray(content?.records);
   }

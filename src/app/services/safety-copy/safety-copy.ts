@@ -1,138 +1,131 @@
 import { inject, Injectable } from '@angular/core';
-import { Encoding } from '@capacitor/filesystem';
 import { fromUint8Array } from 'js-base64';
-import type { BookRecord } from '#models/book/book';
-import { bookOf } from '#models/book/standing';
-import { packOf } from '#models/catalog/pack';
-import { standingsIn } from '#models/catalog/standing-pack';
-import type { LibraryInfo } from '#models/storage/library-info';
-import { FORMAT_VERSION } from '#models/storage/migrations';
-import { LIST_KINDS } from '#models/storage/record-kinds';
 import { Problem } from '#models/failures/problem';
+import type { LibraryInfo } from '#models/storage/library-info';
 import { Database } from '#services/storage/database';
-import { coversOf, type LibraryDb } from '#services/storage/tables';
+import { unrecordedDeletions } from '#services/storage/deletions';
+import { type Reader, readImages } from '#services/storage/row-reads';
+import { nextLists, nextPack } from './next-files';
+import { allKeys, changedKeys, type KeysByPack, noKeys } from './pack-keys';
 import {
   allCopies,
+  copiesNewestFirst,
   CopyFolder,
   type CopyHead,
   type CopyPack,
   HEAD_FOLDER,
   imageName,
   isNewer,
+  listIn,
   recordsName,
+  SAFETY_COPY_VERSION,
 } from './safety-copy-files';
 
-type Snapshot = CopyHead & Required<Pick<CopyHead, 'packs'>>;
+/** One update of a copy. */
+class CopyUpdate {
+  private everyKey?: Promise<KeysByPack>;
 
-async function readSnapshot(db: LibraryDb, head: LibraryInfo): Promise<Snapshot> {
-  const savedAt = new Date().toISOString();
-  const snapshot: Snapshot = { ...head, version: FORMAT_VERSION, savedAt, packs: {} };
-  await db.standings.orderBy('revision').eachKey((revision, { primaryKey }) => {
-    snapshot.packs[primaryKey] = revision as number;
-  });
-  for (const kind of LIST_KINDS) snapshot[kind] = await db[kind].toArray();
-  return snapshot;
-}
+  constructor(
+    private readonly copy: CopyFolder,
+    private readonly info: LibraryInfo,
+    private readonly read: Reader,
+  ) {}
 
-async function readPack(db: LibraryDb, number: number): Promise<[number, BookRecord[]]> {
-  const pack = await db.standings.get(number);
-  const standings = standingsIn(pack);
-  const rows = await db.books.bulkGet(standings.map(({ id }) => id));
-  const records = standings.flatMap((standing, at) =>
-    rows[at] ? { book: bookOf(rows[at], standing), collectionIds: standing.collectionIds } : [],
-  );
-  const withCovers = records.map(async (record) => ({
-    ...record,
-    covers: record.book.mainCoverId ? await coversOf(db, record.book.id) : [],
-  }));
-  return [pack?.revision ?? 0, await Promise.all(withCovers)];
-}
+  /** A thorough one also looks at the packs that have not changed, and mends them. */
+  async run(isThorough: boolean, replaces: string[]): Promise<void> {
+    const { copy, info, read } = this;
+    const known = await copy.readHead();
+    if (isNewer(known)) throw new Problem('errors.newerLibrary');
+    const since = known && known.revision <= info.revision ? known.revision : -1;
+    const changed = await read((db) => changedKeys(db, info, since));
+    const looksAtAll = isThorough || since < 0;
 
-async function imageNamesByPack(db: LibraryDb): Promise<string[][]> {
-  const names: string[][] = [];
-  for (const { id, bookId } of await db.covers.toArray()) {
-    (names[packOf(bookId)] ??= []).push(imageName(id));
+    const packs = { ...known?.packs };
+    const found = looksAtAll ? [...(await this.allKeys()).keys(), ...(await copy.packs())] : [];
+    for (const pack of found) packs[pack] ??= info.revision;
+    for (const pack of changed.keys()) packs[pack] = info.revision;
+
+    // The head goes first and names every pack, so a restore can tell where an update stopped.
+    if (since < info.revision || changed.size > 0) {
+      const lists = await read((db) => nextLists(db, info, known));
+      const savedAt = new Date().toISOString();
+      const head: CopyHead = {
+        ...info,
+        ...lists,
+        version: SAFETY_COPY_VERSION,
+        savedAt,
+        packs,
+        replaces,
+      };
+      await copy.writeRecords(HEAD_FOLDER, info.revision, head);
+    }
+
+    for (const [pack, revision] of Object.entries(packs)) {
+      const isDue = changed.has(pack) || (looksAtAll && !(await this.isInOrder(pack, revision)));
+      if (!isDue) continue;
+      const last = await copy.readPack(pack);
+      // Without its last file, a pack needs the books that have not changed as well.
+      const isInStep = !looksAtAll && last?.revision === known?.packs?.[pack];
+      const keys = (isInStep ? changed : await this.allKeys()).get(pack) ?? noKeys();
+      await this.writePack(
+        pack,
+        revision,
+        await read((db) => nextPack(db, info, keys, last?.content)),
+      );
+    }
   }
-  return names;
+
+  private allKeys(): Promise<KeysByPack> {
+    return (this.everyKey ??= this.read((db) => allKeys(db, this.info)));
+  }
+
+  private async isInOrder(pack: string, revision: number): Promise<boolean> {
+    const { images } = (await this.allKeys()).get(pack) ?? noKeys();
+    return this.copy.holds(pack, [recordsName(revision), ...images]);
+  }
+
+  private async writePack(pack: string, revision: number, content: CopyPack): Promise<void> {
+    const { copy } = this;
+    const coverIds = content.records.flatMap(({ covers }) => listIn(covers).map(({ id }) => id));
+    const present = await copy.files.list(`${copy.path}/${pack}`);
+    for (const id of coverIds.filter((coverId) => !present.includes(imageName(coverId)))) {
+      // It may have been deleted just now; the next update then rewrites this pack.
+      const [image] = await this.read((db) => readImages(db.images, [id]));
+      const path = `${copy.path}/${pack}/${imageName(id)}`;
+      if (image) await copy.files.create(path, fromUint8Array(new Uint8Array(image)));
+    }
+    await copy.writeRecords(pack, revision, content, coverIds.map(imageName));
+  }
 }
 
 /** Keeps a copy of the library in the phone's private files, in case IndexedDB is evicted. */
 @Injectable({ providedIn: 'root' })
 export class SafetyCopy {
   private readonly database = inject(Database);
-  private copied?: LibraryInfo;
+  /** The library as the last update found it, if that got to its end. */
+  private copied?: { id: string; state: string };
 
-  /**
-   * Writes what the copy lacks. One update must end before the next begins. The first one, and a
-   * thorough one, also look at the packs that have not changed, and mend them.
-   */
+  /** Writes what the copy lacks. One update must end before the next. The first is thorough. */
   async update(isThorough: boolean): Promise<void> {
-    const head = await this.database.read(readSnapshot);
-    const since = !isThorough && this.copied?.id === head.id ? this.copied.revision : -1;
-    if (since === head.revision) return;
-    const copy = new CopyFolder(head.copyId);
+    const info = await this.database.read((_, current) => current);
+    const state = [info.revision, unrecordedDeletions(info).length].join();
+    const isInStep = !isThorough && this.copied?.id === info.id;
+    if (isInStep && this.copied?.state === state) return;
+    this.copied = undefined;
+
+    const copyId = info.copyId ?? (await copiesNewestFirst())[0]?.folder.copyId ?? info.id;
+    const copy = new CopyFolder(copyId);
     const others = (await allCopies()).filter(({ path }) => path !== copy.path);
-
-    // The head goes first and names every pack, so a restore can tell where an update stopped.
-    const known = await copy.readHead();
-    if (isNewer(known)) throw new Problem('errors.newerLibrary');
-    if (known?.revision !== head.revision) {
-      const replaces = others.map(({ path }) => path);
-      await this.writeRecords(copy, HEAD_FOLDER, head.revision, { ...head, replaces });
-    }
-
-    const images = since < 0 ? await this.read(head, imageNamesByPack) : [];
-    const newestFirst = Object.entries(head.packs).sort(([, a], [, b]) => b - a);
-    for (const [pack, revision] of newestFirst.filter(([, other]) => other > since)) {
-      const present = new Set(await copy.files.list(`${copy.path}/${pack}`));
-      const wanted = [recordsName(revision), ...(images[Number(pack)] ?? [])];
-      const isInOrder = present.size === wanted.length && wanted.every((name) => present.has(name));
-      if (!isInOrder) await this.copyPack(copy, head, pack, present);
-    }
+    const update = new CopyUpdate(copy, info, this.database.readerOf(info, 'id'));
+    await update.run(
+      !isInStep,
+      others.map(({ path }) => path),
+    );
 
     // What the copy replaces goes only now that it is whole.
-    await copy.files.prune(copy.path, new Set([HEAD_FOLDER, ...Object.keys(head.packs)]));
     for (const other of others) {
       if (!isNewer(await other.readHead())) await other.files.deleteFolder(other.path);
     }
-    this.copied = head;
-  }
-
-  private async copyPack(
-    copy: CopyFolder,
-    head: LibraryInfo,
-    pack: string,
-    present: Set<string>,
-  ): Promise<void> {
-    const [revision, records] = await this.read(head, (db) => readPack(db, Number(pack)));
-    const coverIds = records.flatMap(({ covers }) => covers.map(({ id }) => id));
-    for (const id of coverIds.filter((coverId) => !present.has(imageName(coverId)))) {
-      // It may have been deleted just now; the next update then rewrites this pack.
-      const image = await this.read(head, (db) => db.images.get(id));
-      const path = `${copy.path}/${pack}/${imageName(id)}`;
-      if (image) await copy.files.create(path, fromUint8Array(new Uint8Array(image.jpeg)));
-    }
-    const content = { version: FORMAT_VERSION, records };
-    await this.writeRecords(copy, pack, revision, content, coverIds.map(imageName));
-  }
-
-  /** The old records, and the images that only they name, go once the new ones are whole. */
-  private async writeRecords(
-    copy: CopyFolder,
-    part: string,
-    revision: number,
-    content: CopyHead | CopyPack,
-    imageNames: string[] = [],
-  ): Promise<void> {
-    const [folder, name] = [`${copy.path}/${part}`, recordsName(revision)];
-    await copy.files.create(`${folder}/${name}`, JSON.stringify(content), Encoding.UTF8);
-    await copy.files.prune(folder, new Set([name, ...imageNames]));
-  }
-
-  private read<T>(start: LibraryInfo, work: (db: LibraryDb) => Promise<T>): Promise<T> {
-    return this.database.read((db, head) => {
-      if (head.id !== start.id) throw new Problem('backup.changedMeanwhile');
-      return work(db);
-    });
+    this.copied = { id: info.id, state };
   }
 }

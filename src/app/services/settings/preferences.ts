@@ -8,7 +8,7 @@ import { Optimistic } from '#services/storage/optimistic';
 export class Preferences {
   private readonly database = inject(Database);
   private readonly summary = inject(LibrarySummary);
-  private readonly stored = computed(() => this.summary.head()?.settings ?? DEFAULT_SETTINGS);
+  private readonly stored = computed(() => this.summary.info()?.settings ?? DEFAULT_SETTINGS);
   private readonly shown = new Optimistic(this.stored);
 
   /** For the controls. The rest follows the stored settings, so what takes effect also lasts. */
@@ -23,7 +23,7 @@ export class Preferences {
     return this.shown.change(
       (settings) => ({ ...settings, ...change }),
       this.database
-        .write((_, head) => Object.assign(head.settings, change))
+        .write((_, info) => Object.assign(info.settings, change))
         .then(() => this.summary.upToDate()),
     );
   }

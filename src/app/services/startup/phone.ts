@@ -4,7 +4,7 @@ import { SystemBars, SystemBarsStyle } from '@capacitor/core';
 import { StatusBar, Style } from '@capacitor/status-bar';
 import { Platform } from '@ionic/angular/platform';
 import { auditTime, concatMap, fromEvent, map, merge, startWith } from 'rxjs';
-import { Problem } from '#models/failures/problem';
+import { isOutdated } from '#models/failures/problem';
 import { ParkedForm } from '#services/book/parked-form';
 import { Database } from '#services/storage/database';
 import { Notices } from '#services/text/notices';
@@ -58,8 +58,7 @@ export class Phone {
     } catch (error) {
       console.warn(error);
       // An import or restore that cuts an update short is followed by an update of its own.
-      const isCutShort = error instanceof Problem && error.key === 'backup.changedMeanwhile';
-      if (isCutShort || this.hasWarned) return;
+      if (isOutdated(error) || this.hasWarned) return;
       this.hasWarned = true;
       this.notices.current.set({ key: 'safetyCopy.failed' });
     }

@@ -17,6 +17,7 @@ import { Language } from '#services/settings/language';
 import { Database } from '#services/storage/database';
 import { deleteUnusedLibraries } from '#services/storage/registry';
 import { LibrarySummary } from '#services/storage/library-summary';
+import { Notices } from '#services/text/notices';
 
 /** What is not needed at once waits until the first screen has had the device to itself. */
 export const SETTLE_MS = 1500;
@@ -29,9 +30,11 @@ export class Startup implements PreloadingStrategy {
   private readonly summary = inject(LibrarySummary);
   private readonly firstScreen = inject(FirstScreen);
   private readonly language = inject(Language);
+  private readonly notices = inject(Notices);
 
   /** Resolves when the first screen can be drawn in the reader's language, or a slow start must show. */
   async run(): Promise<void> {
+    this.database.damage$.subscribe((message) => this.notices.current.set(message));
     // The texts load meanwhile, in the device's language, which most readers keep.
     const reads = [this.summary.upToDate(), this.firstScreen.read(), this.language.apply()];
     await Promise.race([Promise.all(reads), new Promise((go) => setTimeout(go, SETTLE_MS))]);
@@ -53,7 +56,7 @@ export class Startup implements PreloadingStrategy {
   }
 
   private reportIfStuck(): void {
-    if (this.summary.head() || this.summary.failure() || this.database.preparation()) return;
+    if (this.summary.info() || this.summary.failure() || this.database.preparation()) return;
     this.summary.failure.set({ key: 'errors.busy' });
   }
 

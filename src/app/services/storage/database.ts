@@ -1,31 +1,46 @@
-import { inject, Injectable, Injector, signal } from '@angular/core';
-import { BehaviorSubject, fromEvent, merge } from 'rxjs';
-import type { LibraryInfo } from '#models/storage/library-info';
-import { FORMAT_VERSION } from '#models/storage/migrations';
-import { isStorageFull, Problem } from '#models/failures/problem';
+import { inject, Injectable, InjectionToken, signal } from '@angular/core';
+import type { Table } from 'dexie';
+import { BehaviorSubject, fromEvent, merge, ReplaySubject } from 'rxjs';
+import { isStorageFull, loaded, Problem } from '#models/failures/problem';
+import { DATABASE_VERSION, type LibraryInfo } from '#models/storage/library-info';
+import type { Message, OnProgress, Progress } from '#models/text/message';
+import {
+  deletedNow,
+  holdUnrecorded,
+  recordDeletions,
+  type Removal,
+  unrecordedDeletions,
+} from './deletions';
 import { activeLibraryId } from './registry';
-import { LIBRARY_PREFIX, type LibraryDb, ONLY_ROW, openLibraryDb } from './tables';
+import type { Reader } from './row-reads';
+import { LIBRARY_PREFIX, type LibraryDb, ONLY_ROW, openLibraryDb, readInfo } from './tables';
+import { adjustTally } from './tally';
 
 /** Runs inside one transaction, so it may await nothing but Dexie. */
-export type Work<T> = (db: LibraryDb, head: LibraryInfo) => T | Promise<T>;
-export type OnProgress = (fraction: number) => void;
+export type Work<T> = (db: LibraryDb, info: LibraryInfo) => T | Promise<T>;
 
-export interface Progress {
-  /** A translation key. */
-  label: string;
-  fraction: number;
+/** Brings an evicted library back from elsewhere. Answers false if there is nothing to restore. */
+export const RESTORE_LIBRARY = new InjectionToken<(onProgress: OnProgress) => Promise<boolean>>('');
+
+/** The catalog's cache stays out, so that renewing it holds up nothing else. */
+function libraryTables(db: LibraryDb): Table[] {
+  return db.tables.filter(({ name }) => name !== 'catalogCache');
 }
 
 /** The connection to the reader's library. */
 @Injectable({ providedIn: 'root' })
 export class Database {
-  private readonly injector = inject(Injector);
+  private readonly restore = inject(RESTORE_LIBRARY);
   private readonly otherWindows = new BroadcastChannel('personal-book-library');
   private readonly changes = new BehaviorSubject<void>(undefined);
   private connection?: Promise<LibraryDb>;
+  /** A migration takes long, so one that found no room is not tried again for each read. */
+  private noRoom?: Problem;
 
   /** Emits at once, and whenever this or another window may have changed the library. */
   readonly changes$ = this.changes.asObservable();
+  /** Damage that was found, and that the reader should hear of. */
+  readonly damage$ = new ReplaySubject<Message>(1);
   /** Long work that has to end before the library opens. */
   readonly preparation = signal<Progress | null>(null);
 
@@ -38,6 +53,7 @@ export class Database {
 
   /** Makes everything that shows stored data read it again. */
   recheck(): void {
+    this.noRoom = undefined;
     this.changes.next();
   }
 
@@ -45,41 +61,57 @@ export class Database {
     return this.transact('r', work);
   }
 
-  /** `work` may change the head; it is saved in the same transaction. */
+  /** For work that takes many reads. Each fails once the library differs in one of those respects. */
+  readerOf(start: LibraryInfo, ...same: ('id' | 'revision')[]): Reader {
+    return (work) =>
+      this.read((db, info) => {
+        if (same.some((key) => info[key] !== start[key]))
+          throw new Problem('backup.changedMeanwhile');
+        return work(db);
+      });
+  }
+
+  /** `work` may change the library's own row; it is saved in the same transaction. */
   async write<T>(work: Work<T>): Promise<T> {
-    const result = await this.transact('rw', async (db, head) => {
-      head.revision++;
-      const value = await work(db, head);
-      await db.head.put(head, ONLY_ROW);
-      return value;
+    const [result, written, waited] = await this.transact('rw', async (db, info) => {
+      info.revision++;
+      const waiting = unrecordedDeletions(info);
+      await recordDeletions(db, info, waiting);
+      const value = await work(db, info);
+      await db.head.put(info, ONLY_ROW);
+      return [value, info, waiting.length] as const;
     });
+    if (waited > 0) holdUnrecorded(written, unrecordedDeletions(written).slice(waited));
     this.announce();
     return result;
   }
 
-  /**
-   * A full storage refuses every transaction that stores anything. Then only `deleteRows` runs, and
-   * the packs are marked, by a deletion too, for a later write to bring up to date.
-   */
-  async erase(deleteRows: Work<unknown>, followUp?: Work<unknown>): Promise<void> {
+  /** Records what `deleteRows` deletes. It may store nothing, since it must work on a full storage. */
+  async delete<T extends Removal>(deleteRows: Work<T>): Promise<T> {
     try {
-      await this.write(async (db, head) => {
-        await deleteRows(db, head);
-        await followUp?.(db, head);
+      return await this.write(async (db, info) => {
+        const removal = await deleteRows(db, info);
+        await recordDeletions(db, info, deletedNow(removal.deleted));
+        await adjustTally(db, [], removal.books ?? []);
+        return removal;
       });
     } catch (error) {
       if (!isStorageFull(error)) throw error;
-      await this.transact('rw', async (db, head) => {
-        await deleteRows(db, head);
-        await Promise.all([db.packsAreExact.clear(), db.firstScreen.clear()]);
-      });
-      this.announce();
+      return this.deleteOnly(deleteRows);
     }
   }
 
-  /** For data that can be computed again, and that nobody needs to hear of. */
-  writeDerived<T>(work: Work<T>): Promise<T> {
+  /** For the caches. It raises no revision, and tells no other window. */
+  writeCache<T>(work: Work<T>): Promise<T> {
     return this.transact('rw', work);
+  }
+
+  async withCatalogCache<T>(
+    mode: 'r' | 'rw',
+    work: (cache: LibraryDb['catalogCache']) => Promise<T>,
+  ): Promise<T> {
+    const db = await this.connect();
+    return db.transaction(mode, db.catalogCache, () => work(db.catalogCache));
   }
 
   /** Takes every window to the library that has just become the reader's. */
@@ -88,19 +120,28 @@ export class Database {
     this.announce();
   }
 
+  /** A full storage refuses every transaction that stores anything. The caches go as well. */
+  private async deleteOnly<T extends Removal>(deleteRows: Work<T>): Promise<T> {
+    const deleteWithCaches: Work<[T, LibraryInfo]> = async (db, info) => {
+      await Promise.all([db.tally.clear(), db.catalogCache.clear()]);
+      return [await deleteRows(db, info), info];
+    };
+    const [removal, info] = await this.transact('rw', deleteWithCaches, (db) => db.tables);
+    holdUnrecorded(info, [...unrecordedDeletions(info), ...deletedNow(removal.deleted)]);
+    // The deletion may have made room for its own record.
+    await this.write(() => undefined).catch(() => this.announce());
+    return removal;
+  }
+
   private announce(): void {
     this.otherWindows.postMessage(null);
     this.recheck();
   }
 
-  private async transact<T>(mode: 'r' | 'rw', work: Work<T>): Promise<T> {
+  private async transact<T>(mode: 'r' | 'rw', work: Work<T>, tablesOf = libraryTables): Promise<T> {
     const db = await this.connect();
     try {
-      return await db.transaction(mode, db.tables, async () => {
-        const head = await db.head.get(ONLY_ROW);
-        if (!head) throw new DOMException('The library has vanished.', 'InvalidStateError');
-        return work(db, head);
-      });
+      return await db.transaction(mode, tablesOf(db), async () => work(db, await readInfo(db)));
     } catch (error) {
       // A connection that broke while the app slept may still look open. The next try gets a new one.
       if (!(error instanceof Problem || isStorageFull(error))) db.close();
@@ -112,6 +153,7 @@ export class Database {
     const known = this.connection;
     const db = await known?.catch(() => undefined);
     if (db?.isOpen()) return db;
+    if (this.noRoom) throw this.noRoom;
     if (!this.connection || this.connection === known) {
       this.connection = navigator.locks.request('open-library', () => this.open());
     }
@@ -128,16 +170,21 @@ export class Database {
   private async open(): Promise<LibraryDb> {
     const id = await activeLibraryId();
     const db = id ? await openLibraryDb(id) : undefined;
-    if (db?.verno === FORMAT_VERSION) return db;
+    if (db && db.verno >= DATABASE_VERSION) return db;
     db?.close();
-    const { openWithSchema, recoverLibrary } = await import('./library-recovery').catch(() => {
-      throw new Problem('errors.notLoaded');
-    });
+    const { migrateLibrary, recoverLibrary } = await loaded(import('./library-recovery'));
     const showing = (label: string) => (fraction: number) =>
       this.preparation.set({ label, fraction });
     try {
-      if (id && db) (await openWithSchema(id, showing('start.migrating'))).close();
-      else await recoverLibrary(this.injector, showing('start.restoring'));
+      if (id && db) {
+        const count = await migrateLibrary(id, showing('start.migrating'));
+        if (count > 0) this.damage$.next({ key: 'damage.migrated', params: { count } });
+      } else {
+        await recoverLibrary(() => this.restore(showing('start.restoring')));
+      }
+    } catch (error) {
+      if (error instanceof Problem && error.key === 'errors.noRoomToUpdate') this.noRoom = error;
+      throw error;
     } finally {
       this.preparation.set(null);
     }

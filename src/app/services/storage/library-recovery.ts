@@ -1,24 +1,23 @@
-import type { Injector } from '@angular/core';
-import { Capacitor } from '@capacitor/core';
+import { EMPTY_TALLY } from '#models/achievements/tally';
 import { newLibraryInfo } from '#models/storage/library-info';
-import type { OnProgress } from './database';
 import { activateLibrary, switchToNewLibrary } from './library-switch';
-import { PackBuilder } from './pack-writes';
-import { withRegistry } from './registry';
+import { unusedLibraryIds, withRegistry } from './registry';
 import { LIBRARY_PREFIX, ONLY_ROW, openLibraryDb } from './tables';
 
-export { openWithSchema } from './schema';
+export { migrateLibrary } from './migration';
 
 /** When only the registry was lost, the newest whole library is the reader's. */
 async function adoptSurvivor(): Promise<boolean> {
   const listed = await withRegistry((table) => table.toArray());
   if (listed.some(({ active }) => active)) return false;
+  const unused = await unusedLibraryIds();
   const survivors: { id: string; builtAt: string }[] = [];
   for (const { name = '' } of await indexedDB.databases()) {
     const id = name.slice(LIBRARY_PREFIX.length);
-    if (!name.startsWith(LIBRARY_PREFIX) || listed.some((other) => other.id === id)) continue;
+    if (!name.startsWith(LIBRARY_PREFIX) || unused.includes(id)) continue;
     const db = await openLibraryDb(id);
-    if (db) survivors.push({ id, builtAt: (await db.head.get(ONLY_ROW))?.builtAt ?? '' });
+    // A library gets its own row last, so one without it may be unfinished, and is the last choice.
+    if (db) survivors.push({ id, builtAt: String((await db.head.get(ONLY_ROW))?.builtAt ?? '') });
     db?.close();
   }
   const [newest] = survivors.sort((a, b) => b.builtAt.localeCompare(a.builtAt));
@@ -26,15 +25,12 @@ async function adoptSurvivor(): Promise<boolean> {
   return newest !== undefined;
 }
 
-/** Gives a reader with no library the best there is: a survivor, the safety copy, a new one. */
-export async function recoverLibrary(injector: Injector, onRestoring: OnProgress): Promise<void> {
-  if (await adoptSurvivor()) return;
-  if (Capacitor.isNativePlatform()) {
-    const { restoreSafetyCopy } = await import('#services/safety-copy/safety-copy-restore');
-    if (await restoreSafetyCopy(injector, onRestoring)) return;
-  }
+/** Gives a reader with no library the best there is: a survivor, a restored one, a new one. */
+export async function recoverLibrary(restore: () => Promise<boolean>): Promise<void> {
+  if ((await adoptSurvivor()) || (await restore())) return;
   await switchToNewLibrary(async (db, id) => {
-    await new PackBuilder(newLibraryInfo(id)).write(db);
+    await db.tally.put(EMPTY_TALLY, ONLY_ROW);
+    await db.head.put(newLibraryInfo(id), ONLY_ROW);
     return true;
   });
 }

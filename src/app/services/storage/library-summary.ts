@@ -1,23 +1,30 @@
 import { computed, inject, Injectable, signal } from '@angular/core';
 import { isSame } from '#models/book/book-change';
 import type { Collection } from '#models/book/collection';
-import type { LibraryInfo } from '#models/storage/library-info';
 import { describeFailure } from '#models/failures/problem';
+import type { LibraryInfo } from '#models/storage/library-info';
 import type { Message } from '#models/text/message';
 import { Database } from './database';
-import { arePacksExact, collectionsInOrder } from './tables';
+import { collectionsInOrder } from './tables';
+import { countBooks } from './tally';
+
+interface Summary {
+  info: LibraryInfo;
+  bookCount: number;
+  collections: Collection[];
+}
 
 /** The small part of the stored library that every screen needs, kept up to date. */
 @Injectable({ providedIn: 'root' })
 export class LibrarySummary {
   private readonly database = inject(Database);
-  private readonly stored = signal<{ head: LibraryInfo; collections: Collection[] } | null>(null);
+  private readonly stored = signal<Summary | null>(null);
   private lastRead = Promise.resolve();
 
-  readonly head = computed(() => this.stored()?.head ?? null);
-  readonly bookCount = computed(() => this.head()?.bookCount ?? 0);
+  readonly info = computed(() => this.stored()?.info ?? null);
+  readonly bookCount = computed(() => this.stored()?.bookCount ?? 0);
   /** Changes with an import, and when the last book goes. What refers to books ends then. */
-  readonly filledLibraryId = computed(() => (this.bookCount() > 0 ? this.head()?.id : null));
+  readonly filledLibraryId = computed(() => (this.bookCount() > 0 ? this.info()?.id : null));
   readonly collections = computed(() => this.stored()?.collections ?? [], {
     equal: isSame,
   });
@@ -38,15 +45,12 @@ export class LibrarySummary {
   private async read(): Promise<void> {
     try {
       this.stored.set(
-        await this.database.read(async (db, head) => {
-          const [isExact, collections] = await Promise.all([
-            arePacksExact(db),
+        await this.database.read(async (db, info) => {
+          const [bookCount, collections] = await Promise.all([
+            countBooks(db),
             collectionsInOrder(db),
           ]);
-          return {
-            head: isExact ? head : { ...head, bookCount: await db.books.count() },
-            collections,
-          };
+          return { info, bookCount, collections };
         }),
       );
       this.failure.set(null);

@@ -22,10 +22,15 @@ export async function activeLibraryId(): Promise<string | undefined> {
   return libraries.find(({ active }) => active)?.id;
 }
 
+/** A damaged row does not count, since it may be that of the reader's library. */
+export async function unusedLibraryIds(): Promise<string[]> {
+  const libraries = await withRegistry((table) => table.toArray());
+  return libraries.filter(({ active }) => active === false).map(({ id }) => id);
+}
+
 /** Deletes replaced and half-built libraries, except one that a window is still building. */
 export async function deleteUnusedLibraries(): Promise<void> {
-  const libraries = await withRegistry((table) => table.toArray());
-  for (const { id } of libraries.filter(({ active }) => !active)) {
+  for (const id of await unusedLibraryIds()) {
     await navigator.locks.request(LIBRARY_PREFIX + id, { ifAvailable: true }, async (lock) => {
       if (!lock || id === (await activeLibraryId())) return;
       await Dexie.delete(LIBRARY_PREFIX + id);

@@ -1,41 +1,38 @@
 import type { Dexie, Table } from 'dexie';
-import type { BookCollection, Collection } from '#models/book/collection';
-import type { BookRow } from '#models/book/standing';
-import type { CatalogEntry } from '#models/catalog/catalog-entry';
-import type { TextPack } from '#models/catalog/pack';
-import type { StandingPack } from '#models/catalog/standing-pack';
-import type { Cover } from '#models/covers/cover';
-import type { LibraryInfo } from '#models/storage/library-info';
-import { FORMAT_VERSION } from '#models/storage/migrations';
-import type { ListKind, RecordOf } from '#models/storage/record-kinds';
+import type { Tally } from '#models/achievements/tally';
+import type { Collection } from '#models/book/collection';
 import { Problem } from '#models/failures/problem';
+import {
+  DATABASE_VERSION,
+  type LibraryInfo,
+  repairedInfo,
+  spareLibraryInfo,
+} from '#models/storage/library-info';
+import type { Deletion, Kind, RecordOf } from '#models/storage/record-kinds';
 import { newConnection } from './connection';
-
-export interface SavedScreen {
-  stamp: string;
-  entries: CatalogEntry[];
-}
 
 export interface StoredImage {
   id: string;
   jpeg: ArrayBuffer;
 }
 
-export type LibraryDb = Dexie & { [Kind in ListKind]: Table<RecordOf<Kind>, string> } & {
+/** Any row may be damaged, so what is read has to be checked. */
+type Row<K extends Kind> = RecordOf<K> & { revision?: number };
+
+/** A cover's deletion names its book, for those who follow the changes. No file holds that. */
+export type DeletionRow = Row<'deletions'> & { bookId?: string };
+
+export type LibraryDb = Dexie & { [K in Exclude<Kind, 'deletions'>]: Table<Row<K>, string> } & {
+  deletions: Table<DeletionRow, [Deletion['kind'], string]>;
+  /** Every release looks for the library's own row under this name. */
   head: Table<LibraryInfo, typeof ONLY_ROW>;
-  books: Table<BookRow, string>;
-  covers: Table<Cover, string>;
-  /** Empty. Were it missing, a window that still runs version 1 would add it as a newer version. */
-  bookCollections: Table<BookCollection, [string, string]>;
-  standings: Table<StandingPack, number>;
   images: Table<StoredImage, string>;
-  thumbnails: Table<StoredImage, string>;
   /** Checked books of an import, as JSON, until their links and covers are known. */
   incoming: Table<string, number>;
-  packs: Table<TextPack, number>;
-  /** Its row is absent while the packs may name what a full storage let only be erased. */
-  packsAreExact: Table<true, typeof ONLY_ROW>;
-  firstScreen: Table<SavedScreen, typeof ONLY_ROW>;
+  thumbnails: Table<StoredImage, string>;
+  tally: Table<Tally, typeof ONLY_ROW>;
+  catalogCache: Table<unknown, number>;
+  spareInfo: LibraryInfo;
 };
 
 export const ONLY_ROW = 0;
@@ -50,20 +47,38 @@ export function libraryConnection(libraryId: string): LibraryDb {
     db.close();
     return false;
   });
-  return db as LibraryDb;
+  return Object.assign(db, { spareInfo: spareLibraryInfo(libraryId) }) as LibraryDb;
+}
+
+export async function readInfo(db: LibraryDb): Promise<LibraryInfo> {
+  return repairedInfo(await db.head.get(ONLY_ROW), db.spareInfo);
+}
+
+/** IndexedDB's own number also rises when a window of an old release adds a table. */
+async function isNewer(db: LibraryDb): Promise<boolean> {
+  if (db.verno <= DATABASE_VERSION) return false;
+  return !db.head || (await readInfo(db)).formatVersion > DATABASE_VERSION;
+}
+
+/** Such a window also puts an empty database in place of an evicted one. */
+async function holdsAnything(db: LibraryDb): Promise<boolean> {
+  for (const table of [db.head, db.books, db.collections]) {
+    if ((await table.limit(1).primaryKeys()).length > 0) return true;
+  }
+  return false;
 }
 
 /**
  * Opens a library as it is, whatever its version: told a schema, Dexie would change a newer one to
- * fit. Gives nothing if the library has been evicted, or was never finished.
+ * fit. Gives nothing if the library has been evicted.
  */
 export async function openLibraryDb(libraryId: string): Promise<LibraryDb | undefined> {
   const db = libraryConnection(libraryId);
   try {
     await db.open();
-    if (db.verno > FORMAT_VERSION) throw new Problem('errors.newerLibrary');
     for (const table of db.tables) Object.assign(db, { [table.name]: table });
-    if (await db.head.get(ONLY_ROW)) return db;
+    if (await isNewer(db)) throw new Problem('errors.newerLibrary');
+    if (await holdsAnything(db)) return db;
   } catch (error) {
     if ((error as Error).name !== 'NoSuchDatabaseError') {
       db.close();
@@ -74,15 +89,10 @@ export async function openLibraryDb(libraryId: string): Promise<LibraryDb | unde
   return undefined;
 }
 
-export async function arePacksExact(db: LibraryDb): Promise<boolean> {
-  return (await db.packsAreExact.get(ONLY_ROW)) ?? false;
-}
-
+/** Every start runs this, so it passes over a damaged row without a schema. */
 export async function collectionsInOrder(db: LibraryDb): Promise<Collection[]> {
-  return (await db.collections.toArray()).sort((a, b) => a.sortIndex - b.sortIndex);
-}
-
-export async function coversOf(db: LibraryDb, bookId: string): Promise<Cover[]> {
-  const covers = await db.covers.where('bookId').equals(bookId).toArray();
-  return covers.sort((a, b) => Date.parse(a.addedAt) - Date.parse(b.addedAt));
+  const rows = await db.collections.toArray();
+  return rows
+    .filter(({ name, sortIndex }) => typeof name === 'string' && Number.isInteger(sortIndex))
+    .sort((a, b) => a.sortIndex - b.sortIndex);
 }

@@ -1,6 +1,6 @@
 import { afterNextRender, Component, type ElementRef, input, viewChild } from '@angular/core';
 import { TranslatePipe } from '@ngx-translate/core';
-import type { Progress } from '#services/storage/database';
+import type { Progress } from '#models/text/message';
 import { takeBackButton } from './dialog-back';
 
 /** Holds the whole app while long work runs. */

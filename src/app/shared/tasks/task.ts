@@ -1,7 +1,6 @@
 import { computed, signal } from '@angular/core';
 import { describeFailure } from '#models/failures/problem';
-import type { Message, Report } from '#models/text/message';
-import type { OnProgress, Progress } from '#services/storage/database';
+import type { Message, OnProgress, Progress, Report } from '#models/text/message';
 
 /** Each step of the bar is a frame, which the work has to wait for. */
 const PROGRESS_STEP_MS = 250;

@@ -1,0 +1,29 @@
+import fc from 'fast-check';
+import { expect, it } from 'vitest';
+import { hash } from '#models/text/text';
+import { anyBooks } from '#testing/arbitraries';
+import { book } from '#testing/records';
+import { toCatalogEntry } from './catalog-entry';
+import { CATALOG_CACHE_VERSION, entriesIn, toColumns } from './entry-columns';
+
+it('gives back any entries through JSON', () => {
+  fc.assert(
+    fc.property(anyBooks, (books) => {
+      const entries = books.map((one, at) => toCatalogEntry(one, at % 2 ? ['a'] : []));
+      const stored = JSON.stringify(toColumns(entries));
+      expect(entriesIn(JSON.parse(stored))).toEqual(entries);
+    }),
+  );
+});
+
+it('has a new cache version whenever entries come out differently', () => {
+  const sample = book(1, {
+    title: 'The Böll & Co. E-Mail, 20,000 C#',
+    authors: ['Gabriel García Márquez', 'A. A. Le Guin'],
+    notes: 'L’Été, Groß',
+  });
+  // If this fails, raise the version and note the new hash.
+  expect([CATALOG_CACHE_VERSION, hash(JSON.stringify(toCatalogEntry(sample, [])))]).toEqual([
+    1, 288902471,
+  ]);
+});

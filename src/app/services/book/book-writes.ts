@@ -1,0 +1,112 @@
+import type { BookRecord, StoredBook } from '#models/book/book';
+import type { BookChange } from '#models/book/book-change';
+import { bookAfter, toStoredBook } from '#models/book/book-edit';
+import type { NewCover } from '#models/covers/cover';
+import { batches } from '#models/storage/batches';
+import type { LibraryInfo } from '#models/storage/library-info';
+import {
+  type Deleted,
+  deletedNow,
+  recordDeletions,
+  type Removal,
+} from '#services/storage/deletions';
+import { booksIn, readRows, ROWS_AT_ONCE } from '#services/storage/row-reads';
+import { type Change, saveRecords } from '#services/storage/row-writes';
+import type { LibraryDb } from '#services/storage/tables';
+
+// Each function runs inside its caller's transaction.
+
+export interface Edit {
+  record: BookRecord;
+  change: BookChange;
+  isNew?: boolean;
+}
+
+async function addCovers(
+  db: LibraryDb,
+  info: LibraryInfo,
+  bookId: string,
+  covers: NewCover[],
+): Promise<void> {
+  const changes = covers.map((cover) => ({ after: { ...cover, bookId } }));
+  await saveRecords(db, info, 'covers', changes);
+  await db.images.bulkAdd(covers.map(({ id, jpeg }) => ({ id, jpeg })));
+  await db.thumbnails.bulkAdd(covers.map(({ id, thumbnail }) => ({ id, jpeg: thumbnail })));
+}
+
+export async function deleteCovers(
+  db: LibraryDb,
+  bookId: string,
+  ids: string[],
+): Promise<Deleted[]> {
+  await Promise.all([db.covers, db.images, db.thumbnails].map((table) => table.bulkDelete(ids)));
+  return ids.map((id) => ({ kind: 'covers', id, bookId }));
+}
+
+/** A book's deletion stands for that of its covers too. */
+export async function deleteBooks(
+  db: LibraryDb,
+  info: LibraryInfo,
+  ids: string[],
+): Promise<Required<Removal>> {
+  const books: StoredBook[] = [];
+  for (const batch of batches(ids, ROWS_AT_ONCE)) {
+    books.push(...booksIn(await readRows(db.books, batch)));
+    await db.books.bulkDelete(batch);
+    await deleteCovers(db, '', await db.covers.where('bookId').anyOf(batch).primaryKeys());
+  }
+  info.unexportedChanges += books.length;
+  return { deleted: ids.map((id) => ({ kind: 'books', id })), books };
+}
+
+/** Saves books with their covers. Each may be named once. */
+export async function saveEdits(db: LibraryDb, info: LibraryInfo, edits: Edit[]): Promise<void> {
+  const changes = edits.map(({ record, change, isNew }) => ({
+    before: isNew ? undefined : toStoredBook(record),
+    after: bookAfter(record, change),
+  }));
+  await saveRecords(db, info, 'books', changes);
+  for (const { record, change } of edits) {
+    if (change.addCovers) await addCovers(db, info, record.book.id, change.addCovers);
+    if (!change.removeCoverIds) continue;
+    const deleted = await deleteCovers(db, record.book.id, change.removeCoverIds);
+    await recordDeletions(db, info, deletedNow(deleted));
+  }
+}
+
+/** Changes many books, a few at a time so that the screen keeps answering. Null leaves one alone. */
+export async function changeBooks(
+  db: LibraryDb,
+  info: LibraryInfo,
+  ids: readonly string[],
+  next: (book: StoredBook) => StoredBook | null,
+): Promise<void> {
+  // A database takes rising keys faster than scattered ones.
+  for (const batch of batches(ids.toSorted(), ROWS_AT_ONCE)) {
+    const changes = booksIn(await readRows(db.books, batch)).flatMap(
+      (before): Change<StoredBook>[] => {
+        const after = next(before);
+        return after ? [{ before, after }] : [];
+      },
+    );
+    await saveRecords(db, info, 'books', changes);
+  }
+}
+
+/** Of collections that were only made for a change, deletes those that nothing has used since. */
+export async function deleteUnusedCollections(db: LibraryDb, ids: string[]): Promise<Deleted[]> {
+  const untouched = (await db.collections.bulkGet(ids)).flatMap((row) =>
+    row && !row.edits ? row : [],
+  );
+  if (untouched.length === 0) return [];
+  const madeAt = untouched.reduce((first, { revision = 0 }) => Math.min(first, revision), Infinity);
+  const unused = new Set(untouched.map(({ id }) => id));
+  // Only a book that was saved since can be in one.
+  const candidates = await db.books.where('revision').aboveOrEqual(madeAt).primaryKeys();
+  for (const batch of batches(candidates, ROWS_AT_ONCE)) {
+    const books = booksIn(await readRows(db.books, batch));
+    for (const id of books.flatMap(({ collectionIds }) => collectionIds)) unused.delete(id);
+  }
+  await db.collections.bulkDelete([...unused]);
+  return [...unused].map((id) => ({ kind: 'collections', id }));
+}

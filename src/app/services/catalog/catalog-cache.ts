@@ -1,0 +1,104 @@
+import { inject, Injectable } from '@angular/core';
+import { firstValueFrom, timer } from 'rxjs';
+import type { CatalogEntry } from '#models/catalog/catalog-entry';
+import {
+  CATALOG_CACHE_VERSION,
+  entriesIn,
+  type EntryColumns,
+  toColumns,
+} from '#models/catalog/entry-columns';
+import { batches } from '#models/storage/batches';
+import { Database } from '#services/storage/database';
+
+/** Every book's entry, as of some revision. */
+export interface Snapshot {
+  libraryId: string;
+  revision: number;
+  /** Rows that hold no book that can be read. */
+  unreadable: number;
+  entries: CatalogEntry[];
+}
+
+/** The entries that the Library shows first, and for which revision and order that holds. */
+export interface SavedScreen {
+  stamp: string;
+  entries: CatalogEntry[];
+}
+
+interface SealedRow {
+  json: Uint8Array<ArrayBuffer>;
+  digest: string;
+}
+
+type Label = Omit<Snapshot, 'entries'> & { rows: number; snapshotId: string };
+
+const FIRST_SCREEN_ROW = -1;
+/** Few enough that the screen keeps answering while 100,000 books load. */
+const ENTRIES_PER_ROW = 4000;
+
+async function digestOf(json: SealedRow['json']): Promise<string> {
+  const digest = new Uint32Array(await crypto.subtle.digest('SHA-256', json));
+  return `${CATALOG_CACHE_VERSION}:${digest.join()}`;
+}
+
+async function sealed(label: unknown, entries: readonly CatalogEntry[]): Promise<SealedRow> {
+  const json = new TextEncoder().encode(JSON.stringify([label, toColumns(entries)]));
+  return { json, digest: await digestOf(json) };
+}
+
+/** Throws if the row is missing, garbled or of another version. */
+async function opened<T>(row: unknown): Promise<[T, CatalogEntry[]]> {
+  const { json, digest } = row as SealedRow;
+  if (digest !== (await digestOf(json))) throw new Error('The catalog cache is not valid.');
+  const [label, columns] = JSON.parse(new TextDecoder().decode(json)) as [T, EntryColumns];
+  return [label, entriesIn(columns)];
+}
+
+/** Saves the work of making entries at each start. What cannot be read counts as absent. */
+@Injectable({ providedIn: 'root' })
+export class CatalogCache {
+  private readonly database = inject(Database);
+
+  readFirstScreen(): Promise<SavedScreen | null> {
+    return this.read<string>(FIRST_SCREEN_ROW).then(
+      ([stamp, entries]) => ({ stamp, entries }),
+      () => null,
+    );
+  }
+
+  async writeFirstScreen({ stamp, entries }: SavedScreen): Promise<void> {
+    const row = await sealed(stamp, entries);
+    await this.database.withCatalogCache('rw', (cache) => cache.put(row, FIRST_SCREEN_ROW));
+  }
+
+  async readSnapshot(): Promise<Snapshot | null> {
+    try {
+      const [label, first] = await this.read<Label>(0);
+      const keys = Array.from({ length: label.rows - 1 }, (_, at) => at + 1);
+      const rest = await Promise.all(keys.map((key) => this.read<Label>(key)));
+      // Another window may have renewed it meanwhile.
+      if (rest.some(([{ snapshotId }]) => snapshotId !== label.snapshotId)) return null;
+      return { ...label, entries: first.concat(...rest.map(([, entries]) => entries)) };
+    } catch {
+      return null;
+    }
+  }
+
+  async writeSnapshot({ entries, ...about }: Snapshot): Promise<void> {
+    const parts = entries.length > 0 ? [...batches(entries, ENTRIES_PER_ROW)] : [[]];
+    const label: Label = { ...about, rows: parts.length, snapshotId: crypto.randomUUID() };
+    const rows: SealedRow[] = [];
+    for (const part of parts) {
+      rows.push(await sealed(label, part));
+      await firstValueFrom(timer(0));
+    }
+    await this.database.withCatalogCache('rw', async (cache) => {
+      await cache.where(':id').above(FIRST_SCREEN_ROW).delete();
+      await cache.bulkPut(rows, [...rows.keys()]);
+    });
+  }
+
+  private async read<T>(key: number): Promise<[T, CatalogEntry[]]> {
+    return opened<T>(await this.database.withCatalogCache('r', (cache) => cache.get(key)));
+  }
+}

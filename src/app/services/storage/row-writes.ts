@@ -1,0 +1,52 @@
+import { MAX_BOOKS, type StoredBook } from '#models/book/book';
+import { stamped } from '#models/book/edit-stamps';
+import { checked, type Rule } from '#models/book/field-rules';
+import { Problem } from '#models/failures/problem';
+import type { LibraryInfo } from '#models/storage/library-info';
+import { type Kind, RECORD_KINDS, type RecordOf } from '#models/storage/record-kinds';
+import { awardBadges } from './award-badges';
+import type { LibraryDb } from './tables';
+import { adjustTally, readTally } from './tally';
+
+export interface Change<Record> {
+  /** Absent for a new record. */
+  before?: Record;
+  after: Record;
+}
+
+async function countIn(
+  db: LibraryDb,
+  info: LibraryInfo,
+  changes: readonly Change<StoredBook>[],
+): Promise<void> {
+  const replaced = changes.flatMap(({ before }) => before ?? []);
+  const saved = changes.map(({ after }) => after);
+  await adjustTally(db, saved, replaced);
+  info.unexportedChanges += changes.length;
+  const mayBeFull = ((await readTally(db))?.books ?? Infinity) > MAX_BOOKS;
+  if (saved.length > replaced.length && mayBeFull && (await db.books.count()) > MAX_BOOKS) {
+    throw new Problem('errors.libraryFull', { limit: MAX_BOOKS });
+  }
+}
+
+/**
+ * The only way in which a record is saved: checked against its schema, with a stamp on each field
+ * that changed, and under the revision of the write that this runs in.
+ */
+export async function saveRecords<K extends Exclude<Kind, 'deletions'>>(
+  db: LibraryDb,
+  info: LibraryInfo,
+  kind: K,
+  changes: readonly Change<RecordOf<K>>[],
+): Promise<void> {
+  const now = new Date();
+  const written = { revision: info.revision, ...(kind === 'books' && { updatedAt: now.toJSON() }) };
+  const sound = changes.map(({ before, after }) => {
+    const record = checked(RECORD_KINDS[kind].schema as Rule<object>, after);
+    const row = before ? stamped<object>(before, record, now.getTime()) : record;
+    return { before, after: Object.assign(row, written) };
+  });
+  await db.table(kind).bulkPut(sound.map(({ after }) => after));
+  if (kind === 'books') await countIn(db, info, sound as unknown as Change<StoredBook>[]);
+  if (kind === 'books' || kind === 'collections') await awardBadges(db);
+}
