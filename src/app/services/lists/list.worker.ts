@@ -1,4 +1,3 @@
-import type { CheckedEdit } from '#models/book/book-edit';
 import type { Collection } from '#models/book/collection';
 import { encodingOf, START_BYTES } from '#models/lists/file/list-file';
 import { type ListAddition, prepareAddition } from '#models/lists/list-addition';
@@ -17,7 +16,6 @@ declare const FileReaderSync: new () => { readAsText(file: Blob, encoding: strin
 
 const library: KnownBook[] = [];
 let newBooks: ListedBook[] = [];
-let pieces: (() => CheckedEdit[])[] = [];
 
 /** Reads one list. Its methods are called in this order. */
 const reader = {
@@ -32,14 +30,7 @@ const reader = {
     return preview;
   },
   prepare(collections: Collection[]): ListAddition {
-    const prepared = prepareAddition(newBooks, collections);
-    pieces = prepared.pieces;
-    return prepared.addition;
-  },
-
-  /** As JSON, it reaches the page sooner, and is unpacked only when it is stored. */
-  piece(number: number): string {
-    return JSON.stringify(pieces[number]?.());
+    return prepareAddition(newBooks, collections);
   },
 };
 
