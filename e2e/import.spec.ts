@@ -80,7 +80,6 @@ test('further volumes are added, and the reader decides on each book that may be
 }) => {
   await importList(app, 'Title,Author,Volume\nTide,Kel,1\nEmber,Kel,');
   const list = 'Title,Author,Volume\nTide,Kel,1\nTide,Kel,3\nEmber: Ash Gate,Kel,';
-  await app.page.reload();
   await chooseList(app, list);
   await expect(app.button('Add 2 books')).toBeEnabled();
   await app.text('1 book is perhaps already here').click();
@@ -90,8 +89,14 @@ test('further volumes are added, and the reader decides on each book that may be
   await app.screen.getByRole('checkbox', { name: /Row 2 Tide/ }).check();
   await app.button('Add 2 books').click();
   await expect(app.screen.getByRole('listitem')).toHaveText([/Ash Gate.*you left it out/]);
-  const { books } = await app.exportBackup();
-  expect(books.map(({ series }) => series?.[0].number).sort()).toEqual(['1', '1', '3', undefined]);
+  const volumes = async () =>
+    (await storedRows(app.page)).books.map(({ series }) => series?.[0].number).sort();
+  expect(await volumes()).toEqual(['1', '1', '3', undefined]);
+  await app.button('Undo').click();
+  await expect(app.text('The import was undone')).toBeVisible();
+  expect(await volumes()).toEqual(['1', undefined]);
+  await app.button('Undo the import before it').click();
+  await expect.poll(volumes).toEqual([]);
 });
 
 test('the preview names damage, and asks about a scale and a flood of tags', async ({ app }) => {

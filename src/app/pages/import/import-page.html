@@ -26,6 +26,7 @@
           @if (canUndo()) {
             <ion-button fill="outline" (click)="undo()">{{ 'lists.undo' | translate }}</ion-button>
           }
+          <app-file-button (chosen)="open($event)">{{ 'lists.choose' | translate }}</app-file-button>
         </div>
       </div>
       <app-fetch-covers class="stack ruled" />
@@ -70,7 +71,13 @@
       </div>
     } @else {
       @if (undone(); as message) {
-        <app-outcome [message]="message" />
+        <app-outcome [message]="message">
+          @if (canUndo()) {
+            <ion-button fill="outline" (click)="undo()">{{
+              'lists.undoEarlier' | translate
+            }}</ion-button>
+          }
+        </app-outcome>
       }
       <app-empty-state [heading]="'lists.intro' | translate" [hint]="'lists.introHint' | translate">
         <app-file-button class="solid" (chosen)="open($event)">{{

@@ -19,7 +19,8 @@ function tallyOf(books: readonly ListedBook[]): Tally {
 }
 
 function fieldCount({ fields, collections }: ListedBook): number {
-  return [...Object.values(fields), collections].filter((value) => value && String(value)).length;
+  const isFilled = (value: unknown): unknown => (Array.isArray(value) ? value.length : value);
+  return [...Object.values(fields), collections].filter(isFilled).length;
 }
 
 /** What the reader will get, so that a mistake shows. */
