@@ -52,6 +52,11 @@ test('a single book outlasts a restart and a failure, and stops asking for what 
   const { restarted, requests } = await restart(app, down, '/add');
   await expect.poll(() => requests.length).toBe(3);
   await expect(restarted.button('Fetch now')).toBeVisible();
+  await restarted.page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  await expect.poll(() => requests.length).toBe(5);
+  await restarted.button('Fetch now').click();
+  await expect.poll(() => requests.length).toBe(7);
+  await expect(restarted.button('Fetch now')).toBeVisible();
   const later = await fakeShelf(restarted.page, SHELF, { cover });
   await restarted.setOffline(false);
   await expect(restarted.text('still waits')).toHaveCount(0);

@@ -1,5 +1,5 @@
 import { computed, inject, Injectable, signal } from '@angular/core';
-import { fromEvent } from 'rxjs';
+import { filter, fromEvent, merge } from 'rxjs';
 import type { BookFields } from '#models/book/book';
 import { without } from '#models/book/book-change';
 import { coverCountProblem } from '#models/covers/cover';
@@ -46,7 +46,9 @@ export class LateArrivals {
   readonly isStalled = computed(() => !this.isCollecting() && this.underWay().length === 0);
 
   constructor() {
-    fromEvent(window, 'online').subscribe(() => void this.retry());
+    // A phone seldom starts the app anew, so its return to the front counts as a start.
+    const returns$ = fromEvent(document, 'visibilitychange').pipe(filter(() => !document.hidden));
+    merge(fromEvent(window, 'online'), returns$).subscribe(() => void this.retry());
   }
 
   /** What was filled in here, which an open form must not take for another window's work. */

@@ -2,6 +2,10 @@
   <app-scan-sheet [task]="task">
     <p class="hint">{{ 'isbnList.empty' | translate }}</p>
   </app-scan-sheet>
+} @else if (task.progress(); as progress) {
+  <p class="busy" role="status" [class.first]="!isbns()">
+    <ion-spinner aria-hidden="true" />{{ progress.label | translate }}
+  </p>
 } @else if (!isHidden()) {
   @if (isbns(); as isbns) {
     <h2>{{ 'isbnList.title' | translate: { count: count() } }}</h2>
@@ -19,7 +23,7 @@
     <app-outcome [message]="failure" [isFailure]="true" />
   }
   @if (rows.waitingCount(); as count) {
-    <div class="callout waiting">
+    <div class="callout waiting" [class.first]="!isbns()">
       <p>{{ 'scan.waiting' | translate: { count } }}</p>
       <ion-button fill="outline" (click)="show([])">{{ 'scan.show' | translate }}</ion-button>
     </div>

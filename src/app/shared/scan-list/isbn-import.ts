@@ -1,6 +1,7 @@
 import { Component, computed, effect, inject, input, linkedSignal } from '@angular/core';
 import { ActivatedRoute } from '@angular/router';
 import { IonButton } from '@ionic/angular/ion-button';
+import { IonSpinner } from '@ionic/angular/ion-spinner';
 import { TranslatePipe } from '@ngx-translate/core';
 import { MAX_SCAN_ROWS } from '#models/scanner/scan-row';
 import { ScanList } from '#services/scanner/scan-list';
@@ -16,9 +17,14 @@ const LOOKUPS_PER_MINUTE = 60;
 /** Offers to look up a file of bare ISBNs, and leads back to the rows that wait. It needs no unlock. */
 @Component({
   selector: 'app-isbn-import',
-  imports: [IonButton, Outcome, ScanSheet, TranslatePipe],
+  imports: [IonButton, IonSpinner, Outcome, ScanSheet, TranslatePipe],
   templateUrl: './isbn-import.html',
   styleUrl: './waiting.scss',
+  styles: `
+    .first {
+      order: -1;
+    }
+  `,
 })
 export class IsbnImport {
   private readonly list = inject(ScanList);
@@ -50,6 +56,7 @@ export class IsbnImport {
 
   protected show(isbns: readonly string[]): void {
     void this.task.run(async () => {
+      this.task.showProgress('isbnList.opening');
       await this.list.open();
       this.list.placeIfNew();
       await this.list.addAll(isbns);

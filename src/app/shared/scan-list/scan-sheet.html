@@ -42,7 +42,9 @@
       </app-outcome>
     }
     @if (readyCount(); as count) {
-      <ion-button (click)="save()">{{ 'scan.save' | translate: { count } }}</ion-button>
+      <ion-button (click)="save()">{{
+        task().progress()?.label ?? 'scan.save' | translate: { count }
+      }}</ion-button>
     }
   </div>
 }

@@ -73,6 +73,7 @@ export class ScanSheet {
     return this.task().run(async () => {
       const [placedHere, before] = [this.placedHere(), this.rows.placement()];
       if (!(await this.placementForm().confirm())) return;
+      this.task().showProgress('scan.saving');
       // A collection that was typed but not added is meant for the books under it.
       if (!isSamePlacement(before, this.rows.placement())) this.list.moveHere(placedHere);
       this.task().succeed({ key: 'scan.saved', params: { count: await this.list.save() } });
