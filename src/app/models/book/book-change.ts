@@ -21,6 +21,11 @@ export function isSame(a: unknown, b: unknown): boolean {
   return JSON.stringify(a) === JSON.stringify(b);
 }
 
+export function isBlank(value: unknown): boolean {
+  if (typeof value === 'string') return !value.trim();
+  return Array.isArray(value) ? value.length === 0 : value === null;
+}
+
 export function entriesOf<Fields extends object>(fields?: Fields): [keyof Fields, unknown][] {
   return Object.entries(fields ?? {}) as [keyof Fields, unknown][];
 }
@@ -51,7 +56,7 @@ export function conflicts(
 
 /** Turns a wish into the owned book as the form shows it. Where that is blank, the wish's stays. */
 export function boughtWith(wish: BookFields, typed: BookFields): Partial<BookFields> {
-  const filledIn = entriesOf(typed).filter(([, value]) => String(value ?? '') !== '');
+  const filledIn = entriesOf(typed).filter(([, value]) => !isBlank(value));
   const notes = new Set([wish.notes, typed.notes].filter(Boolean));
   return {
     ...Object.fromEntries(filledIn),

@@ -1,6 +1,7 @@
 import { type AbstractControl, FormControl, FormGroup, type ValidatorFn } from '@angular/forms';
 import * as v from 'valibot';
 import { BLANK_BOOK, type BookFields } from '#models/book/book';
+import { isBlank } from '#models/book/book-change';
 import { bookFieldRules, bookFieldsSchema, parseWholeNumber } from '#models/book/book-schema';
 import { describeIssue } from '#models/book/field-rules';
 import type { Message } from '#models/text/message';
@@ -49,11 +50,6 @@ export function fingerprint(value: FormValue): string {
     collectionIds: value.collectionIds.toSorted(),
   };
   return JSON.stringify(settled, (_, field: unknown) => field ?? '');
-}
-
-function isBlank(value: unknown): boolean {
-  if (typeof value === 'string') return !value.trim();
-  return Array.isArray(value) ? value.length === 0 : value === null;
 }
 
 export function blanksFilled(value: FormValue, offered: Partial<BookFields>): Partial<FormValue> {

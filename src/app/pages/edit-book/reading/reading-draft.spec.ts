@@ -11,8 +11,8 @@ import { createBookForm, toFormValue } from '../book-form';
 import { ReadingDraft } from './reading-draft';
 
 // These two need a browser.
-vi.mock('#shared/dialogs/dialogs', () => ({ Dialogs: class {} }));
-vi.mock('#services/settings/language', () => ({ Language: class {} }));
+vi.mock('#shared/dialogs/dialogs', () => ({ Dialogs: vi.fn() }));
+vi.mock('#services/settings/language', () => ({ Language: vi.fn() }));
 
 const noon = (day) => `${day}T12:00:00.000Z`;
 const READ = {
