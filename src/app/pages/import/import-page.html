@@ -26,7 +26,9 @@
           @if (canUndo()) {
             <ion-button fill="outline" (click)="undo()">{{ 'lists.undo' | translate }}</ion-button>
           }
-          <app-file-button (chosen)="open($event)">{{ 'lists.choose' | translate }}</app-file-button>
+          <app-file-button (chosen)="open($event)">{{
+            'lists.choose' | translate
+          }}</app-file-button>
         </div>
       </div>
       <app-fetch-covers class="stack ruled" />
