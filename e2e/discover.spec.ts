@@ -72,25 +72,26 @@ test.describe('with the unlock', () => {
     await expect(footer(app)).toContainText('Nothing more to suggest');
   });
 
-  test('a tap asks about twelve authors, mixed, and the next about the others', async ({
-    app,
-    page,
-  }) => {
-    const requests = await fakeSources(page, { gutendex: fourWorks });
-    await app.seed(MANY, '/discover');
-    await app.button('Find suggestions').dblclick();
-    await expect(titles(app).first()).toHaveText('Tale 13-1');
-    await expect(app.screen.getByRole('progressbar')).toBeInViewport();
-    await expect(titles(app)).toHaveCount(36, { timeout: 45_000 });
-    expect((await titles(app).allTextContents()).slice(0, 12).join()).not.toMatch(/-[234]/);
-    expect(searchesTo(requests, 'gutendex.com')).toHaveLength(12);
-    await find(app);
-    await expect(titles(app)).toHaveCount(42);
-    await expect(titles(app).nth(36)).toBeInViewport();
-    await find(app);
-    await expect(titles(app)).toHaveCount(56);
-    expect(searchesTo(requests, 'gutendex.com')).toHaveLength(14);
-  });
+  test(
+    'a tap asks about twelve authors, mixed, and the next about the others',
+    { tag: '@long' },
+    async ({ app, page }) => {
+      const requests = await fakeSources(page, { gutendex: fourWorks });
+      await app.seed(MANY, '/discover');
+      await app.button('Find suggestions').dblclick();
+      await expect(titles(app).first()).toHaveText('Tale 13-1');
+      await expect(app.screen.getByRole('progressbar')).toBeInViewport();
+      await expect(titles(app)).toHaveCount(36, { timeout: 45_000 });
+      expect((await titles(app).allTextContents()).slice(0, 12).join()).not.toMatch(/-[234]/);
+      expect(searchesTo(requests, 'gutendex.com')).toHaveLength(12);
+      await find(app);
+      await expect(titles(app)).toHaveCount(42);
+      await expect(titles(app).nth(36)).toBeInViewport();
+      await find(app);
+      await expect(titles(app)).toHaveCount(56);
+      expect(searchesTo(requests, 'gutendex.com')).toHaveLength(14);
+    },
+  );
 
   test('leaving stops the requests, and a return goes on', async ({ app, page }) => {
     await page.clock.install();

@@ -53,7 +53,7 @@ it('gives both orders of a name one key', () => {
 
 it('finds the same books by their search text as by comparing every name', () => {
   const entries = SAME.flat().map((name, id) =>
-    toCatalogEntry({ ...BLANK_BOOK, id, title: 'Zola', authors: ['Ann Other', name] }, [], 0),
+    toCatalogEntry({ ...BLANK_BOOK, id, title: 'Zola', authors: ['Ann Other', name] }, []),
   );
   for (const name of SAME.flat()) {
     const expected = entries.filter(({ authors }) => samePerson(authors[1], name));

@@ -28,7 +28,7 @@ const work = (title, arrivedAt, rest = {}) =>
 function marks(titles, own) {
   const works = withoutDoubles(titles.map((title) => work(title, 0, { authors: ['Luc Marin'] })));
   const books = own.map((fields) =>
-    toCatalogEntry(book(1, { authors: ['Marin Luc'], ...fields }), [], 0),
+    toCatalogEntry(book(1, { authors: ['Marin Luc'], ...fields }), []),
   );
   return markOwnWorks(works, books).map(({ book, doubt }) => (book ? 'own' : doubt && 'doubt'));
 }

@@ -7,7 +7,7 @@ import { badlyRatedAuthors, favouriteAuthors } from './favourite-authors';
 import { mixed, unknownWorks, withCardsInPlace } from './suggestions';
 
 const entry = (author, fields = {}) =>
-  toCatalogEntry(book(1, { authors: [author], ...fields }), [], 0);
+  toCatalogEntry(book(1, { authors: [author], ...fields }), []);
 const work = (title, ...titles) =>
   toWork({ id: title, title, titles, authors: ['Émile Zola'], cover: null, arrivedAt: 0 });
 

@@ -1,6 +1,4 @@
 import { inject, Injectable } from '@angular/core';
-import { toObservable } from '@angular/core/rxjs-interop';
-import { filter, firstValueFrom } from 'rxjs';
 import { boughtWish } from '#models/authors/bought-wish';
 import type { Work } from '#models/authors/work';
 import type { Edition } from '#models/lookup/edition';
@@ -18,7 +16,7 @@ interface Wish {
 @Injectable({ providedIn: 'root' })
 export class Wishlist {
   private readonly books = inject(Books);
-  private readonly entries = toObservable(inject(Catalog).entries);
+  private readonly catalog = inject(Catalog);
   private readonly prefill = inject(Prefill);
   private readonly late = inject(LateArrivals);
   private readonly saving = new Map<string, Promise<Wish>>();
@@ -49,9 +47,7 @@ export class Wishlist {
     });
     const coverSaved = this.saveCover(bookId, work);
     // Until the catalog has the book, the work's card would offer it again.
-    await firstValueFrom(
-      this.entries.pipe(filter((all) => all?.some(({ id }) => id === bookId) ?? true)),
-    );
+    await this.catalog.upToDate();
     return { bookId, coverSaved };
   }
 

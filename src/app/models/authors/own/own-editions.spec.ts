@@ -8,7 +8,7 @@ const RINGS = { title: 'The Lord of the Rings', authors: ['J.R.R. Tolkien'] };
 
 function found(library, sought) {
   const entries = library.map((fields, at) =>
-    toCatalogEntry(book(at, { ...RINGS, ...fields }), [], 0),
+    toCatalogEntry(book(at, { ...RINGS, ...fields }), []),
   );
   return new OwnEditionFinder(entries)
     .find({ ...RINGS, ...sought })
