@@ -94,6 +94,18 @@ test('damage costs only what is damaged, and the reader is told', async ({ app, 
   ).toBeVisible();
 });
 
+test('a book that turns out to be damaged leaves the Library, with a word', async ({
+  app,
+  page,
+}) => {
+  await app.seed({ books: manyBooks(2) });
+  await expect(app.text('2 books')).toBeVisible();
+  await damageRow(page, 'books', uuid(1), { junk: 1 });
+  await app.books.first().click();
+  await expect(page.getByRole('alert')).toContainText('1 book is damaged');
+  await expect(app.titles).toHaveText(['Book 2']);
+});
+
 test('a start that is kept waiting says why, and goes on when it can', async ({
   app,
   page,

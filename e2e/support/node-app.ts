@@ -92,7 +92,7 @@ export class NodeApp {
   async catalog() {
     await this.loader.catchUp(await this.info());
     await this.loader.repair(await this.info());
-    await this.loader.renewSnapshot('title').catch(ignore);
+    await this.loader.renewSnapshot().catch(ignore);
     return this.loader.current.index.list({ sortKey: 'title', sortDir: 'asc' });
   }
 }

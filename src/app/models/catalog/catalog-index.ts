@@ -44,7 +44,7 @@ function descending({ valueBySlot, slots }: Order): number[] {
 export class CatalogIndex {
   private readonly orders = new Map<SortKey, Order>();
 
-  /** Entries that come in the order that is asked for first are sorted in one pass. */
+  /** Entries that come in title order are sorted in one pass. */
   constructor(
     private language: UiLanguage,
     private entries: (CatalogEntry | null)[] = [],
@@ -154,21 +154,19 @@ export class CatalogIndex {
   private orderBy(sortKey: SortKey): Order {
     const known = this.orders.get(sortKey);
     if (known) return known;
-    const valueBySlot = this.valuesOf(sortKey);
-    const byValue = (a: number, b: number): number => compareValues(valueBySlot[a], valueBySlot[b]);
+    const valueBySlot = this.entries.map(
+      (entry) => entry && sortValue(entry, sortKey, this.language),
+    );
     // Sorting is stable, so starting from the title order breaks ties by title.
-    let slots = this.orders.get('title')?.slots.toSorted(byValue);
-    if (!slots) {
-      const byTitle = this.byTitle(sortKey === 'title' ? valueBySlot : this.valuesOf('title'));
-      slots = this.entries.map((_, slot) => slot).sort((a, b) => byValue(a, b) || byTitle(a, b));
-    }
+    const slots =
+      sortKey === 'title'
+        ? this.entries.map((_, slot) => slot).sort(this.byTitle(valueBySlot))
+        : this.orderBy('title').slots.toSorted((a, b) =>
+            compareValues(valueBySlot[a], valueBySlot[b]),
+          );
     const order = { valueBySlot, slots };
     this.orders.set(sortKey, order);
     return order;
-  }
-
-  private valuesOf(sortKey: SortKey): Value[] {
-    return this.entries.map((entry) => entry && sortValue(entry, sortKey, this.language));
   }
 
   private byTitle(titles: Value[]): (a: number, b: number) => number {

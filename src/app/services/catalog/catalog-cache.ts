@@ -34,7 +34,7 @@ type Label = Omit<Snapshot, 'entries'> & { rows: number; snapshotId: string };
 
 const FIRST_SCREEN_ROW = -1;
 /** Few enough that the screen keeps answering while 100,000 books load. */
-const ENTRIES_PER_ROW = 4000;
+const ENTRIES_PER_ROW = 2000;
 
 async function digestOf(json: SealedRow['json']): Promise<string> {
   const digest = new Uint32Array(await crypto.subtle.digest('SHA-256', json));

@@ -4,7 +4,6 @@ import { isSame } from '#models/book/book-change';
 import type { CatalogEntry } from '#models/catalog/catalog-entry';
 import { CatalogIndex } from '#models/catalog/catalog-index';
 import { loaded } from '#models/failures/problem';
-import type { SortKey } from '#models/settings/settings';
 import type { LibraryInfo } from '#models/storage/library-info';
 import { Database, type Work } from '#services/storage/database';
 import { changesSince } from '#services/storage/deletions';
@@ -60,15 +59,20 @@ export class CatalogLoader {
     return true;
   }
 
-  /** Checks the catalog and the tally against the rows. Answers whether any entry changed. */
-  async repair(info: LibraryInfo): Promise<boolean> {
+  /**
+   * Checks the catalog and the tally against the rows, and reads the doubted books anew. Answers
+   * whether any entry changed.
+   */
+  async repair(info: LibraryInfo, doubtedIds: string[] = []): Promise<boolean> {
     const catalog = this.current;
     const read = this.database.readerOf(info, 'id', 'revision');
     const tally = await read(readTally);
-    if (!catalog || (catalog.isCounted && tally?.books === catalog.index.size)) return false;
-    const isAtOdds =
-      (await read((db) => db.books.count())) !== catalog.index.size + catalog.unreadable;
-    if (isAtOdds) await this.matchRows(catalog, info);
+    if (!catalog) return false;
+    const hasDoubts = doubtedIds.length > 0;
+    if (catalog.isCounted && tally?.books === catalog.index.size && !hasDoubts) return false;
+    const rowCount = await read((db) => db.books.count());
+    const isAtOdds = hasDoubts || rowCount !== catalog.index.size + catalog.unreadable;
+    if (isAtOdds) await this.matchRows(catalog, info, doubtedIds);
     catalog.isCounted = true;
     const counted = tallyAfter(EMPTY_TALLY, catalog.index.all());
     const save: Work<void> = async (db, now) => {
@@ -80,12 +84,12 @@ export class CatalogLoader {
     return isAtOdds;
   }
 
-  /** In the saved order, so that the next start need not sort. */
-  async renewSnapshot(sortKey: SortKey): Promise<void> {
+  /** In title order, which every other order starts from. */
+  async renewSnapshot(): Promise<void> {
     const catalog = this.current;
     if (!catalog || catalog.staleEntries * BOOKS_PER_STALE_ENTRY <= catalog.index.size) return;
     const { libraryId, revision, unreadable, index } = catalog;
-    const entries = index.list({ sortKey, sortDir: 'asc' });
+    const entries = index.list({ sortKey: 'title', sortDir: 'asc' });
     catalog.staleEntries = 0;
     await this.cache.writeSnapshot({ libraryId, revision, unreadable, entries });
   }
@@ -119,17 +123,24 @@ export class CatalogLoader {
   }
 
   /** Drops entries that have no row, and reads rows that have no entry. */
-  private async matchRows(catalog: LoadedCatalog, info: LibraryInfo): Promise<void> {
+  private async matchRows(
+    catalog: LoadedCatalog,
+    info: LibraryInfo,
+    doubtedIds: string[],
+  ): Promise<void> {
     const read = this.database.readerOf(info, 'id', 'revision');
     const rowIds = new Set(await read((db) => db.books.toCollection().primaryKeys()));
     const entryIds = new Set(catalog.index.all().map(({ id }) => id));
     const lost = [...entryIds].filter((id) => !rowIds.has(id));
     const unknown = [...rowIds].filter((id) => !entryIds.has(id));
-    this.take(catalog, await (await fromRows()).readEntries(read, [...lost, ...unknown]));
+    this.take(
+      catalog,
+      await (await fromRows()).readEntries(read, [...lost, ...unknown, ...doubtedIds]),
+    );
     const unreadable = rowIds.size - catalog.index.size;
-    // Later on, a missing row is one that another window has deleted from a full storage.
-    const count =
-      Math.max(0, unreadable - catalog.unreadable) + (catalog.isCounted ? 0 : lost.length);
+    // A missing row may also be one that another window has just deleted from a full storage.
+    const lostCount = catalog.isCounted && doubtedIds.length === 0 ? 0 : lost.length;
+    const count = lostCount + Math.max(0, unreadable - catalog.unreadable);
     if (count > 0) this.database.damage$.next({ key: 'damage.books', params: { count } });
     Object.assign(catalog, { unreadable, staleEntries: Infinity });
   }

@@ -68,13 +68,18 @@ export class Catalog {
     return this.lastRound;
   }
 
+  /** For a book that could not be opened. If it is still listed, its row has been damaged. */
+  doubt(id: string): void {
+    this.lastRound = this.lastRound.then(() => this.catchUp(id));
+  }
+
   /** Resolves once the next start will be a quick one too, as far as there is room for that. */
   async settle(): Promise<void> {
     await this.upToDate();
-    await this.loader.renewSnapshot(this.sort().sortKey).catch(console.warn);
+    await this.loader.renewSnapshot().catch(console.warn);
   }
 
-  private async catchUp(): Promise<void> {
+  private async catchUp(doubtedId?: string): Promise<void> {
     const { loader } = this;
     try {
       const info = await this.database.read((_, current) => current);
@@ -82,7 +87,14 @@ export class Catalog {
       if (known && (known.libraryId !== info.id || known.revision > info.revision)) this.forget();
       if (await loader.catchUp(info)) this.show();
       if (this.loadedInfo()?.revision !== info.revision) this.loadedInfo.set(info);
-      if (await loader.repair(info)) this.show();
+      const doubted = doubtedId ? (this.unsorted() ?? []).filter(({ id }) => id === doubtedId) : [];
+      if (
+        await loader.repair(
+          info,
+          doubted.map(({ id }) => id),
+        )
+      )
+        this.show();
       this.caughtUp.next();
     } catch (error) {
       // The change that came between has a round of its own.

@@ -8,7 +8,6 @@ import { isOutdated } from '#models/failures/problem';
 import { ParkedForm } from '#services/book/parked-form';
 import { Database } from '#services/storage/database';
 import { Notices } from '#services/text/notices';
-import { SafetyCopy } from '#services/safety-copy/safety-copy';
 import { appEvents } from '#services/platform/app-events';
 import { Trail } from '#services/platform/trail';
 
@@ -22,7 +21,6 @@ const BACK_PRIORITY = 10;
 @Injectable({ providedIn: 'root' })
 export class Phone {
   private readonly database = inject(Database);
-  private readonly safetyCopy = inject(SafetyCopy);
   private readonly notices = inject(Notices);
   private readonly injector = inject(Injector);
   private readonly platform = inject(Platform);
@@ -53,7 +51,8 @@ export class Phone {
 
   private async updateCopy(isThorough: boolean): Promise<void> {
     try {
-      await this.safetyCopy.update(isThorough);
+      const { SafetyCopy } = await import('#services/safety-copy/safety-copy');
+      await this.injector.get(SafetyCopy).update(isThorough);
       this.hasWarned = false;
     } catch (error) {
       console.warn(error);
