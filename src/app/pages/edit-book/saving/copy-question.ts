@@ -1,20 +1,17 @@
 import { inject, Injectable } from '@angular/core';
-import { firstValueFrom, race, timer } from 'rxjs';
 import { sameBook } from '#models/authors/same-book/same-book';
 import { type Book, type BookFields, isOnlyWished } from '#models/book/book';
 import type { Message } from '#models/text/message';
 import { clip } from '#models/text/text';
 import { OwnEditions } from '#services/authors/own-editions';
 import { Books } from '#services/book/books';
+import { Catalog } from '#services/catalog/catalog';
 import { Dialogs } from '#shared/dialogs/dialogs';
 
 /** The form's own book, or the wish that the reader has now bought. */
 export type SaveTarget = 'itself' | { wishId: string };
 
 type Copy = Pick<Book, 'id' | 'title' | 'owned' | 'wishlist'>;
-
-/** A catalog that cannot be loaded must not keep a book from being saved. */
-const CATALOG_WAIT_MS = 3000;
 
 function naming(copy: Copy, claim = claimAbout(copy)): Message {
   return { key: 'edit.namedCopy', params: { claim: { key: claim }, title: clip(copy.title, 80) } };
@@ -29,6 +26,7 @@ function claimAbout(copy: Copy): string {
 @Injectable({ providedIn: 'root' })
 export class CopyQuestion {
   private readonly books = inject(Books);
+  private readonly catalog = inject(Catalog);
   private readonly dialogs = inject(Dialogs);
   private readonly ownEditions = inject(OwnEditions);
 
@@ -44,7 +42,8 @@ export class CopyQuestion {
       if (!wish) return this.askAboutCopy(copies.find(({ owned }) => owned) ?? copies[0]);
       return this.askAboutWish(wish, 'edit.duplicateTitle', naming(wish), 'edit.addCopy');
     }
-    await firstValueFrom(race(this.ownEditions.whenLoaded(), timer(CATALOG_WAIT_MS)));
+    // It also ends if the catalog cannot be loaded, which must not keep a book from being saved.
+    await this.catalog.upToDate();
     const wish = book.owned ? this.ownEditions.wishFor(book) : undefined;
     if (wish) {
       const claim = wish.sameness === 'same' ? 'copies.wished' : 'copies.perhapsWished';
