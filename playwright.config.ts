@@ -1,12 +1,12 @@
 import { defineConfig } from '@playwright/test';
-import { installedBrowser } from './scripts/browser.ts';
+import { testBrowser } from './scripts/browser.ts';
 
 const PORT = Number(process.env['TEST_PORT'] ?? 4210);
 
 export default defineConfig({
   fullyParallel: true,
   forbidOnly: Boolean(process.env['CI']),
-  workers: '75%',
+  workers: '100%',
   timeout: 90_000,
   expect: { timeout: 10_000 },
   reporter: 'list',
@@ -17,7 +17,7 @@ export default defineConfig({
     reducedMotion: 'reduce',
     serviceWorkers: 'block',
     launchOptions: {
-      executablePath: installedBrowser(),
+      executablePath: testBrowser(),
       // What a test has not faked cannot leave the machine. A route for that would slow every file.
       args: ['--no-proxy-server', '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost'],
     },

@@ -4,6 +4,7 @@ export default defineConfig({
   // For the services' `@Injectable`.
   oxc: { decorator: { legacy: true } },
   test: {
+    silent: 'passed-only',
     projects: [
       {
         extends: true,
@@ -12,7 +13,6 @@ export default defineConfig({
           include: ['src/**/*.spec.ts'],
           setupFiles: 'vitest.setup.ts',
           testTimeout: 120_000,
-          silent: 'passed-only',
         },
       },
       { test: { name: 'samples', include: ['e2e/samples/*.check.ts'] } },

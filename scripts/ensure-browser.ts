@@ -1,8 +1,8 @@
 import { execSync } from 'node:child_process';
 import { existsSync } from 'node:fs';
 import { chromium } from '@playwright/test';
-import { installedBrowser } from './browser.ts';
+import { testBrowser } from './browser.ts';
 
-if (!installedBrowser() && !existsSync(chromium.executablePath())) {
+if (!testBrowser() && !existsSync(chromium.executablePath())) {
   execSync('npx playwright install --with-deps chromium', { stdio: 'inherit' });
 }

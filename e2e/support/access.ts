@@ -43,8 +43,9 @@ export function checkEverywhere(visitScreens) {
       test.describe(`${device}, ${colorScheme}`, () => {
         test.use({ ...options, colorScheme, locale: 'de' });
 
-        test('axe finds no WCAG 2.2 AA violation', ({ app, page }) =>
-          visitScreens(app, () => expectAccessible(page)));
+        test('axe finds no WCAG 2.2 AA violation', { tag: '@long' }, ({ app, page }) =>
+          visitScreens(app, () => expectAccessible(page)),
+        );
       });
     }
   }
@@ -52,7 +53,7 @@ export function checkEverywhere(visitScreens) {
   test.describe('at 320 px and 200% text', () => {
     test.use({ viewport: { width: 320, height: 568 }, locale: 'de' });
 
-    test('nothing runs off the side', async ({ app, page }) => {
+    test('nothing runs off the side', { tag: '@long' }, async ({ app, page }) => {
       await useLargeText(page);
       await visitScreens(app, () => expectNoOverflow(app));
     });

@@ -47,6 +47,11 @@ export class App {
   }
 
   async answer(name) {
+    await expect(this.dialog).toBeVisible();
+    // A question ignores taps at first, and no test has to sit that out.
+    await this.page
+      .locator('app-double-tap-guard')
+      .evaluate((guard) => guard.getAnimations().forEach((timer) => timer.finish()));
     await this.dialog.getByRole('button', { name, exact: true }).click();
     await expect(this.page.locator('ion-alert')).toHaveCount(0);
   }
