@@ -91,7 +91,10 @@ test('a source that is down ends the run, and its books are asked for again, las
   app,
   page,
 }) => {
-  const requests = await fakeSources(page, { openLibrary: { status: 503 } });
+  const [down, lastReply] = [{ status: 503 }, Promise.withResolvers()];
+  const requests = await fakeSources(page, {
+    openLibrary: (url) => (url.includes(ISBNS[3]) ? lastReply.promise : down),
+  });
   await app.seed({ books: BOOKS }, '/settings');
   await fetchCovers(app);
   await expect(app.screen.getByRole('alert')).toContainText('Open Library is not available');
@@ -99,5 +102,6 @@ test('a source that is down ends the run, and its books are asked for again, las
   await fetchCovers(app);
   await expect.poll(() => asked(requests).slice(0, 4)).toEqual(ISBNS);
   await app.setOffline(true);
+  lastReply.resolve(down);
   await expect(app.screen.getByRole('alert')).toContainText('needs a connection');
 });

@@ -68,22 +68,26 @@ test('a shelf is scanned, checked and saved with one tap', async ({ app, page })
   await expect(app.field('Shelf location')).toHaveValue('');
 });
 
-test('a book held in view counts once, also after its row is dropped', async ({ app, page }) => {
-  await fakeShelf(page, { [ONE]: ['Sea Glass'] });
-  await countFrames(page);
-  await openMany(app);
-  await scanAll(app, [ONE]);
-  await afterFrames(page);
-  await expect(captionOf(app)).toHaveText('Scanned: Sea Glass');
-  await hold(page);
-  await afterFrames(page);
-  await hold(page, ONE);
-  await expect(captionOf(app)).toHaveText('Already on the list: Sea Glass');
-  await expect(rowsOf(app)).toHaveCount(1);
-  await app.button('Remove Sea Glass from the list').click();
-  await afterFrames(page);
-  await expect(rowsOf(app)).toHaveCount(0);
-});
+test(
+  'a book held in view counts once, also after its row is dropped',
+  { tag: '@long' },
+  async ({ app, page }) => {
+    await fakeShelf(page, { [ONE]: ['Sea Glass'] });
+    await countFrames(page);
+    await openMany(app);
+    await scanAll(app, [ONE]);
+    await afterFrames(page);
+    await expect(captionOf(app)).toHaveText('Scanned: Sea Glass');
+    await hold(page);
+    await afterFrames(page);
+    await hold(page, ONE);
+    await expect(captionOf(app)).toHaveText('Already on the list: Sea Glass');
+    await expect(rowsOf(app)).toHaveCount(1);
+    await app.button('Remove Sea Glass from the list').click();
+    await afterFrames(page);
+    await expect(rowsOf(app)).toHaveCount(0);
+  },
+);
 
 test('a book in the library says so with its shelf, and is saved only on request', async ({
   app,

@@ -111,7 +111,7 @@ test('a row goes on when requests get through again, and names a source that fai
   await expect(rowWith(app, 'Sea Glass')).not.toContainText('Open Library');
 });
 
-test('a list that release 0.3.0 stored is taken over', async ({ app, page }) => {
+test('a list that release 0.3.0 stored is taken over', { tag: '@long' }, async ({ app, page }) => {
   await fakeShelf(page, { [ONE]: ['Sea Glass'], [TWO]: ['Salt'] });
   await openScanner(app);
   const row = { state: 'offline', copies: [], editions: [], failures: [] };
