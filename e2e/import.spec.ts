@@ -61,7 +61,7 @@ test('a Goodreads library moves in from the empty Library, and nothing is sent',
 });
 
 test('it adds and never replaces, and a second time adds nothing', async ({ app }) => {
-  await app.importBackup(OLD);
+  await app.seed(OLD, '/import');
   const list = 'Title,Author,Notes,Tags\nSea Glass,Ana Ruiz,Theirs,\nTide,Kel,,club\nTide,Kel,,';
   await importList(app, list);
   await expect(app.screen.getByRole('listitem')).toHaveText([/Row 2.*already in your library/]);
@@ -126,7 +126,7 @@ for (const isFull of [false, true]) {
     app,
     page,
   }) => {
-    await app.importBackup(OLD);
+    await app.seed(OLD, '/import');
     await importList(app, manyRows(600));
     if (isFull) await fillStorage(page, 'deletions');
     await app.button('Undo').click();
@@ -149,7 +149,7 @@ for (const [table, after] of [
     page,
     context,
   }) => {
-    await app.importBackup(OLD);
+    await app.seed(OLD, '/import');
     await chooseList(app, manyRows(600));
     await stallWrite(page, table, after);
     const stalled = page.waitForEvent('console', (message) => message.text() === 'stalled');
@@ -164,7 +164,7 @@ for (const [table, after] of [
     app,
     page,
   }) => {
-    await app.importBackup(OLD);
+    await app.seed(OLD, '/import');
     await chooseList(app, manyRows(600));
     await fillStorage(page, table, after);
     await addButton(app).click();
@@ -181,7 +181,7 @@ for (const [table, after] of [
 }
 
 test('leaving during an import stops it, and asks', async ({ app, page }) => {
-  await app.importBackup(OLD);
+  await app.seed(OLD, '/settings');
   await app.screen.getByRole('link', { name: 'Import a list' }).click();
   await expect(app.field('Choose a list')).toBeAttached();
   await chooseList(app, manyRows(20_000));

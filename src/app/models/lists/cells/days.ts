@@ -87,10 +87,6 @@ export function readMonthOrYear(text: string): string | undefined {
   return time && others.length < 2 && isMonthOrYear(time) ? time : undefined;
 }
 
-export function isDate(text: string): boolean {
-  return DAY_ORDERS.some((order) => readDay(text, order)) || readMonthOrYear(text) !== undefined;
-}
-
 interface OrderClues {
   /** The order that the dates show, if they show one. */
   order: DayOrder | null;

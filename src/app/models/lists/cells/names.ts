@@ -1,6 +1,7 @@
 import type { Contributor } from '#models/book/book';
 import { authorSortKey } from '#models/catalog/sort-keys';
 import { splitName } from '#models/catalog/surname';
+import { batches } from '#models/storage/batches';
 import { keyOf, meanings } from './keys';
 
 /** "Ana Ruiz", "Ruiz, Ana" or "RUIZ Ana". */
@@ -78,6 +79,11 @@ export function splitPeople(text: string, order: NameOrder): string[] {
     if (names.length === 1) return order === 'surnameFirst' ? fromSurnameFirst(person) : person;
     if (names.length === 2)
       return order === 'surnameAndComma' || isOnePerson(names) ? person : names;
+    const pairs = [...batches(names, 2)];
+    const arePairs = order === 'surnameAndComma' || names.some((name) => GIVEN_PART.test(name));
+    if (arePairs && names.length % 2 === 0 && pairs.every(isOnePerson)) {
+      return pairs.map((pair) => pair.join(', '));
+    }
     return names.filter((name) => name.includes(' ')).length >= 2 ? names : person;
   });
 }

@@ -1,5 +1,4 @@
 import { fold } from '#models/text/text';
-import { isDate } from '../cells/days';
 import { keyOf } from '../cells/keys';
 import { isAverage, parseRating, scaleInName } from '../cells/ratings';
 import { kindOfItem, statusWord } from '../cells/words';
@@ -16,7 +15,7 @@ export interface Contents {
 
 /** Names that can mean two things. The second counts if most cells fit it. */
 const OTHER_MEANINGS: { name: RegExp; role: Role; fits: (text: string) => unknown }[] = [
-  { name: /^(?:read|gelesen|lu|leido)$/, role: 'finishedAt', fits: isDate },
+  { name: /^(?:read|gelesen|lu|leido)$/, role: 'finishedAt', fits: (text) => /\d\d/.test(text) },
   { name: /^not[ea]s?$/, role: 'rating', fits: (text) => (parseRating(text)?.value ?? NaN) <= 100 },
   { name: /^(?:book)?shelf$/, role: 'status', fits: statusWord },
 ];

@@ -17,6 +17,7 @@ it.each([
   ['Started Reading', 'startedAt'],
   ['Finished Reading', 'finishedAt'],
   ['finishedReadingDate', 'finishedAt'],
+  ['End', 'finishedAt'],
   ['Read Date', 'finishedAt'],
   ['Begonnen am', 'startedAt'],
   ['Commencé le', 'startedAt'],
@@ -101,6 +102,7 @@ describe('names', () => {
     expect(last(['Ruiz, Ana', 'Holm Berg, Jo Ann'])).toEqual(['Holm Berg, Jo Ann']);
     expect(last(['Ana Ruiz', 'Holm Berg, Jo Ann'])).toEqual(['Holm Berg', 'Jo Ann']);
     expect(last(['RUIZ Ana', 'KEL Mira', 'LINDT Jo'])).toEqual(['Jo LINDT']);
+    expect(last(['Le Guin, Ursula K., Kel, Mira'])).toEqual(['Le Guin, Ursula K.', 'Kel, Mira']);
     expect(last(['JRR Tolkien'])).toEqual(['JRR Tolkien']);
   });
 

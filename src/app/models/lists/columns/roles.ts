@@ -38,7 +38,7 @@ export const NAMES = {
   startedAt: `date started, started, start, began, begun, begonnen, angefangen, beginn, lesebeginn,
     commencé, début, empezado, inicio`,
   finishedAt: `date read, date finished, finished, finish, completed, last date read, read on,
-    read end, end date, year read, month read, gelesen am, gelesen im, beendet, leseende, lesedatum,
+    end, ende, year read, month read, gelesen am, gelesen im, beendet, leseende, lesedatum,
     lesejahr, lu le, lu en, terminé, date de lecture, année de lecture, fin, terminado, leído el,
     leído en, fecha de lectura, año de lectura`,
   stoppedAt: "date stopped, date abandoned, abgebrochen am, date d'abandon, fecha de abandono",
