@@ -58,7 +58,7 @@ test('after any changes, the counts equal a recount', async ({ app, page }) => {
     unread: () => app.field('Unread').check(),
     note: () => app.edit().then(() => app.fill({ Notes: 'A' }).then(() => app.save())),
     unnote: () => app.edit().then(() => app.fill({ Notes: ' ' }).then(() => app.save())),
-    add: () => app.addBook({ Title: 'New', Notes: 'B' }),
+    add: () => app.addBook({ Title: crypto.randomUUID(), Notes: 'B' }),
     delete: (id) => app.deleteBook(id),
   };
   const step = fc.tuple(fc.constantFrom(...Object.keys(changes)), fc.nat());

@@ -35,7 +35,13 @@
             }
             <!-- eslint-disable-next-line @angular-eslint/template/click-events-have-key-events, @angular-eslint/template/interactive-supports-focus -- The clicks are those of its buttons. -->
             <div class="places" (click)="menu.close()">
-              <ng-container *ngComponentOutlet="places()" />
+              @if (hasPlaces()) {
+                @defer (on immediate) {
+                  <app-menu-places />
+                } @error {
+                  <ng-container appNotLoaded />
+                }
+              }
             </div>
           </div>
         }

@@ -1,4 +1,3 @@
-import { NgComponentOutlet } from '@angular/common';
 import { Component, computed, inject, signal } from '@angular/core';
 import { toSignal } from '@angular/core/rxjs-interop';
 import { RouterLink, RouterLinkActive } from '@angular/router';
@@ -16,7 +15,8 @@ import { LibrarySummary } from '#services/storage/library-summary';
 import { Notices } from '#services/text/notices';
 import { DoubleTapGuard } from '#shared/shell/double-tap-guard';
 import { Icon } from '#shared/controls/icon';
-import { lazyComponent } from '#shared/shell/lazy-component';
+import { MenuPlaces } from '#shared/shell/menu-places';
+import { NotLoaded } from '#shared/shell/not-loaded';
 import { LockBadge } from '#shared/shell/lock-badge';
 import { MessagePipe } from '#shared/tasks/message-pipe';
 import { PageFocus } from '#shared/shell/page-focus';
@@ -33,8 +33,9 @@ import { compassIcon, rosetteIcon } from '#shared/shell/unlock-icons';
     IonRouterOutlet,
     IonSplitPane,
     LockBadge,
+    MenuPlaces,
     MessagePipe,
-    NgComponentOutlet,
+    NotLoaded,
     PageFocus,
     RouterLink,
     RouterLinkActive,
@@ -55,9 +56,8 @@ export class App {
     () => this.isMenuBeside() || this.isMenuOpen() || this.hasSettled() === true,
   );
   /** A closed menu does not count the shelves, and a tablet's waits for the first screen. */
-  protected readonly places = lazyComponent(
+  protected readonly hasPlaces = computed(
     () => this.isMenuOpen() || (this.isMenuBeside() && this.hasSettled() === true),
-    () => import('#shared/shell/menu-places').then(({ MenuPlaces }) => MenuPlaces),
   );
   protected readonly links = [
     { path: '/library', label: 'library.title', icon: libraryOutline },
