@@ -79,6 +79,22 @@ test('the order changes by dragging, and from the menu', async ({ app, page }) =
   await expect(rows(app)).toHaveText([/^C/, /^B/, /^A/]);
 });
 
+test('a row that is dragged past the edge stays where it is dropped', async ({ app, page }) => {
+  const collections = Array.from({ length: 20 }, (_, at) => collection(at + 11, `Set ${at + 1}`));
+  await app.seed({ collections }, '/collections');
+  await expect(app.field('Search')).toHaveCount(0);
+  await handle(app, 'Set 1').hover();
+  await page.mouse.down();
+  await expect(app.screen.locator('.reorder-selected')).toBeVisible();
+  await page.mouse.move(10, 830);
+  await page.mouse.move(380, 830, { steps: 60 });
+  await page.mouse.move(30, 400);
+  await expect(handle(app, 'Set 3')).not.toBeInViewport();
+  await page.mouse.up();
+  await expect(app.text('Set 1 is now number')).toBeAttached();
+  await expect.poll(async () => (await handle(app, 'Set 1').boundingBox()).y).toBeCloseTo(380, -2);
+});
+
 test('Edit ticks collections, makes one on the spot, and guards the change', async ({ app }) => {
   await app.seed(LIBRARY, `/books/${uuid(1)}/edit`);
   await app.field('A').uncheck();
@@ -171,7 +187,10 @@ for (const [device, options] of Object.entries(DEVICES)) {
   });
 }
 
-test('the Library has chips for the first 30 collections and the open one', async ({ app }) => {
+test('the Library has chips for the first 30 collections and the open one', async ({
+  app,
+  page,
+}) => {
   await app.seed(MANY);
   const chips = app.screen.locator('.collection');
   await expect(chips).toHaveCount(30);
@@ -181,6 +200,49 @@ test('the Library has chips for the first 30 collections and the open one', asyn
   await expect(app.titles).toHaveText(['Book 1']);
   await expect(chips).toHaveCount(31);
   await expect(app.button('Set 1500')).toBeInViewport();
+  await page.goBack();
+  await expect(app.button('Set 1500 1 book')).toBeInViewport();
+});
+
+test('of 4,620 collections, those that a search finds are merged or deleted', async ({
+  app,
+  page,
+}) => {
+  const numbers = Array.from({ length: 4617 }, (_, at) => collection(at + 21, String(at + 1)));
+  const named = [collection(11, 'Sci-Fi'), collection(12, 'scifi'), collection(13, 'Poetry')];
+  const bookCollections = [link(1, 11), link(1, 12), link(2, 12), link(3, 11), link(3, 21)];
+  await app.seed(
+    { books: manyBooks(3), collections: [...named, ...numbers], bookCollections },
+    '/collections',
+  );
+  await app.fill({ Search: 'SCIFI' });
+  await app.button('scifi 2 books').click();
+  await expect(app.titles).toHaveCount(2);
+  await page.goBack();
+  await expect(rows(app)).toHaveText([/Sci-Fi/, /scifi/]);
+
+  await app.button('Select').click();
+  await app.button('Select all').click();
+  await expectAccessible(page);
+  await app.button('Merge').click();
+  await app.fill({ Name: 'poetry' });
+  await app.field('Name').press('Enter');
+  await expect(app.field('Name')).toHaveAccessibleDescription(/already exists/);
+  await app.fill({ Name: 'Science fiction' });
+  await app.field('Name').press('Enter');
+  await expect(app.button('Science fiction 3 books')).toBeInViewport();
+
+  await app.button('Select').click();
+  await app.button('Select all').click();
+  await app.field('Poetry').uncheck();
+  await app.fill({ Search: 'science' });
+  await app.button('Select none').click();
+  await app.button('Delete').click();
+  await expect(app.dialog).toContainText('Delete 4,617 collections?');
+  await expect(app.dialog).toContainText('4,617 selected collections are out of view');
+  await app.answer('Delete');
+  await app.button('Clear search').click();
+  await expect(rows(app)).toHaveText([/Science fiction\s*3 books/, /Poetry\s*0 books/]);
 });
 
 test('Edit offers 30 collections and the ticked ones, and a search finds the rest', async ({

@@ -1,74 +1,55 @@
 <ion-header class="ion-no-border">
-  <app-title-bar [heading]="'collections.title' | translate" />
+  <app-title-bar [heading]="'collections.title' | translate">
+    @if (all().length > 1 || selection.isActive()) {
+      <button
+        [appIcon]="selectIcon"
+        [label]="'bulk.select' | translate"
+        [attr.aria-pressed]="selection.isActive()"
+        (click)="selection.startOrEnd()"
+      ></button>
+    }
+  </app-title-bar>
+  @if (hasSearch()) {
+    <div class="sheet tools">
+      <app-search-box
+        [hint]="'collections.count' | translate: { count: all().length }"
+        [text]="searched()"
+        (typed)="searched.set($event); content.scrollToTop(0)"
+      />
+    </div>
+  }
 </ion-header>
 
-<ion-content>
+<ion-content #content>
   <div class="sheet stack">
-    <app-name-form label="collections.new" action="collections.create" [save]="create" />
-
-    @if (list().length === 0) {
+    <app-name-form
+      label="collections.new"
+      action="collections.create"
+      [hidden]="searched()"
+      [save]="create"
+    />
+    <p class="hint" role="status" [class.unseen]="!searched()">
+      @if (searched()) {
+        {{ 'collections.count' | translate: { count: found().length } }}
+      }
+    </p>
+    @if (all().length > 0) {
+      <app-collection-list
+        [list]="found()"
+        [contents]="contents()"
+        [isWhole]="!searched()"
+        [startAt]="origin?.row"
+        (opened)="open($event.id, $event.row)"
+      />
+    } @else {
       <app-empty-state
         [heading]="'collections.empty' | translate"
         [hint]="'collections.emptyHint' | translate"
       />
-    } @else {
-      <ion-reorder-group
-        #rows="nearRows"
-        role="list"
-        [appNearRows]="list()"
-        [disabled]="false"
-        (ionReorderEnd)="drop($event.detail)"
-      >
-        @for (collection of list(); track collection.id) {
-          <div class="row" role="listitem">
-            @if (renamingId() === collection.id) {
-              <app-name-form
-                label="collections.name"
-                action="actions.save"
-                [currentName]="collection.name"
-                [save]="rename"
-                (cancelled)="endRenaming()"
-              />
-            } @else if (rows.has($index)) {
-              @let name = collection.name;
-              @let content = contents()?.get(collection.id);
-              <ion-reorder>
-                <button
-                  [appIcon]="icons.move"
-                  [id]="'move-' + collection.id"
-                  [label]="'collections.move' | translate: { name }"
-                  (keydown.arrowup)="$event.preventDefault(); move(collection, $index - 1)"
-                  (keydown.arrowdown)="$event.preventDefault(); move(collection, $index + 1)"
-                ></button>
-              </ion-reorder>
-              <button type="button" class="open" (click)="open(collection)">
-                <app-book-cover
-                  [bookTitle]="content?.first?.title ?? name"
-                  [image]="content?.first?.coverId ?? null"
-                />
-                <span class="name">{{ name }}</span>
-                <span class="hint">
-                  @if (contents()) {
-                    {{ 'library.count' | translate: { count: content?.count ?? 0 } }}
-                  }
-                </span>
-              </button>
-              <button
-                aria-haspopup="dialog"
-                [appIcon]="icons.menu"
-                [id]="'menu-' + collection.id"
-                [label]="'collections.menu' | translate: { name }"
-                (click)="openMenu(collection, $index)"
-              ></button>
-            }
-          </div>
-        }
-      </ion-reorder-group>
     }
-    <p class="unseen" role="status">
-      @if (announcement(); as message) {
-        {{ message | message }}
-      }
-    </p>
   </div>
 </ion-content>
+
+@if (selection.isActive()) {
+  <app-collection-actions [inView]="found()" [contents]="contents()" (merged)="show($event)" />
+}

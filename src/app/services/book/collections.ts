@@ -1,20 +1,39 @@
 import { inject, Injectable } from '@angular/core';
+import type { StoredBook } from '#models/book/book';
 import {
   checkCollectionName,
   type Collection,
+  collectionNameKey,
   collectionWithKey,
   newCollection,
   nextSortIndex,
 } from '#models/book/collection';
+import { Problem } from '#models/failures/problem';
 import { Database } from '#services/storage/database';
-import { collectionsInOrder } from '#services/storage/tables';
+import { type Deleted, deletedNow, recordDeletions } from '#services/storage/deletions';
+import { collectionsInOrder, type LibraryDb } from '#services/storage/tables';
 import { LibrarySummary } from '#services/storage/library-summary';
 import { saveRecords } from '#services/storage/row-writes';
 import { readList } from '#services/storage/row-reads';
 import { Optimistic } from '#services/storage/optimistic';
+import { changeBooks } from './book-writes';
+
+const byPosition = (a: Collection, b: Collection): number => a.sortIndex - b.sortIndex;
 
 function checkAgainst(others: Collection[], input: string): string {
   return checkCollectionName(input, (key) => collectionWithKey(others, key) !== undefined);
+}
+
+async function deleteRows(db: LibraryDb, ids: string[]): Promise<Deleted[]> {
+  await db.collections.bulkDelete(ids);
+  return ids.map((id) => ({ kind: 'collections', id }));
+}
+
+/** Null for a book that is in none of those collections. */
+function movedFrom(ids: Set<string>, to: string, book: StoredBook): StoredBook | null {
+  if (!book.collectionIds.some((id) => ids.has(id))) return null;
+  const collectionIds = new Set(book.collectionIds.map((id) => (ids.has(id) ? to : id)));
+  return { ...book, collectionIds: [...collectionIds] };
 }
 
 @Injectable({ providedIn: 'root' })
@@ -56,7 +75,7 @@ export class Collections {
         .toSpliced(position, 0, ...all.filter((other) => other.id === id));
     const saving = this.database.write(async (db, info) => {
       const all = await readList(db, 'collections');
-      const changes = moved(all.sort((a, b) => a.sortIndex - b.sortIndex))
+      const changes = moved(all.sort(byPosition))
         .map((before, sortIndex) => ({ before, after: { ...before, sortIndex } }))
         .filter(({ before, after }) => before.sortIndex !== after.sortIndex);
       await saveRecords(db, info, 'collections', changes);
@@ -67,11 +86,32 @@ export class Collections {
     );
   }
 
-  /** Its books stay. */
-  async delete(id: string): Promise<void> {
-    await this.database.delete(async (db) => {
-      await db.collections.delete(id);
-      return { deleted: [{ kind: 'collections', id }] };
+  /** Gives the id of the one that is left: that which has the name already, or else the first. */
+  merge(ids: string[], input: string): Promise<string> {
+    return this.database.write(async (db, info) => {
+      const [all, chosen] = [await readList(db, 'collections'), new Set(ids)];
+      const merged = all.filter(({ id }) => chosen.has(id)).sort(byPosition);
+      const others = all.filter(({ id }) => !chosen.has(id));
+      const name = checkAgainst(others, input);
+      const before = collectionWithKey(merged, collectionNameKey(name)) ?? merged[0];
+      if (!before) throw new Problem('collections.gone');
+      await saveRecords(db, info, 'collections', [{ before, after: { ...before, name } }]);
+
+      const leaving = new Set(merged.map(({ id }) => id).filter((id) => id !== before.id));
+      // The catalog could name their books, but it is a cache, and one that it missed would be lost.
+      const bookIds = await db.books.toCollection().primaryKeys();
+      await changeBooks(db, info, bookIds, (book) => movedFrom(leaving, before.id, book));
+      await recordDeletions(db, info, deletedNow(await deleteRows(db, [...leaving])));
+      return before.id;
     });
+  }
+
+  /** Their books stay. */
+  async deleteAll(ids: string[]): Promise<void> {
+    await this.database.delete(async (db) => ({ deleted: await deleteRows(db, ids) }));
+  }
+
+  delete(id: string): Promise<void> {
+    return this.deleteAll([id]);
   }
 }

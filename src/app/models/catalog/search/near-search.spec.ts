@@ -4,7 +4,7 @@ import { book } from '#testing/records';
 import { toCatalogEntry } from '../catalog-entry';
 import { nearMatches } from './near-search';
 
-const entriesOf = (books) => books.map((fields, at) => toCatalogEntry(book(at, fields), [], 0));
+const entriesOf = (books) => books.map((fields, at) => toCatalogEntry(book(at, fields), []));
 const LIBRARY = entriesOf([
   { title: 'Ecce homo', authors: ['Friedrich Nietzsche'] },
   { title: 'Soumission', authors: ['Ana Ruiz', 'Michel Houellebecq'] },

@@ -87,7 +87,7 @@ function ranked(query, books, filter?) {
   const index = new CatalogIndex('en');
   index.change(
     [],
-    books.map((fields, at) => toCatalogEntry(book(at, fields), [], 0)),
+    books.map((fields, at) => toCatalogEntry(book(at, fields), [])),
   );
   const scan = index.scan(searchTest(query, [])).favouring(namesTest(query));
   const sort = { sortKey: 'title', sortDir: 'asc' };
@@ -96,6 +96,8 @@ function ranked(query, books, filter?) {
 
 it.each([
   ['why we sleep', { title: 'Why We Sleep' }],
+  ['pride and prejudice', { title: 'Pride & Prejudice' }],
+  ['boell', { title: 'Zzz', authors: ['Heinrich Böll'] }],
   ['walker', { title: 'Zzz', authors: ['Matthew Walker'] }],
   ['dreams', { title: 'Zzz', subtitle: 'On dreams' }],
   ['walker sleep', { title: 'Why We Sleep', authors: ['Matthew Walker'] }],

@@ -1,4 +1,5 @@
 .row {
+  position: relative;
   display: flex;
   align-items: center;
   // That of a filled row with a short name.
@@ -53,4 +54,44 @@ ion-reorder {
   flex: none;
   width: 44px;
   margin-left: -10px;
+}
+
+.away {
+  visibility: hidden;
+}
+
+// It covers its whole row, and shows as a seal in the handle's place.
+input {
+  position: absolute;
+  inset: 0;
+  z-index: 1;
+  width: 100%;
+  height: 100%;
+  margin: 0;
+  appearance: none;
+  cursor: pointer;
+
+  &::before {
+    content: '';
+    position: absolute;
+    top: calc(50% - 13px);
+    width: 26px;
+    height: 26px;
+    border: 2px solid var(--outline);
+    border-radius: 50%;
+    color: var(--on-accent);
+    font: 700 15px / 22px sans-serif;
+    text-align: center;
+    box-sizing: border-box;
+  }
+
+  &:checked::before {
+    content: '✓';
+    border-color: var(--gilt);
+    background: var(--accent);
+  }
+
+  + .open {
+    margin-left: 34px;
+  }
 }
