@@ -6,7 +6,9 @@ export const ALL_STATUSES = [...READING_STATUSES, 'stopped'] as const;
 export type ReadingStatus = (typeof ALL_STATUSES)[number];
 
 export const FORMATS = ['hardcover', 'paperback', 'ebook', 'audiobook'] as const;
+export type Format = (typeof FORMATS)[number];
 export const CONTRIBUTOR_ROLES = ['translator', 'illustrator', 'narrator', 'editor'] as const;
+export type ContributorRole = (typeof CONTRIBUTOR_ROLES)[number];
 export const LOAN_DIRECTIONS = ['lent', 'borrowed'] as const;
 
 export const BOOK_LIMITS = {
@@ -52,7 +54,7 @@ export interface SeriesPlace {
 
 export interface Contributor {
   name: string;
-  role: (typeof CONTRIBUTOR_ROLES)[number];
+  role: ContributorRole;
 }
 
 export interface Quote {
@@ -93,7 +95,7 @@ export interface BookFields extends ReadingDates {
   /** The readings before the present one, oldest first. */
   earlierReadings: ReadingDates[];
   series?: SeriesPlace[];
-  format?: (typeof FORMATS)[number];
+  format?: Format;
   /** An audiobook's length. */
   minutes?: number;
   contributors?: Contributor[];
