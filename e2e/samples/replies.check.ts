@@ -34,7 +34,7 @@ const EXPECTED = {
       8: { authors: [] },
       10: { publisher: 'A. and C. Black' },
       11: { authors: ['Gibb', 'Kramers'] },
-      13: { authors: ['Homer'] },
+      13: { authors: ['Homer'], contributors: Array(3).fill({ role: 'editor' }) },
       16: { subtitle: 'Compiled from The Encyclopaedia of Islam' },
       17: {
         title: expect.stringMatching(/annual edition$/),
@@ -56,13 +56,17 @@ const EXPECTED = {
     },
   ],
   'crossref-work-null-date': [{ publishedYear: null, authors: { length: 11 } }],
-  'ol-edition-de-no-authors': { pageCount: 272 },
-  'ol-edition-fr': { pageCount: 120, description: null },
+  'ol-edition-de-no-authors': {
+    pageCount: 272,
+    format: 'paperback',
+    contributors: [{ name: 'Doris Reich', role: 'illustrator' }],
+  },
+  'ol-edition-fr': { pageCount: 120, format: 'paperback', description: null },
   'ol-edition-markdown-description': {
     pageCount: 36,
     description: expect.stringMatching(/^"She [^*[\r>]+[."]$/),
   },
-  'ol-edition-no-language': { pageCount: 792, description: null },
+  'ol-edition-no-language': { pageCount: 792, format: 'paperback', description: null },
   'ol-edition-sparse': { pageCount: null, description: null },
   'ol-search-empty': [],
   'ol-search-isbn-fr': [
@@ -70,15 +74,29 @@ const EXPECTED = {
       title: "L'Ecume Des Jours",
       authors: ['Boris Vian'],
       publishedYear: 1999,
+      originalYear: 1963,
       language: 'fr',
       detailsUrl: 'https://openlibrary.org/books/OL8888101M.json',
       cover: { fullUrl: 'https://covers.openlibrary.org/b/id/7395866-L.jpg?default=false' },
     },
   ],
   'ol-search-several-works': [
-    { title: 'Shadows Linger', publisher: 'Tor Fantasy', publishedYear: 1990, language: 'en' },
+    {
+      title: 'Shadows Linger',
+      publisher: 'Tor Fantasy',
+      publishedYear: 1990,
+      originalYear: 1984,
+      language: 'en',
+    },
     { publisher: 'MidWorld Press', publishedYear: 2024, cover: null },
   ],
 };
 
 it.each(namesIn(SAMPLES))('reads %s', (name) => expect(read(name)).toMatchObject(EXPECTED[name]));
+
+it("tells Crossref's e-book from the printed one, and takes no publisher's line for a series", () => {
+  const fieldsFor = (isbn) => crossref.readEditions(sample('crossref-isbn-book'), isbn)[0].fields;
+  expect(fieldsFor('9783030343729').format).toBe('ebook');
+  expect(fieldsFor('9783030343712').format).toBeUndefined();
+  expect(fieldsFor('9783030343712').series).toBeUndefined();
+});

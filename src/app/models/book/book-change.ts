@@ -23,7 +23,7 @@ export function isSame(a: unknown, b: unknown): boolean {
 
 export function isBlank(value: unknown): boolean {
   if (typeof value === 'string') return !value.trim();
-  return Array.isArray(value) ? value.length === 0 : value === null;
+  return Array.isArray(value) ? value.length === 0 : value == null;
 }
 
 export function entriesOf<Fields extends object>(fields?: Fields): [keyof Fields, unknown][] {
@@ -32,6 +32,11 @@ export function entriesOf<Fields extends object>(fields?: Fields): [keyof Fields
 
 export function changedFields(before: BookFields, after: BookFields): Partial<BookFields> {
   return Object.fromEntries(entriesOf(after).filter(([key, value]) => !isSame(before[key], value)));
+}
+
+export function withoutBlanks<Fields extends object>(fields: Fields): Partial<Fields> {
+  const filled = entriesOf(fields).filter(([, value]) => !isBlank(value));
+  return Object.fromEntries(filled) as Partial<Fields>;
 }
 
 /** The offered values that would overwrite nothing. */
@@ -56,10 +61,9 @@ export function conflicts(
 
 /** Turns a wish into the owned book as the form shows it. Where that is blank, the wish's stays. */
 export function boughtWith(wish: BookFields, typed: BookFields): Partial<BookFields> {
-  const filledIn = entriesOf(typed).filter(([, value]) => !isBlank(value));
   const notes = new Set([wish.notes, typed.notes].filter(Boolean));
   return {
-    ...Object.fromEntries(filledIn),
+    ...withoutBlanks(typed),
     ...joinedReading(wish, typed),
     ...BOUGHT,
     notes: [...notes].join('\n\n') || null,

@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import { Problem } from '#models/failures/problem';
 import type { Message } from '#models/text/message';
 import { tidyLine, tidyParagraphs } from '#models/text/text';
+import { isBlank } from './book-change';
 import { isMonthOrYear, timeOnDay } from './reading-dates';
 
 // What the schemas of all records are made of. Each message is a translation key.
@@ -65,11 +66,6 @@ export function listWithIds<Item extends { id: string }>(
     listOf(rule, max),
     v.check((items) => new Set(items.map(({ id }) => id)).size === items.length, 'invalid.twice'),
   );
-}
-
-function isBlank(value: unknown): boolean {
-  if (typeof value === 'string') return !value.trim();
-  return Array.isArray(value) ? value.length === 0 : value === null;
 }
 
 /** Missing, null and blank all become null. */

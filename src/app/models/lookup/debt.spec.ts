@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 import { BLANK_BOOK } from '#models/book/book';
-import { debtsFor, nextDebt, owedDetails } from './debt';
+import { debtsFor, LATE_FIELDS, nextDebt, owedDetails } from './debt';
 
 const LINKS = { cover: { cardUrl: 'small', fullUrl: 'large' }, detailsUrl: 'details' };
 const kinds = (...args) => debtsFor('id', ...args).map(({ kind }) => kind);
@@ -8,9 +8,9 @@ const kinds = (...args) => debtsFor('id', ...args).map(({ kind }) => kind);
 it('owes only what the edition has and the form has not settled', () => {
   expect(kinds(LINKS)).toEqual(['cover', 'details']);
   expect(kinds({ cover: null, detailsUrl: null })).toEqual([]);
-  expect(kinds(LINKS, ['pageCount', 'description'])).toEqual(['cover']);
+  expect(kinds(LINKS, LATE_FIELDS)).toEqual(['cover']);
   expect(debtsFor('id', LINKS, ['cover', 'description'])).toMatchObject([
-    { fields: ['pageCount'] },
+    { fields: ['pageCount', 'format', 'contributors'] },
   ]);
 });
 

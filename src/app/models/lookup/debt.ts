@@ -5,7 +5,10 @@ import type { Edition } from './edition';
 /** Where the parts of an edition are that its card lacks. */
 export type EditionLinks = Pick<Edition, 'cover' | 'detailsUrl'>;
 
-export type LatePart = 'cover' | 'pageCount' | 'description';
+/** What the reply to `detailsUrl` may hold. */
+export const LATE_FIELDS = ['pageCount', 'description', 'format', 'contributors'] as const;
+export type LateField = (typeof LATE_FIELDS)[number];
+export type LatePart = 'cover' | LateField;
 
 /** One request that a saved book still waits for. */
 export type Debt = { bookId: string; failures: number } & (
@@ -22,7 +25,7 @@ export function debtsFor(
   settled: readonly LatePart[] = [],
 ): Debt[] {
   const debts: Debt[] = [];
-  const fields = (['pageCount', 'description'] as const).filter((key) => !settled.includes(key));
+  const fields = LATE_FIELDS.filter((key) => !settled.includes(key));
   if (cover && !settled.includes('cover')) {
     debts.push({ bookId, failures: 0, kind: 'cover', urls: cover });
   }

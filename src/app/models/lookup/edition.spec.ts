@@ -128,3 +128,67 @@ it('makes a book that can be saved of whatever a source sends', () => {
     }),
   );
 });
+
+it("takes a work's series and first year, and an edition's format", () => {
+  const work = {
+    series_name: ['Tides', ' ', 'Coast'],
+    series_position: ['2', '1', ''],
+    first_publish_year: 1963,
+  };
+  const fieldsOf = (year) =>
+    fromOpenLibrary({ title: 'A', format: ['Audio CD'], publish_date: [year] }, work)[0].fields;
+  expect(fieldsOf('1999')).toMatchObject({ format: 'audiobook', originalYear: 1963 });
+  expect(fieldsOf('1999').series).toEqual([{ name: 'Tides', number: '2' }, { name: 'Coast' }]);
+  expect(fieldsOf('1963')).not.toHaveProperty('originalYear');
+});
+
+it('takes from the details each person whose role is known, once, and no series', () => {
+  const ida = { name: 'Ida Venn', role: 'Translator' };
+  const contributors = [ida, { name: 'Bo', role: 'Cover Design' }, { role: 'Editor' }, ida];
+  expect(
+    readEditionDetails({ contributors, physical_format: 'Relié', series: ['Folio 12'] }),
+  ).toEqual({
+    pageCount: null,
+    description: null,
+    format: 'hardcover',
+    contributors: [{ name: 'Ida Venn', role: 'translator' }],
+  });
+});
+
+it("names Crossref's editors as contributors only beside an author", () => {
+  const work = { title: ['A'], editor: [{ family: 'Kel' }], translator: [{ family: 'Venn' }] };
+  const [edited, written] = fromCrossref(work, { ...work, author: [{ family: 'Ruiz' }] });
+  const venn = { name: 'Venn', role: 'translator' };
+  expect(edited.fields).toMatchObject({ authors: ['Kel'], contributors: [venn] });
+  expect(written.fields.contributors).toEqual([venn, { name: 'Kel', role: 'editor' }]);
+});
+
+it.each([
+  ['9791032305690', 'ebook'],
+  [ISBN, undefined],
+  [undefined, undefined],
+])('with the printed ISBN %s, an electronic one is %s', (printed, format) => {
+  const types = [
+    { type: 'electronic', value: ISBN },
+    ...(printed ? [{ type: 'print', value: printed }] : []),
+  ];
+  expect(fromCrossref({ title: ['A'], 'isbn-type': types })[0].fields.format).toBe(format);
+});
+
+it('fits any series and any people to the rules of a book', () => {
+  const names = fc.array(fc.string({ unit: 'binary', maxLength: 400, size: 'max' }), {
+    maxLength: 8,
+  });
+  fc.assert(
+    fc.property(names, names, fc.double(), (series_name, series_position, first_publish_year) => {
+      const [{ fields }] = fromOpenLibrary(
+        { title: 'A' },
+        { series_name, series_position, first_publish_year },
+      );
+      const details = readEditionDetails({
+        contributors: series_name.map((name) => ({ name, role: 'Editor' })),
+      });
+      return v.is(bookFieldsSchema, { ...BLANK_BOOK, ...fields, ...details });
+    }),
+  );
+});

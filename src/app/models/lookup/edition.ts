@@ -1,4 +1,10 @@
-import { BOOK_LIMITS, type BookFields } from '#models/book/book';
+import {
+  BOOK_LIMITS,
+  type BookFields,
+  type Contributor,
+  type SeriesPlace,
+} from '#models/book/book';
+import { isSame, withoutBlanks } from '#models/book/book-change';
 import { bookFieldRules } from '#models/book/book-schema';
 import { parseIsbn } from '#models/book/isbn';
 import { searchableText } from '#models/catalog/search/search-text';
@@ -18,6 +24,10 @@ type EditionFields = Pick<
   | 'language'
   | 'description'
   | 'sourceRef'
+  | 'series'
+  | 'format'
+  | 'contributors'
+  | 'originalYear'
 >;
 
 /** One card of a lookup. Its fields are always within a book's limits. */
@@ -29,6 +39,16 @@ export interface Edition {
   /** It is a guess, which another pick may replace. One found by its ISBN is the book in hand. */
   isByTitle?: boolean;
 }
+
+const TELLING_FIELDS = [
+  'subtitle',
+  'isbn13',
+  'authors',
+  'publisher',
+  'publishedYear',
+  'language',
+  'format',
+] as const;
 
 /** How catalogues say that they do not know, folded. */
 const NO_PUBLISHER = /^(?:sine nomine|s ?n|unknown(?: publisher)?|publisher not identified)$/;
@@ -57,6 +77,28 @@ export function fitDescription(text: string | null): string | null {
   return clip(tidyParagraphs(text ?? '').trim(), BOOK_LIMITS.description) || null;
 }
 
+export function fitContributors(people: Contributor[] = []): Contributor[] {
+  return people
+    .map(({ name, role }) => ({ name: catalogueLine(name, BOOK_LIMITS.author) ?? '', role }))
+    .filter((one, at, all) => one.name && all.findIndex((other) => isSame(one, other)) === at)
+    .slice(0, BOOK_LIMITS.contributors);
+}
+
+function fitSeries(places: SeriesPlace[] = []): SeriesPlace[] {
+  const fitted = places.flatMap((place) => {
+    const name = catalogueLine(place.name, BOOK_LIMITS.seriesName);
+    const number = catalogueLine(place.number ?? null, BOOK_LIMITS.seriesNumber);
+    return name ? { name, ...(number && { number }) } : [];
+  });
+  return fitted.slice(0, BOOK_LIMITS.series);
+}
+
+/** It says something only if the edition is a later one. */
+function fitOriginalYear({ originalYear, publishedYear }: EditionFields): number | undefined {
+  const year = withinRule(bookFieldRules.originalYear, originalYear);
+  return year && year < (publishedYear ?? Infinity) ? year : undefined;
+}
+
 /** Fits what a source said to the limits of a book. Null if it gave no title. */
 export function toEditionFields(raw: EditionFields): EditionFields | null {
   const title = catalogueLine(raw.title, BOOK_LIMITS.title);
@@ -74,6 +116,12 @@ export function toEditionFields(raw: EditionFields): EditionFields | null {
     language: toIso6391(raw.language ?? ''),
     description: fitDescription(raw.description),
     sourceRef: withinRule(bookFieldRules.sourceRef, raw.sourceRef),
+    ...withoutBlanks({
+      series: fitSeries(raw.series),
+      format: raw.format,
+      contributors: fitContributors(raw.contributors),
+      originalYear: fitOriginalYear(raw),
+    }),
   };
 }
 
@@ -84,22 +132,16 @@ function areDoubles({ fields: a }: Edition, { fields: b }: Edition): boolean {
     const [ofA, ofB] = [words([a[key]].flat()), words([b[key]].flat())];
     return ofA.every((word) => ofB.includes(word)) || ofB.every((word) => ofA.includes(word));
   };
-  return (
-    fold(a.title) === fold(b.title) &&
-    (['subtitle', 'isbn13', 'authors', 'publisher', 'publishedYear', 'language'] as const).every(
-      agree,
-    )
-  );
+  return fold(a.title) === fold(b.title) && TELLING_FIELDS.every(agree);
 }
 
 function merged(first: Edition, second: Edition): Edition {
-  const known = Object.entries(first.fields).filter(([, value]) => String(value ?? '') !== '');
   // Doubles agree on their people, so the longer list holds the shorter.
   const { authors } = (second.fields.authors.length > first.fields.authors.length ? second : first)
     .fields;
   return {
     ...first,
-    fields: { ...second.fields, ...Object.fromEntries(known), authors },
+    fields: { ...second.fields, ...withoutBlanks(first.fields), authors },
     sources: [...new Set([...first.sources, ...second.sources])],
     cover: first.cover ?? second.cover,
     detailsUrl: first.detailsUrl ?? second.detailsUrl,

@@ -1,9 +1,19 @@
 import removeMarkdown from 'remove-markdown';
 import * as v from 'valibot';
 import type { BookFields } from '#models/book/book';
+import { withoutBlanks } from '#models/book/book-change';
 import { bookFieldRules } from '#models/book/book-schema';
+import { formatOfBinding } from '#models/book/words/binding';
+import { roleOfWord } from '#models/book/words/contributor-role';
 import type { BookSource } from './book-source';
-import { type Edition, firstIsbn, fitDescription, toEditionFields } from './edition';
+import type { LateField } from './debt';
+import {
+  type Edition,
+  firstIsbn,
+  fitContributors,
+  fitDescription,
+  toEditionFields,
+} from './edition';
 import { loose, text, texts, withinRule } from './reply-schema';
 
 const NAME = 'Open Library';
@@ -12,7 +22,7 @@ const LIMITS = { byIsbn: 5, byTitle: 15 };
 const FIELDS =
   'key,title,subtitle,author_name,description,editions,editions.key,editions.title,' +
   'editions.subtitle,editions.publisher,editions.publish_date,editions.language,' +
-  'editions.isbn,editions.cover_i';
+  'editions.isbn,editions.cover_i,editions.format,series_name,series_position,first_publish_year';
 
 /** It goes into URLs, as an edition's key does, so nothing but its documented form is accepted. */
 export const coverId = loose(v.pipe(v.number(), v.safeInteger(), v.minValue(1)));
@@ -27,15 +37,25 @@ const editionSchema = v.object({
   publish_date: texts,
   isbn: texts,
   language: texts,
+  format: texts,
 });
 const workSchema = v.object({
   title: text,
   author_name: texts,
   description: markdown,
+  series_name: texts,
+  series_position: texts,
+  first_publish_year: loose(v.number()),
   editions: loose(v.object({ docs: v.array(editionSchema) })),
 });
 const replySchema = v.object({ docs: v.array(loose(workSchema)) });
-const detailsSchema = v.object({ number_of_pages: loose(v.number()), description: markdown });
+/** An edition's own `series` is often a publisher's line, so it is not read. */
+const detailsSchema = v.object({
+  number_of_pages: loose(v.number()),
+  description: markdown,
+  physical_format: text,
+  contributors: loose(v.array(v.object({ name: text, role: text }))),
+});
 
 const LINK_TARGET = /^ *\[\w+\]: \S+.*$/gm;
 /** A link after the last sentence names the source. Without its address it is a stray word. */
@@ -74,6 +94,9 @@ function toEdition(work: v.InferOutput<typeof workSchema>, isbn13: string | null
     language: edition.language?.[0] ?? null,
     description: readDescription(work.description),
     sourceRef: key,
+    series: work.series_name?.map((name, at) => ({ name, number: work.series_position?.[at] })),
+    format: formatOfBinding(edition.format?.[0] ?? ''),
+    originalYear: work.first_publish_year ?? undefined,
   });
   if (!fields) return [];
   const cover = coverUrls(edition.cover_i);
@@ -100,13 +123,19 @@ export const openLibrary: BookSource = {
   },
 };
 
-type EditionDetails = Pick<BookFields, 'pageCount' | 'description'>;
-
 /** Reads the reply to an edition's `detailsUrl`. */
-export function readEditionDetails(reply: unknown): EditionDetails {
+export function readEditionDetails(reply: unknown): Pick<BookFields, LateField> {
   const details = v.parse(detailsSchema, reply);
+  const people = (details.contributors ?? []).flatMap((person) => {
+    const role = roleOfWord(person.role ?? '');
+    return role ? { name: person.name ?? '', role } : [];
+  });
   return {
     pageCount: withinRule(bookFieldRules.pageCount, details.number_of_pages),
     description: readDescription(details.description),
+    ...withoutBlanks({
+      format: formatOfBinding(details.physical_format ?? ''),
+      contributors: fitContributors(people),
+    }),
   };
 }

@@ -6,7 +6,7 @@ import { Remote } from './remote';
 import type { Urgency } from './request-queue';
 import { isNotFound } from './source-failure';
 
-/** The page count and the description, which no search reply holds. */
+/** What only an edition's own record holds, such as its page count and contributors. */
 @Injectable({ providedIn: 'root' })
 export class RemoteDetails {
   private readonly remote = inject(Remote);
