@@ -1,5 +1,11 @@
 <ion-header class="ion-no-border">
   <app-title-bar [heading]="'shelves.title' | translate" />
+  @if (hasSearch()) {
+    <app-name-search
+      [hint]="'shelves.count' | translate: { count: shelves().length }"
+      [(text)]="searched"
+    />
+  }
 </ion-header>
 
 <ion-content>
@@ -12,40 +18,15 @@
         [hint]="'shelves.emptyHint' | translate"
       />
     }
-    <ul #rows="nearRows" [appNearRows]="shelves()" [startAt]="origin?.row">
-      @for (shelf of shelves(); track $index) {
-        <li>
-          @if (renaming()?.name === shelf.name) {
-            <app-name-form
-              label="collections.name"
-              action="actions.save"
-              suggest="shelves"
-              [currentName]="shelf.name"
-              [save]="rename"
-              (cancelled)="endRenaming()"
-            />
-          } @else if (rows.has($index)) {
-            <button type="button" class="open" (click)="open(shelf.name, rows.placeOf($index))">
-              <span class="name">{{ shelf.name }}</span>&ngsp;
-              <span class="hint">{{ 'library.count' | translate: shelf }}</span>
-            </button>
-            <button
-              [appIcon]="renameIcon"
-              [id]="'rename-' + $index"
-              [label]="'shelves.rename' | translate: shelf"
-              (click)="renaming.set(shelf)"
-            ></button>
-          }
-        </li>
-      }
-      @if (unshelved(); as count) {
-        <li class="unshelved">
-          <button type="button" class="open" (click)="open('', rows.placeOf(shelves().length))">
-            <span class="name">{{ 'shelves.none' | translate }}</span>&ngsp;
-            <span class="hint">{{ 'library.count' | translate: { count } }}</span>
-          </button>
-        </li>
-      }
-    </ul>
+    <app-name-list
+      look="boards"
+      suggest="shelves"
+      [items]="shelves()"
+      [rest]="unshelved() ? { key: '', name: 'shelves.none' | translate, count: unshelved() } : null"
+      [searched]="searched()"
+      [rename]="rename"
+      [startAt]="origin?.row"
+      (opened)="open($event.item.key, $event.row)"
+    />
   </div>
 </ion-content>

@@ -4,7 +4,7 @@ import { byFrequency } from '#models/catalog/shelves';
 import { Catalog } from './catalog';
 import { Shelves } from './shelves';
 
-export type KnownKind = 'shelves' | 'authors' | 'publishers';
+export type KnownKind = 'shelves' | 'authors' | 'publishers' | 'series';
 
 const MOST_OFFERED = 12;
 
@@ -17,6 +17,7 @@ export class KnownValues {
     shelves: computed(() => this.shelves().map(({ name }) => name)),
     authors: computed(() => this.commonestFirst(({ authors }) => authors[0])),
     publishers: computed(() => this.commonestFirst(({ publisher }) => publisher)),
+    series: computed(() => this.commonestFirst(({ series }) => series[0]?.name)),
   };
 
   /** Only shelves are offered before the first letter, since they are few. */

@@ -14,7 +14,7 @@ export interface RowPlace {
 
 /** A list as the reader left it. Ionic drops its screen on the way to the Library. */
 interface Origin {
-  list: 'shelves' | 'collections';
+  list: 'shelves' | 'collections' | 'browse';
   row: RowPlace;
   searched?: string;
 }
