@@ -15,6 +15,7 @@ export interface CatalogEntry {
   isbn13: string | null;
   publisher: string | null;
   language: string | null;
+  format: NonNullable<Book['format']> | null;
   shelfLocation: string | null;
   owned: boolean;
   wishlist: boolean;
@@ -51,6 +52,10 @@ export function authorLine(authors: readonly string[]): string {
   return authors.join(authors.some((name) => name.includes(',')) ? '; ' : ', ');
 }
 
+export function isDigital({ format }: CatalogEntry): boolean {
+  return format === 'ebook' || format === 'audiobook';
+}
+
 function titleKeysByUiLanguage(title: string): CatalogEntry['titleKeyIn'] {
   const keys = UI_LANGUAGES.filter((language) => withoutArticle(title, language) !== title).map(
     (language) => [language, titleSortKey(title, language)] as const,
@@ -60,17 +65,20 @@ function titleKeysByUiLanguage(title: string): CatalogEntry['titleKeyIn'] {
 
 export function toCatalogEntry(book: Book, collectionIds: string[]): CatalogEntry {
   const { title, subtitle, authors, isbn13, publisher, notes, shelfLocation } = book;
+  const series = book.series ?? [];
   const names = searchableText([title, subtitle, ...authors].join(' '));
+  const others = [...series, ...(book.contributors ?? [])].map(({ name }) => name);
   const finishedAt = [...book.earlierReadings, book].findLast((one) => one.finishedAt)?.finishedAt;
   return {
     id: book.id,
     title,
     subtitle,
-    series: book.series ?? [],
+    series,
     authors,
     isbn13,
     publisher,
     language: book.language,
+    format: book.format ?? null,
     shelfLocation,
     coverId: book.mainCoverId,
     hasNotes: Boolean(notes),
@@ -85,7 +93,7 @@ export function toCatalogEntry(book: Book, collectionIds: string[]): CatalogEntr
     titleKey: titleSortKey(title, book.language ?? ''),
     titleKeyIn: book.language ? null : titleKeysByUiLanguage(title),
     authorKey: authors[0] ? authorSortKey(authors[0]) : null,
-    searchText: `${names} ${searchableText([publisher, notes].join(' '))}`,
+    searchText: `${names} ${searchableText([...others, publisher, notes].join(' '))}`,
     namesLength: names.length,
   };
 }

@@ -20,10 +20,13 @@ it('has a new cache version whenever entries come out differently', () => {
   const sample = book(1, {
     title: 'The Böll & Co. E-Mail, 20,000 C#',
     authors: ['Gabriel García Márquez', 'A. A. Le Guin'],
+    series: [{ name: 'The Tides', number: '1.5' }],
+    contributors: [{ name: 'Jörg Groß', role: 'translator' }],
+    format: 'ebook',
     notes: 'L’Été, Groß',
   });
   // If this fails, raise the version and note the new hash.
   expect([CATALOG_CACHE_VERSION, hash(JSON.stringify(toCatalogEntry(sample, [])))]).toEqual([
-    1, 3816716620,
+    2, 896576884,
   ]);
 });

@@ -1,7 +1,7 @@
 import type { CatalogEntry } from './catalog-entry';
 
 /** Raise it with any change to an entry or to how one is worked out. It changes no stored format. */
-export const CATALOG_CACHE_VERSION = 1;
+export const CATALOG_CACHE_VERSION = 2;
 
 /** A column in which values repeat holds each once, so that entries share them in memory too. */
 type Column = unknown[] | { values: unknown[]; picks: number[] };
@@ -44,6 +44,7 @@ export function entriesIn(stored: EntryColumns): CatalogEntry[] {
     isbn13: columns.isbn13[at],
     publisher: columns.publisher[at],
     language: columns.language[at],
+    format: columns.format[at],
     shelfLocation: columns.shelfLocation[at],
     coverId: columns.coverId[at],
     hasNotes: columns.hasNotes[at],

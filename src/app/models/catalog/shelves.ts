@@ -1,5 +1,5 @@
 import { fold } from '#models/text/text';
-import type { CatalogEntry } from './catalog-entry';
+import { type CatalogEntry, isDigital } from './catalog-entry';
 import { byShelf, type EntryTest } from './search/search';
 
 export interface Shelf {
@@ -15,9 +15,14 @@ export function shelfKey(name: string): string {
     .replace(/\s+/g, ' ');
 }
 
-/** The empty name finds the owned books that have no shelf. */
+/** E-books and audiobooks need none. */
+export function lacksShelf(entry: CatalogEntry): boolean {
+  return entry.owned && !entry.shelfLocation && !isDigital(entry);
+}
+
+/** The empty name finds the books that lack a shelf. */
 export function shelfTest(name: string): EntryTest {
-  if (!name) return ({ owned, shelfLocation }) => owned && !shelfLocation;
+  if (!name) return lacksShelf;
   const key = shelfKey(name);
   return byShelf((other) => shelfKey(other) === key);
 }

@@ -13,7 +13,7 @@ import {
 } from 'rxjs';
 import { isSame } from '#models/book/book-change';
 import type { CatalogEntry } from '#models/catalog/catalog-entry';
-import { type Filter, filterTest } from '#models/catalog/filter';
+import { type Filter, filterTest, keepingCollections } from '#models/catalog/filter';
 import type { nearMatches } from '#models/catalog/search/near-search';
 import type { Scan } from '#models/catalog/search/scan';
 import { allOf, namesTest, searchTest } from '#models/catalog/search/search';
@@ -38,6 +38,13 @@ export class CatalogQuery {
   private readonly settling = new Subject<void>();
   private readonly nearMatches = signal<typeof nearMatches | null>(null);
   private readonly chosenFilter = signal<Filter>({});
+  /** Without the collections that have been deleted since. */
+  private readonly liveFilter = computed(() => {
+    const collections = this.collections();
+    return keepingCollections(this.chosenFilter(), (id) =>
+      collections.some((one) => one.id === id),
+    );
+  });
   /** The names that the open shelf has been given since it was opened. */
   private readonly laterShelfNames = signal<string[]>([]);
 
@@ -50,10 +57,7 @@ export class CatalogQuery {
   );
   readonly filter = computed(
     (): Filter => {
-      const [filter, laterNames] = [{ ...this.chosenFilter() }, this.laterShelfNames()];
-      if (!this.collections().some(({ id }) => id === filter.collectionId)) {
-        delete filter.collectionId;
-      }
+      const [filter, laterNames] = [{ ...this.liveFilter() }, this.laterShelfNames()];
       if (filter.shelf && laterNames.length > 0) {
         filter.shelf = presentName([filter.shelf, ...laterNames], this.catalog.unsorted() ?? []);
       }
@@ -63,10 +67,9 @@ export class CatalogQuery {
   );
   readonly isFiltered = computed(() => filterTest(this.filter()) !== null);
   /** A new value means that the reader asked for other books. */
-  readonly request = computed(
-    () => [this.query(), this.chosenFilter(), this.filter().collectionId, this.sort()],
-    { equal: isSame },
-  );
+  readonly request = computed(() => [this.query(), this.liveFilter(), this.sort()], {
+    equal: isSame,
+  });
 
   private readonly searchTest = computed(() => searchTest(this.query(), this.collections()));
   private readonly filterScan = computed(() => {
