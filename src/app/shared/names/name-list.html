@@ -23,7 +23,12 @@
           class="open"
           (click)="opened.emit({ item, row: window.placeOf(row.index) })"
         >
-          <span class="name">{{ item.name }}</span>&ngsp;
+          <span class="names">
+            <span class="name">{{ item.name }}</span>&ngsp;
+            @if (item.note) {
+              <span class="hint">{{ item.note }}</span>&ngsp;
+            }
+          </span>
           <span class="hint">
             @if (detail(); as template) {
               <ng-container *ngTemplateOutlet="template; context: { $implicit: item }" />

@@ -46,9 +46,13 @@ app-name-form {
   }
 }
 
+.names {
+  display: grid;
+  overflow-wrap: anywhere;
+}
+
 .name {
   font: 600 1rem / 1.25 var(--serif);
-  overflow-wrap: anywhere;
 }
 
 // The index of a book: a name, a hairline and a number.
@@ -63,7 +67,7 @@ app-name-form {
     padding-block: 6px;
   }
 
-  .name {
+  .names {
     flex: 1 1 8rem;
   }
 }

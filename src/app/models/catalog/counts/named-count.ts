@@ -4,4 +4,11 @@ export interface NamedCount {
   key: string;
   name: string;
   count: number;
+  /** A second line, such as a name's other spellings. */
+  note?: string;
+}
+
+/** Equal counts keep their order. */
+export function mostFirst<Item extends NamedCount>(items: readonly Item[]): Item[] {
+  return items.toSorted((a, b) => b.count - a.count);
 }
