@@ -3,7 +3,7 @@ import type { EntryTest } from '#models/catalog/search/search';
 import { memoized } from '#models/text/memoized';
 import { fold } from '#models/text/text';
 import { BookIndex } from '../same-book/book-index';
-import { samePerson, surnameOf } from '../same-person';
+import { samePerson, surnameOf } from '#models/text/same-person';
 import { identitiesOf, type Work } from '../work';
 
 /** The search text is folded already, so only the few names that it points to are compared. */

@@ -4,7 +4,7 @@ import { memoized } from '#models/text/memoized';
 import { BookIndex, type Match } from '../same-book/book-index';
 import type { BookIdentity } from '../same-book/same-book';
 import { tellingWords } from '../same-book/title-parts';
-import { lastNamesOf } from '../same-person';
+import { lastNamesOf } from '#models/text/same-person';
 
 /** A book of the library that is, or may be, an edition of the one in question. */
 export type OwnEdition = Match<CatalogEntry>;

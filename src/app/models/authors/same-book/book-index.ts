@@ -1,5 +1,5 @@
 import { addToGroup } from '#models/storage/groups';
-import { lastNamesOf, nameWords } from '../same-person';
+import { lastNamesOf, nameWords } from '#models/text/same-person';
 import { type BookIdentity, compareTraits, type Traits, traitsOf } from './same-book';
 
 export interface Match<Item> {

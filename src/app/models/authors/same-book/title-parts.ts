@@ -1,8 +1,7 @@
 import type { Book } from '#models/book/book';
-import { withoutArticle } from '#models/catalog/sort-keys';
-import { UI_LANGUAGES } from '#models/settings/language';
+import { withoutAnyArticle, withoutLastArticle } from '#models/series/series-name';
+import { splitAtVolume, volumeKey } from '#models/series/volumes';
 import { fold } from '#models/text/text';
-import { splitAtVolume, volumeKey } from './volumes';
 
 export type Titled = Pick<Book, 'title'> & Partial<Pick<Book, 'subtitle' | 'series'>>;
 
@@ -35,7 +34,6 @@ const EDITION_WORDS = new Set(
 );
 /** A longer remark describes the book, and is no part of its name. */
 const MAX_REMARK_WORDS = 10;
-const LAST_ARTICLE = /,\s*(?:the|an?|der|die|das|eine?|les?|la|l['’]|une?|el|l[ao]s|una)$/iu;
 const FILLER = / (?:and|und|et|y|the)(?= )/g;
 
 export function fullTitle({ title, subtitle }: Titled): string {
@@ -43,10 +41,7 @@ export function fullTitle({ title, subtitle }: Titled): string {
 }
 
 function wordsOf(title: string): string {
-  const bare = UI_LANGUAGES.map((language) => withoutArticle(title, language)).find(
-    (words) => words !== title,
-  );
-  return fold(bare ?? title).replace(FILLER, '');
+  return fold(withoutAnyArticle(title)).replace(FILLER, '');
 }
 
 /** Spaces count only between digits. */
@@ -65,7 +60,7 @@ function phrasesOf(text: string): { phrases: string[]; volumes: string[] } {
     phrases.push(...(isNumbered ? [split.before, split.after].filter(Boolean) : [phrase]));
     if (isNumbered) volumes.push(split.volume);
   }
-  return { phrases: phrases.map((phrase) => phrase.replace(LAST_ARTICLE, '')), volumes };
+  return { phrases: phrases.map(withoutLastArticle), volumes };
 }
 
 function mayNameAnotherBook(remark: string): boolean {

@@ -19,10 +19,15 @@ const SIGNED_NUMBER = new RegExp(String.raw`${SIGN}\s*(${NUMBER})\s*(?:$|[,.]\s|
 /** Four digits are a year. */
 const BARE_NUMBER = /^(?:\d{1,3}|[IVX]+)$/;
 
+/** `2` for `II`, `two` and `Vol. 2`. Other text stays as it is. */
+export function inDigits(number: string): string {
+  const bare = SIGNED_NUMBER.exec(number)?.[1] ?? number;
+  return DIGITS_BY_WORD.get(fold(bare)) ?? bare;
+}
+
 /** Equal for `02`, `II`, `two` and `Vol. 2`. */
 export function volumeKey(number: string): string {
-  const bare = fold(SIGNED_NUMBER.exec(number)?.[1] ?? number);
-  return DIGITS_BY_WORD.get(bare) ?? bare.replace(/^0+(?=\d)| 0$/g, '');
+  return fold(inDigits(number)).replace(/^0+(?=\d)| 0$/g, '');
 }
 
 /** Cuts a phrase such as "Saga, Volume 2" at its number. Null if it has none. */
