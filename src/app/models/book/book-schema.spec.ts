@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import { expect, it, vi } from 'vitest';
 import { anyBook } from '#testing/arbitraries';
 import { BLANK_BOOK } from './book';
-import { bookFieldsSchema, parseWholeNumber } from './book-schema';
+import { bookFieldsSchema, parseWholeNumber, parseYear } from './book-schema';
 import { describeIssue } from './field-rules';
 import { localDay } from './reading-dates';
 
@@ -70,4 +70,9 @@ it('leaves a stored book as it is', () => {
 it('reads whole numbers as people type them', () => {
   const typed = [' 320 ', '1.200', '1,200', '1\u202f200', '', '12.5', '-3', '1e3'];
   expect(typed.map(parseWholeNumber)).toEqual([320, 1200, 1200, 1200, null, NaN, NaN, NaN]);
+});
+
+it('reads a year before the common era by its minus', () => {
+  const typed = ['1963', '-700', ' − 1.200', '', '-', '-0', '--7', '7-'];
+  expect(typed.map(parseYear)).toEqual([1963, -700, -1200, null, NaN, NaN, NaN, NaN]);
 });

@@ -125,3 +125,9 @@ export function parseWholeNumber(typed: string): number | null {
   if (!text) return null;
   return /^(\d+|\d{1,3}([., ]\d{3})+)$/.test(text) ? Number(text.replace(/\D/g, '')) : NaN;
 }
+
+/** A year before the common era has a minus. */
+export function parseYear(typed: string): number | null {
+  const digits = /^\s*[-−–](.+)/.exec(typed)?.[1];
+  return digits ? -(parseWholeNumber(digits) || NaN) : parseWholeNumber(typed);
+}

@@ -25,11 +25,18 @@
         </a>
         <div class="board"></div>
         <p class="shelf">
-          <span class="caption">{{ 'book.shelfLocation' | translate }}</span>
-          @if (book.shelfLocation; as shelf) {
-            <button type="button" (click)="openLibrary({ shelf })">{{ shelf }}</button>
+          @if (!book.shelfLocation && isDigital(book)) {
+            <span class="caption">{{ 'book.format' | translate }}</span>
+            <button type="button" (click)="openLibrary({ format: book.format })">
+              {{ 'formats.' + book.format | translate }}
+            </button>
           } @else {
-            <span class="hint">{{ 'detail.noShelf' | translate }}</span>
+            <span class="caption">{{ 'book.shelfLocation' | translate }}</span>
+            @if (book.shelfLocation; as shelf) {
+              <button type="button" (click)="openLibrary({ shelf })">{{ shelf }}</button>
+            } @else {
+              <span class="hint">{{ 'detail.noShelf' | translate }}</span>
+            }
           }
         </p>
       </div>
@@ -46,6 +53,9 @@
             }
           </p>
         </div>
+        @if (book.series?.length) {
+          <app-book-series [book]="book" />
+        }
 
         <div>
           <app-status-picker [status]="book.readingStatus" [pick]="setStatus" />
@@ -92,14 +102,16 @@
           </section>
         }
         <app-owed-covers [bookId]="book.id" />
-        <app-edition-details class="stack ruled" [book]="book" />
+        <app-edition-details class="stack ruled" [book]="book" (opened)="openLibrary($event)" />
+        <ng-container *ngComponentOutlet="later()?.OtherCopies ?? null; inputs: { book }" />
         <div class="actions ruled">
+          <app-add-format [book]="book" />
           <ion-button fill="outline" color="danger" (click)="delete(book)">{{
             'actions.delete' | translate
           }}</ion-button>
         </div>
         @if (book.authors.length > 0) {
-          <ng-container *ngComponentOutlet="moreByAuthor(); inputs: { book }" />
+          <ng-container *ngComponentOutlet="later()?.MoreByAuthor ?? null; inputs: { book }" />
         }
       </div>
     </article>

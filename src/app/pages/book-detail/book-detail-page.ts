@@ -1,5 +1,5 @@
 import { NgComponentOutlet } from '@angular/common';
-import { Component, computed, inject, signal, type Type } from '@angular/core';
+import { Component, computed, inject, signal } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { IonButton } from '@ionic/angular/ion-button';
 import { IonContent } from '@ionic/angular/ion-content';
@@ -7,7 +7,7 @@ import { IonHeader } from '@ionic/angular/ion-header';
 import { TranslatePipe } from '@ngx-translate/core';
 import type { Book, BookFields, ReadingStatus } from '#models/book/book';
 import { withStatus } from '#models/book/reading-dates';
-import { authorLine } from '#models/catalog/catalog-entry';
+import { authorLine, isDigital } from '#models/catalog/catalog-entry';
 import type { Filter } from '#models/catalog/filter';
 import { clip } from '#models/text/text';
 import { Books } from '#services/book/books';
@@ -22,16 +22,21 @@ import { OwnershipToggles } from '#shared/book/ownership-toggles';
 import { RatingInput } from '#shared/rating/rating-input';
 import { ReadingQuestions } from '#shared/book/reading-questions';
 import { ReadingTexts } from '#shared/book/reading-texts';
+import { BookSeries } from '#shared/series/book-series';
 import { StatusPicker } from '#shared/book/status-picker';
 import { TitleBar } from '#shared/shell/title-bar';
+import { AddFormat } from './add-format';
 import { EditionDetails } from './edition-details';
+import type * as LaterParts from './later-parts';
 
 type Edit = (book: Book) => Partial<BookFields>;
 
 @Component({
   selector: 'app-book-detail-page',
   imports: [
+    AddFormat,
     BookCover,
+    BookSeries,
     EditionDetails,
     IonButton,
     IonContent,
@@ -71,15 +76,16 @@ export default class BookDetailPage {
     return cover ? Math.min(1.4, Math.max(0.5, cover.width / cover.height)) : 2 / 3;
   });
 
-  protected readonly moreByAuthor = signal<Type<unknown> | null>(null);
+  protected readonly isDigital = isDigital;
+  protected readonly later = signal<typeof LaterParts | null>(null);
 
   constructor() {
     this.opened.leaveWhen(() => this.record() === null);
   }
 
-  /** The row's code comes only now, so that the book does not wait for it. */
+  /** Their code comes only now, so that the book does not wait for it. */
   ionViewDidEnter(): void {
-    import('./more-by-author').then((row) => this.moreByAuthor.set(row.MoreByAuthor), console.warn);
+    import('./later-parts').then((parts) => this.later.set(parts), console.warn);
   }
 
   protected readonly setStatus = async (status: ReadingStatus): Promise<void> => {

@@ -1,8 +1,18 @@
-import { Component, computed, inject, input } from '@angular/core';
+import { Component, computed, inject, input, output } from '@angular/core';
 import { TranslatePipe } from '@ngx-translate/core';
-import type { Book } from '#models/book/book';
+import { type Book, CONTRIBUTOR_ROLES, type ContributorRole } from '#models/book/book';
+import { authorLine } from '#models/catalog/catalog-entry';
+import { decadeOf, type Filter } from '#models/catalog/filter';
+import { booksByPublisher } from '#models/catalog/named-books';
 import { languageName } from '#models/settings/language';
 import { Language } from '#services/settings/language';
+
+interface Fact {
+  label: string;
+  value: string | number | false | null | undefined;
+  /** The books in the Library that it leads to. */
+  filter?: Filter;
+}
 
 @Component({
   selector: 'app-edition-details',
@@ -13,7 +23,13 @@ import { Language } from '#services/settings/language';
       @for (fact of facts(); track fact.label) {
         <div>
           <dt>{{ fact.label | translate }}</dt>
-          <dd>{{ fact.value }}</dd>
+          <dd>
+            @if (fact.filter; as filter) {
+              <button type="button" (click)="opened.emit(filter)">{{ fact.value }}</button>
+            } @else {
+              {{ fact.value }}
+            }
+          </dd>
         </div>
       }
     </dl>
@@ -27,6 +43,8 @@ import { Language } from '#services/settings/language';
     div {
       display: flex;
       flex-wrap: wrap;
+      align-items: baseline;
+      column-gap: 8px;
     }
     dt {
       flex: 0 0 7.5rem;
@@ -37,23 +55,70 @@ import { Language } from '#services/settings/language';
       margin: 0;
       overflow-wrap: anywhere;
     }
+    button {
+      min-width: 44px;
+      min-height: 44px;
+      margin-block: -4px;
+      padding: 0;
+      background: none;
+      color: var(--accent);
+      font: inherit;
+      text-align: start;
+      text-decoration: underline 1px;
+      text-underline-offset: 0.2em;
+    }
+    button:active {
+      opacity: 0.7;
+    }
   `,
 })
 export class EditionDetails {
   private readonly language = inject(Language);
 
   readonly book = input.required<Book>();
+  readonly opened = output<Filter>();
 
-  protected readonly facts = computed(() => {
-    const { publisher, publishedYear, language, pageCount, isbn13, createdAt } = this.book();
+  protected readonly facts = computed((): Fact[] => {
+    const { publisher, publishedYear, originalYear, language, ...book } = this.book();
     const locale = this.language.locale();
-    return [
-      { label: 'book.publisher', value: publisher },
-      { label: 'book.year', value: publishedYear },
+    const facts: Fact[] = [
+      { label: 'book.format', value: book.format && this.language.text(`formats.${book.format}`) },
+      { label: 'book.minutes', value: book.minutes && this.length(book.minutes) },
+      ...CONTRIBUTOR_ROLES.map((role) => ({ label: `roles.${role}`, value: this.people(role) })),
+      {
+        label: 'book.publisher',
+        value: publisher,
+        filter: { publisher: booksByPublisher(publisher ?? '') },
+      },
+      {
+        label: 'book.year',
+        value: publishedYear,
+        filter: { decade: decadeOf(publishedYear) ?? undefined },
+      },
+      { label: 'book.originalYear', value: originalYear !== undefined && this.year(originalYear) },
       { label: 'book.language', value: language && languageName(language, locale) },
-      { label: 'book.pages', value: pageCount?.toLocaleString(locale) },
-      { label: 'book.isbn', value: isbn13 },
-      { label: 'detail.added', value: this.language.day(createdAt) },
-    ].filter(({ value }) => value);
+      { label: 'book.pages', value: book.pageCount?.toLocaleString(locale) },
+      { label: 'book.isbn', value: book.isbn13 },
+      { label: 'detail.added', value: this.language.day(book.createdAt) },
+    ];
+    return facts.filter(({ value }) => value);
   });
+
+  private people(role: ContributorRole): string {
+    const people = this.book().contributors?.filter((person) => person.role === role) ?? [];
+    return authorLine(people.map(({ name }) => name));
+  }
+
+  private length(minutes: number): string {
+    const parts = Object.entries({ hour: Math.floor(minutes / 60), minute: minutes % 60 });
+    return parts
+      .filter(([, count]) => count > 0)
+      .map(([unit, count]) => count.toLocaleString(this.language.locale(), { style: 'unit', unit }))
+      .join(' ');
+  }
+
+  private year(year: number): string {
+    if (year >= 0) return String(year);
+    return this.language.text({ key: 'detail.beforeCommonEra', params: { year: String(-year) } });
+  }
 }

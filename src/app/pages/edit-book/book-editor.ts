@@ -10,7 +10,14 @@ import { LateArrivals } from '#services/lookup/late-arrivals';
 import { Prefill } from '#services/lookup/prefill';
 import { Notices } from '#services/text/notices';
 import { ReadingQuestions } from '#shared/book/reading-questions';
-import { createBookForm, fingerprint, type FormValue, toFields, toFormValue } from './book-form';
+import {
+  createBookForm,
+  fingerprint,
+  type FormValue,
+  seriesNumbersRule,
+  toFields,
+  toFormValue,
+} from './book-form';
 import { CoverDraft } from './covers/cover-draft';
 import { ReadingDraft } from './reading/reading-draft';
 import { BookWriter, type FormChange } from './saving/book-writer';
@@ -45,6 +52,10 @@ export class BookEditor {
     return isbn13 === this.stored?.book.isbn13 ? null : isbn13;
   });
 
+  constructor() {
+    this.form.controls.series.addValidators(seriesNumbersRule(() => this.untouched));
+  }
+
   edit(record: BookRecord): void {
     this.stored = record;
     this.reading.start(record.book);
@@ -63,7 +74,7 @@ export class BookEditor {
   }
 
   begin(value: FormValue): void {
-    this.form.setValue(value);
+    this.form.patchValue(value);
     this.untouched = this.form.getRawValue();
   }
 
@@ -100,7 +111,7 @@ export class BookEditor {
     if (this.isStopped || !(await this.reading.maySave())) return null;
     const target = await (this.stored
       ? this.copies.settleIsbn(this.newIsbn())
-      : this.copies.settleNew(toFields(this.value())));
+      : this.copies.settleNew(toFields(this.value()), this.editions[0]?.draft.isOtherFormat));
     if (target === null || this.isStopped) return null;
 
     const write = this.write(target);

@@ -1,17 +1,33 @@
-import { type AbstractControl, FormControl, FormGroup, type ValidatorFn } from '@angular/forms';
+import {
+  type AbstractControl,
+  FormControl,
+  FormGroup,
+  type ValidationErrors,
+  type ValidatorFn,
+} from '@angular/forms';
 import * as v from 'valibot';
-import { BLANK_BOOK, type BookFields } from '#models/book/book';
-import { isBlank } from '#models/book/book-change';
-import { bookFieldRules, bookFieldsSchema, parseWholeNumber } from '#models/book/book-schema';
+import { BLANK_BOOK, type BookFields, type SeriesPlace } from '#models/book/book';
+import { entriesOf, isBlank } from '#models/book/book-change';
+import { bookFieldRules, bookFieldsSchema } from '#models/book/book-schema';
 import { describeIssue } from '#models/book/field-rules';
 import type { Message } from '#models/text/message';
 import { isDayBefore } from '#models/book/reading-dates';
+import { readNumber } from '#models/series/series-number';
 import { tidyLine } from '#models/text/text';
+import type { TypedNumber } from '#shared/controls/number-field';
 
-/** The book's fields as they are typed, with what has been typed but not added yet. */
-export interface FormValue extends Omit<BookFields, 'publishedYear' | 'pageCount'> {
-  publishedYear: string;
-  pageCount: string;
+/** A control holds null for an optional field that is absent. */
+type Held<Value> = number extends Value
+  ? TypedNumber
+  : undefined extends Value
+    ? NonNullable<Value> | null
+    : Value;
+type HeldFields = { [Key in keyof Required<BookFields>]: Held<BookFields[Key]> };
+
+/** Every field that has a rule, with what has been typed but not added yet. */
+export interface FormValue extends HeldFields {
+  /** It is tapped, never typed. */
+  rating: number | null;
   authorDraft: string;
   /** Where the draft goes among the authors, if it is one of them being edited. */
   authorDraftAt: number | null;
@@ -22,11 +38,10 @@ export interface FormValue extends Omit<BookFields, 'publishedYear' | 'pageCount
 export type BookForm = FormGroup<{ [Key in keyof FormValue]: FormControl<FormValue[Key]> }>;
 
 export function toFormValue(book: BookFields, collectionIds: string[]): FormValue {
-  const fields = Object.keys(BLANK_BOOK).map((key) => [key, book[key as keyof BookFields]]);
+  const fields = entriesOf(bookFieldRules).map(([key]) => [key, book[key] ?? null]);
   return {
-    ...(Object.fromEntries(fields) as BookFields),
-    publishedYear: String(book.publishedYear ?? ''),
-    pageCount: String(book.pageCount ?? ''),
+    ...(Object.fromEntries(fields) as HeldFields),
+    rating: book.rating,
     authorDraft: '',
     authorDraftAt: null,
     collectionIds,
@@ -60,29 +75,37 @@ export function blanksFilled(value: FormValue, offered: Partial<BookFields>): Pa
   return Object.fromEntries(blank.map((key) => [key, asTyped[key]]));
 }
 
-function unchecked(value: FormValue): BookFields {
-  return {
-    ...value,
-    authors: allAuthors(value),
-    publishedYear: parseWholeNumber(value.publishedYear),
-    pageCount: parseWholeNumber(value.pageCount),
-  };
-}
-
 /** Call only on a valid form. */
 export function toFields(value: FormValue): BookFields {
-  return v.parse(bookFieldsSchema, unchecked(value));
+  return v.parse(bookFieldsSchema, { ...value, authors: allAuthors(value) });
 }
 
 function valueAround(control: AbstractControl): FormValue | undefined {
   return control.parent?.getRawValue() as FormValue | undefined;
 }
 
-function ruleOf(field: keyof BookFields): ValidatorFn {
-  return (control) => {
-    const value = valueAround(control);
-    const issue = value && v.safeParse(bookFieldRules[field], unchecked(value)[field]).issues?.[0];
-    return issue ? { message: describeIssue(issue) } : null;
+/** The first issue is the control's message. In a list, each part has its own too. */
+function errorsOf(field: keyof BookFields, value: unknown): ValidationErrors | null {
+  const { issues } = v.safeParse(bookFieldRules[field], value);
+  if (!issues) return null;
+  const byPath = issues.map((issue) => [v.getDotPath(issue) ?? '', describeIssue(issue)] as const);
+  return { ...Object.fromEntries(byPath), message: describeIssue(issues[0]) };
+}
+
+const authorsRule: ValidatorFn = (control) => {
+  const value = valueAround(control);
+  return value ? errorsOf('authors', allAuthors(value)) : null;
+};
+
+/** A list or a lookup may have given any text as a number, so only a typed one has to be one. */
+export function seriesNumbersRule(known: () => FormValue): ValidatorFn {
+  return ({ dirty, value }) => {
+    const numbers = known().series?.map(({ number }) => number) ?? [];
+    const errors = ((value ?? []) as SeriesPlace[]).flatMap(({ number }, at) => {
+      const isWrong = number && !numbers.includes(number) && !readNumber(tidyLine(number));
+      return isWrong ? [[`${at}.number`, { key: 'invalid.seriesNumber' }] as const] : [];
+    });
+    return dirty && errors.length > 0 ? Object.fromEntries(errors) : null;
   };
 }
 
@@ -102,14 +125,15 @@ const notInFuture: ValidatorFn = ({ dirty, value }) =>
 
 export function createBookForm(): BookForm {
   const controls = Object.entries(toFormValue(BLANK_BOOK, [])).map(([key, value]) => {
-    const validators = key in bookFieldRules ? [ruleOf(key as keyof BookFields)] : [];
+    const rule: ValidatorFn = (control) => errorsOf(key as keyof BookFields, control.value);
+    const validators = key in bookFieldRules ? [rule] : [];
     return [key, new FormControl(value, { nonNullable: true, validators })];
   });
   const form = new FormGroup(Object.fromEntries(controls) as BookForm['controls']);
   const { authors, authorDraft, startedAt, finishedAt } = form.controls;
   // The chips were valid when they were added, so only the draft can break the rule for authors.
   authors.clearValidators();
-  authorDraft.addValidators(ruleOf('authors'));
+  authorDraft.addValidators(authorsRule);
   startedAt.addValidators(notInFuture);
   finishedAt.addValidators([notInFuture, finishedAfterStart]);
   return form;

@@ -63,12 +63,13 @@
         <app-own-copies [isbn13]="editor.newIsbn()" [offersBuying]="false" />
         <app-text-field label="book.publisher" suggest="publishers" [field]="fields.publisher" />
         <div class="pair">
-          <app-text-field label="book.year" kind="number" [field]="fields.publishedYear" />
-          <app-text-field label="book.pages" kind="number" [field]="fields.pageCount" />
+          <app-number-field label="book.year" [field]="fields.publishedYear" />
+          <app-number-field label="book.pages" [field]="fields.pageCount" />
         </div>
         <app-language-field [field]="fields.language" />
         <app-text-field label="book.description" kind="paragraphs" [field]="fields.description" />
       </section>
+      <app-more-fields />
     </div>
   </form>
   @if (titleQuery(); as query) {

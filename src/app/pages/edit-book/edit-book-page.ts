@@ -30,12 +30,14 @@ import { BookEditor } from './book-editor';
 import { CollectionPicker } from '#shared/book/collection-picker';
 import { OwnCopies } from '#shared/book/own-copies';
 import { CoverEditor } from './covers/cover-editor';
+import { NumberField } from '#shared/controls/number-field';
 import { TextField } from '#shared/controls/text-field';
 import { TitleLookup } from '#shared/lookup/title-lookup';
 import { AfterSave } from './saving/after-save';
 import { allAuthors } from './book-form';
 import { FormParking } from './form-parking';
 import { LanguageField } from './language-field';
+import { MoreFields } from './more/more-fields';
 import { ReadingSection } from './reading/reading-section';
 
 @Component({
@@ -50,6 +52,8 @@ import { ReadingSection } from './reading/reading-section';
     IonSpinner,
     LanguageField,
     MessagePipe,
+    MoreFields,
+    NumberField,
     OwnCopies,
     OwnershipToggles,
     RatingInput,
@@ -147,9 +151,13 @@ export class EditBookPage implements HasUnsavedChanges {
       control.markAsDirty();
       control.markAsTouched();
     }
-    afterNextRender(() => this.page.querySelector<HTMLElement>('[aria-invalid=true]')?.focus(), {
-      injector: this.injector,
-    });
+    afterNextRender(() => this.showErrors(), { injector: this.injector });
     return false;
+  }
+
+  private showErrors(): void {
+    const invalid = [...this.page.querySelectorAll<HTMLElement>('[aria-invalid=true]')];
+    for (const control of invalid) control.closest('details')?.setAttribute('open', '');
+    invalid[0]?.focus();
   }
 }

@@ -1,12 +1,12 @@
 import { BLANK_BOOK, type BookFields } from '#models/book/book';
 import { entriesOf, isSame } from '#models/book/book-change';
-import type { LatePart } from '#models/lookup/debt';
+import { LATE_FIELDS, type LatePart } from '#models/lookup/debt';
 import type { Draft } from '#services/lookup/prefill';
 import { blanksFilled, type BookForm, type FormValue, toFormValue } from './book-form';
 import type { CoverDraft } from './covers/cover-draft';
 
 const BLANK_FORM = toFormValue(BLANK_BOOK, []);
-const DETAILS = ['pageCount', 'description'] as const;
+const NO_DETAILS = Object.fromEntries(LATE_FIELDS.map((key) => [key, null]));
 
 /** What one edition puts into the form, at once and as it arrives. It overwrites nothing. */
 export class TakenEdition {
@@ -24,7 +24,7 @@ export class TakenEdition {
     private readonly covers: CoverDraft,
     private readonly untouched?: FormValue,
   ) {
-    const offered = { pageCount: null, description: null, ...draft.fields };
+    const offered = { ...NO_DETAILS, ...draft.fields };
     this.left = blanksFilled(form.getRawValue(), offered);
     this.fill(this.left);
     void draft.details?.then((details) => details && this.receiveDetails(details));
@@ -44,7 +44,7 @@ export class TakenEdition {
   /** What a book that is saved now still waits for. */
   owed(): { draft: Draft; settled: LatePart[] } {
     const unchanged = this.unchangedKeys();
-    const settled = [...this.arrived, ...DETAILS.filter((key) => !unchanged.includes(key))];
+    const settled = [...this.arrived, ...LATE_FIELDS.filter((key) => !unchanged.includes(key))];
     // The form has told of that failure already.
     const cover = this.hasCoverFailed ? undefined : this.draft.cover;
     return { draft: { ...this.draft, cover }, settled };
@@ -64,9 +64,9 @@ export class TakenEdition {
   private receiveDetails(details: Partial<BookFields>): void {
     if (this.isWithdrawn) return;
     const offered = toFormValue({ ...BLANK_BOOK, ...details }, []);
-    const keys = DETAILS.filter((key) => offered[key] && this.unchangedKeys().includes(key));
+    const keys = LATE_FIELDS.filter((key) => offered[key] && this.unchangedKeys().includes(key));
     this.fill(Object.fromEntries(keys.map((key) => [key, offered[key]])));
-    this.arrived.push(...DETAILS);
+    this.arrived.push(...LATE_FIELDS);
   }
 
   private async receiveCover(arriving: NonNullable<Draft['cover']>): Promise<void> {

@@ -15,6 +15,8 @@ import type { Urgency } from './request-queue';
 export interface Draft extends Pick<Edition, 'isByTitle'> {
   fields: Partial<BookFields>;
   collectionIds?: string[];
+  /** The reader knows that the library has this work. */
+  isOtherFormat?: boolean;
   /** Where the promises fetch from, so that a saved book can ask again. */
   links?: EditionLinks;
   details?: Promise<Partial<BookFields> | null>;

@@ -7,6 +7,8 @@ import type { Message } from '#models/text/message';
 interface ControlState<T> {
   value: T;
   error: Message | null;
+  /** For a part of a list, such as `0.name`. */
+  errorAt: (path: string) => Message | null;
 }
 
 /** A control as a signal. Too long a text is flagged at once, the rest on leaving the field. */
@@ -15,7 +17,10 @@ export function controlState<T>(control: Signal<FormControl<T>>): Signal<Control
   return computed(() => {
     lastEvent();
     const { value, errors, dirty, touched } = control();
-    const error = (errors?.['message'] ?? null) as Message | null;
-    return { value, error: (dirty && touched) || error?.key === 'invalid.tooLong' ? error : null };
+    const errorAt = (path: string): Message | null => {
+      const error = (errors?.[path] ?? null) as Message | null;
+      return (dirty && touched) || error?.key === 'invalid.tooLong' ? error : null;
+    };
+    return { value, error: errorAt('message'), errorAt };
   });
 }

@@ -9,7 +9,12 @@ let fieldCount = 0;
   selector: 'app-field',
   imports: [MessagePipe],
   template: `
-    <label class="label" [for]="id">{{ label() }}</label>
+    <label class="label" [for]="id"
+      >{{ label() }}
+      @if (context()) {
+        <span class="unseen"> ({{ context() }})</span>
+      }
+    </label>
     <ng-content />
     @if (error(); as message) {
       <p class="error" role="alert" [id]="errorId">{{ message | message }}</p>
@@ -17,6 +22,7 @@ let fieldCount = 0;
   `,
   styles: `
     :host {
+      position: relative;
       display: block;
     }
     .error {
@@ -27,6 +33,8 @@ let fieldCount = 0;
 })
 export class Field {
   readonly label = input.required<string>();
+  /** Tells a screen reader which of several fields with that label this is. */
+  readonly context = input<string | null>(null);
   readonly error = input<Message | null>(null);
 
   private readonly control = contentChild('control', { read: ElementRef });

@@ -38,7 +38,7 @@ export class TextField {
   /** A translation key. */
   readonly label = input.required<string>();
   readonly field = input.required<FormControl<string | null>>();
-  readonly kind = input<'line' | 'paragraphs' | 'number' | 'isbn'>('line');
+  readonly kind = input<'line' | 'paragraphs' | 'isbn'>('line');
   readonly suggest = input<KnownKind | null>(null);
 
   protected readonly state = controlState(this.field);

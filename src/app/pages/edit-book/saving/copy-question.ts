@@ -1,6 +1,7 @@
 import { inject, Injectable } from '@angular/core';
 import { sameBook } from '#models/authors/same-book/same-book';
 import { type Book, type BookFields, isOnlyWished } from '#models/book/book';
+import type { CatalogEntry } from '#models/catalog/catalog-entry';
 import type { Message } from '#models/text/message';
 import { clip } from '#models/text/text';
 import { OwnEditions } from '#services/authors/own-editions';
@@ -35,7 +36,7 @@ export class CopyQuestion {
     return this.askAboutCopy((await this.withIsbn(isbn13))[0]);
   }
 
-  async settleNew(book: BookFields): Promise<SaveTarget | null> {
+  async settleNew(book: BookFields, isOtherFormat = false): Promise<SaveTarget | null> {
     const copies = await this.withIsbn(book.isbn13);
     if (copies.length > 0) {
       const wish = book.owned ? copies.find(isOnlyWished) : undefined;
@@ -54,9 +55,13 @@ export class CopyQuestion {
         'edit.addNew',
       );
     }
-    // Another edition is another book, and a doubt blocks nothing.
-    const same = this.ownEditions.of(book).find(({ item }) => sameBook(book, item) === 'same');
-    return this.askAboutCopy(same?.item);
+    // Another edition or format is another book, and a doubt blocks nothing.
+    const mayShareFormat = ({ format }: CatalogEntry): boolean =>
+      format && book.format ? format === book.format : !isOtherFormat;
+    const editions = this.ownEditions.of(book).map(({ item }) => item);
+    return this.askAboutCopy(
+      editions.find((item) => mayShareFormat(item) && sameBook(book, item) === 'same'),
+    );
   }
 
   private async withIsbn(isbn13: string | null): Promise<Book[]> {
