@@ -1,9 +1,11 @@
 import type { Book, ReadingStatus, SeriesPlace } from '#models/book/book';
 import { instantOf } from '#models/book/reading-dates';
+import { seriesOrder } from '#models/series/series-number';
 import { UI_LANGUAGES, type UiLanguage } from '#models/settings/language';
-import type { SortKey } from '#models/settings/settings';
 import { authorSortKey, titleSortKey, withoutArticle } from './sort-keys';
 import { searchableText } from './search/search-text';
+
+export { authorLine, isDigital } from './entry-values';
 
 /** What the Library needs to show, sort, filter and search one book. It is a cache. */
 export interface CatalogEntry {
@@ -33,27 +35,12 @@ export interface CatalogEntry {
   /** For a book of unknown language: its key in each interface language that sees an article. */
   titleKeyIn: Partial<Record<UiLanguage, string>> | null;
   authorKey: string | null;
+  /** Orders one author's books, by their first series and its number. */
+  seriesKey: string | null;
   /** Without the shelf, which many books share. */
   searchText: string;
   /** So much of `searchText` is the title and the authors. */
   namesLength: number;
-}
-
-export function sortValue(
-  entry: CatalogEntry,
-  sortKey: SortKey,
-  language: UiLanguage,
-): string | number | null {
-  if (sortKey === 'title') return entry.titleKeyIn?.[language] ?? entry.titleKey;
-  return sortKey === 'author' ? entry.authorKey : entry[sortKey];
-}
-
-export function authorLine(authors: readonly string[]): string {
-  return authors.join(authors.some((name) => name.includes(',')) ? '; ' : ', ');
-}
-
-export function isDigital({ format }: CatalogEntry): boolean {
-  return format === 'ebook' || format === 'audiobook';
 }
 
 function titleKeysByUiLanguage(title: string): CatalogEntry['titleKeyIn'] {
@@ -93,6 +80,7 @@ export function toCatalogEntry(book: Book, collectionIds: string[]): CatalogEntr
     titleKey: titleSortKey(title, book.language ?? ''),
     titleKeyIn: book.language ? null : titleKeysByUiLanguage(title),
     authorKey: authors[0] ? authorSortKey(authors[0]) : null,
+    seriesKey: series[0] ? seriesOrder(series[0]) : null,
     searchText: `${names} ${searchableText([...others, publisher, notes].join(' '))}`,
     namesLength: names.length,
   };

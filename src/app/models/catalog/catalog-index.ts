@@ -1,41 +1,13 @@
 import type { UiLanguage } from '#models/settings/language';
 import type { EntryTest } from './search/search';
 import { type Sort, SORT_KEYS, type SortKey } from '#models/settings/settings';
-import { type CatalogEntry, sortValue } from './catalog-entry';
+import type { CatalogEntry } from './catalog-entry';
+import { sortValue } from './entry-values';
+import { compareSlots, compareValues, descending, type Order, type Value } from './order';
 import { Scan } from './search/scan';
-
-type Value = string | number | null | undefined;
-
-/** A slot is a position in the index's list of entries. */
-interface Order {
-  valueBySlot: Value[];
-  slots: number[];
-  /** The same, descending. It is made when it is first needed after a change. */
-  turned?: number[];
-}
 
 /** Up to this many changed books are moved one by one; past it, sorting anew is quicker. */
 const MOVE_LIMIT = 32;
-
-function compareValues(a: Value, b: Value): number {
-  if (a === b) return 0;
-  if (a == null || b == null) return a == null ? 1 : -1;
-  return a < b ? -1 : 1;
-}
-
-/** Turns an ascending order round, except that ties stay in title order and blanks stay last. */
-function descending({ valueBySlot, slots }: Order): number[] {
-  const valueAt = (position: number): Value => valueBySlot[slots[position] as number];
-  const turned = slots.slice();
-  let end = slots.length;
-  while (end > 0 && valueAt(end - 1) === null) end--;
-  for (let start = end - 1, next = 0; start >= 0; start--) {
-    if (start > 0 && valueAt(start - 1) === valueAt(start)) continue;
-    for (let tie = start; tie < end; tie++) turned[next++] = slots[tie] as number;
-    end = start;
-  }
-  return turned;
-}
 
 /**
  * The library, ready to search and sort. Entries stay where they were loaded, and orders are lists
@@ -118,6 +90,7 @@ export class CatalogIndex {
 
   private isInSamePlace(a: CatalogEntry, b: CatalogEntry): boolean {
     const { language } = this;
+    if (a.seriesKey !== b.seriesKey) return false;
     return SORT_KEYS.every((key) => sortValue(a, key, language) === sortValue(b, key, language));
   }
 
@@ -136,15 +109,18 @@ export class CatalogIndex {
 
   private insert(entry: CatalogEntry): void {
     const slot = this.entries.push(entry) - 1;
-    for (const [sortKey, order] of this.orders)
+    for (const [sortKey, order] of this.orders) {
       order.valueBySlot.push(sortValue(entry, sortKey, this.language));
+      order.tieBySlot?.push(entry.seriesKey);
+    }
     const byTitle = this.byTitle(this.orderBy('title').valueBySlot);
-    for (const { valueBySlot, slots } of this.orders.values()) {
+    for (const order of this.orders.values()) {
+      const { slots } = order;
       let [low, high] = [0, slots.length];
       while (low < high) {
         const middle = (low + high) >>> 1;
         const other = slots[middle] as number;
-        const sign = compareValues(valueBySlot[other], valueBySlot[slot]) || byTitle(other, slot);
+        const sign = compareSlots(order, other, slot) || byTitle(other, slot);
         [low, high] = sign < 0 ? [middle + 1, high] : [low, middle];
       }
       slots.splice(low, 0, slot);
@@ -157,14 +133,13 @@ export class CatalogIndex {
     const valueBySlot = this.entries.map(
       (entry) => entry && sortValue(entry, sortKey, this.language),
     );
-    // Sorting is stable, so starting from the title order breaks ties by title.
-    const slots =
+    const tieBySlot = sortKey === 'author' ? this.entries.map((one) => one?.seriesKey) : undefined;
+    const order: Order = { valueBySlot, tieBySlot, slots: [] };
+    // Sorting is stable, so starting from the title order breaks the last ties by title.
+    order.slots =
       sortKey === 'title'
         ? this.entries.map((_, slot) => slot).sort(this.byTitle(valueBySlot))
-        : this.orderBy('title').slots.toSorted((a, b) =>
-            compareValues(valueBySlot[a], valueBySlot[b]),
-          );
-    const order = { valueBySlot, slots };
+        : this.orderBy('title').slots.toSorted((a, b) => compareSlots(order, a, b));
     this.orders.set(sortKey, order);
     return order;
   }

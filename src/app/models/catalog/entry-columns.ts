@@ -1,7 +1,7 @@
 import type { CatalogEntry } from './catalog-entry';
 
 /** Raise it with any change to an entry or to how one is worked out. It changes no stored format. */
-export const CATALOG_CACHE_VERSION = 2;
+export const CATALOG_CACHE_VERSION = 3;
 
 /** A column in which values repeat holds each once, so that entries share them in memory too. */
 type Column = unknown[] | { values: unknown[]; picks: number[] };
@@ -59,6 +59,7 @@ export function entriesIn(stored: EntryColumns): CatalogEntry[] {
     titleKey: columns.titleKey[at],
     titleKeyIn: columns.titleKeyIn[at],
     authorKey: columns.authorKey[at],
+    seriesKey: columns.seriesKey[at],
     searchText: columns.searchText[at],
     namesLength: columns.namesLength[at],
   })) as CatalogEntry[];

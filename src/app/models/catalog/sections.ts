@@ -1,29 +1,41 @@
 import type { UiLanguage } from '#models/settings/language';
 import type { SortKey } from '#models/settings/settings';
-import { type CatalogEntry, sortValue } from './catalog-entry';
+import type { CatalogEntry } from './catalog-entry';
+import { sortValue } from './entry-values';
 
-/** A run of books that were finished in one year, or that have no finish. */
-export interface YearSection {
-  year: number | null;
+/** A run of books under one heading. Those that lack the sort's value have no label. */
+export interface Section {
+  label: string | null;
   start: number;
   count: number;
 }
 
-/** For entries that are sorted by their finish, in either direction. */
-export function yearSections(entries: readonly CatalogEntry[]): YearSection[] {
-  const yearAt = (index: number): number | null => {
-    const finished = entries[index]?.finished ?? null;
-    return finished === null ? null : new Date(finished).getFullYear();
-  };
-  const sections: YearSection[] = [];
-  for (let start = 0; start < entries.length;) {
-    const year = yearAt(start);
+type LabelOf = (entry: CatalogEntry) => string | null;
+
+/** Signs sort before and after the letters, and only those before them lie together. */
+function initialOf(key: string): string {
+  const [first = ''] = key;
+  return first < 'a' ? '#' : first.toUpperCase();
+}
+
+/** The sorts that have headings. Books with one label must lie together in them. */
+export const SECTION_LABELS: Partial<Record<SortKey, LabelOf>> = {
+  author: ({ authorKey }) => authorKey && initialOf(authorKey),
+  finished: ({ finished }) => (finished === null ? null : String(new Date(finished).getFullYear())),
+};
+
+/** For entries that are sorted, in either direction. */
+export function sectionsOf(entries: readonly CatalogEntry[], labelOf: LabelOf): Section[] {
+  const labelAt = (index: number): string | null => labelOf(entries[index] as CatalogEntry);
+  const sections: Section[] = [];
+  for (let start = 0; start < entries.length; ) {
+    const label = labelAt(start);
     let [low, high] = [start + 1, entries.length];
     while (low < high) {
       const middle = (low + high) >>> 1;
-      [low, high] = yearAt(middle) === year ? [middle + 1, high] : [low, middle];
+      [low, high] = labelAt(middle) === label ? [middle + 1, high] : [low, middle];
     }
-    sections.push({ year, start, count: low - start });
+    sections.push({ label, start, count: low - start });
     start = low;
   }
   return sections;
@@ -33,7 +45,7 @@ export function yearSections(entries: readonly CatalogEntry[]): YearSection[] {
 export function indexLabel(entry: CatalogEntry, sortKey: SortKey, language: UiLanguage): string {
   const value = sortValue(entry, sortKey, language);
   if (value === null) return '–';
-  if (typeof value === 'string') return value.match(/^\p{L}/u)?.[0].toUpperCase() ?? '#';
+  if (typeof value === 'string') return initialOf(value);
   if (sortKey === 'rating') return `${value.toLocaleString(language)} ★`;
   return String(sortKey === 'year' ? value : new Date(value).getFullYear());
 }

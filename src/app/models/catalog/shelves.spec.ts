@@ -5,7 +5,7 @@ import { book } from '#testing/records';
 import { toCatalogEntry } from './catalog-entry';
 import { CatalogIndex } from './catalog-index';
 import { filterTest } from './filter';
-import { yearSections } from './sections';
+import { SECTION_LABELS, sectionsOf } from './sections';
 import { presentName, shelvesNamed, shelvesOf } from './shelves';
 
 const entriesOf = (books) => books.map((record) => toCatalogEntry(record, []));
@@ -59,11 +59,11 @@ it('puts each book under the year of its last finish, and counts each year once'
       const counts = new Map();
       for (const { finishedAt, earlierReadings } of books) {
         const last = finishedAt ?? earlierReadings.at(-1)?.finishedAt;
-        const year = last ? new Date(last).getFullYear() : null;
+        const year = last ? String(new Date(last).getFullYear()) : null;
         counts.set(year, (counts.get(year) ?? 0) + 1);
       }
-      const sections = yearSections(index.list({ sortKey: 'finished', sortDir }));
-      expect(new Map(sections.map(({ year, count }) => [year, count]))).toEqual(counts);
+      const sections = sectionsOf(index.list({ sortKey: 'finished', sortDir }), SECTION_LABELS.finished);
+      expect(new Map(sections.map(({ label, count }) => [label, count]))).toEqual(counts);
       expect(sections).toHaveLength(counts.size);
     }),
   );

@@ -1,5 +1,6 @@
 import { fold } from '#models/text/text';
-import { type CatalogEntry, isDigital } from './catalog-entry';
+import type { CatalogEntry } from './catalog-entry';
+import { isDigital } from './entry-values';
 import { byShelf, type EntryTest } from './search/search';
 
 export interface Shelf {

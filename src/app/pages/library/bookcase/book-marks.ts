@@ -2,7 +2,13 @@ import { Component, input } from '@angular/core';
 import { TranslatePipe } from '@ngx-translate/core';
 import type { CatalogEntry } from '#models/catalog/catalog-entry';
 
-/** Lies on a cover: a ribbon while the book is being read, a paper slip while it is wished for. */
+/** A reader's screen, and headphones. Printed books have no mark. */
+const FORMAT_DRAWINGS: Partial<Record<string, string>> = {
+  ebook: 'M6.5 4.5h11v15h-11zM9.5 8.5h5m-5 3h5m-3 5h1',
+  audiobook: 'M5 14v-2a7 7 0 0114 0v2M5 14h3v5H5zm11 0h3v5h-3z',
+};
+
+/** Lies on a cover: a ribbon while the book is being read, and slips for a wish and a format. */
 @Component({
   selector: 'app-book-marks',
   imports: [TranslatePipe],
@@ -19,6 +25,12 @@ import type { CatalogEntry } from '#models/catalog/catalog-entry';
         <path d="M12 19l-6-6.2a3.9 3.9 0 116-4.9 3.9 3.9 0 116 4.9z" />
       </svg>
     }
+    @if (drawings[entry().format ?? '']; as drawing) {
+      <svg class="format" viewBox="0 0 24 24" role="img">
+        <title>{{ 'formats.' + entry().format | translate }}</title>
+        <path [attr.d]="drawing" />
+      </svg>
+    }
   `,
   styles: `
     svg {
@@ -32,17 +44,31 @@ import type { CatalogEntry } from '#models/catalog/catalog-entry';
       stroke: var(--leaf);
       stroke-width: 1.5;
     }
-    .wish {
-      right: -3px;
-      bottom: 6%;
+    .wish,
+    .format {
       width: max(24%, 20px);
       border: 1px solid var(--accent);
       border-radius: 3px;
       background: var(--leaf);
+    }
+    .wish {
+      right: -3px;
+      bottom: 6%;
       fill: var(--accent);
+    }
+    .format {
+      top: 3%;
+      left: -3px;
+      fill: none;
+      stroke: var(--accent);
+      stroke-width: 1.6;
+      stroke-linecap: round;
+      stroke-linejoin: round;
     }
   `,
 })
 export class BookMarks {
   readonly entry = input.required<CatalogEntry>();
+
+  protected readonly drawings = FORMAT_DRAWINGS;
 }

@@ -43,6 +43,23 @@ a {
   padding-left: 0.75em;
 }
 
+.first {
+  align-items: baseline;
+}
+
+// The series' name takes what the title leaves, and its number always shows.
+.series {
+  flex: 1 0 0;
+  text-align: end;
+  text-indent: 0.75em;
+}
+
+.number {
+  flex: none;
+  max-width: 35%;
+  color: var(--ink);
+}
+
 .last-word {
   flex: none;
   max-width: 100%;

@@ -1,7 +1,8 @@
 import { Component, computed, input } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { TranslatePipe } from '@ngx-translate/core';
-import { authorLine, type CatalogEntry } from '#models/catalog/catalog-entry';
+import type { CatalogEntry } from '#models/catalog/catalog-entry';
+import { authorLine } from '#models/catalog/entry-values';
 import { BookCover } from '#shared/book/book-cover';
 import { Stars } from '#shared/rating/stars';
 import { StatusBadge } from '#shared/book/status-badge';
@@ -13,7 +14,13 @@ import { BookMarks } from './book-marks';
   template: `
     @let book = entry();
     <a [routerLink]="'/books/' + book.id">
-      <span class="title line">{{ book.title }}</span>
+      <span class="parts first">
+        <span class="title line">{{ book.title }}</span>
+        @if (book.series[0]; as place) {
+          <span class="hint line series">{{ place.name }}</span>
+          <span class="hint line number">{{ place.number && ' #' + place.number }}</span>
+        }
+      </span>
       <span class="hint parts">
         <span class="line">{{ authorLine(book.authors) }}</span>
         <span class="line imprint">{{ imprint() }}</span>

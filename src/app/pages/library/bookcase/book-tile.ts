@@ -1,6 +1,7 @@
 import { Component, input } from '@angular/core';
 import { RouterLink } from '@angular/router';
-import { authorLine, type CatalogEntry } from '#models/catalog/catalog-entry';
+import type { CatalogEntry } from '#models/catalog/catalog-entry';
+import { authorLine } from '#models/catalog/entry-values';
 import { BookCover } from '#shared/book/book-cover';
 import { BookMarks } from './book-marks';
 
@@ -19,6 +20,9 @@ import { BookMarks } from './book-marks';
           [image]="book.coverId"
         />
         <app-book-marks [entry]="book" />
+        @if (book.series[0]?.number; as number) {
+          <span class="number">#{{ number }}</span>
+        }
       </span>
     </a>
   `,
@@ -38,6 +42,21 @@ import { BookMarks } from './book-marks';
     app-book-cover {
       width: 100%;
       height: var(--cover-height);
+    }
+    /* The label on a library book's spine. */
+    .number {
+      position: absolute;
+      bottom: 3px;
+      left: -3px;
+      max-width: 72%;
+      padding: 0 5px;
+      overflow: clip;
+      border: 1px solid var(--accent);
+      border-radius: 3px;
+      background: var(--leaf);
+      font: 600 min(0.8125rem, 18px) / 1.3 var(--serif);
+      text-overflow: ellipsis;
+      white-space: nowrap;
     }
     .title {
       display: -webkit-box;

@@ -4,8 +4,8 @@ import { BookcasePlaces } from './bookcase-places';
 import { BookcaseRows } from './bookcase-rows';
 
 const YEARS = [
-  { year: 2026, start: 0, count: 100 },
-  { year: 2025, start: 100, count: 900 },
+  { label: '2026', start: 0, count: 100 },
+  { label: '2025', start: 100, count: 900 },
 ];
 const grid = new BookcasePlaces(new BookcaseRows(1000, null, 3, false), 200);
 const list = new BookcasePlaces(new BookcaseRows(1000, YEARS, 1, true), 90);

@@ -1,15 +1,15 @@
-import type { YearSection } from '#models/catalog/sections';
+import type { Section } from '#models/catalog/sections';
 
 interface Row {
   /** The books from `start` up to `end`. */
   start: number;
   end: number;
-  heading: YearSection | null;
+  heading: Section | null;
 }
 
 /** Deals books into rows of one height. Each section starts a new row, under its heading. */
 export class BookcaseRows {
-  private readonly runs: { section: YearSection; firstRow: number }[] = [];
+  private readonly runs: { section: Section; firstRow: number }[] = [];
   private readonly isHeaded: boolean;
   private readonly headingRows: number;
   /** The last row is empty, so that the last books can scroll clear of the add button. */
@@ -18,13 +18,13 @@ export class BookcaseRows {
   /** In a list a heading has a row of its own. A grid's rows are tall enough to hold it. */
   constructor(
     books: number,
-    sections: YearSection[] | null,
+    sections: Section[] | null,
     readonly columns: number,
     isList: boolean,
   ) {
     this.isHeaded = sections !== null;
     this.headingRows = Number(this.isHeaded && isList);
-    for (const section of sections ?? [{ year: null, start: 0, count: books }]) {
+    for (const section of sections ?? [{ label: null, start: 0, count: books }]) {
       this.runs.push({ section, firstRow: this.count - 1 });
       this.count += this.headingRows + Math.ceil(section.count / columns);
     }

@@ -20,7 +20,7 @@
       @let row = rows().at(index);
       @if (row.heading; as section) {
         <h2>
-          {{ section.year ?? ('library.notFinished' | translate) }}
+          {{ section.label ?? (noLabel() | translate) }}
           <span class="hint">{{ 'library.count' | translate: section }}</span>
         </h2>
       }

@@ -16,7 +16,7 @@ import {
 import { TranslatePipe } from '@ngx-translate/core';
 import type { SortKey, ViewMode } from '#models/settings/settings';
 import type { CatalogEntry } from '#models/catalog/catalog-entry';
-import { indexLabel, yearSections } from '#models/catalog/sections';
+import { indexLabel, SECTION_LABELS, sectionsOf } from '#models/catalog/sections';
 import type { Place } from '#models/catalog/place';
 import { LibraryPlace } from '#services/catalog/library-place';
 import { Selection } from '#services/catalog/selection';
@@ -72,14 +72,21 @@ export class Bookcase {
   private shownPlace: Place = { book: 0 };
 
   protected readonly height = signal(0);
-  private readonly isHeaded = computed(() => this.sortKey() === 'finished' && !this.isRanked());
+  private readonly labelOf = computed(() => {
+    const sortKey = this.sortKey();
+    return sortKey && !this.isRanked() ? SECTION_LABELS[sortKey] : undefined;
+  });
   protected readonly layout = computed(() =>
     this.width() > 0
-      ? bookcaseLayout(this.viewMode(), this.width(), this.em(), this.isHeaded())
+      ? bookcaseLayout(this.viewMode(), this.width(), this.em(), this.labelOf() !== undefined)
       : null,
   );
-  protected readonly sections = computed(() =>
-    this.isHeaded() ? yearSections(this.entries()) : null,
+  protected readonly sections = computed(() => {
+    const labelOf = this.labelOf();
+    return labelOf ? sectionsOf(this.entries(), labelOf) : null;
+  });
+  protected readonly noLabel = computed(() =>
+    this.sortKey() === 'author' ? 'library.noAuthor' : 'library.notFinished',
   );
   protected readonly rows = computed(
     () =>

@@ -1,0 +1,22 @@
+import type { UiLanguage } from '#models/settings/language';
+import type { SortKey } from '#models/settings/settings';
+import type { CatalogEntry } from './catalog-entry';
+
+// The start needs these, but not the rules that make an entry.
+
+export function sortValue(
+  entry: CatalogEntry,
+  sortKey: SortKey,
+  language: UiLanguage,
+): string | number | null {
+  if (sortKey === 'title') return entry.titleKeyIn?.[language] ?? entry.titleKey;
+  return sortKey === 'author' ? entry.authorKey : entry[sortKey];
+}
+
+export function authorLine(authors: readonly string[]): string {
+  return authors.join(authors.some((name) => name.includes(',')) ? '; ' : ', ');
+}
+
+export function isDigital({ format }: CatalogEntry): boolean {
+  return format === 'ebook' || format === 'audiobook';
+}
