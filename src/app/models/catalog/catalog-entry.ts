@@ -1,8 +1,9 @@
-import type { Book, ReadingStatus, SeriesPlace } from '#models/book/book';
+import type { Book, Format, ReadingStatus, SeriesPlace } from '#models/book/book';
 import { instantOf } from '#models/book/reading-dates';
-import { seriesOrder } from '#models/series/series-number';
+import { placeLine, seriesOrder } from '#models/series/series-number';
 import { UI_LANGUAGES, type UiLanguage } from '#models/settings/language';
-import { authorSortKey, titleSortKey, withoutArticle } from './sort-keys';
+import { withoutArticle } from '#models/text/articles';
+import { authorSortKey, titleSortKey } from './sort-keys';
 import { searchableText } from './search/search-text';
 
 export { authorLine, isDigital } from './entry-values';
@@ -17,7 +18,7 @@ export interface CatalogEntry {
   isbn13: string | null;
   publisher: string | null;
   language: string | null;
-  format: NonNullable<Book['format']> | null;
+  format: Format | null;
   shelfLocation: string | null;
   owned: boolean;
   wishlist: boolean;
@@ -54,7 +55,7 @@ export function toCatalogEntry(book: Book, collectionIds: string[]): CatalogEntr
   const { title, subtitle, authors, isbn13, publisher, notes, shelfLocation } = book;
   const series = book.series ?? [];
   const names = searchableText([title, subtitle, ...authors].join(' '));
-  const others = [...series, ...(book.contributors ?? [])].map(({ name }) => name);
+  const others = [...series.map(placeLine), ...(book.contributors ?? []).map(({ name }) => name)];
   const finishedAt = [...book.earlierReadings, book].findLast((one) => one.finishedAt)?.finishedAt;
   return {
     id: book.id,

@@ -5,6 +5,7 @@ import { book, manyBooks } from '#testing/records';
 import { SORT_DIRECTIONS, SORT_KEYS } from '#models/settings/settings';
 import { toCatalogEntry } from './catalog-entry';
 import { CatalogIndex } from './catalog-index';
+import { SECTION_LABELS, sectionsOf } from './sections';
 
 function indexOf(entries, language) {
   const index = new CatalogIndex(language);
@@ -85,6 +86,43 @@ it('sorts authors by surname, and books without one last', () => {
   const books = order.toReversed().map((name) => ({ authors: name ? [name] : [] }));
   expect(sorted(books, 'author').map(({ authors }) => authors.join())).toEqual(order);
   expect(sorted(books, 'author', 'desc').at(-1).authors).toEqual([]);
+});
+
+it('keeps an author’s series together and in order, in both directions', () => {
+  const tides = ['0.5', '1-3', '6', '12', '15.5', '17', undefined];
+  const places = [
+    { name: 'Moons', number: '9' },
+    ...tides.map((number, at) => ({ name: at % 2 ? 'The Tides' : 'tides', number })),
+    null,
+  ];
+  const books = places.map((place, at) => ({
+    title: `Title ${20 - at}`,
+    authors: ['Ana Ruiz'],
+    series: place ? [place] : [],
+  }));
+  const inOrder = books.map(({ title }) => title);
+  books.push({ title: 'Other', authors: ['Ann Zorn'] });
+  expect(titles(books, 'author')).toEqual([...inOrder, 'Other']);
+  expect(titles(books, 'author', 'desc')).toEqual(['Other', ...inOrder]);
+});
+
+it('moves a book whose number has changed', () => {
+  const volume = (id, number) =>
+    toCatalogEntry(book(id, { authors: ['Ana Ruiz'], series: [{ name: 'Tides', number }] }), []);
+  const index = indexOf([volume(1, '1'), volume(2, '2'), volume(3, '3')], 'en');
+  index.prepare('author');
+  index.update(new Map([[book(1).id, volume(1, '2.5')]]));
+  const listed = index.list({ sortKey: 'author', sortDir: 'asc' });
+  expect(listed.map(({ title }) => title)).toEqual(['Book 2', 'Book 1', 'Book 3']);
+});
+
+it('heads the author sort with each letter once', () => {
+  const names = ['3M', '50 Cent', 'Émile Ajar', 'Jane Austen', 'Özil', 'Orwell', 'Толстой', ''];
+  const books = names.map((name) => ({ authors: name ? [name] : [] }));
+  const sections = sectionsOf(sorted(books, 'author'), SECTION_LABELS.author);
+  expect(sections.map(({ label, count }) => `${label} ${count}`).join()).toBe(
+    '# 1,A 2,C 1,O 2,Т 1,null 1',
+  );
 });
 
 it.each([

@@ -27,6 +27,6 @@ it('has a new cache version whenever entries come out differently', () => {
   });
   // If this fails, raise the version and note the new hash.
   expect([CATALOG_CACHE_VERSION, hash(JSON.stringify(toCatalogEntry(sample, [])))]).toEqual([
-    2, 896576884,
+    3, 1572923614,
   ]);
 });

@@ -1,3 +1,4 @@
+import type { Format } from '#models/book/book';
 import type { UiLanguage } from '#models/settings/language';
 import type { SortKey } from '#models/settings/settings';
 import type { CatalogEntry } from './catalog-entry';
@@ -17,6 +18,6 @@ export function authorLine(authors: readonly string[]): string {
   return authors.join(authors.some((name) => name.includes(',')) ? '; ' : ', ');
 }
 
-export function isDigital({ format }: CatalogEntry): boolean {
+export function isDigital({ format }: { format?: Format | null }): boolean {
   return format === 'ebook' || format === 'audiobook';
 }

@@ -1,5 +1,4 @@
-import { READING_STATUSES, type ReadingStatus } from '#models/book/book';
-import type { CatalogEntry } from './catalog-entry';
+import { type Format, READING_STATUSES, type ReadingStatus } from '#models/book/book';
 import { allOf, type EntryTest } from './search/search';
 import { shelfTest } from './shelves';
 
@@ -29,13 +28,22 @@ export interface Filter {
   language?: string;
   /** Its first year. */
   decade?: number;
-  format?: NonNullable<CatalogEntry['format']>;
+  format?: Format;
 }
 
 export const FIXED_FILTERS = [
   ...(['owned', 'wishlist'] as const).map((value) => ({ part: 'ownership', value }) as const),
   ...READING_STATUSES.map((value) => ({ part: 'status', value }) as const),
 ];
+
+/** Sets a part, or takes it away if it has that value already. */
+export function toggled<Part extends keyof Filter>(
+  filter: Filter,
+  part: Part,
+  value: Filter[Part],
+): Filter {
+  return { ...filter, [part]: filter[part] === value ? undefined : value };
+}
 
 export function decadeOf(year: number | null): number | null {
   return year === null ? null : Math.floor(year / 10) * 10;

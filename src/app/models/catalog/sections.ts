@@ -28,7 +28,7 @@ export const SECTION_LABELS: Partial<Record<SortKey, LabelOf>> = {
 export function sectionsOf(entries: readonly CatalogEntry[], labelOf: LabelOf): Section[] {
   const labelAt = (index: number): string | null => labelOf(entries[index] as CatalogEntry);
   const sections: Section[] = [];
-  for (let start = 0; start < entries.length; ) {
+  for (let start = 0; start < entries.length;) {
     const label = labelAt(start);
     let [low, high] = [start + 1, entries.length];
     while (low < high) {

@@ -62,7 +62,10 @@ it('puts each book under the year of its last finish, and counts each year once'
         const year = last ? String(new Date(last).getFullYear()) : null;
         counts.set(year, (counts.get(year) ?? 0) + 1);
       }
-      const sections = sectionsOf(index.list({ sortKey: 'finished', sortDir }), SECTION_LABELS.finished);
+      const sections = sectionsOf(
+        index.list({ sortKey: 'finished', sortDir }),
+        SECTION_LABELS.finished,
+      );
       expect(new Map(sections.map(({ label, count }) => [label, count]))).toEqual(counts);
       expect(sections).toHaveLength(counts.size);
     }),

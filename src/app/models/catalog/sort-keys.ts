@@ -1,16 +1,9 @@
+import { LEADING_SIGNS, withoutArticle } from '#models/text/articles';
 import { fold } from '#models/text/text';
 import { splitName } from './surname';
 
-const ARTICLES: Record<string, RegExp> = {
-  en: /^(?:the|an?)\s/iu,
-  de: /^(?:der|die|das|eine?)\s/iu,
-  fr: /^(?:(?:les?|la|une?)\s|l['’])/iu,
-  es: /^(?:el|las?|los|una?|unos|unas)\s/iu,
-  it: /^(?:(?:il|lo|la|i|gli|le|un[oa]?)\s|(?:l|un)['’])/iu,
-  nl: /^(?:de|het|een)\s/iu,
-  pt: /^(?:os?|as?|uma?)\s/iu,
-};
-const LEADING_SIGNS = /^[^\p{L}\p{N}]+/u;
+export { withoutArticle };
+
 const GROUPED_NUMBER = /(?<![\d.,])\d{1,3}(?:[.,\s]\d{3})+(?!\d)/g;
 /** Folding takes their mark, but they are letters of their own, after the plain one. */
 const CYRILLIC_WITH_MARK = /[йїўѓќ]/giu;
@@ -24,13 +17,6 @@ function sortable(text: string): string {
     .replace(LEADING_SIGNS, '')
     .replace(/0*(\d+)/g, (_, digits: string) => String(digits.length).padStart(2, '0') + digits);
   return key || text;
-}
-
-/** The title without the article that opens it in that language. */
-export function withoutArticle(title: string, language: string): string {
-  const article = ARTICLES[language];
-  const words = title.replace(LEADING_SIGNS, '');
-  return article?.test(words) ? words.replace(article, '') || title : title;
 }
 
 export function titleSortKey(title: string, language: string): string {

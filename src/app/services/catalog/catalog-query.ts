@@ -104,6 +104,12 @@ export class CatalogQuery {
   /** Whether hits in titles and authors stand before others, each in the saved order. */
   readonly isRanked = computed(() => this.searchScan()?.isRanked() ?? false);
 
+  /** What the search finds without the filter, in no order. */
+  readonly unfiltered = computed((): readonly CatalogEntry[] => {
+    const scan = this.searchScan();
+    if (scan?.count() === 0) return this.nearWithin(null);
+    return (scan ? this.catalog.index()?.list(this.sort(), scan) : this.catalog.unsorted()) ?? [];
+  });
   /** How many books the search finds without the filter. */
   readonly unfilteredCount = computed(() =>
     this.isFiltered() ? this.searchScan()?.count() || this.nearWithin(null).length : 0,
