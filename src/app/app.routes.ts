@@ -28,6 +28,7 @@ export const routes: Routes = [
   },
   { path: 'collections', loadComponent: () => import('./pages/collections/collections-page') },
   { path: 'shelves', loadComponent: () => import('./pages/shelves/shelves-page') },
+  { path: 'browse', loadComponent: () => import('./pages/browse/browse-page') },
   { path: 'settings', loadComponent: () => import('./pages/settings/settings-page') },
   { path: 'import', loadChildren: () => import('./pages/import/import.routes') },
   { path: 'unlock', loadChildren: () => import('./pages/unlock/unlock.routes') },

@@ -1,20 +1,25 @@
-import { Component, input, output, signal, viewChild } from '@angular/core';
+import { Component, inject, input, output, signal, viewChild } from '@angular/core';
 import { FormControl } from '@angular/forms';
 import { IonButton } from '@ionic/angular/ion-button';
 import { TranslatePipe } from '@ngx-translate/core';
 import type { BulkChange } from '#models/book/bulk-change';
 import { describeFailure } from '#models/failures/problem';
+import { seriesKey } from '#models/series/series-name';
 import type { Message } from '#models/text/message';
+import { LibrarySeries } from '#services/series/library-series';
 import { CollectionPicker } from '#shared/book/collection-picker';
+import { NameForm } from '#shared/controls/name-form';
 import { Modal } from '#shared/dialogs/modal';
 import { Outcome } from '#shared/tasks/outcome';
 import { shelfControl, shelfIn } from '#shared/book/shelf-control';
 import { TextField } from '#shared/controls/text-field';
 
-/** Asks for the shelf, or the collections, of the selected books. */
+export type Placing = 'shelf' | 'series' | 'collections';
+
+/** Asks for the shelf, a series or the collections of the selected books. */
 @Component({
   selector: 'app-place-dialog',
-  imports: [CollectionPicker, IonButton, Modal, Outcome, TextField, TranslatePipe],
+  imports: [CollectionPicker, IonButton, Modal, NameForm, Outcome, TextField, TranslatePipe],
   template: `
     @let heading = 'bulk.selected' | translate: { count: count() };
     <dialog [appModal]="heading" (close)="closed.emit()">
@@ -24,6 +29,9 @@ import { TextField } from '#shared/controls/text-field';
           <app-text-field label="book.shelfLocation" suggest="shelves" [field]="shelf" />
           <p class="hint">{{ 'bulk.shelfHint' | translate }}</p>
         </form>
+      } @else if (place() === 'series') {
+        <app-name-form label="book.series" action="actions.save" suggest="series" [save]="join" />
+        <p class="hint">{{ 'bulk.seriesHint' | translate }}</p>
       } @else {
         <app-collection-picker [chosen]="chosen" [draft]="draft" />
       }
@@ -36,7 +44,7 @@ import { TextField } from '#shared/controls/text-field';
         <div class="actions wide">
           @if (place() === 'shelf') {
             <ion-button (click)="setShelf()">{{ 'actions.save' | translate }}</ion-button>
-          } @else {
+          } @else if (place() === 'collections') {
             <ion-button (click)="link('joinCollectionIds')">{{
               'bulk.join' | translate
             }}</ion-button>
@@ -52,8 +60,9 @@ import { TextField } from '#shared/controls/text-field';
 export class PlaceDialog {
   private readonly modal = viewChild.required(Modal);
   private readonly picker = viewChild(CollectionPicker);
+  private readonly series = inject(LibrarySeries).all;
 
-  readonly place = input.required<'shelf' | 'collections'>();
+  readonly place = input.required<Placing>();
   readonly count = input.required<number>();
   readonly apply = input.required<(change: BulkChange) => Promise<void>>();
   readonly closed = output();
@@ -72,6 +81,13 @@ export class PlaceDialog {
     if (this.shelf.valid) void this.save({ fields: { shelfLocation: shelfIn(this.shelf) } });
   }
 
+  /** A series that exists keeps its spelling. The form shows a failure beside its field. */
+  protected readonly join = async (typed: string): Promise<void> => {
+    const isMeant = (other: string): boolean => seriesKey(other) === seriesKey(typed);
+    const name = this.series().find((known) => isMeant(known.name))?.name ?? typed;
+    await this.applyAndClose({ names: { action: 'joinSeries', name, isMeant } });
+  };
+
   protected async link(list: 'joinCollectionIds' | 'leaveCollectionIds'): Promise<void> {
     if (list === 'joinCollectionIds') await this.picker()?.addDraft();
     // The field of the new name may have scrolled out of view.
@@ -82,13 +98,14 @@ export class PlaceDialog {
 
   private async save(change: BulkChange): Promise<void> {
     if (this.isBusy()) return;
+    await this.applyAndClose(change).catch((error: unknown) =>
+      this.failure.set(describeFailure(error)),
+    );
+  }
+
+  private async applyAndClose(change: BulkChange): Promise<void> {
     this.isBusy.set(true);
-    try {
-      await this.apply()(change);
-      this.modal().dialog.close();
-    } catch (error) {
-      this.failure.set(describeFailure(error));
-    }
-    this.isBusy.set(false);
+    await this.apply()(change).finally(() => this.isBusy.set(false));
+    this.modal().dialog.close();
   }
 }

@@ -1,5 +1,5 @@
 import { Component, computed, inject, signal } from '@angular/core';
-import { BOUGHT, READING_STATUSES } from '#models/book/book';
+import { BOUGHT, FORMATS, READING_STATUSES } from '#models/book/book';
 import type { BulkChange } from '#models/book/bulk-change';
 import { Books } from '#services/book/books';
 import { BulkChanges } from '#services/book/bulk-changes';
@@ -8,14 +8,20 @@ import { Selection } from '#services/catalog/selection';
 import { ActionMenu, type MenuItem } from '#shared/dialogs/action-menu';
 import { Dialogs } from '#shared/dialogs/dialogs';
 import { type SelectionAction, SelectionFrame } from '#shared/shell/selection-frame';
-import { PlaceDialog } from './place-dialog';
+import { type Placing, PlaceDialog } from './place-dialog';
 
-const MARKS: [key: string, fields: BulkChange['fields']][] = [
-  ...READING_STATUSES.map((status): (typeof MARKS)[number] => [`status.${status}`, { status }]),
+type Mark = [key: string, fields: BulkChange['fields']];
+
+const MARKS: Mark[] = [
+  ...READING_STATUSES.map((status): Mark => [`status.${status}`, { status }]),
   ['bulk.owned', BOUGHT],
   ['bulk.notOwned', { owned: false }],
   ['bulk.wish', { wishlist: true }],
   ['bulk.unwish', { wishlist: false }],
+];
+const FORMAT_MARKS: Mark[] = [
+  ...FORMATS.map((format): Mark => [`formats.${format}`, { format }]),
+  ['bulk.noFormat', { format: undefined }],
 ];
 
 /** What can be done with the selected books. They stay selected for the next change. */
@@ -58,7 +64,7 @@ export class SelectionBar {
   protected readonly query = inject(CatalogQuery);
 
   protected readonly isBusy = signal(false);
-  protected readonly placing = signal<'shelf' | 'collections' | null>(null);
+  protected readonly placing = signal<Placing | null>(null);
   protected readonly count = computed(() => this.ids().length);
   protected readonly hasAll = computed(() => this.selection.hasAll(this.query.results()));
   protected readonly actions: SelectionAction[] = [
@@ -77,10 +83,18 @@ export class SelectionBar {
   }
 
   private mark(): void {
-    const items = MARKS.map(([key, fields]): MenuItem => [
-      key,
-      () => this.wait(this.apply({ fields })),
+    this.choose([
+      ...this.itemsFor(MARKS),
+      ['bulk.series', () => this.placing.set('series')],
+      ['bulk.format', () => this.choose(this.itemsFor(FORMAT_MARKS))],
     ]);
+  }
+
+  private itemsFor(marks: Mark[]): MenuItem[] {
+    return marks.map(([key, fields]) => [key, () => this.wait(this.apply({ fields }))]);
+  }
+
+  private choose(items: MenuItem[]): void {
     void this.menu.open({ key: 'bulk.selected', params: { count: this.count() } }, items);
   }
 
