@@ -18,7 +18,7 @@
           <div class="menu">
             <p class="brand"><img src="icon.svg" alt="" />{{ 'app.name' | translate }}</p>
             <!-- Going forward keeps the Library beneath, as the reader left it. -->
-            @for (link of links; track link.path) {
+            @for (link of links(); track link.path) {
               <a
                 [routerLink]="link.path"
                 [routerDirection]="$first ? 'back' : 'forward'"

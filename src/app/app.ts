@@ -1,4 +1,4 @@
-import { Component, computed, inject, signal } from '@angular/core';
+import { Component, computed, effect, inject, Injector, signal } from '@angular/core';
 import { toSignal } from '@angular/core/rxjs-interop';
 import { RouterLink, RouterLinkActive } from '@angular/router';
 import { IonApp } from '@ionic/angular/ion-app';
@@ -7,8 +7,9 @@ import { IonRouterLinkWithHref } from '@ionic/angular/ion-router-link';
 import { IonRouterOutlet } from '@ionic/angular/ion-router-outlet';
 import { IonSplitPane } from '@ionic/angular/ion-split-pane';
 import { TranslatePipe } from '@ngx-translate/core';
-import { albumsOutline, libraryOutline, locationOutline, optionsOutline } from 'ionicons/icons';
+import { albumsOutline, layersOutline, libraryOutline, listOutline, locationOutline, optionsOutline } from 'ionicons/icons';
 import { map, timer } from 'rxjs';
+import { Catalog } from '#services/catalog/catalog';
 import { SETTLE_MS } from '#services/startup/startup';
 import { Database } from '#services/storage/database';
 import { LibrarySummary } from '#services/storage/library-summary';
@@ -21,6 +22,19 @@ import { LockBadge } from '#shared/shell/lock-badge';
 import { MessagePipe } from '#shared/tasks/message-pipe';
 import { PageFocus } from '#shared/shell/page-focus';
 import { compassIcon, rosetteIcon } from '#shared/shell/unlock-icons';
+
+const LINKS = [
+  { path: '/library', label: 'library.title', icon: libraryOutline },
+  { path: '/browse', label: 'browse.title', icon: listOutline },
+  { path: '/series', label: 'browse.series', icon: layersOutline },
+  { path: '/collections', label: 'collections.title', icon: albumsOutline },
+  { path: '/shelves', label: 'shelves.title', icon: locationOutline },
+  { path: '/discover', label: 'discover.title', icon: compassIcon, needsUnlock: true },
+  { path: '/achievements', label: 'achievements.title', icon: rosetteIcon, needsUnlock: true },
+  { path: '/settings', label: 'settings.title', icon: optionsOutline },
+];
+/** Fewer books are counted in no time, when a screen asks. */
+const COUNT_AHEAD_FROM = 1000;
 
 @Component({
   selector: 'app-root',
@@ -45,6 +59,7 @@ import { compassIcon, rosetteIcon } from '#shared/shell/unlock-icons';
   styleUrl: './app.scss',
 })
 export class App {
+  private readonly entries = inject(Catalog).unsorted;
   protected readonly database = inject(Database);
   protected readonly failure = inject(LibrarySummary).failure;
   protected readonly notice = inject(Notices).current;
@@ -59,12 +74,19 @@ export class App {
   protected readonly hasPlaces = computed(
     () => this.isMenuOpen() || (this.isMenuBeside() && this.hasSettled() === true),
   );
-  protected readonly links = [
-    { path: '/library', label: 'library.title', icon: libraryOutline },
-    { path: '/collections', label: 'collections.title', icon: albumsOutline },
-    { path: '/shelves', label: 'shelves.title', icon: locationOutline },
-    { path: '/discover', label: 'discover.title', icon: compassIcon, needsUnlock: true },
-    { path: '/achievements', label: 'achievements.title', icon: rosetteIcon, needsUnlock: true },
-    { path: '/settings', label: 'settings.title', icon: optionsOutline },
-  ];
+  private readonly hasSeries = computed(() => this.entries()?.some(({ series }) => series.length > 0));
+  protected readonly links = computed(() =>
+    LINKS.filter(({ path }) => path !== '/series' || this.hasSeries()),
+  );
+
+  constructor() {
+    const injector = inject(Injector);
+    const countAhead = effect(() => {
+      if (!this.hasSettled() || (this.entries()?.length ?? 0) < COUNT_AHEAD_FROM) return;
+      countAhead.destroy();
+      import('#services/startup/count-ahead')
+        .then(({ CountAhead }) => injector.get(CountAhead))
+        .catch(console.warn);
+    });
+  }
 }

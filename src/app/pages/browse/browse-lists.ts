@@ -1,6 +1,7 @@
 import { computed, inject, Injectable } from '@angular/core';
 import { FACETS } from '#models/catalog/counts/facets';
 import type { NamedCount } from '#models/catalog/counts/named-count';
+import { booksInSeries } from '#models/catalog/counts/series-counts';
 import type { Filter } from '#models/catalog/filter';
 import { languageName } from '#models/settings/language';
 import { BROWSE_KINDS, type BrowseKind } from '#services/catalog/browse-view';
@@ -32,7 +33,8 @@ export class BrowseLists {
   }
 
   filterFor(kind: BrowseKind, item: NamedCount): Filter {
-    return kind === 'series' ? this.series.filterFor(item) : FACETS[kind].filterFor(item);
+    if (kind === 'series') return { series: booksInSeries(item.key, this.series.byName()) };
+    return FACETS[kind].filterFor(item);
   }
 
   private nameOf(kind: 'language' | 'decade' | 'format', code: string): string {
