@@ -59,7 +59,7 @@ const COUNT_AHEAD_FROM = 1000;
   styleUrl: './app.scss',
 })
 export class App {
-  private readonly entries = inject(Catalog).unsorted;
+  private readonly injector = inject(Injector);
   protected readonly database = inject(Database);
   protected readonly failure = inject(LibrarySummary).failure;
   protected readonly notice = inject(Notices).current;
@@ -74,18 +74,21 @@ export class App {
   protected readonly hasPlaces = computed(
     () => this.isMenuOpen() || (this.isMenuBeside() && this.hasSettled() === true),
   );
+  /** Asking for the catalog starts it loading, which the first screen must not wait for. */
+  private readonly entries = computed(() =>
+    this.hasMenu() ? this.injector.get(Catalog).unsorted() : null,
+  );
   private readonly hasSeries = computed(() => this.entries()?.some(({ series }) => series.length > 0));
   protected readonly links = computed(() =>
     LINKS.filter(({ path }) => path !== '/series' || this.hasSeries()),
   );
 
   constructor() {
-    const injector = inject(Injector);
     const countAhead = effect(() => {
       if (!this.hasSettled() || (this.entries()?.length ?? 0) < COUNT_AHEAD_FROM) return;
       countAhead.destroy();
       import('#services/startup/count-ahead')
-        .then(({ CountAhead }) => injector.get(CountAhead))
+        .then(({ CountAhead }) => this.injector.get(CountAhead))
         .catch(console.warn);
     });
   }

@@ -17,7 +17,7 @@ export class KnownValues {
     shelves: computed(() => this.shelves().map(({ name }) => name)),
     authors: computed(() => this.commonestFirst(({ authors }) => authors[0])),
     publishers: computed(() => this.commonestFirst(({ publisher }) => publisher)),
-    series: computed(() => this.commonestFirst(({ series }) => series[0]?.name)),
+    series: computed(() => this.seriesNames()),
   };
 
   /** Only shelves are offered before the first letter, since they are few. */
@@ -29,6 +29,12 @@ export class KnownValues {
       if (isOffered && offered.push(value) === MOST_OFFERED) break;
     }
     return offered;
+  }
+
+  private seriesNames(): string[] {
+    const places = (this.entries() ?? []).flatMap(({ series }) => series);
+    const main = this.commonestFirst(({ series }) => series[0]?.name);
+    return [...new Set([...main, ...places.map(({ name }) => name)])];
   }
 
   private commonestFirst(valueOf: (entry: CatalogEntry) => string | null | undefined): string[] {
