@@ -1,1 +1,2 @@
-export * from '#models/text/same-person';
+export { personKey } from '#models/text/person-name';
+export { lastNamesOf, samePerson } from '#models/text/same-person';

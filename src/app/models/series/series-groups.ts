@@ -29,7 +29,7 @@ export interface Series<B> {
 const SHARED_FROM = 3;
 const surnameKey = memoized(surnameOf);
 
-export function commonest(texts: readonly string[]): string {
+function commonest(texts: readonly string[]): string {
   const counts = new Map<string, number>();
   let best = texts[0] ?? '';
   if (texts.every((text) => text === best)) return best;
@@ -122,6 +122,18 @@ export function groupSeries<B extends SeriesBook>(books: readonly B[]): Series<B
 /** Whoever wrote most of it. Empty if no book names an author. */
 export function mainAuthor<B extends SeriesBook>({ members }: Series<B>): string {
   return commonest(members.flatMap(({ book }) => book.authors[0] ?? []));
+}
+
+/** Of the series of one name, the one that a book by these authors would be part of. */
+export function seriesBy<B extends SeriesBook>(
+  authors: readonly string[],
+  namesakes: readonly Series<B>[],
+): Series<B> | undefined {
+  const isOneOfThem = memoized((name) => authors.some((author) => samePerson(author, name)));
+  return (
+    namesakes.find(({ members }) => members.some(({ book }) => book.authors.some(isOneOfThem))) ??
+    namesakes.find(({ members }) => byAuthors(members).length >= SHARED_FROM)
+  );
 }
 
 /** The way to a series' page, which no name may be part of. */
