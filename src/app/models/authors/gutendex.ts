@@ -2,8 +2,7 @@ import * as v from 'valibot';
 import { loose, records } from '#models/lookup/reply-schema';
 import { type AuthorQuery, type Findings, type Page, pageAfter } from './findings';
 import { toLife } from './life';
-import { naturalName } from '#models/text/person-name';
-import { samePerson } from '#models/text/same-person';
+import { naturalName, samePerson } from '#models/text/same-person';
 import { toWork, type Work } from './work';
 
 const COVER = /^https:\/\/www\.gutenberg\.org\/[\w./-]+$/;

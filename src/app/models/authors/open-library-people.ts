@@ -3,8 +3,7 @@ import { openLibraryUrl } from '#models/lookup/open-library';
 import { loose, records, text, texts } from '#models/lookup/reply-schema';
 import { type AuthorQuery, type Findings, NOTHING_FOUND, type Person } from './findings';
 import { toLife, yearIn } from './life';
-import { naturalName, personKey } from '#models/text/person-name';
-import { samePerson } from '#models/text/same-person';
+import { naturalName, personKey, samePerson } from '#models/text/same-person';
 import { titlesMayAgree } from './work';
 
 /** It goes into URLs, so nothing but its documented form is accepted. */

@@ -6,7 +6,7 @@ import { type AuthorQuery, type Findings, type Page, pageAfter, type Person } fr
 import { toMarc } from './marc-languages';
 import { sameBook } from './same-book/same-book';
 import { fullTitle } from './same-book/title-parts';
-import { naturalName, personKey } from '#models/text/person-name';
+import { naturalName, personKey } from '#models/text/same-person';
 import { toWork, type Work } from './work';
 
 const PAGE_SIZE = 36;

@@ -1,6 +1,6 @@
 import { type AuthorQuery, type Findings, hasWritten, type Person } from './findings';
 import type { Life } from './life';
-import { personKey } from '#models/text/person-name';
+import { personKey } from '#models/text/same-person';
 import { identitiesOf, indexOfWorks, withoutDoubles, type Work } from './work';
 
 interface Profile {

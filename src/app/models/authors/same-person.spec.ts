@@ -3,8 +3,7 @@ import { expect, it } from 'vitest';
 import { BLANK_BOOK } from '#models/book/book';
 import { toCatalogEntry } from '#models/catalog/catalog-entry';
 import { authorTest } from './own/own-books';
-import { naturalName, personKey } from '#models/text/person-name';
-import { samePerson } from '#models/text/same-person';
+import { naturalName, personKey, samePerson } from '#models/text/same-person';
 
 const SAME = [
   ['Émile Zola', 'Emile Zola'],

@@ -1,2 +1,1 @@
-export { personKey } from '#models/text/person-name';
-export { lastNamesOf, samePerson } from '#models/text/same-person';
+export * from '#models/text/same-person';

@@ -1,18 +1,70 @@
-import { parseName } from './person-name';
+import { fold, tidyLine } from './text';
+
+const BRACKETS = /\s*\([^()]*\)/g;
+const HONOURS = /^(?:sir|dr|prof)\.?\s+|[,\s]+(?:jr|père|ph\.?\s?d|et al)\.?$/giu;
+/** Unlike "Jr." and "père", these are not left out, since they tell two relatives apart. */
+const GENERATION = /[,\s]+(sr|fils|ii|iii|iv)\.?$/iu;
+const PARTICLE = /^(?:de|del|della|di|du|da|la|le|van|von|der|st)$/;
+
+interface Name {
+  /** Folded, given names first. */
+  words: string[];
+  /** For "Cervantes Saavedra, Miguel de", who is mostly called by his first surname alone. */
+  shortWords: string[];
+  generation: string;
+}
+
+function split(name: string): { given: string; family: string; generation: string } {
+  const line = name.replace(BRACKETS, '').replace(HONOURS, '');
+  // What follows a second comma is a title: "Tolstoy, Leo, graf".
+  const [family = '', given = ''] = line.replace(GENERATION, '').split(',');
+  return { given, family, generation: GENERATION.exec(line)?.[1] ?? '' };
+}
+
+/** "Zola, Émile" as "Émile Zola", with a space after each initial. */
+export function naturalName(name: string): string {
+  const { given, family } = split(name);
+  return tidyLine(`${given} ${family}`.replace(/\.(?=\p{L})/gu, '. ')) || name;
+}
+
+function wordsOf(text: string): string[] {
+  const spaced = /\p{Ll}/u.test(text)
+    ? text.replace(/(?<!\p{L})\p{Lu}{2,3}(?= )/gu, (initials) => [...initials].join(' '))
+    : text;
+  return fold(spaced).split(' ').filter(Boolean);
+}
+
+function parse(name: string): Name {
+  const { given, family, generation } = split(name);
+  const words = wordsOf(naturalName(name));
+  const [first = '', ...others] = wordsOf(family);
+  const hasTwoSurnames = given !== '' && others.length > 0 && !PARTICLE.test(first);
+  return {
+    words: words.length > 0 ? words : [name],
+    shortWords: hasTwoSurnames ? words.slice(0, -others.length) : [],
+    generation: fold(generation),
+  };
+}
+
+/** Equal for spellings that differ only in order, case, accents and punctuation. */
+export function personKey(name: string): string {
+  const { words, generation } = parse(name);
+  return [...words, generation].join(' ').trim();
+}
 
 /** A folded word that the name holds in nearly every spelling. */
 export function surnameOf(name: string): string {
-  const { words, shortWords } = parseName(name);
+  const { words, shortWords } = parse(name);
   return shortWords.at(-1) ?? words.at(-1) ?? '';
 }
 
 export function nameWords(name: string): string[] {
-  return parseName(name).words;
+  return parse(name).words;
 }
 
 /** Any other spelling of the name has one of these among its `nameWords`. */
 export function lastNamesOf(name: string): string[] {
-  const { words, shortWords } = parseName(name);
+  const { words, shortWords } = parse(name);
   return [...words.slice(-1), ...shortWords.slice(-1)];
 }
 
@@ -31,7 +83,7 @@ function namesAgree(a: string[], b: string[]): boolean {
 
 /** Whether two names can be one person's: initials may stand for names, and middle names lack. */
 export function samePerson(a: string, b: string): boolean {
-  const [one, other] = [parseName(a), parseName(b)];
+  const [one, other] = [parse(a), parse(b)];
   return (
     one.generation === other.generation &&
     (namesAgree(one.words, other.words) ||

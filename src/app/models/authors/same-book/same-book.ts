@@ -1,6 +1,5 @@
 import type { Book } from '#models/book/book';
-import { personKey } from '#models/text/person-name';
-import { samePerson, surnameOf } from '#models/text/same-person';
+import { personKey, samePerson, surnameOf } from '#models/text/same-person';
 import { type Titled, type TitleParts, titlePartsOf } from './title-parts';
 
 /** `perhaps` is worded as a doubt, and never hides, skips or blocks anything. */
