@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { CONTRIBUTOR_ROLES } from '#models/book/book';
+import { BOOK_LIMITS, CONTRIBUTOR_ROLES, FORMATS } from '#models/book/book';
 import { isMonthOrYear, localDay, timeOnDay } from '#models/book/reading-dates';
 import { encodingOf } from '#models/lists/file/list-file';
 import { readList } from '#models/lists/list-reader';
@@ -43,8 +43,9 @@ const risky = fc.constantFrom(
 const edge = fc.constantFrom('', ' ', '  ', '\t', '\n', '\u00a0');
 
 const rough = fc.constantFrom('2019', '2019-05', noon('2020-02-29'));
-const some = (item) => fc.array(item, { minLength: 1, maxLength: 2 });
-const name = fc.oneof(risky, fc.constantFrom('Jo (editor)', 'Ember (#2)'));
+const some = (item, maxLength = 2) => fc.array(item, { minLength: 1, maxLength });
+const name = fc.oneof(risky, fc.constantFrom('Jo (editor)', 'Ember (#2)', 'Standalone', 'A|B'));
+const number = fc.oneof(risky, fc.constantFrom('3', '0.5', '1-3', '8.0', 'Vol. 2', '2 (#3)'));
 
 export const anyListedBooks = fc.array(
   fc
@@ -52,11 +53,13 @@ export const anyListedBooks = fc.array(
       anyBook,
       fc.record(
         {
-          title: risky,
+          title: fc.oneof(risky, fc.constant('Tide (Coast, #2)')),
           authors: fc.array(name, { maxLength: 3 }),
           description: fc.tuple(edge, risky, edge).map((parts) => parts.join('')),
           contributors: some(fc.record({ name, role: fc.constantFrom(...CONTRIBUTOR_ROLES) })),
-          series: some(fc.record({ name, number: risky }, { requiredKeys: ['name'] })),
+          series: some(fc.record({ name, number }, { requiredKeys: ['name'] }), BOOK_LIMITS.series),
+          format: fc.constantFrom(...FORMATS),
+          minutes: fc.integer({ min: 1, max: BOOK_LIMITS.minutes }),
           originalYear: fc.integer({ min: -9999, max: 9999 }).filter(Boolean),
           readingStatus: fc.constant('stopped'),
           startedAt: rough,

@@ -1,6 +1,6 @@
 import { BookIndex } from '#models/authors/same-book/book-index';
 import { MAX_BOOKS } from '#models/book/book';
-import { authorLine, type CatalogEntry } from '#models/catalog/catalog-entry';
+import { authorLine } from '#models/catalog/catalog-entry';
 import type { Message } from '#models/text/message';
 import { rolesOf } from './columns/column-names';
 import { type ColumnStyles, settleStyles } from './columns/column-styles';
@@ -12,10 +12,9 @@ import { findGarbledCells, warningsOf } from './preview/damage';
 import { columnsOf, overviewOf } from './preview/overview';
 import { settlePossession } from './preview/possession';
 import { type ListedBook, type ReadRow, readRow } from './row-reader';
+import { findInLibrary, type KnownBook } from './row/already-here';
 import { exclusionOf } from './row/exclusion';
 import { RowCells } from './row/row-cells';
-
-export type KnownBook = Pick<CatalogEntry, 'title' | 'subtitle' | 'authors' | 'isbn13' | 'series'>;
 
 /** What became of the rows. */
 interface Outcome {
@@ -54,7 +53,7 @@ function readRows(
     }
     outcome.read.push(result);
     const { fields } = result.book;
-    const found = index?.find(fields);
+    const found = index && findInLibrary(index, fields, cells);
     if (found) {
       const { sameness, item } = found;
       const isAdded = addsRow?.[row.number] ?? sameness === 'perhaps';

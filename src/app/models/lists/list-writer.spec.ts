@@ -47,6 +47,42 @@ it('gives a description’s leading space back, which any other table loses', ()
   expect(readText('Title,Description\nTide, Salt').books[0].description).toBe('Salt');
 });
 
+it.each([
+  ['0.3.0', ',', '4.5'],
+  ['0.3.0 in German', ';', '"4,5"'],
+])('reads a list from %s, whose titles stay as they are', (_, delimiter, rating) => {
+  const text = [
+    '\ufeffTitle|Subtitle|Authors|ISBN|Publisher|Year|Language|Pages|Owned|Wishlist|Status|Rating|Shelf Location|Collections|Date Started|Date Finished|Earlier Readings|Date Added|Description|Notes',
+    `"Tide (Coast, #2)"||"Kel, Mira; Jo Lind"|978-0306406157|Weir|2004|de|288|yes|no|read|${rating}|Hall|Sea|2020-01-02|2020-02-03|..2011-05-06|2019-12-24|Wet|Mine\r\n`,
+  ].map((line) => line.replaceAll('|', delimiter));
+  const { books, preview } = readText(text.join('\r\n'));
+  expect(preview).toMatchObject({ app: 'Book Library', remarks: [] });
+  expect(books.map(exportedFields)).toEqual([
+    {
+      title: 'Tide (Coast, #2)',
+      subtitle: null,
+      authors: ['Kel, Mira', 'Jo Lind'],
+      isbn13: '9780306406157',
+      publisher: 'Weir',
+      publishedYear: 2004,
+      language: 'de',
+      pageCount: 288,
+      owned: true,
+      wishlist: false,
+      readingStatus: 'read',
+      rating: 4.5,
+      shelfLocation: 'Hall',
+      collections: ['Sea'],
+      startedAt: '2020-01-02',
+      finishedAt: '2020-02-03',
+      earlierReadings: [{ startedAt: null, finishedAt: '2011-05-06' }],
+      addedAt: '2019-12-24',
+      description: 'Wet',
+      notes: 'Mine',
+    },
+  ]);
+});
+
 it('writes no cell that a spreadsheet would run', () => {
   fc.assert(
     fc.property(anyListedBooks, locales, (books, locale) => {

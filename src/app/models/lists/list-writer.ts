@@ -11,7 +11,7 @@ const FORMULA = /^'*(?:\s*[=+\-@＝＋－＠]|[\t\r])/;
 export const OWN_MARKS = ['Shelf Location', 'Earlier Readings'];
 
 /** Ends a series' name, as in "Culture (#3)". */
-export const SERIES_NUMBER = / \(#((?:(?! \(#).)*)\)$/;
+const SERIES_NUMBER = / \(#((?:(?! \(#).)*)\)$/;
 
 const day = (time?: string | null): string =>
   !time || isMonthOrYear(time) ? (time ?? '') : localDay(time);
@@ -19,12 +19,17 @@ const yesOrNo = (answer: boolean): string => (answer ? 'yes' : 'no');
 const period = ({ startedAt, finishedAt, stoppedAt }: ReadingDates): string =>
   [startedAt, finishedAt, ...(stoppedAt ? [stoppedAt] : [])].map(day).join('..');
 const seriesPlace = ({ name, number }: SeriesPlace): string =>
-  number || SERIES_NUMBER.test(name) ? `${name} (#${number ?? ''})` : name;
+  number || SERIES_NUMBER.test(name) ? `${name} (#${number?.replaceAll('(#', '((#') ?? ''})` : name;
 const joinItems = (items: string[]): string =>
   items.map((item) => item.replaceAll(';', ';;')).join('; ');
 
 export function splitItems(text: string): string[] {
   return (text.match(/(?:;;|[^;])+/g) ?? []).map((item) => item.replaceAll(';;', ';'));
+}
+
+export function readSeriesPlace(item: string): SeriesPlace {
+  const number = SERIES_NUMBER.exec(item)?.[1]?.replaceAll('((#', '(#');
+  return { name: item.replace(SERIES_NUMBER, ''), number };
 }
 
 export function withoutFormulaGuard(text: string): string {
@@ -46,6 +51,8 @@ const COLUMNS: Record<string, (book: ExportedBook, decimalMark: string) => strin
     'Original Year': (book) => book.originalYear?.toString() ?? null,
     Language: (book) => book.language,
     Pages: (book) => book.pageCount,
+    Format: (book) => book.format ?? null,
+    'Length in Minutes': (book) => book.minutes ?? null,
     Owned: (book) => yesOrNo(book.owned),
     Wishlist: (book) => yesOrNo(book.wishlist),
     Status: (book) => book.readingStatus,

@@ -6,7 +6,7 @@ import { checkListFile, START_BYTES } from '#models/lists/file/list-file';
 import { hasTitleColumn } from '#models/lists/file/table';
 import type { ListAddition } from '#models/lists/list-addition';
 import type { ListPreview } from '#models/lists/list-preview';
-import type { KnownBook } from '#models/lists/list-reader';
+import type { KnownBook } from '#models/lists/row/already-here';
 import { batches } from '#models/storage/batches';
 import { bytesOf } from '#services/platform/file-bytes';
 import { withWorker } from '#services/platform/workers';
@@ -33,8 +33,15 @@ export async function openList(file: Blob): Promise<Blob> {
   return new Blob([await bytesOf(file)]);
 }
 
-function toKnownBook({ title, subtitle, authors, isbn13, series }: CatalogEntry): KnownBook {
-  return { title, subtitle, authors, isbn13, series };
+function toKnownBook({
+  title,
+  subtitle,
+  authors,
+  isbn13,
+  series,
+  format,
+}: CatalogEntry): KnownBook {
+  return { title, subtitle, authors, isbn13, series, format };
 }
 
 /** Reads in a worker of its own, which starts while the file opens. Unsubscribing ends it. */

@@ -2,7 +2,8 @@ import type { Collection } from '#models/book/collection';
 import { encodingOf, START_BYTES } from '#models/lists/file/list-file';
 import { type ListAddition, prepareAddition } from '#models/lists/list-addition';
 import type { ListChoices, ListPreview } from '#models/lists/list-preview';
-import { type KnownBook, readList } from '#models/lists/list-reader';
+import { readList } from '#models/lists/list-reader';
+import type { KnownBook } from '#models/lists/row/already-here';
 import type { ListedBook } from '#models/lists/row-reader';
 import { expose } from '#services/platform/workers';
 

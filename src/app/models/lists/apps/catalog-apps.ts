@@ -107,7 +107,7 @@ export const CATALOG_APPS: ListApp[] = [
   {
     name: 'Book Catalogue',
     marks: [['authordetails']],
-    roles: { authordetails: 'authors', bookshelf: 'collections' },
+    roles: { authordetails: 'authors', seriesdetails: 'series', bookshelf: 'collections' },
     tidy: { bookshelf: without('Default'), notes: escapedLines, description: escapedLines },
     people: turnedAt('|'),
   },
@@ -135,6 +135,8 @@ export const CATALOG_APPS: ListApp[] = [
       pages: null,
       series: null,
       seriesnumber: null,
+      seriestitle: null,
+      runningtime: null,
       contributor: null,
       bookauthor: null,
       type: null,

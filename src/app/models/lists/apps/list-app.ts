@@ -21,6 +21,8 @@ export interface ListApp {
   bookKind?: string;
   /** Few of its readers mark what they own, so an unmarked book may be owned too. */
   leavesOwnedOpen?: true;
+  /** An audiobook's pages are often its hours. */
+  countsHoursAsPages?: true;
   isUnquoted?: true;
   writesWindows1252?: true;
   /** Our own export, whose every cell means just what it says. */

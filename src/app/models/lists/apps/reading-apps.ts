@@ -18,6 +18,7 @@ export const READING_APPS: ListApp[] = [
     },
     people: splitAtCommas,
     leavesOwnedOpen: true,
+    countsHoursAsPages: true,
   },
   {
     name: 'StoryGraph',

@@ -1,4 +1,5 @@
 import type { Contributor } from '#models/book/book';
+import { roleOfWord } from '#models/book/words/contributor-role';
 import { authorSortKey } from '#models/catalog/sort-keys';
 import { splitName } from '#models/catalog/surname';
 import { batches } from '#models/storage/batches';
@@ -18,18 +19,14 @@ const ROLE_MARK = / ?\(([^()]{1,40})\)$| - ([^-]{1,40})$/;
 
 const ROLES = meanings({
   author: 'author, co-author, goodreads author, writer, autor, autorin, autora, auteur, autrice',
-  translator: `translator, translation, trans, übersetzer, übersetzerin, übersetzung, übers,
-    traducteur, traductrice, traduction, trad, traductor, traductora, traducción`,
-  illustrator: `illustrator, illustrations, illustration, ill, illustratorin, illustrateur,
-    illustratrice, ilustrador, ilustradora`,
-  narrator: `narrator, reader, sprecher, sprecherin, narrateur, narratrice, narrador, narradora`,
-  editor: 'editor, ed, eds, herausgeber, herausgeberin, hrsg, hg, éditeur, dir, editora',
+  editor: 'dir',
   other: `contributor, foreword, introduction, preface, afterword, cover artist, photographer,
     vorwort, nachwort, postface, prólogo`,
 });
 export type PersonRole = 'author' | Contributor['role'] | 'other';
 
-export const personRole = (word: string): PersonRole | undefined => ROLES.get(keyOf(word));
+export const personRole = (word: string): PersonRole | undefined =>
+  ROLES.get(keyOf(word)) ?? roleOfWord(word);
 
 /** "Ida Venn (Editor, Translator)". Brackets that name no role are a part of the name. */
 export function withoutRoles(person: string): { name: string; roles: PersonRole[] } {

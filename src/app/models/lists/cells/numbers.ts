@@ -37,11 +37,6 @@ export function readOriginalYear(text: string): number | null | undefined {
   return year ? -year : undefined;
 }
 
-/** "8.0" and "Vol. 8" are 8. What is no plain number, such as "1-3", stays as it is. */
-export function plainVolume(text: string): string {
-  return text.replace(/^(?:#|\p{L}+[. ])\s*(?=\d)/u, '').replace(ZERO_DECIMALS, '');
-}
-
 /** Apps wrap an ISBN, as in `="0300220111"`, so that a spreadsheet leaves it alone. */
 export function readIsbn(text: string): string | null | undefined {
   const bare = text.replace(/[="'[\]]/g, '').replace(ZERO_DECIMALS, '');

@@ -1,7 +1,9 @@
+import { formatOfBinding } from '#models/book/words/binding';
 import { fold } from '#models/text/text';
 import { keyOf } from '../cells/keys';
+import { readMinutes, unitInName } from '../cells/lengths';
 import { isAverage, parseRating, scaleInName } from '../cells/ratings';
-import { kindOfItem, statusWord } from '../cells/words';
+import { kindOfItem, readYesOrNo, statusWord } from '../cells/words';
 import { bareName } from './column-names';
 import type { Role } from './roles';
 
@@ -27,11 +29,24 @@ function isMostly(texts: readonly string[], fits: (text: string) => unknown): bo
   return filled.filter(fits).length > filled.length / 2;
 }
 
+const isKind = (text: string): unknown => kindOfItem(text) ?? formatOfBinding(text);
+/** A yes, a no or a small number is no name. */
+const saysOnlyWhether = (text: string): boolean =>
+  !text || (!/\d{4}/.test(text) && readYesOrNo(text) !== undefined);
+
 /** "Type" may tell films from books, name a binding, or hold genres. */
 function roleOfKinds(name: string, texts: string[]): Role | null {
   const isType = /^(?:type|typ|art|tipo)$/.test(keyOf(name));
-  if (isType && texts.some(Boolean) && !isMostly(texts, kindOfItem)) return 'collections';
-  return texts.some((text) => kindOfItem(text) === 'other') ? 'kind' : null;
+  if (isType && texts.some(Boolean) && !isMostly(texts, isKind)) return 'collections';
+  const words = [...new Set(texts)];
+  if (words.some(formatOfBinding)) return 'format';
+  return words.some((text) => kindOfItem(text) === 'other') ? 'kind' : null;
+}
+
+/** "Length" may be pages or inches, and "Duration" the days that a reading took. */
+function holdsLengths(name: string, texts: string[]): boolean {
+  const unit = unitInName(name);
+  return isMostly(texts, (text) => readMinutes(text, unit) !== undefined);
 }
 
 function roleOf(column: number, roles: Roles, { header, textsOf }: Contents): Role | null {
@@ -46,11 +61,13 @@ function roleOf(column: number, roles: Roles, { header, textsOf }: Contents): Ro
       return isMostly(textsOf(column), (text) => VOTES.test(text)) ? null : role;
     case 'rating':
       return !/^m[yaei]/i.test(name) && isMostly(textsOf(column), isAverage) ? null : role;
+    case 'format':
     case 'kind':
       return roleOfKinds(name, textsOf(column));
+    case 'minutes':
+      return holdsLengths(name, textsOf(column)) ? role : null;
     case 'series':
-      // So far a series is kept only to tell its volumes apart.
-      return roles.includes('volume') ? role : null;
+      return textsOf(column).every(saysOnlyWhether) ? null : role;
     case 'editor':
       // In Spanish it is the publisher too.
       return header.map(keyOf).includes('titulo') && !roles.includes('publisher')

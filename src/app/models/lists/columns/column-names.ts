@@ -46,7 +46,9 @@ export function bareName(name: string): string {
   return name.replace(/[([].*/s, '').replace(SCALE_IN_NAME, '');
 }
 
-const knownAs = memoized((name): KnownName | null => {
+const knownAs = memoized((written): KnownName | null => {
+  // "Series #" is not "Series".
+  const name = written.replace(/#(?!\p{L})/gu, ' number ');
   const byKey = (text: string): KnownName | undefined =>
     KNOWN.find(({ key }) => key === keyOf(text));
   if (name.length > LONGEST_NAME) return null;

@@ -1,6 +1,7 @@
 import { BOOK_LIMITS, CONTRIBUTOR_ROLES } from '#models/book/book';
 import { collectionNameKey } from '#models/book/collection';
 import { type DayOrder, orderClues } from '../cells/days';
+import { unitInName } from '../cells/lengths';
 import { nameOrderOf, splitPeople } from '../cells/names';
 import { splitReadings } from '../cells/periods';
 import { scaleInName, scaleOfValues } from '../cells/ratings';
@@ -15,6 +16,8 @@ export interface ColumnStyles {
   ambiguousDate: string | null;
   /** What the best rating is, and whether only the values suggest it. */
   ratingScale: { best: number; isOpen: boolean };
+  /** The minutes that a bare 1 stands for as a length. Null if the column does not say. */
+  lengthUnit: number | null;
   splitPeople: Map<number, (text: string) => string[]>;
   /** The columns that would give too many collections to take without a question. */
   crowded: { column: number; count: number; isKept: boolean }[];
@@ -95,6 +98,7 @@ export function settleStyles(sheet: Sheet, choices: StyleChoices): ColumnStyles 
   return {
     ...settleDayOrders(sheet, choices.dayOrder),
     ratingScale: settleRatingScale(sheet, choices.ratingScale),
+    lengthUnit: unitInName(sheet.table.header[sheet.columns.minutes[0] ?? -1] ?? ''),
     splitPeople: settleNameOrders(sheet),
     crowded,
   };

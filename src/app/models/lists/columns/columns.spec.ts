@@ -163,5 +163,5 @@ it('tells kinds of item from genres and bindings under "Type"', () => {
     otherItemCount: 2,
   });
   expect(column('Type', ['Roman', 'Musique', 'Histoire']).preview.collectionCount).toBe(3);
-  expect(column('Type', ['Paperback']).preview.columns[1].role).toBeNull();
+  expect(column('Type', ['Paperback']).preview.columns[1].role).toBe('format');
 });

@@ -27,8 +27,13 @@ export const NAMES = {
     año original`,
   language: 'language, languages, sprache, langue, idioma, lengua',
   pages: `pages, number of pages, page count, seiten, seitenzahl, seitenanzahl, umfang, páginas`,
-  series: 'series, serie, reihe, saga',
-  volume: `volume, series number, series index, vol, band, bandnummer, bd, tome, tomo, volumen`,
+  format: `binding, format, book format, einband, einbandart, bindung, reliure, formato,
+    encuadernación`,
+  minutes: `audio runtime, runtime, running time, duration, length, spieldauer, hördauer, laufzeit,
+    dauer, länge, durée, duración`,
+  series: 'series, series name, serie, reihe, buchreihe, saga',
+  volume: `volume, series number, series no, series nr, series index, number in series, series position, series order, vol,
+    band, bandnummer, bd, tome, tomo, volumen`,
   description: `description, summary, synopsis, blurb, plot, abstract, beschreibung, inhalt,
     klappentext, zusammenfassung, résumé, descripción, resumen, sinopsis`,
   status: `status, exclusive shelf, read status, reading status, lesestatus, statut, estado, read,
@@ -58,7 +63,7 @@ export const NAMES = {
   collections: `collections, collection, bookshelves, shelves, lists, tags, genre, genres, category,
     categories, sammlung, sammlungen, kategorie, schlagwörter, schlagworte, étiquettes, catégorie,
     mots-clés, colección, colecciones, etiquetas, categoría, género`,
-  kind: 'item type, media type, type, typ, art, tipo, media, medium, medienart, support, format',
+  kind: 'item type, media type, type, typ, art, tipo, media, medium, medienart, support',
 };
 
 export type Role = keyof typeof NAMES;
@@ -80,6 +85,9 @@ export const COMPANIONS: Partial<Record<Role, string>> = {
   originalYear: `${DATE} published`,
   language: 'code',
   pages: 'number num no nr nb n count total anzahl nombre número núm',
+  minutes: `audio audiobook listening in en seconds sec minutes min hours hrs h sekunden minuten
+    stunden std secondes heures segundos minutos horas`,
+  series: 'name nom nombre title titel',
   volume: 'number no nr n numéro número',
   status: 'current reading lecture lectura',
   rating: 'personal personnelle persönliche',
@@ -110,6 +118,7 @@ const OF_SEVERAL_COLUMNS: Role[] = [
   'status',
   'notes',
   'collections',
+  'format',
   'kind',
 ];
 

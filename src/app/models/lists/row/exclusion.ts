@@ -21,8 +21,9 @@ export function exclusionOf(sheet: Sheet, row: Row): Message | null {
   if (row.flaw === 'cutOff') return { key: 'lists.isCutOff' };
   if (row.flaw === 'shifted') return { key: 'lists.isShifted' };
   if (isDeleted?.(sheet.cellOf(row))) return { key: 'lists.wasDeleted' };
-  const other = sheet
-    .cells(row, 'kind')
-    .find(({ text }) => (bookKind ? keyOf(text) !== bookKind : kindOfItem(text) === 'other'));
+  const kinds = sheet.cells(row, 'kind');
+  const other = bookKind
+    ? kinds.find(({ text }) => keyOf(text) !== bookKind)
+    : kinds.concat(sheet.cells(row, 'format')).find(({ text }) => kindOfItem(text) === 'other');
   return other ? { key: 'lists.isNoBook', params: { kind: excerpt(other.text) } } : null;
 }

@@ -1,7 +1,9 @@
 import { Component, computed, inject, input } from '@angular/core';
 import { TranslatePipe } from '@ngx-translate/core';
 import { CONTRIBUTOR_ROLES } from '#models/book/book';
+import { lengthText } from '#models/book/words/length';
 import type { ListedBook } from '#models/lists/row-reader';
+import { placeLine } from '#models/series/series-number';
 import { languageName } from '#models/settings/language';
 import { clip } from '#models/text/text';
 import { Language } from '#services/settings/language';
@@ -70,16 +72,15 @@ export class SampleBook {
         const people = contributors.filter((person) => person.role === role);
         return [ROLE_LABELS[role], people.map(({ name }) => name).join(' · ')];
       }),
-      [
-        ROLE_LABELS.series,
-        series.flatMap(({ name, number }) => [name, number ?? []].flat()).join(' · '),
-      ],
+      [ROLE_LABELS.series, series.map(placeLine).join(' · ')],
       [ROLE_LABELS.isbn, book.isbn13],
       [ROLE_LABELS.publisher, book.publisher],
       [ROLE_LABELS.year, book.publishedYear],
       [ROLE_LABELS.originalYear, book.originalYear],
       [ROLE_LABELS.language, book.language && languageName(book.language, locale)],
       [ROLE_LABELS.pages, book.pageCount?.toLocaleString(locale)],
+      [ROLE_LABELS.format, book.format && this.language.text(`formats.${book.format}`)],
+      [ROLE_LABELS.minutes, book.minutes && lengthText(book.minutes)],
       [ROLE_LABELS.description, book.description],
     ];
   }
