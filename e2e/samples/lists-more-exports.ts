@@ -1,8 +1,8 @@
 const MASKED = { description: '(masked)' };
 const UNREAD = { readingStatus: 'unread' };
 const TODAY = { createdAt: new Date().toLocaleDateString('sv') };
-const AUDIBLE = { ...TODAY, language: 'en', description: 'A masked text.' };
-const HANDY = { ...MASKED, ...UNREAD, language: 'en' };
+const AUDIBLE = { ...TODAY, language: 'en', description: 'A masked text.', format: 'audiobook' };
+const HANDY = { ...MASKED, ...UNREAD, language: 'en', format: 'paperback' };
 const ZOTERO = { ...UNREAD, createdAt: '2025-04-21', collections: ['interlibrary'] };
 const CLUB = { ...MASKED, ...UNREAD, ...TODAY };
 const people = (role, ...names) => names.map((name) => ({ name, role }));
@@ -18,6 +18,7 @@ export const MORE_EXPORTS = {
     records: [
       {
         title: 'The Odyssey',
+        format: 'paperback',
         authors: ['Homer', 'Robert Fagles', 'Bernard Knox'],
         isbn13: '9780143039952',
         publisher: 'Penguin Classics',
@@ -31,7 +32,9 @@ export const MORE_EXPORTS = {
         createdAt: '2015-04-21',
       },
       {
-        title: 'For We Are Many (Bobiverse, #2)',
+        title: 'For We Are Many',
+        series: [{ name: 'Bobiverse', number: '2' }],
+        format: 'audiobook',
         authors: ['Dennis E. Taylor', 'Ray Porter'],
         publisher: 'Audible Studios',
         publishedYear: 2017,
@@ -47,6 +50,7 @@ export const MORE_EXPORTS = {
       },
       {
         title: 'Practical Statistics for Data Scientists: 50 Essential Concepts',
+        format: 'paperback',
         authors: ['Peter Bruce', 'Andrew Bruce'],
         isbn13: '9781491952962',
         publisher: "O'Reilly Media",
@@ -54,6 +58,21 @@ export const MORE_EXPORTS = {
         pageCount: 315,
         readingStatus: 'stopped',
         createdAt: '2023-01-04',
+      },
+      {
+        ...UNREAD,
+        title: 'Riddle-Master',
+        series: [{ name: 'Riddle-Master', number: '1-3' }],
+        authors: ['Patricia A. McKillip'],
+        isbn13: '9781101662151',
+        publisher: 'Ace',
+        format: 'ebook',
+        pageCount: 586,
+        publishedYear: 1999,
+        originalYear: 1976,
+        owned: false,
+        wishlist: true,
+        createdAt: '2020-08-19',
       },
     ],
   },
@@ -112,7 +131,8 @@ export const MORE_EXPORTS = {
         ...HANDY,
         title: 'Blade of the Immortal Deluxe Volume 1',
         authors: ['Hiroaki Samura'],
-        series: [{ name: 'Blade of the Immortal Deluxe Volume 1', number: '1' }],
+        series: [{ name: 'Blade of the Immortal Deluxe', number: '1' }],
+        format: 'hardcover',
         isbn13: '9781506720999',
         publisher: 'Dark Horse Manga',
         publishedYear: 2020,
@@ -219,6 +239,8 @@ export const MORE_EXPORTS = {
         ...AUDIBLE,
         ...UNREAD,
         title: 'Inception: A Black Flagged Thriller Prequel',
+        series: [{ name: 'Black Flagged', number: '0.5' }],
+        minutes: 113,
         authors: ['Steven Konkoly'],
         contributors: people('narrator', 'John Davis Farrell'),
         publisher: 'Stribling Media',
@@ -227,6 +249,8 @@ export const MORE_EXPORTS = {
       {
         ...AUDIBLE,
         title: 'Mercy',
+        series: [{ name: 'Atlee Pine Series', number: '4' }],
+        minutes: 717,
         authors: ['David Baldacci'],
         contributors: people('narrator', 'Brittany Pressley', 'Kyf Brewer'),
         isbn13: '9781538719725',
@@ -236,6 +260,7 @@ export const MORE_EXPORTS = {
       {
         ...AUDIBLE,
         title: 'Hamnet',
+        minutes: 762,
         authors: ["Maggie O'Farrell"],
         contributors: people('narrator', 'Ell Potter'),
         isbn13: '9780525657606',
@@ -276,6 +301,7 @@ export const MORE_EXPORTS = {
       {
         ...UNREAD,
         title: '2666',
+        series: [{ name: '2666', number: '1' }],
         authors: ['Roberto Bolaño'],
         contributors: people('translator', 'Natasha Wimmer'),
         isbn13: '9780374100148',
@@ -289,6 +315,9 @@ export const MORE_EXPORTS = {
       },
       {
         title: 'Burning Chrome',
+        series: [{ name: 'Sprawl', number: '0' }],
+        format: 'audiobook',
+        minutes: 428,
         authors: ['William Gibson'],
         publisher: 'Audible Frontiers',
         publishedYear: 1986,
@@ -302,6 +331,7 @@ export const MORE_EXPORTS = {
       },
       {
         title: 'Mistborn: The Final Empire',
+        series: [{ name: 'The Mistborn Saga: The Original Trilogy', number: '1' }],
         authors: ['Brandon Sanderson'],
         isbn13: '9780765377135',
         publisher: 'Tor Teen',

@@ -1,7 +1,11 @@
 import { readdirSync, readFileSync } from 'node:fs';
+import { basename } from 'node:path';
+import Papa from 'papaparse';
 import { BLANK_BOOK } from '#models/book/book';
 import { expect, test } from '../support/app';
 import { addButton, booksOf, chooseList, exportedFields, importList } from '../support/lists';
+import { book } from '../support/records';
+import { MEDIA, mediaOf } from './lists-media';
 import { MORE_EXPORTS } from './lists-more-exports';
 import { SAMPLES } from './replies';
 
@@ -15,6 +19,7 @@ const MASKED = expect.stringMatching(/^[x\W]+$/);
 const WISH = { owned: false, wishlist: true, readingStatus: 'unread' };
 const JAPANOMANIA = {
   title: 'Japanomania in the Nordic Countries, 1875-1918',
+  format: 'hardcover',
   authors: ['Gabriel P. Weisberg', 'Anna-Maria von Bonsdorff', 'Hanne Selkokari'],
   isbn13: '9780300220117',
   publisher: 'Yale University Press',
@@ -29,6 +34,7 @@ const EXPECTED = {
     'Goodreads',
     {
       title: 'Ten Philosophical Mistakes',
+      format: 'paperback',
       authors: ['Mortimer J. Adler'],
       isbn13: '9780684818689',
       publisher: 'Touchstone',
@@ -38,22 +44,50 @@ const EXPECTED = {
       readingStatus: 'reading',
       createdAt: '2024-03-28',
     },
+    {
+      title: 'Hellion',
+      series: [{ name: 'Awaken Online', number: '5' }],
+      authors: ['Travis Bagwell', 'David Stifel'],
+      publisher: 'STAB Publishing, LLC',
+      format: 'audiobook',
+      publishedYear: 2021,
+      originalYear: 2021,
+      rating: 3,
+      finishedAt: '2023-09-02',
+      createdAt: '2023-08-04',
+    },
   ],
   'goodreads-23-columns.csv': [
     'Goodreads',
     {
       title: 'Седьмой',
+      format: 'ebook',
       authors: ['Sergei Lukyanenko', 'Сергей Лукьяненко'],
       publishedYear: 2025,
       rating: 5,
       finishedAt: '2026-05-30',
       createdAt: '2026-05-28',
     },
+    {
+      title: 'Ритм войны. Том 2 (Part 2)',
+      series: [{ name: 'The Stormlight Archive', number: '4' }],
+      authors: ['Brandon Sanderson'],
+      isbn13: '9785389202610',
+      publisher: 'Азбука',
+      format: 'ebook',
+      pageCount: 1022,
+      publishedYear: 2021,
+      originalYear: 2021,
+      rating: 5,
+      finishedAt: '2025-11-22',
+      createdAt: '2025-11-13',
+    },
   ],
   'goodreads-own-shelf.csv': [
     'Goodreads',
     {
       title: 'La guerre des Gaules',
+      format: 'ebook',
       authors: ['Jules César'],
       isbn13: '9782363071200',
       publishedYear: 2011,
@@ -66,6 +100,7 @@ const EXPECTED = {
     'Goodreads',
     {
       title: 'Patisserie at Home',
+      format: 'hardcover',
       authors: ['Mélanie Dupuis', 'Anne Cazor'],
       isbn13: '9780062445315',
       publisher: 'Harper Design',
@@ -83,6 +118,7 @@ const EXPECTED = {
     {
       ...WISH,
       title: 'Shuggie Bain',
+      format: 'hardcover',
       authors: ['Douglas Stuart'],
       isbn13: '9780802148049',
       createdAt: '2021-07-17',
@@ -96,7 +132,7 @@ const EXPECTED = {
       finishedAt: '2022-10-13',
       createdAt: '2022-10-12',
     },
-    { title: 'Nobody But You', authors: ['Skye Moon'], createdAt: '2022-08-02' },
+    { title: 'Nobody But You', authors: ['Skye Moon'], format: 'ebook', createdAt: '2022-08-02' },
   ],
   'librarything-41-columns.tsv': [
     'LibraryThing',
@@ -127,6 +163,7 @@ const EXPECTED = {
     'LibraryThing',
     {
       title: 'The Noise of Time: A novel',
+      format: 'hardcover',
       authors: ['Julian Barnes'],
       isbn13: '9781101947241',
       publisher: 'Knopf',
@@ -142,6 +179,7 @@ const EXPECTED = {
     {
       ...WISH,
       title: 'Wild Flowers Electric Beasts',
+      format: 'paperback',
       authors: ['Alina Leonova'],
       publishedYear: 2023,
       createdAt: '2024-03-01',
@@ -214,6 +252,7 @@ async function importTwice(app, folder, file, { app: name, records, otherItems =
   await importList(app, content);
   const books = booksOf(await app.exportBackup()).map(exportedFields);
   expect(books).toHaveLength(count);
+  expect(mediaOf(books)).toEqual(MEDIA[file] ?? {});
   for (const record of records) {
     expect(books.find(({ title }) => title === record.title)).toEqual({ ...BLANK, ...record });
   }
@@ -248,6 +287,20 @@ for (const file of filesIn(MORE)) {
   test(`${file} is imported as it was meant, and only once`, async ({ app }) => {
     const books = await importTwice(app, MORE, file, MORE_EXPORTS[file]);
     expect(totalsOf(books)).toEqual(MORE_EXPORTS[file].totals);
+  });
+}
+
+for (const path of [`${MORE}/goodreads-enhanced.csv`, `${EXPORTS}/goodreads-23-columns.csv`]) {
+  test(`${basename(path)} adds nothing where its series stayed in the titles`, async ({ app }) => {
+    const content = readFileSync(path, 'utf8');
+    const rows = Papa.parse(content, { header: true, skipEmptyLines: true }).data;
+    // Without their ISBNs, the titles alone must tell.
+    const books = rows.map(({ Title, Author }, at) =>
+      book(at + 1, { title: Title.replace(/\s+/g, ' '), authors: [Author], isbn13: null }),
+    );
+    await app.seed({ books }, '/import');
+    await chooseList(app, content);
+    await expect(app.text(`0 new ${rows.length} already here`)).toBeVisible();
   });
 }
 
