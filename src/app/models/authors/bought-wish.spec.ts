@@ -30,3 +30,8 @@ it('only fills the gaps of a wish for that very edition', () =>
     publisher: 'Acme',
     shelfLocation: 'Attic',
   }));
+
+it('gives the wish for a missing volume its real title', () => {
+  const gap = { title: 'Tides #2', series: [{ name: 'Tides', number: '2' }] };
+  expect(bought(gap, {})).toMatchObject({ title: 'The Weir', series: gap.series });
+});

@@ -1,5 +1,6 @@
 import { type Book, type BookFields, BOUGHT } from '#models/book/book';
 import { type BookChange, entriesOf, fieldsToFill } from '#models/book/book-change';
+import { isGapWish } from '#models/series/gap-wish';
 
 /** A wish has these from the first publication or another edition, not from the one in hand. */
 const EDITION_FACTS: (keyof BookFields)[] = [
@@ -7,6 +8,8 @@ const EDITION_FACTS: (keyof BookFields)[] = [
   'publisher',
   'publishedYear',
   'language',
+  'format',
+  'contributors',
   'sourceRef',
 ];
 
@@ -19,6 +22,7 @@ function boughtFields(wish: Book, bought: Partial<BookFields>): Partial<BookFiel
     ...fieldsToFill(wish, bought),
     ...Object.fromEntries(facts),
     ...BOUGHT,
+    title: (isGapWish(wish) && bought.title) || wish.title,
     authors: wish.authors.length > 0 ? wish.authors : (bought.authors ?? []),
     shelfLocation: bought.shelfLocation ?? wish.shelfLocation,
   };

@@ -24,11 +24,11 @@ const LONGEST_RUN = 20;
 /** From here on a number may be a year, so a long run below it is not known to exist. */
 const FIRST_YEAR = 1000;
 
-export function compareTexts(a: string, b: string): number {
+function compareTexts(a: string, b: string): number {
   return a === b ? 0 : a < b ? -1 : 1;
 }
 
-export function spanLabel({ from, to }: Span): string {
+function spanLabel({ from, to }: Span): string {
   return from === to ? String(from) : `${from}–${to}`;
 }
 

@@ -20,16 +20,7 @@
       <h2>{{ 'author.ownBooks' | translate }}</h2>
       <p class="hint">{{ 'library.count' | translate: { count: books.length } }}</p>
     </div>
-    <div class="on-boards">
-      @for (book of books.slice(0, bookLimit()); track book.id) {
-        <app-work-card [book]="book" />
-      }
-    </div>
-    @if (books.length > bookLimit()) {
-      <ion-button fill="outline" (click)="showMoreBooks()">{{
-        'author.moreOwnBooks' | translate
-      }}</ion-button>
-    }
+    <app-own-books [books]="books" />
   </section>
 } @else {
   <p class="busy">{{ 'library.loading' | translate }}</p>

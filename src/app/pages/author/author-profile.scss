@@ -1,3 +1,5 @@
+@use '../../shared/series/boards';
+
 :host(.sheet) {
   --gap: 24px;
   max-width: 56rem;
@@ -54,13 +56,7 @@ h1 {
 }
 
 .on-boards {
-  display: grid;
-  grid-template-columns: repeat(auto-fill, minmax(min(max(6rem, 14%), 44%), 1fr));
-  gap: 20px 14px;
-  // Room for a focus ring, and for the board to pass the covers.
-  margin-inline: -6px;
-  padding-inline: 6px;
-  overflow-x: clip;
+  @include boards.grid;
 
   &:empty {
     display: none;

@@ -9,16 +9,12 @@ import { markedWorksOf, ownBooksBy } from '#services/authors/own-books';
 import { Language } from '#services/settings/language';
 import { InquiryStatus } from '#shared/works/inquiry-status';
 import { MessagePipe } from '#shared/tasks/message-pipe';
-import { WorkCard } from '#shared/works/work-card';
 import { WorkList } from '#shared/works/work-list';
-
-/** So that a shelf of Simenon neither buries the other works nor loads every thumbnail. */
-const FIRST_BOOKS = 12;
-const FURTHER_BOOKS = 60;
+import { OwnBooks } from './own-books';
 
 @Component({
   selector: 'app-author-profile',
-  imports: [InquiryStatus, IonButton, MessagePipe, TranslatePipe, WorkCard, WorkList],
+  imports: [InquiryStatus, IonButton, MessagePipe, OwnBooks, TranslatePipe, WorkList],
   templateUrl: './author-profile.html',
   styleUrl: './author-profile.scss',
 })
@@ -34,7 +30,6 @@ export class AuthorProfile {
   protected readonly language = computed(() => languageName(this.query().language, this.locale()));
   protected readonly ownBooks = ownBooksBy(() => this.query().name);
   protected readonly cards = markedWorksOf(this.inquiry);
-  protected readonly bookLimit = signal(FIRST_BOOKS);
   private readonly wantedMore = signal(false);
   /** The reader's own books can push the works below the fold. A further page is awaited there. */
   protected readonly isStatusOnTop = computed(() => {
@@ -56,9 +51,5 @@ export class AuthorProfile {
   protected loadMoreWorks(): void {
     this.wantedMore.set(true);
     this.inquiry().askForMore();
-  }
-
-  protected showMoreBooks(): void {
-    this.bookLimit.update((limit) => limit + FURTHER_BOOKS);
   }
 }

@@ -1,7 +1,7 @@
 import { computed, inject, Injectable } from '@angular/core';
+import { sortedByText } from '#models/catalog/counts/named-count';
 import type { NamedBooks } from '#models/catalog/filter';
 import { titleSortKey } from '#models/catalog/sort-keys';
-import { compareTexts } from '#models/series/places';
 import { membersByKey, seriesBy, seriesUnder } from '#models/series/series-groups';
 import { seriesKey } from '#models/series/series-name';
 import { memoized } from '#models/text/memoized';
@@ -25,10 +25,7 @@ export class LibrarySeries {
   readonly isLoaded = computed(() => this.entries() !== null);
   /** By name. Empty until the library has loaded. */
   readonly all = computed(() =>
-    [...this.members().keys()]
-      .map((key) => ({ key, order: sortKeyOf(key) }))
-      .sort((a, b) => compareTexts(a.order, b.order))
-      .flatMap(({ key }) => this.byKey()(key)),
+    sortedByText([...this.members().keys()], sortKeyOf).flatMap(this.byKey()),
   );
 
   /** Several if unrelated authors use the name. This and the others follow the library. */

@@ -4,7 +4,7 @@ import { IonButton } from '@ionic/angular/ion-button';
 import { TranslatePipe } from '@ngx-translate/core';
 import { claimAbout, type Holding } from '#models/authors/own/claims';
 import { fullTitle } from '#models/authors/same-book/title-parts';
-import { type Book, isOnlyWished } from '#models/book/book';
+import { type Book, type Format, isOnlyWished } from '#models/book/book';
 
 /** Names a book of the library that is the one in question, or may be, and where it stands. */
 @Component({
@@ -14,6 +14,9 @@ import { type Book, isOnlyWished } from '#models/book/book';
     <p>
       {{ claimAbout(book(), isDoubt() ? 'doubt' : 'copy') | translate }}
       <a [routerLink]="['/books', book().id]">{{ fullTitle(book()) }}</a>
+      @if (book().format; as format) {
+        {{ 'formats.' + format | translate }}{{ book().shelfLocation ? ' · ' : '' }}
+      }
       @if (book().shelfLocation; as shelf) {
         <strong>{{ shelf }}</strong>
       }
@@ -45,7 +48,7 @@ import { type Book, isOnlyWished } from '#models/book/book';
 })
 export class OwnBook {
   readonly book = input.required<
-    Holding & Pick<Book, 'id' | 'title' | 'subtitle' | 'shelfLocation'>
+    Holding & Pick<Book, 'id' | 'title' | 'subtitle' | 'shelfLocation'> & { format?: Format | null }
   >();
   readonly isDoubt = input(false);
   readonly offersBuying = input(false);

@@ -2,7 +2,7 @@ import { Component, computed, inject, signal } from '@angular/core';
 import { IonButton } from '@ionic/angular/ion-button';
 import { TranslatePipe } from '@ngx-translate/core';
 import type { SeriesPlace } from '#models/book/book';
-import { compareTexts } from '#models/series/places';
+import { sortedByText } from '#models/catalog/counts/named-count';
 import { placeLine, seriesOrder } from '#models/series/series-number';
 import { type TitleOffer, TitleSeries } from '#services/series/title-series';
 import { Modal } from '#shared/dialogs/modal';
@@ -28,13 +28,7 @@ export class SeriesOffer {
   protected readonly limit = signal(BOOKS_AT_ONCE);
   protected readonly placeLine = placeLine;
   protected readonly count = computed(() => this.titles.offered().length);
-  protected readonly inOrder = computed(() =>
-    this.titles
-      .offered()
-      .map((offer) => ({ offer, order: orderOf(offer) }))
-      .sort((a, b) => compareTexts(a.order, b.order))
-      .map(({ offer }) => offer),
-  );
+  protected readonly inOrder = computed(() => sortedByText(this.titles.offered(), orderOf));
 
   protected showMore(): void {
     this.limit.update((limit) => limit + BOOKS_AT_ONCE);

@@ -1,10 +1,11 @@
 import type { CatalogEntry } from '#models/catalog/catalog-entry';
 import type { EntryTest } from '#models/catalog/search/search';
+import { standsFor } from '#models/series/gap-wish';
 import { memoized } from '#models/text/memoized';
+import { lastNamesOf, samePerson } from '#models/text/same-person';
 import { BookIndex, type Match } from '../same-book/book-index';
 import type { BookIdentity } from '../same-book/same-book';
 import { tellingWords } from '../same-book/title-parts';
-import { lastNamesOf } from '#models/text/same-person';
 
 /** A book of the library that is, or may be, an edition of the one in question. */
 export type OwnEdition = Match<CatalogEntry>;
@@ -35,11 +36,20 @@ export class OwnEditionFinder {
   find(book: BookIdentity): OwnEdition[] {
     const candidates = this.candidatesFor(book).sort((a, b) => Number(b.owned) - Number(a.owned));
     const copies = book.isbn13 ? this.entries.filter(({ isbn13 }) => isbn13 === book.isbn13) : [];
-    const others = BookIndex.of(candidates.filter((entry) => !copies.includes(entry)));
+    const sure = [...copies, ...this.gapWishesFor(book)];
+    const others = BookIndex.of(candidates.filter((entry) => !sure.includes(entry)));
     return [
-      ...copies.map((item): OwnEdition => ({ item, sameness: 'same' })),
+      ...sure.map((item): OwnEdition => ({ item, sameness: 'same' })),
       ...others.matches({ ...book, isbn13: null }),
     ];
+  }
+
+  /** A wish for a missing volume has no title to compare. */
+  private gapWishesFor(book: BookIdentity): CatalogEntry[] {
+    const { authors = [], series } = book;
+    if (!series?.length) return [];
+    const isAuthor = (name: string): boolean => authors.some((other) => samePerson(name, other));
+    return this.entries.filter((entry) => standsFor(entry, book) && entry.authors.some(isAuthor));
   }
 
   private candidatesFor(book: BookIdentity): CatalogEntry[] {
