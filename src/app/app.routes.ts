@@ -22,6 +22,11 @@ export const routes: Routes = [
     loadComponent: () => import('./pages/author/author-page'),
   },
   {
+    path: 'books/:id/series/:number',
+    resolve: { record: bookExists },
+    loadComponent: () => import('./pages/series/series-page'),
+  },
+  {
     path: 'books/:id',
     resolve: { record: bookExists },
     loadComponent: () => import('./pages/book-detail/book-detail-page'),
@@ -29,6 +34,7 @@ export const routes: Routes = [
   { path: 'collections', loadComponent: () => import('./pages/collections/collections-page') },
   { path: 'shelves', loadComponent: () => import('./pages/shelves/shelves-page') },
   { path: 'browse', loadComponent: () => import('./pages/browse/browse-page') },
+  { path: 'series', loadComponent: () => import('./pages/series-list/series-list-page') },
   { path: 'settings', loadComponent: () => import('./pages/settings/settings-page') },
   { path: 'import', loadChildren: () => import('./pages/import/import.routes') },
   { path: 'unlock', loadChildren: () => import('./pages/unlock/unlock.routes') },

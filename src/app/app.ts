@@ -26,7 +26,7 @@ import { compassIcon, rosetteIcon } from '#shared/shell/unlock-icons';
 const LINKS = [
   { path: '/library', label: 'library.title', icon: libraryOutline },
   { path: '/browse', label: 'browse.title', icon: listOutline },
-  { path: '/series', label: 'browse.series', icon: layersOutline },
+  { path: '/series', label: 'series.title', icon: layersOutline },
   { path: '/collections', label: 'collections.title', icon: albumsOutline },
   { path: '/shelves', label: 'shelves.title', icon: locationOutline },
   { path: '/discover', label: 'discover.title', icon: compassIcon, needsUnlock: true },

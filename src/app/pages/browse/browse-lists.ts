@@ -1,30 +1,30 @@
 import { computed, inject, Injectable } from '@angular/core';
 import { FACETS } from '#models/catalog/counts/facets';
 import type { NamedCount } from '#models/catalog/counts/named-count';
-import { booksInSeries } from '#models/catalog/counts/series-counts';
 import type { Filter } from '#models/catalog/filter';
 import { languageName } from '#models/settings/language';
 import { BROWSE_KINDS, type BrowseKind } from '#services/catalog/browse-view';
 import { Counts } from '#services/catalog/counts';
-import { SeriesCounts } from '#services/series/series-counts';
+import { LibrarySeries } from '#services/series/library-series';
+import type { ListedSeries } from '#services/series/listed-series';
 import { Language } from '#services/settings/language';
 
 /** Each of Browse's lists, in the reader's language. */
 @Injectable()
 export class BrowseLists {
   private readonly counts = inject(Counts);
-  private readonly series = inject(SeriesCounts);
+  private readonly series = inject(LibrarySeries);
   private readonly language = inject(Language);
 
   /** A list that would be empty is not offered. */
   readonly kinds = computed(() =>
     BROWSE_KINDS.filter((kind) =>
-      kind === 'series' ? this.series.byName().length > 0 : this.counts.filledKinds().includes(kind),
+      kind === 'series' ? this.series.all().length > 0 : this.counts.filledKinds().includes(kind),
     ),
   );
 
   byName(kind: BrowseKind): readonly NamedCount[] {
-    if (kind === 'series') return this.series.byName();
+    if (kind === 'series') return this.series.all();
     const counted = this.counts.of[kind]();
     if (kind === 'author' || kind === 'publisher') return counted;
     const named = counted.map((item) => ({ ...item, name: this.nameOf(kind, item.key) }));
@@ -33,7 +33,7 @@ export class BrowseLists {
   }
 
   filterFor(kind: BrowseKind, item: NamedCount): Filter {
-    if (kind === 'series') return { series: booksInSeries(item.key, this.series.byName()) };
+    if (kind === 'series') return { series: this.series.booksOf(item as ListedSeries) };
     return FACETS[kind].filterFor(item);
   }
 

@@ -28,6 +28,7 @@
 
 <ion-content>
   <div class="sheet names">
+    <app-series-offer />
     @if (kind(); as kind) {
       <app-name-list
         [items]="items()"

@@ -8,6 +8,7 @@ import { Catalog } from '#services/catalog/catalog';
 import { LibraryVisits, type RowPlace } from '#services/catalog/library-visits';
 import { NameList } from '#shared/names/name-list';
 import { NameSearch } from '#shared/names/name-search';
+import { SeriesOffer } from '#shared/series/series-offer';
 import { EmptyState } from '#shared/shell/empty-state';
 import { TitleBar } from '#shared/shell/title-bar';
 import { BrowseLists } from './browse-lists';
@@ -15,7 +16,7 @@ import { Renamings } from './renamings';
 
 const TEXTS: Record<BrowseKind, { title: string; count: string }> = {
   author: { title: 'browse.authors', count: 'browse.authorCount' },
-  series: { title: 'browse.series', count: 'browse.seriesCount' },
+  series: { title: 'series.title', count: 'browse.seriesCount' },
   publisher: { title: 'browse.publishers', count: 'browse.publisherCount' },
   language: { title: 'browse.languages', count: 'browse.languageCount' },
   decade: { title: 'browse.decades', count: 'browse.decadeCount' },
@@ -24,7 +25,7 @@ const TEXTS: Record<BrowseKind, { title: string; count: string }> = {
 
 @Component({
   selector: 'app-browse-page',
-  imports: [EmptyState, IonContent, IonHeader, NameList, NameSearch, TitleBar, TranslatePipe],
+  imports: [EmptyState, IonContent, IonHeader, NameList, NameSearch, SeriesOffer, TitleBar, TranslatePipe],
   providers: [BrowseLists, Renamings],
   templateUrl: './browse-page.html',
   styleUrl: './browse-page.scss',

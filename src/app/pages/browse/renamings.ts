@@ -8,7 +8,9 @@ import { Catalog } from '#services/catalog/catalog';
 import { CatalogQuery } from '#services/catalog/catalog-query';
 import { Counts } from '#services/catalog/counts';
 import type { KnownKind } from '#services/catalog/known-values';
+import type { ListedSeries } from '#services/series/listed-series';
 import { Dialogs } from '#shared/dialogs/dialogs';
+import { SeriesRenaming } from '#shared/series/series-renaming';
 
 interface Renaming {
   suggest: KnownKind;
@@ -17,7 +19,7 @@ interface Renaming {
 
 const ACTIONS = { author: 'renameAuthor', publisher: 'renamePublisher' } as const;
 
-/** Gives an author or a publisher another name, in every spelling and on all their books. */
+/** Gives an author, a series or a publisher another name, in every spelling and on all their books. */
 @Injectable()
 export class Renamings {
   private readonly bulk = inject(BulkChanges);
@@ -25,9 +27,11 @@ export class Renamings {
   private readonly dialogs = inject(Dialogs);
   private readonly entries = inject(Catalog).unsorted;
   private readonly query = inject(CatalogQuery);
+  private readonly series = inject(SeriesRenaming);
 
   readonly of: Partial<Record<BrowseKind, Renaming>> = {
     author: { suggest: 'authors', rename: (item, name) => this.rename('author', item, name) },
+    series: { suggest: 'series', rename: (item, name) => this.series.rename(item as ListedSeries, name) },
     publisher: {
       suggest: 'publishers',
       rename: (item, name) => this.rename('publisher', item, name),

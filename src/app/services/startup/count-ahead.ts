@@ -3,7 +3,8 @@ import { toObservable } from '@angular/core/rxjs-interop';
 import { switchMap, takeWhile, timer, type Observable } from 'rxjs';
 import { Catalog } from '#services/catalog/catalog';
 import { Counts } from '#services/catalog/counts';
-import { SeriesCounts } from '#services/series/series-counts';
+import { LibrarySeries } from '#services/series/library-series';
+import { TitleSeries } from '#services/series/title-series';
 
 /** The catalog prepares its sort orders first. */
 const IDLE_MS = 2200;
@@ -25,7 +26,8 @@ function whenIdle(steps: Iterator<void>): Observable<unknown> {
 @Injectable({ providedIn: 'root' })
 export class CountAhead {
   private readonly counts = inject(Counts);
-  private readonly series = inject(SeriesCounts);
+  private readonly series = inject(LibrarySeries);
+  private readonly titles = inject(TitleSeries);
 
   constructor() {
     toObservable(inject(Catalog).unsorted)
@@ -34,7 +36,9 @@ export class CountAhead {
   }
 
   private *steps(): Generator<void> {
-    this.series.byName();
+    this.series.all();
+    yield;
+    this.titles.offered();
     yield;
     yield* this.counts.steps();
   }

@@ -1,6 +1,7 @@
 import type { CatalogEntry } from '../catalog-entry';
+import { compareValues } from '../order';
 import type { Facet } from './facets';
-import { type NamedCount, sortedByText } from './named-count';
+import type { NamedCount } from './named-count';
 
 type Spelling = [name: string, count: number];
 
@@ -67,7 +68,10 @@ export class NameCounter {
       const key = this.facet.keyOf(spelling[0]);
       spellingsByKey.set(key, [...(spellingsByKey.get(key) ?? []), spelling]);
     }
-    const counts = [...spellingsByKey].map(([key, spellings]) => joined(key, spellings));
-    return sortedByText(counts, ({ name }) => this.facet.sortKeyOf(name));
+    return [...spellingsByKey]
+      .map(([key, spellings]) => joined(key, spellings))
+      .map((item) => ({ item, sortKey: this.facet.sortKeyOf(item.name) }))
+      .sort((a, b) => compareValues(a.sortKey, b.sortKey))
+      .map(({ item }) => item);
   }
 }
