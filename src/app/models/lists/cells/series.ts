@@ -1,5 +1,6 @@
 import type { SeriesPlace } from '#models/book/book';
 import { readNumber } from '#models/series/series-number';
+import { inDigits, splitAtVolume } from '#models/series/volumes';
 import { keyOf, meanings } from './keys';
 
 const NO_SERIES = meanings({
@@ -12,12 +13,19 @@ const BETWEEN_SERIES = /[;|\n]|(?<=\d[)\]]),/;
 const LAST_BRACKETS = /^(.+?) ?[([]([^()[\]]+)[)\]]$/;
 const SIGNED_NUMBER = /^(.+?)(?:,? (#\d\S*)|(?:,| [-–])? (\p{L}+\.? ?\d\S*))$/u;
 const YEAR = /^\d{4}(?:[-–]\d*)?$/;
+const SHORT_SIGN = /^(?:[tv]|n[°ºo]?)\.? ?(?=\d)/i;
+const OF_TOTAL = / (?:of|von|sur|de) \d+$/i;
+const NUMBER = /^(\d{1,6}(?:[.,]\d{1,3})?)\.?$/;
+/** A spreadsheet took `1-3` or `1.5` for a day. */
+export const VOLUME_AS_DATE = /^(?:\d\d\. |\d\d?-)\p{L}{3,5}\.?$|^\d+([-./])\d+\1\d+$/u;
 
-/** "8.0" and "Vol. 8" are 8. What is no plain number, such as "1-3", stays as it is. */
+/** "8.0", "Vol. 8", "T08" and "8 of 9" are 8. Other text, such as "1-3" or "HS 1", stays. */
 export function plainVolume(text: string): string {
-  return text
-    .replace(/^(?:#|\p{L}+[. ]#?)\s*(?=\d)/u, '')
-    .replace(/[.,]00?$|(?<=^\d+[.,][1-9])0$/, '');
+  const bare = text.replace(SHORT_SIGN, '').replace(OF_TOTAL, '');
+  const split = splitAtVolume(bare);
+  const number = split && !split.before && !split.after ? inDigits(bare) : bare;
+  const digits = NUMBER.exec(number)?.[1];
+  return digits ? String(Number(digits.replace(',', '.'))) : number;
 }
 
 function placeIn(text: string): SeriesPlace {

@@ -31,7 +31,8 @@ const STATUS_REMARK = /[([].*|\d{1,3}\s?(?:x|×|times|mal|fois|veces)|[\p{So}\uf
 const KINDS = meanings({
   book: `book, books, ebook, audiobook, audio, audio cd, cd, hardcover, hardback, paperback, kindle,
     comic, manga, buch, hörbuch, taschenbuch, gebunden, livre, livre audio, bd, poche, broché,
-    relié, libro, audiolibro, paper book, print, physical, unknown, unknown binding`,
+    relié, libro, audiolibro, paper book, print, physical, papier, papel, físico,
+    unknown, unknown binding`,
   other: `movie, film, dvd, blu-ray, vhs, video, video recording, tv series, music, music cd, vinyl,
     game, video game, board game, web page, blog post, journal article, podcast, musik, spiel,
     brettspiel, musique, jeu, jeu vidéo, película, música, juego, videojuego`,

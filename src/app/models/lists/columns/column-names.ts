@@ -13,6 +13,8 @@ interface KnownName {
 }
 
 const LONGEST_NAME = 60;
+/** It counts the rows, unless it follows a column of series. */
+const JUST_A_NUMBER = /^(?:book )?(?:#|n[°ºor]\.?|number|nummer|n[uú]m[eé]ro)$/i;
 
 /** "FechaPrimeraPublicacion" has three. */
 function wordsOf(name: string): string[] {
@@ -75,6 +77,9 @@ export function rolesOf(
       (others, { column, role }) => withRole(others, column, role),
       header.map(() => null),
     );
+  const afterSeries = roles.indexOf('series') + 1;
+  const isVolume = afterSeries > 0 && JUST_A_NUMBER.test(header[afterSeries] ?? '');
+  if (isVolume && !roles.includes('volume')) roles[afterSeries] = 'volume';
   const bare = header.findIndex(
     (name) => name.length < 9 && /^(?:name|nom|nombre)$/.test(keyOf(name)),
   );

@@ -27,7 +27,7 @@ export const NAMES = {
     año original`,
   language: 'language, languages, sprache, langue, idioma, lengua',
   pages: `pages, number of pages, page count, seiten, seitenzahl, seitenanzahl, umfang, páginas`,
-  format: `binding, format, book format, einband, einbandart, bindung, reliure, formato,
+  format: `binding, format, book format, einband, einbandart, bindung, ausgabe, reliure, formato,
     encuadernación`,
   minutes: `audio runtime, runtime, running time, duration, length, spieldauer, hördauer, laufzeit,
     dauer, länge, durée, duración`,

@@ -171,3 +171,10 @@ it.each(['\ufeffTitle\tAuthor\nЯма\tКуприн', '\ufeffНазвание\t�
     }
   },
 );
+
+it('sees that an app’s file is cut off late in its only row', () => {
+  const text = 'Title,Author,Exclusive Shelf,Year Published,Date Added\nSalt,Kel,read,20';
+  const { books, preview } = readText(text);
+  expect(books).toEqual([]);
+  expect(preview.warnings).toMatchObject([{ key: 'lists.seemsCutOff' }]);
+});

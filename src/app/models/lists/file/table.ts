@@ -115,7 +115,7 @@ function flagShifted(names: string[], rows: Row[], width: number): void {
 /** People leave out a row's last cells too, so it takes a row that is shorter than all others. */
 function flagCutOff(rows: Row[], width: number): void {
   const last = rows.at(-1);
-  if (!last || last.cells.length >= (rows.length > 1 ? width : width / 2)) return;
+  if (!last || last.cells.length >= width) return;
   const isLonger = (row: Row): boolean => row === last || row.cells.length > last.cells.length;
   if (rows.every(isLonger)) last.flaw = 'cutOff';
 }
@@ -138,7 +138,7 @@ export function readTable(rawText: string, hasHeader: boolean): Table {
   const width = widthOf(names, rows);
   flagShifted(names, rows, width);
   // An app writes whole rows, so half of one is damage even if a line end follows.
-  if (!text.endsWith('\n')) flagCutOff(rows, width);
+  if (!text.endsWith('\n')) flagCutOff(rows, app.name || rows.length > 1 ? width : width / 2);
   else if (app.name) flagCutOff(rows, width / 2);
   const header = Array.from({ length: Math.min(width, MAX_COLUMNS) }, (_, column) =>
     hasHeader ? (names[column]?.trim() ?? '') : '',

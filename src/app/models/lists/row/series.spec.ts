@@ -72,6 +72,33 @@ describe('a column of series', () => {
     },
   );
 
+  it.each(['#', 'Book #', 'Nº'])('takes %s for the volume only right after the series', (name) => {
+    const text = `${name},Title,Series,${name}\n7,Ebb,Coast,2`;
+    expect(lines(readText(text))).toEqual(['Ebb / Coast #2']);
+  });
+
+  it.each([
+    ['T02', '2'],
+    ['n°4', '4'],
+    ['3.', '3'],
+    ['1,5', '1.5'],
+    ['Book 1 of 5', '1'],
+    ['IV', '4'],
+    ['1-3', '1-3'],
+    ['HS 1', 'HS 1'],
+    ['3, Part 2', '3, Part 2'],
+  ])('reads the volume %s as %s', (cell, number) => {
+    expect(lines(readText(`Title;Series;Volume\nEbb;Coast;${cell}`))).toEqual([
+      `Ebb / Coast #${number}`,
+    ]);
+  });
+
+  it.each(['01. Mai', '3-Jan', '01.05.2026'])('names a volume that became the date %s', (cell) => {
+    const result = readText(`Title;Series;Volume\nEbb;Coast;${cell}`);
+    expect(lines(result)).toEqual(['Ebb / Coast']);
+    expect(result.preview.remarks[0].causes).toMatchObject([{ params: { value: cell } }]);
+  });
+
   it('names a series after the title where there is only a volume', () => {
     expect(lines(readText('Title,Volume\n"Ebb, Vol. 2",2'))).toEqual(['Ebb, Vol. 2 / Ebb #2']);
   });
@@ -79,7 +106,7 @@ describe('a column of series', () => {
   it.each([
     'Title,Series\nEbb,yes\nFlow,no',
     'Titel;Reihe\nEbb;1\nFlow;12',
-    'Title,Series\nEbb,Standalone\nFlow,-',
+    'Title,Series,Volume\nEbb,Standalone,1\nFlow,-,0',
     'title,author_sort,series,series_index\nEbb,,,1.0\nFlow,,,1.0',
     'Item Type,Title,Abstract Note,Series,Series Number\nbook,Ebb,,Lectures,8\nbook,Flow,,,',
   ])('finds none in %j', (text) => expect(lines(readText(text))).toEqual(['Ebb', 'Flow']));

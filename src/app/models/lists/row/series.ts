@@ -3,7 +3,7 @@ import { seriesInTitle } from '#models/series/series-in-title';
 import { seriesKey } from '#models/series/series-name';
 import { splitAtVolume } from '#models/series/volumes';
 import { tidyLine } from '#models/text/text';
-import { plainVolume, splitSeries } from '../cells/series';
+import { plainVolume, splitSeries, VOLUME_AS_DATE } from '../cells/series';
 import type { Cell } from '../columns/sheet';
 import { readSeriesPlace, splitItems } from '../list-writer';
 import type { RowCells } from './row-cells';
@@ -30,8 +30,15 @@ function namedInColumn(row: RowCells): SeriesPlace[] {
 function withVolume(row: RowCells, places: SeriesPlace[], title: string): SeriesPlace[] {
   const [cell] = row.all('volume');
   if (!cell) return places;
+  if (VOLUME_AS_DATE.test(cell.text)) {
+    row.lose('lists.badCell', cell);
+    return places;
+  }
+  const number = plainVolume(cell.text);
+  const isSingle = places.length === 0 && (number === '0' || row.all('series').length > 0);
+  if (isSingle) return [];
   const [first = { name: splitAtVolume(title)?.before || title }, ...others] = places;
-  return [fitted(row, cell, { number: plainVolume(cell.text), ...first }), ...others];
+  return [fitted(row, cell, { number, ...first }), ...others];
 }
 
 /** The title may repeat a column's series, and add its number. */
