@@ -1,4 +1,5 @@
 import type { CatalogEntry } from '../catalog-entry';
+import { compareValues } from '../order';
 import type { Facet } from './facets';
 import type { NamedCount } from './named-count';
 
@@ -70,7 +71,7 @@ export class NameCounter {
     return [...spellingsByKey]
       .map(([key, spellings]) => joined(key, spellings))
       .map((item) => ({ item, sortKey: this.facet.sortKeyOf(item.name) }))
-      .sort((a, b) => Number(a.sortKey > b.sortKey) - Number(a.sortKey < b.sortKey))
+      .sort((a, b) => compareValues(a.sortKey, b.sortKey))
       .map(({ item }) => item);
   }
 }
