@@ -1,4 +1,5 @@
 import type { ReadingStatus } from '#models/book/book';
+import { sortedByText } from '#models/text/sorted-by-text';
 import type { Member, SeriesBook } from './series-groups';
 import { numberOrder, readNumber, type Span } from './series-number';
 
@@ -23,10 +24,6 @@ export interface Place<B> {
 const LONGEST_RUN = 20;
 /** From here on a number may be a year, so a long run below it is not known to exist. */
 const FIRST_YEAR = 1000;
-
-function compareTexts(a: string, b: string): number {
-  return a === b ? 0 : a < b ? -1 : 1;
-}
 
 function spanLabel({ from, to }: Span): string {
   return from === to ? String(from) : `${from}–${to}`;
@@ -73,10 +70,10 @@ function filledPlaces<B extends Volume>(members: readonly Member<B>[]): Place<B>
 
 /** A series in order, with its gaps. It ends at the last number that the reader's books show. */
 export function placesOf<B extends Volume>(members: readonly Member<B>[]): Place<B>[] {
-  const filled = filledPlaces(members.toSorted((a, b) => compareTexts(a.book.title, b.book.title)));
+  const filled = filledPlaces(sortedByText(members, ({ book }) => book.title));
   const orderOf = ({ span, label }: Place<B>): string =>
     numberOrder(span ? String(span.from) : label);
-  return [...filled, ...gapsAmong(filled)].sort((a, b) => compareTexts(orderOf(a), orderOf(b)));
+  return sortedByText([...filled, ...gapsAmong(filled)], orderOf);
 }
 
 /** The nearest other books on either side, each at its place. Only numbers give an order. */

@@ -1,5 +1,5 @@
 import { computed, inject, Injectable } from '@angular/core';
-import { sortedByText } from '#models/catalog/counts/named-count';
+import { sortedByText } from '#models/text/sorted-by-text';
 import type { NamedBooks } from '#models/catalog/filter';
 import { titleSortKey } from '#models/catalog/sort-keys';
 import { membersByKey, seriesBy, seriesUnder } from '#models/series/series-groups';

@@ -2,7 +2,7 @@ import { Component, computed, inject, signal } from '@angular/core';
 import { IonButton } from '@ionic/angular/ion-button';
 import { TranslatePipe } from '@ngx-translate/core';
 import type { SeriesPlace } from '#models/book/book';
-import { sortedByText } from '#models/catalog/counts/named-count';
+import { sortedByText } from '#models/text/sorted-by-text';
 import { placeLine, seriesOrder } from '#models/series/series-number';
 import { type TitleOffer, TitleSeries } from '#services/series/title-series';
 import { Modal } from '#shared/dialogs/modal';

@@ -1,6 +1,6 @@
 import type { SeriesPlace } from '#models/book/book';
 import type { CatalogEntry } from '#models/catalog/catalog-entry';
-import { sortedByText } from '#models/catalog/counts/named-count';
+import { sortedByText } from '#models/text/sorted-by-text';
 import { groupSeries, type Member, seriesPath } from '#models/series/series-groups';
 import { numberOrder } from '#models/series/series-number';
 
