@@ -15,6 +15,8 @@ async function visitScreens(app, check) {
     authors: [LONG],
     shelfLocation: LONG,
     notes: LONG,
+    series: [{ name: LONG, number: '12.5' }],
+    format: 'ebook',
     rating: 3.5,
     readingStatus: 'reading',
     startedAt: TIME,
@@ -34,6 +36,10 @@ async function visitScreens(app, check) {
     await check();
   };
   await at(app.books.first());
+  await app.button('Alle Filter').click();
+  await app.screen.locator('summary', { hasText: 'Autor' }).click();
+  await at(app.screen.locator('details .chip'));
+  await page.keyboard.press('Escape');
   await app.button('Listenansicht').click();
   await at(app.screen.locator('app-book-row').first());
   await page.goto(`/books/${uuid(1)}`);

@@ -21,21 +21,30 @@
   </app-title-bar>
   @if (hasBooks()) {
     <div class="tools">
-      <app-search-box
-        [hint]="'library.searchHint' | translate"
-        [text]="catalogQuery.typed()"
-        (typed)="catalogQuery.search($event)"
-      />
-      @if (isNarrowed()) {
+      <div class="finding">
+        <app-search-box
+          [hint]="'library.searchHint' | translate"
+          [text]="catalogQuery.typed()"
+          (typed)="catalogQuery.search($event)"
+        />
+        @if (isNarrowed()) {
+          <button
+            [appIcon]="icons.export"
+            [label]="'lists.exportView' | translate"
+            [disabled]="!catalogQuery.isComplete() || content() !== 'books'"
+            (click)="exportView()"
+          ></button>
+        }
         <button
-          [appIcon]="icons.export"
-          [label]="'lists.exportView' | translate"
-          [disabled]="!catalogQuery.isComplete() || content() !== 'books'"
-          (click)="exportView()"
+          aria-haspopup="dialog"
+          [appIcon]="icons.filters"
+          [label]="'filter.title' | translate"
+          (click)="isFiltering.set(true)"
         ></button>
-      }
+      </div>
+      <app-filter-chips />
       <div class="sort">
-        <app-icon [icon]="icons.sort" />
+        <app-icon [icon]="icons[preferences.sort().sortDir]" />
         <select
           class="control"
           [attr.aria-label]="'library.sort' | translate"
@@ -43,7 +52,6 @@
           (sorted)="prefer($event)"
         ></select>
       </div>
-      <app-filter-chips />
     </div>
     <app-shelf-offers />
   }
@@ -90,6 +98,14 @@
 @if (selection.isActive()) {
   @defer (on immediate) {
     <app-selection-bar />
+  } @error {
+    <ng-container appNotLoaded />
+  }
+}
+
+@if (isFiltering()) {
+  @defer (on immediate) {
+    <app-filter-sheet (closed)="isFiltering.set(false)" />
   } @error {
     <ng-container appNotLoaded />
   }

@@ -16,8 +16,20 @@
 .tools {
   display: flex;
   flex-wrap: wrap;
-  gap: 8px;
-  padding: 0 var(--gutter-right) 10px var(--gutter-left);
+  gap: 6px 4px;
+  padding: 0 var(--gutter-right) 4px var(--gutter-left);
+}
+
+.finding {
+  display: flex;
+  flex: 1 1 100%;
+  gap: 4px;
+  min-width: 0;
+
+  // A phone on its side has height to spare for one row of tools only.
+  @media (max-height: 480px) and (min-width: 560px) {
+    flex-basis: 11rem;
+  }
 }
 
 app-search-box {
@@ -26,45 +38,36 @@ app-search-box {
 
 .sort {
   position: relative;
+  max-width: 45%;
+  margin-left: auto;
 
   > app-icon {
     position: absolute;
-    top: calc(50% - 10px);
-    left: 12px;
-    color: var(--ink-soft);
-    font-size: 20px;
+    top: calc(50% - 8px);
+    left: 4px;
+    color: var(--accent);
+    font-size: 16px;
     pointer-events: none;
   }
 
   .control {
     height: 100%;
     min-height: 44px;
-    padding-block: 4px;
-    padding-left: 40px;
-    text-overflow: ellipsis;
-  }
-}
+    padding: 4px 2px 4px 24px;
+    border: 0;
+    background: var(--paper);
+    color: var(--accent);
+    font-size: 0.875rem;
+    field-sizing: content;
 
-// A phone has room only for the icon of the sort menu.
-@media (max-width: 40em) {
-  .sort .control {
-    width: 44px;
-    padding: 0;
-    background-image: none;
-    -webkit-text-fill-color: transparent;
-  }
-}
+    // iOS zooms the page for a field with smaller type.
+    @supports (-webkit-touch-callout: none) {
+      font-size: max(0.875rem, 16px);
+    }
 
-app-filter-chips {
-  flex: 1 0 100%;
-}
-
-// A phone on its side has height to spare for one row of tools only.
-@media (max-height: 480px) and (min-width: 560px) {
-  app-filter-chips {
-    flex: 1.4 1 0;
-    margin-left: 0;
-    padding-left: 4px;
+    &:active {
+      background: var(--wash);
+    }
   }
 }
 

@@ -1,15 +1,17 @@
-import { Component, computed, inject, viewChild, ViewContainerRef } from '@angular/core';
+import { Component, computed, inject, signal, viewChild, ViewContainerRef } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { IonContent } from '@ionic/angular/ion-content';
 import { IonHeader } from '@ionic/angular/ion-header';
 import { TranslatePipe } from '@ngx-translate/core';
 import {
   add,
+  arrowDownOutline,
+  arrowUpOutline,
   checkmarkCircleOutline,
+  funnelOutline,
   gridOutline,
   listOutline,
   shareOutline,
-  swapVerticalOutline,
 } from 'ionicons/icons';
 import { describeFailure } from '#models/failures/problem';
 import type { Settings } from '#models/settings/settings';
@@ -26,7 +28,8 @@ import { SortSelect } from '#shared/controls/sort-select';
 import { TitleBar } from '#shared/shell/title-bar';
 import { Bookcase } from './bookcase/bookcase';
 import { ExportReminder } from './export-reminder';
-import { FilterChips } from './filter-chips';
+import { FilterChips } from './filters/filter-chips';
+import { FilterSheet } from './filters/filter-sheet';
 import { NoBooks } from './no-books';
 import { SelectionBar } from './selection/selection-bar';
 import { ShelfOffers } from './shelf-offers';
@@ -38,6 +41,7 @@ import type { ViewExport } from './view-export';
     Bookcase,
     ExportReminder,
     FilterChips,
+    FilterSheet,
     IconButton,
     IonContent,
     IonHeader,
@@ -71,8 +75,11 @@ export class LibraryPage {
     grid: gridOutline,
     list: listOutline,
     select: checkmarkCircleOutline,
-    sort: swapVerticalOutline,
+    filters: funnelOutline,
+    asc: arrowUpOutline,
+    desc: arrowDownOutline,
   };
+  protected readonly isFiltering = signal(false);
   protected readonly otherView = computed(() =>
     this.preferences.viewMode() === 'grid' ? 'list' : 'grid',
   );
