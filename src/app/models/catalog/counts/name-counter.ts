@@ -1,7 +1,6 @@
 import type { CatalogEntry } from '../catalog-entry';
-import { compareValues } from '../order';
 import type { Facet } from './facets';
-import type { NamedCount } from './named-count';
+import { type NamedCount, sortedByText } from './named-count';
 
 type Spelling = [name: string, count: number];
 
@@ -68,10 +67,7 @@ export class NameCounter {
       const key = this.facet.keyOf(spelling[0]);
       spellingsByKey.set(key, [...(spellingsByKey.get(key) ?? []), spelling]);
     }
-    return [...spellingsByKey]
-      .map(([key, spellings]) => joined(key, spellings))
-      .map((item) => ({ item, sortKey: this.facet.sortKeyOf(item.name) }))
-      .sort((a, b) => compareValues(a.sortKey, b.sortKey))
-      .map(({ item }) => item);
+    const counts = [...spellingsByKey].map(([key, spellings]) => joined(key, spellings));
+    return sortedByText(counts, ({ name }) => this.facet.sortKeyOf(name));
   }
 }
