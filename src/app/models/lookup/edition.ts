@@ -8,7 +8,7 @@ import { isSame, withoutBlanks } from '#models/book/book-change';
 import { bookFieldRules } from '#models/book/book-schema';
 import { parseIsbn } from '#models/book/isbn';
 import { searchableText } from '#models/catalog/search/search-text';
-import { withoutArticle } from '#models/catalog/sort-keys';
+import { withoutArticle } from '#models/text/articles';
 import { toIso6391, UI_LANGUAGES } from '#models/settings/language';
 import { clip, fold, tidyLine, tidyParagraphs } from '#models/text/text';
 import { withinRule } from './reply-schema';

@@ -71,6 +71,7 @@ it('names the shelves of owned copies only, and claims no book that is not owned
   expect(said(copy({ owned: false, shelfLocation: 'Hall' }))).toBe('scan.notOwned');
   expect(said(copy(WISHED), copy())).toBe('scan.inLibrary');
   expect(said()).toBe('scan.added');
+  expect(describeCopies([copy({ format: 'ebook' })])?.params.format.key).toBe('formats.ebook');
 });
 
 it('holds a wish back until it is answered, but not a doubt', () => {

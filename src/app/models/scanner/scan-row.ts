@@ -9,7 +9,7 @@ export const MAX_SCAN_ROWS = 5000;
 /** A book in the library with the scanned ISBN. */
 export type Copy = Pick<
   Book,
-  'id' | 'title' | 'shelfLocation' | 'owned' | 'wishlist' | 'mainCoverId'
+  'id' | 'title' | 'shelfLocation' | 'owned' | 'wishlist' | 'mainCoverId' | 'format'
 >;
 
 /** The wish that the scanned book fulfils, or perhaps fulfils. */
@@ -39,8 +39,8 @@ export interface ScanRow {
 export type LookupResult = Pick<ScanRow, 'editions' | 'failures'> & { isOffline: boolean };
 
 /** A stored book may hold long notes, which the list has no use for. */
-function copyOf({ id, title, shelfLocation, owned, wishlist, mainCoverId }: Copy): Copy {
-  return { id, title, shelfLocation, owned, wishlist, mainCoverId };
+function copyOf({ id, title, shelfLocation, owned, wishlist, mainCoverId, format }: Copy): Copy {
+  return { id, title, shelfLocation, owned, wishlist, mainCoverId, format };
 }
 
 export function newRow(

@@ -7,7 +7,7 @@ import { IonHeader } from '@ionic/angular/ion-header';
 import { TranslatePipe } from '@ngx-translate/core';
 import type { Book, BookFields, ReadingStatus } from '#models/book/book';
 import { withStatus } from '#models/book/reading-dates';
-import { authorLine, isDigital } from '#models/catalog/catalog-entry';
+import { authorLine, isDigital } from '#models/catalog/entry-values';
 import type { Filter } from '#models/catalog/filter';
 import { clip } from '#models/text/text';
 import { Books } from '#services/book/books';

@@ -1,7 +1,7 @@
 import { Component, computed, inject, input, output } from '@angular/core';
 import { TranslatePipe } from '@ngx-translate/core';
 import { type Book, CONTRIBUTOR_ROLES, type ContributorRole } from '#models/book/book';
-import { authorLine } from '#models/catalog/catalog-entry';
+import { authorLine } from '#models/catalog/entry-values';
 import { decadeOf, type Filter } from '#models/catalog/filter';
 import { booksByPublisher } from '#models/catalog/named-books';
 import { languageName } from '#models/settings/language';

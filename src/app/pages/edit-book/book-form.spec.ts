@@ -33,7 +33,7 @@ it('refuses a typed series number that is none, but not a stored one', () => {
   const { series } = createBookForm().controls;
   series.addValidators(seriesNumbersRule(() => stored));
   series.markAsDirty();
-  const typed = ['1,5', '3-1', ' IV '].map((number) => ({ name: 'Coast', number }));
+  const typed = ['1,5', '3-1', ' IV ', '4a'].map((number) => ({ name: 'Coast', number }));
   series.setValue([...stored.series, ...typed]);
   expect(series.errors).toEqual({ '2.number': { key: 'invalid.seriesNumber' } });
 });

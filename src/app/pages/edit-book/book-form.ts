@@ -97,12 +97,17 @@ const authorsRule: ValidatorFn = (control) => {
   return value ? errorsOf('authors', allAuthors(value)) : null;
 };
 
+/** A split volume has a letter too: `4a`. */
+function isSeriesNumber(typed: string): boolean {
+  return readNumber(tidyLine(typed).replace(/(?<=\d) ?\p{L}$/u, '')) !== null;
+}
+
 /** A list or a lookup may have given any text as a number, so only a typed one has to be one. */
 export function seriesNumbersRule(known: () => FormValue): ValidatorFn {
   return ({ dirty, value }) => {
     const numbers = known().series?.map(({ number }) => number) ?? [];
     const errors = ((value ?? []) as SeriesPlace[]).flatMap(({ number }, at) => {
-      const isWrong = number && !numbers.includes(number) && !readNumber(tidyLine(number));
+      const isWrong = number && !numbers.includes(number) && !isSeriesNumber(number);
       return isWrong ? [[`${at}.number`, { key: 'invalid.seriesNumber' }] as const] : [];
     });
     return dirty && errors.length > 0 ? Object.fromEntries(errors) : null;
