@@ -1,6 +1,7 @@
+import { sortedByText } from '#models/text/sorted-by-text';
 import type { CatalogEntry } from '../catalog-entry';
 import type { Facet } from './facets';
-import { type NamedCount, sortedByText } from './named-count';
+import type { NamedCount } from './named-count';
 
 type Spelling = [name: string, count: number];
 
