@@ -98,7 +98,7 @@ test('in a shop, the card names the volumes at home, and a gap’s wish is bough
   ];
   await fakeSources(app.page, { openLibrary: { json: { docs } } });
   await app.lookUp(ISBN);
-  await expect(app.text('You have 1, 2, and 4 of this series.')).toBeVisible();
+  await expect(app.text('You have 1, 2 and 4 of this series.')).toBeVisible();
   await app.button('I bought it').click();
   await expect(app.screen.locator('app-own-book')).toHaveText(
     'You have this book: Slack Water E-book',

@@ -64,6 +64,8 @@ it.each([
   [['3 read', '4 read'], undefined, '1', false],
   [['2 read', '3 reading', '5'], '3', '4', true],
   [['1', '2 read', '3', '9.5 read'], '3', undefined, true],
+  [['2 wish', '3 read'], undefined, '2', false],
+  [[' read', ' wish'], undefined, undefined, false],
   [['1 borrowed', '2 read'], undefined, undefined, false],
 ])('of %j, reads %s and gets %s next', (volumes, toRead, toGet, isUnderWay) => {
   const found = standing(...volumes);

@@ -1,5 +1,6 @@
 import { isOnlyWished } from '#models/book/book';
 import type { Place, Volume } from './places';
+import { readNumber } from './series-number';
 
 /** How far the reader is with a series. */
 export interface Standing<B> {
@@ -39,13 +40,15 @@ function countOf(places: Place<Volume>[]): number {
   return places.reduce((sum, { span }) => sum + (span ? span.to - span.from + 1 : 0), 0);
 }
 
+/** What comes next is only said of places that a number puts in order. */
 export function standingOf<B extends Volume>(places: Place<B>[]): Standing<B> {
   const lastDone = places.findLastIndex((place) => place.span && isDone(place));
-  const open = (some: Place<B>[]): Place<B>[] => some.filter((place) => !isDone(place));
+  const open = (some: Place<B>[]): Place<B>[] =>
+    some.filter((place) => readNumber(place.label) && !isDone(place));
   const [ahead, behind] = [open(places.slice(lastDone + 1)), open(places.slice(0, lastDone + 1))];
   const reading = places.find(isBeingRead);
   // A gap that the reader has passed may well have been read long ago.
-  const nextToRead = reading ?? ahead[0] ?? behind.find((place) => !isGap(place));
+  const nextToRead = reading ?? ahead[0] ?? behind.find(isOwned);
   return {
     have: countOf(places.filter((place) => !isGap(place) && !isWished(place))),
     known: countOf(places),
@@ -54,6 +57,8 @@ export function standingOf<B extends Volume>(places: Place<B>[]): Standing<B> {
     isBeingRead: Boolean(reading),
     isUnderWay: Boolean(reading ?? (nextToRead && places.some(isDone))),
     nextToRead,
-    nextToGet: [...ahead, ...behind].find((place) => !isOwned(place) && !isBeingRead(place)),
+    nextToGet: [...ahead, ...behind.filter(isWished), ...behind].find(
+      (place) => !isOwned(place) && !isBeingRead(place),
+    ),
   };
 }

@@ -1,6 +1,6 @@
 ion-content .sheet {
   --gap: 12px;
-  padding-top: 6px;
+  padding-top: 12px;
 }
 
 app-series-standing {

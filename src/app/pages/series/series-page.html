@@ -50,7 +50,9 @@
         </dl>
       }
       <app-series-shelf [series]="series" />
-      <p class="hint">{{ 'series.mayGoOn' | translate }}</p>
+      @if (series.standing.known > 0) {
+        <p class="hint">{{ 'series.mayGoOn' | translate }}</p>
+      }
       @for (other of namesakes(); track other.key) {
         <a class="namesake" [routerLink]="other.path">{{
           'series.namesake' | translate: { author: other.note }

@@ -1,7 +1,7 @@
 .sheet {
   --gap: 20px;
   max-width: 56rem;
-  padding-top: 0;
+  padding-top: 16px;
 }
 
 header {

@@ -14,6 +14,7 @@ import { IonContent } from '@ionic/angular/ion-content';
 import { IonHeader } from '@ionic/angular/ion-header';
 import { TranslatePipe } from '@ngx-translate/core';
 import { createOutline } from 'ionicons/icons';
+import { isGapWish } from '#models/series/gap-wish';
 import { bookAt } from '#models/series/standing';
 import { LibrarySeries } from '#services/series/library-series';
 import type { ListedSeries } from '#services/series/listed-series';
@@ -69,9 +70,11 @@ export default class SeriesPage {
     return [
       { text: isBeingRead ? 'series.readingNow' : 'series.nextToRead', place: nextToRead },
       { text: 'series.nextToGet', place: nextToGet },
-    ].flatMap(({ text, place }) =>
-      place ? { text, label: place.label, book: bookAt(place) } : [],
-    );
+    ].flatMap(({ text, place }) => {
+      if (!place) return [];
+      const book = bookAt(place);
+      return { text, label: place.label, book: book && !isGapWish(book) ? book : null };
+    });
   });
 
   protected readonly rename = async (name: string): Promise<void> => {

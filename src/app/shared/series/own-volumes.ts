@@ -1,18 +1,24 @@
 import { Component, computed, inject, input } from '@angular/core';
-import { TranslatePipe } from '@ngx-translate/core';
 import type { Book } from '#models/book/book';
 import { numberRuns } from '#models/series/places';
 import { isOwned } from '#models/series/standing';
+import type { Message } from '#models/text/message';
 import { LibrarySeries } from '#services/series/library-series';
-import { Language } from '#services/settings/language';
+import { MessagePipe } from '#shared/tasks/message-pipe';
+
+/** "1, 2 and 4". Empty without a number. */
+function inWords(numbers: string[]): Message | string {
+  const [first, last = ''] = [numbers.slice(0, -1).join(', '), numbers.at(-1)];
+  return first ? { key: 'series.and', params: { first, last } } : last;
+}
 
 /** For a book in a shop: the volumes of its series that the reader owns. */
 @Component({
   selector: 'app-own-volumes',
-  imports: [TranslatePipe],
+  imports: [MessagePipe],
   template: `
     @for (line of lines(); track $index) {
-      <strong>{{ line.key | translate: line }}</strong>
+      <strong>{{ line | message }}</strong>
     }
   `,
   styles: `
@@ -29,7 +35,6 @@ import { Language } from '#services/settings/language';
 })
 export class OwnVolumes {
   private readonly library = inject(LibrarySeries);
-  private readonly locale = inject(Language).locale;
 
   readonly book = input.required<Pick<Book, 'authors' | 'series'>>();
 
@@ -38,9 +43,10 @@ export class OwnVolumes {
     return series.flatMap(({ name }) => {
       const owned = this.library.by(name, authors)?.places.filter(isOwned) ?? [];
       if (owned.length === 0) return [];
-      const numbers = new Intl.ListFormat(this.locale()).format(numberRuns(owned));
+      const numbers = inWords(numberRuns(owned));
       const numbered = series.length > 1 ? 'series.ownedOfNamed' : 'series.owned';
-      return { key: numbers ? numbered : 'series.ownedCount', name, numbers, count: owned.length };
+      const params = { name, numbers, count: owned.length };
+      return { key: numbers ? numbered : 'series.ownedCount', params };
     });
   });
 }
