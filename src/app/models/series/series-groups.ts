@@ -1,6 +1,7 @@
 import type { SeriesPlace } from '#models/book/book';
 import { memoized } from '#models/text/memoized';
 import { samePerson, surnameOf } from '#models/text/same-person';
+import { sortedByText } from '#models/text/sorted-by-text';
 import { seriesKey } from './series-name';
 import { numberOrder } from './series-number';
 
@@ -105,14 +106,15 @@ export function membersByKey<B extends SeriesBook>(books: readonly B[]): Map<str
   return byKey;
 }
 
-/** The series that go by one name: one, unless unrelated authors use it. */
+/** The series of one name: one, unless unrelated authors use it. They come by author. */
 export function seriesUnder<B extends SeriesBook>(key: string, all: Member<B>[]): Series<B>[] {
   if (all.length === 0) return [];
-  return setApart(all).map((members) => ({
+  const found = setApart(all).map((members) => ({
     key,
     name: commonest(members.map(({ place }) => place.name)),
     members,
   }));
+  return found.length > 1 ? sortedByText(found, mainAuthor) : found;
 }
 
 export function groupSeries<B extends SeriesBook>(books: readonly B[]): Series<B>[] {
