@@ -7,7 +7,14 @@ import { IonRouterLinkWithHref } from '@ionic/angular/ion-router-link';
 import { IonRouterOutlet } from '@ionic/angular/ion-router-outlet';
 import { IonSplitPane } from '@ionic/angular/ion-split-pane';
 import { TranslatePipe } from '@ngx-translate/core';
-import { albumsOutline, layersOutline, libraryOutline, listOutline, locationOutline, optionsOutline } from 'ionicons/icons';
+import {
+  albumsOutline,
+  layersOutline,
+  libraryOutline,
+  listOutline,
+  locationOutline,
+  optionsOutline,
+} from 'ionicons/icons';
 import { map, timer } from 'rxjs';
 import { Catalog } from '#services/catalog/catalog';
 import { SETTLE_MS } from '#services/startup/startup';
@@ -78,7 +85,9 @@ export class App {
   private readonly entries = computed(() =>
     this.hasMenu() ? this.injector.get(Catalog).unsorted() : null,
   );
-  private readonly hasSeries = computed(() => this.entries()?.some(({ series }) => series.length > 0));
+  private readonly hasSeries = computed(() =>
+    this.entries()?.some(({ series }) => series.length > 0),
+  );
   protected readonly links = computed(() =>
     LINKS.filter(({ path }) => path !== '/series' || this.hasSeries()),
   );

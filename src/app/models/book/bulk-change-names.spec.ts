@@ -10,19 +10,29 @@ const change = (action, from, name) => ({
 
 it('renames each spelling of an author in its place, and names nobody twice', () => {
   const authors = ['Ann', 'BO', 'Cy', 'bo', 'Di'];
-  const renamed = (name) => partAfter(part({ authors }), change('renameAuthor', 'bo', name)).authors;
+  const renamed = (name) =>
+    partAfter(part({ authors }), change('renameAuthor', 'bo', name)).authors;
   expect(renamed('Bob')).toEqual(['Ann', 'Bob', 'Cy', 'Di']);
   expect(renamed('Ann')).toEqual(['Ann', 'Cy', 'Di']);
 });
 
 it('leaves a book alone that has another publisher by now', () => {
-  const renamed = (publisher) => partAfter(part({ publisher }), change('renamePublisher', 'tor', 'Tor Books')).publisher;
+  const renamed = (publisher) =>
+    partAfter(part({ publisher }), change('renamePublisher', 'tor', 'Tor Books')).publisher;
   expect(['TOR', 'Orbit', null].map(renamed)).toEqual(['Tor Books', 'Orbit', null]);
 });
 
 it('loses no number in merging two series', () => {
   const merged = (a, b) =>
-    partAfter(part({ series: [{ name: 'A', number: a }, { name: 'B', number: b }] }), change('renameSeries', 'a', 'B')).series;
+    partAfter(
+      part({
+        series: [
+          { name: 'A', number: a },
+          { name: 'B', number: b },
+        ],
+      }),
+      change('renameSeries', 'a', 'B'),
+    ).series;
   expect(merged(undefined, '2')).toEqual([{ name: 'B', number: '2' }]);
   expect(merged('2', '2')).toEqual([{ name: 'B', number: '2' }]);
   expect(merged(undefined, undefined)).toEqual([{ name: 'B' }]);
@@ -30,7 +40,8 @@ it('loses no number in merging two series', () => {
 });
 
 it('puts a book into a series once, beside its others, and refuses a sixth', () => {
-  const joined = (series) => partAfter(part({ series }), change('joinSeries', 'dune', 'Dune')).series;
+  const joined = (series) =>
+    partAfter(part({ series }), change('joinSeries', 'dune', 'Dune')).series;
   expect(joined(undefined)).toEqual([{ name: 'Dune' }]);
   expect(joined([{ name: 'DUNE', number: '2' }])).toEqual([{ name: 'DUNE', number: '2' }]);
   expect(joined([{ name: 'A' }])).toEqual([{ name: 'A' }, { name: 'Dune' }]);
@@ -62,7 +73,12 @@ const anyChange = fc.oneof(
 );
 
 it('undoes any such change, but not in a field that was changed since', () => {
-  const later = part({ authors: ['x'], publisher: 'x', series: [{ name: 'x' }], format: 'audiobook' });
+  const later = part({
+    authors: ['x'],
+    publisher: 'x',
+    series: [{ name: 'x' }],
+    format: 'audiobook',
+  });
   fc.assert(
     fc.property(anyPart, anyChange, (before, made) => {
       expect(partUndone(before, made, partAfter(before, made))).toEqual(before);

@@ -29,7 +29,8 @@ export function checkBulkChange(wanted: BulkChange): BulkChange {
 }
 
 export function bulkPartOf(book: BulkPart): BulkPart {
-  const { shelfLocation, owned, wishlist, format, collectionIds, authors, publisher, series } = book;
+  const { shelfLocation, owned, wishlist, format, collectionIds, authors, publisher, series } =
+    book;
   return Object.assign(
     { shelfLocation, owned, wishlist, format, collectionIds, authors, publisher, series },
     readingOf(book),

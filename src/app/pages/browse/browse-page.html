@@ -3,7 +3,12 @@
   @if (kind(); as kind) {
     <div class="sheet kinds" role="group" [attr.aria-label]="'browse.kinds' | translate">
       @for (other of lists.kinds(); track other) {
-        <button type="button" class="chip" [attr.aria-pressed]="other === kind" (click)="show(other)">
+        <button
+          type="button"
+          class="chip"
+          [attr.aria-pressed]="other === kind"
+          (click)="show(other)"
+        >
           {{ texts[other].title | translate }}
         </button>
       }

@@ -25,7 +25,16 @@ const TEXTS: Record<BrowseKind, { title: string; count: string }> = {
 
 @Component({
   selector: 'app-browse-page',
-  imports: [EmptyState, IonContent, IonHeader, NameList, NameSearch, SeriesOffer, TitleBar, TranslatePipe],
+  imports: [
+    EmptyState,
+    IonContent,
+    IonHeader,
+    NameList,
+    NameSearch,
+    SeriesOffer,
+    TitleBar,
+    TranslatePipe,
+  ],
   providers: [BrowseLists, Renamings],
   templateUrl: './browse-page.html',
   styleUrl: './browse-page.scss',

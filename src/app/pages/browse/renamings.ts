@@ -31,7 +31,10 @@ export class Renamings {
 
   readonly of: Partial<Record<BrowseKind, Renaming>> = {
     author: { suggest: 'authors', rename: (item, name) => this.rename('author', item, name) },
-    series: { suggest: 'series', rename: (item, name) => this.series.rename(item as ListedSeries, name) },
+    series: {
+      suggest: 'series',
+      rename: (item, name) => this.series.rename(item as ListedSeries, name),
+    },
     publisher: {
       suggest: 'publishers',
       rename: (item, name) => this.rename('publisher', item, name),

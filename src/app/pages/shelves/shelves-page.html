@@ -22,7 +22,9 @@
       look="boards"
       suggest="shelves"
       [items]="shelves()"
-      [rest]="unshelved() ? { key: '', name: 'shelves.none' | translate, count: unshelved() } : null"
+      [rest]="
+        unshelved() ? { key: '', name: 'shelves.none' | translate, count: unshelved() } : null
+      "
       [searched]="searched()"
       [rename]="rename"
       [startAt]="origin?.row"

@@ -18,8 +18,8 @@ export class Counts {
   private readonly counters = byKind((kind) => new NameCounter(FACETS[kind]));
 
   /** By name. A language, a decade or a format has its code as its name. */
-  readonly of = byKind(
-    (kind): Signal<NamedCount[]> => computed(() => this.counters[kind].list(this.entries())),
+  readonly of = byKind((kind): Signal<NamedCount[]> =>
+    computed(() => this.counters[kind].list(this.entries())),
   );
   /** The kinds that some book has a value for. */
   readonly filledKinds = computed(() =>

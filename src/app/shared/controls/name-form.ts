@@ -13,7 +13,7 @@ import { Field } from './field';
 import { Suggest } from './suggest';
 import { Task } from '#shared/tasks/task';
 
-/** Takes a new name for a collection or a shelf. A name that is refused stays in the field. */
+/** Takes a new name for a collection, a shelf or the like. A name that is refused stays in the field. */
 @Component({
   selector: 'app-name-form',
   imports: [Field, IonButton, Suggest, TranslatePipe],

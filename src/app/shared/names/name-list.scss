@@ -48,6 +48,7 @@ app-name-form {
 
 .names {
   display: grid;
+  gap: 2px;
   overflow-wrap: anywhere;
 }
 

@@ -91,6 +91,7 @@ export class NameList<Item extends NamedCount> {
       if (!hasItems()) return;
       const place = hasStarted ? undefined : untracked(this.startAt);
       hasStarted = true;
+      this.renamingKey.set(null);
       untracked(() => (place ? void this.window.goTo(place) : this.window.restart()));
     });
   }

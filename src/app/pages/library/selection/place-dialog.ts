@@ -4,22 +4,21 @@ import { IonButton } from '@ionic/angular/ion-button';
 import { TranslatePipe } from '@ngx-translate/core';
 import type { BulkChange } from '#models/book/bulk-change';
 import { describeFailure } from '#models/failures/problem';
-import { seriesKey } from '#models/series/series-name';
 import type { Message } from '#models/text/message';
-import { LibrarySeries } from '#services/series/library-series';
 import { CollectionPicker } from '#shared/book/collection-picker';
-import { NameForm } from '#shared/controls/name-form';
 import { Modal } from '#shared/dialogs/modal';
 import { Outcome } from '#shared/tasks/outcome';
 import { shelfControl, shelfIn } from '#shared/book/shelf-control';
 import { TextField } from '#shared/controls/text-field';
+import { SeriesChoice } from './series-choice';
 
 export type Placing = 'shelf' | 'series' | 'collections';
 
 /** Asks for the shelf, a series or the collections of the selected books. */
 @Component({
   selector: 'app-place-dialog',
-  imports: [CollectionPicker, IonButton, Modal, NameForm, Outcome, TextField, TranslatePipe],
+  imports: [CollectionPicker, IonButton, Modal, Outcome, TextField, TranslatePipe],
+  providers: [SeriesChoice],
   template: `
     @let heading = 'bulk.selected' | translate: { count: count() };
     <dialog [appModal]="heading" (close)="closed.emit()">
@@ -30,8 +29,10 @@ export type Placing = 'shelf' | 'series' | 'collections';
           <p class="hint">{{ 'bulk.shelfHint' | translate }}</p>
         </form>
       } @else if (place() === 'series') {
-        <app-name-form label="book.series" action="actions.save" suggest="series" [save]="join" />
-        <p class="hint">{{ 'bulk.seriesHint' | translate }}</p>
+        <form class="stack" (submit)="$event.preventDefault(); joinSeries()">
+          <app-text-field label="book.series" suggest="series" [field]="series.control" />
+          <p class="hint">{{ 'bulk.seriesHint' | translate }}</p>
+        </form>
       } @else {
         <app-collection-picker [chosen]="chosen" [draft]="draft" />
       }
@@ -44,7 +45,9 @@ export type Placing = 'shelf' | 'series' | 'collections';
         <div class="actions wide">
           @if (place() === 'shelf') {
             <ion-button (click)="setShelf()">{{ 'actions.save' | translate }}</ion-button>
-          } @else if (place() === 'collections') {
+          } @else if (place() === 'series') {
+            <ion-button (click)="joinSeries()">{{ 'actions.save' | translate }}</ion-button>
+          } @else {
             <ion-button (click)="link('joinCollectionIds')">{{
               'bulk.join' | translate
             }}</ion-button>
@@ -60,7 +63,6 @@ export type Placing = 'shelf' | 'series' | 'collections';
 export class PlaceDialog {
   private readonly modal = viewChild.required(Modal);
   private readonly picker = viewChild(CollectionPicker);
-  private readonly series = inject(LibrarySeries).all;
 
   readonly place = input.required<Placing>();
   readonly count = input.required<number>();
@@ -68,6 +70,7 @@ export class PlaceDialog {
   readonly closed = output();
 
   protected readonly shelf = shelfControl(null);
+  protected readonly series = inject(SeriesChoice);
   protected readonly chosen = new FormControl<string[]>([], { nonNullable: true });
   protected readonly draft = new FormControl('', { nonNullable: true });
   protected readonly failure = signal<Message | null>(null);
@@ -81,12 +84,10 @@ export class PlaceDialog {
     if (this.shelf.valid) void this.save({ fields: { shelfLocation: shelfIn(this.shelf) } });
   }
 
-  /** A series that exists keeps its spelling. The form shows a failure beside its field. */
-  protected readonly join = async (typed: string): Promise<void> => {
-    const isMeant = (other: string): boolean => seriesKey(other) === seriesKey(typed);
-    const name = this.series().find((known) => isMeant(known.name))?.name ?? typed;
-    await this.applyAndClose({ names: { action: 'joinSeries', name, isMeant } });
-  };
+  protected joinSeries(): void {
+    const names = this.series.take();
+    if (names) void this.save({ names });
+  }
 
   protected async link(list: 'joinCollectionIds' | 'leaveCollectionIds'): Promise<void> {
     if (list === 'joinCollectionIds') await this.picker()?.addDraft();
@@ -98,14 +99,13 @@ export class PlaceDialog {
 
   private async save(change: BulkChange): Promise<void> {
     if (this.isBusy()) return;
-    await this.applyAndClose(change).catch((error: unknown) =>
-      this.failure.set(describeFailure(error)),
-    );
-  }
-
-  private async applyAndClose(change: BulkChange): Promise<void> {
     this.isBusy.set(true);
-    await this.apply()(change).finally(() => this.isBusy.set(false));
-    this.modal().dialog.close();
+    try {
+      await this.apply()(change);
+      this.modal().dialog.close();
+    } catch (error) {
+      this.failure.set(describeFailure(error));
+    }
+    this.isBusy.set(false);
   }
 }
