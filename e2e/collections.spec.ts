@@ -137,7 +137,7 @@ const scrollToRow = (app, number) =>
     .evaluate((row) => row.scrollIntoView({ block: 'center' }));
 
 for (const [device, options] of Object.entries(DEVICES)) {
-  test.describe(`2,000 collections, ${device}`, () => {
+  test.describe(`2,000 collections, ${device}`, { tag: '@long' }, () => {
     test.use(options);
 
     test('only rows near the screen are drawn, and a new one comes into view', async ({

@@ -31,7 +31,10 @@ import type { Contents } from './collection-contents';
           <p>{{ 'collections.unseen' | translate: { count } }}</p>
         }
         <p>{{ 'collections.mergeMessage' | translate }}</p>
-        <footer>
+        <footer class="stack">
+          @if (isBusy()) {
+            <p class="busy" role="status">{{ 'bulk.working' | translate }}</p>
+          }
           <app-name-form
             label="collections.name"
             action="shelves.merge"
@@ -68,8 +71,10 @@ export class CollectionActions {
   ];
 
   protected readonly merge = async (name: string): Promise<void> => {
-    const id = await this.whileBusy(this.collections.merge(this.merging()?.ids ?? [], name));
-    this.merged.emit(id);
+    const saving = this.whileBusy(this.collections.merge(this.merging()?.ids ?? [], name));
+    // The form shows a failure, unless the reader has closed it meanwhile.
+    saving.catch(() => this.merging() === null && this.dialogs.attempt(saving));
+    this.merged.emit(await saving);
     this.selection.end();
   };
 

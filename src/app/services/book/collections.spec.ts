@@ -2,7 +2,7 @@ import { appWith, device } from '#testing/node-app';
 import { expect, it } from 'vitest';
 import { collection, link, manyBooks, uuid } from '#testing/records';
 
-const [A, B, C, D] = [11, 12, 13, 14].map(uuid);
+const [A, B, C] = [11, 12, 13].map(uuid);
 const LIBRARY = {
   books: manyBooks(4),
   collections: ['A', 'B', 'C', 'D'].map((name, at) => collection(11 + at, name)),
