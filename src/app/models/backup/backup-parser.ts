@@ -65,6 +65,9 @@ export class BackupParser {
   }
 
   end(): void {
+    if (this.header.format === BACKUP_FORMAT && !this.json.isEnded) {
+      throw new Problem('backup.incomplete');
+    }
     const lists = BACKUP_LISTS.filter(
       (list) => (REQUIRED_SINCE[list] ?? Infinity) <= Number(this.header.version),
     );

@@ -50,18 +50,13 @@
         <div>
           <app-status-picker [status]="book.readingStatus" [pick]="setStatus" />
           <p class="dates hint">
-            @if (book.startedAt) {
-              <span>{{ 'detail.started' | translate: { day: language.day(book.startedAt) } }}</span>
-            }
-            @if (book.finishedAt) {
-              <span>{{
-                'detail.finished' | translate: { day: language.day(book.finishedAt) }
-              }}</span>
+            @for (fact of readingTexts.facts(book); track $index) {
+              <span>{{ fact }}</span>
             }
           </p>
           @for (reading of book.earlierReadings; track $index) {
             <p class="hint">
-              {{ 'readings.earlierOne' | translate: { dates: language.period(reading) } }}
+              {{ 'readings.earlierOne' | translate: { dates: readingTexts.period(reading) } }}
             </p>
           }
         </div>
@@ -96,6 +91,7 @@
             <p class="prose">{{ book.description }}</p>
           </section>
         }
+        <app-owed-covers [bookId]="book.id" />
         <app-edition-details class="stack ruled" [book]="book" />
         <div class="actions ruled">
           <ion-button fill="outline" color="danger" (click)="delete(book)">{{

@@ -1,10 +1,11 @@
 import { type AbstractControl, FormControl, FormGroup, type ValidatorFn } from '@angular/forms';
 import * as v from 'valibot';
 import { BLANK_BOOK, type BookFields } from '#models/book/book';
+import { isBlank } from '#models/book/book-change';
 import { bookFieldRules, bookFieldsSchema, parseWholeNumber } from '#models/book/book-schema';
 import { describeIssue } from '#models/book/field-rules';
 import type { Message } from '#models/text/message';
-import { localDay } from '#models/book/reading-dates';
+import { isDayBefore } from '#models/book/reading-dates';
 import { tidyLine } from '#models/text/text';
 
 /** The book's fields as they are typed, with what has been typed but not added yet. */
@@ -51,11 +52,6 @@ export function fingerprint(value: FormValue): string {
   return JSON.stringify(settled, (_, field: unknown) => field ?? '');
 }
 
-function isBlank(value: unknown): boolean {
-  if (typeof value === 'string') return !value.trim();
-  return Array.isArray(value) ? value.length === 0 : value === null;
-}
-
 export function blanksFilled(value: FormValue, offered: Partial<BookFields>): Partial<FormValue> {
   const typed = { ...value, authors: allAuthors(value) };
   const asTyped = toFormValue({ ...BLANK_BOOK, ...offered }, []);
@@ -94,10 +90,7 @@ function ruleOf(field: keyof BookFields): ValidatorFn {
 const finishedAfterStart: ValidatorFn = (control) => {
   const { readingStatus, startedAt, finishedAt } = valueAround(control) ?? BLANK_BOOK;
   const isEdited = control.dirty || control.parent?.get('startedAt')?.dirty;
-  const isTooEarly =
-    Date.parse(finishedAt ?? '') < Date.parse(startedAt ?? '') &&
-    localDay(finishedAt ?? '') !== localDay(startedAt ?? '');
-  const isWrong = readingStatus === 'read' && isEdited && isTooEarly;
+  const isWrong = readingStatus === 'read' && isEdited && isDayBefore(finishedAt, startedAt);
   return isWrong ? { message: { key: 'invalid.finishedBeforeStart' } satisfies Message } : null;
 };
 
@@ -119,6 +112,5 @@ export function createBookForm(): BookForm {
   authorDraft.addValidators(ruleOf('authors'));
   startedAt.addValidators(notInFuture);
   finishedAt.addValidators([notInFuture, finishedAfterStart]);
-  startedAt.valueChanges.subscribe(() => finishedAt.updateValueAndValidity());
   return form;
 }

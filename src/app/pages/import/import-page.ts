@@ -6,8 +6,8 @@ import { IonHeader } from '@ionic/angular/ion-header';
 import { IonSpinner } from '@ionic/angular/ion-spinner';
 import { TranslatePipe } from '@ngx-translate/core';
 import type { HasUnsavedChanges } from '#guards/unsaved-changes';
-import { APP_NAMES } from '#models/lists/apps';
-import type { Remark } from '#models/lists/list-preview';
+import { APP_NAMES } from '#models/lists/apps/apps';
+import { allRemarks, type Remark } from '#models/lists/list-preview';
 import { Problem } from '#models/failures/problem';
 import type { Message } from '#models/text/message';
 import { Undo } from '#services/book/undo';
@@ -21,11 +21,10 @@ import { FetchCovers } from '#shared/lookup/fetch-covers';
 import { FileButton } from '#shared/controls/file-button';
 import { Outcome } from '#shared/tasks/outcome';
 import { ProgressDialog } from '#shared/dialogs/progress-dialog';
+import { IsbnImport } from '#shared/scan-list/isbn-import';
 import { Task } from '#shared/tasks/task';
 import { TitleBar } from '#shared/shell/title-bar';
-import { FileSettings } from './file-settings';
-import { ListQuestions } from './list-questions';
-import { ListSummary } from './list-summary';
+import { FilePreview } from './preview/file-preview';
 import { RemarkList } from './remark-list';
 
 @Component({
@@ -34,13 +33,12 @@ import { RemarkList } from './remark-list';
     EmptyState,
     FetchCovers,
     FileButton,
-    FileSettings,
+    FilePreview,
     IonButton,
     IonContent,
     IonHeader,
     IonSpinner,
-    ListQuestions,
-    ListSummary,
+    IsbnImport,
     Outcome,
     ProgressDialog,
     RemarkList,
@@ -50,7 +48,7 @@ import { RemarkList } from './remark-list';
   ],
   providers: [ListDraft],
   templateUrl: './import-page.html',
-  styleUrl: './import-page.scss',
+  styleUrls: ['./fold.scss', './import-page.scss'],
 })
 export class ImportPage implements HasUnsavedChanges {
   private readonly listImport = inject(ListImport);
@@ -61,7 +59,7 @@ export class ImportPage implements HasUnsavedChanges {
   protected readonly draft = inject(ListDraft);
   protected readonly trail = inject(Trail);
 
-  protected readonly appNames = APP_NAMES.join(' · ');
+  protected readonly appNames = APP_NAMES.join('\u00a0· ');
   protected readonly task = new Task();
   protected readonly added = signal<{ books: Added; remarks: Remark[] } | null>(null);
   protected readonly undone = signal<Message | null>(null);
@@ -72,6 +70,9 @@ export class ImportPage implements HasUnsavedChanges {
     const preview = this.draft.list()?.preview;
     return preview && !preview.obstacle ? preview.counts.fresh : 0;
   });
+  protected readonly showsOtherList = computed(
+    () => this.added() !== null || (this.draft.fileName() !== null && !this.draft.isbns()),
+  );
 
   hasUnsavedChanges(): boolean {
     return this.addable() > 0 && (this.hasTried() || Object.keys(this.draft.choices()).length > 0);
@@ -104,7 +105,7 @@ export class ImportPage implements HasUnsavedChanges {
         onProgress(fraction);
       });
       this.draft.close();
-      this.added.set({ books, remarks: list.preview.remarks });
+      this.added.set({ books, remarks: allRemarks(list.preview) });
       this.undoing.offer({ takeBack: () => this.takeBack(books) });
     });
   }

@@ -2,11 +2,11 @@ import type { Remote } from 'comlink';
 import { defer, type Observable } from 'rxjs';
 import type { Collection } from '#models/book/collection';
 import type { CatalogEntry } from '#models/catalog/catalog-entry';
-import type { KnownBook } from '#models/lists/already-here';
+import { checkListFile, START_BYTES } from '#models/lists/file/list-file';
+import { hasTitleColumn } from '#models/lists/file/table';
 import type { ListAddition } from '#models/lists/list-addition';
-import { checkListFile, decode, START_BYTES } from '#models/lists/list-file';
 import type { ListPreview } from '#models/lists/list-preview';
-import { hasTitleColumn } from '#models/lists/table';
+import type { KnownBook } from '#models/lists/list-reader';
 import { batches } from '#models/storage/batches';
 import { bytesOf } from '#services/platform/file-bytes';
 import { withWorker } from '#services/platform/workers';
@@ -23,7 +23,7 @@ const BOOKS_PER_MESSAGE = 4000;
 
 /** For a file that was taken for a backup. */
 export async function isList(file: Blob): Promise<boolean> {
-  const start = decode(await bytesOf(file.slice(0, START_BYTES)));
+  const start = new TextDecoder().decode(await bytesOf(file.slice(0, START_BYTES)));
   return !/^\s*[[{]/.test(start) && hasTitleColumn(start);
 }
 
@@ -33,8 +33,8 @@ export async function openList(file: Blob): Promise<Blob> {
   return new Blob([await bytesOf(file)]);
 }
 
-function toKnownBook({ title, authors, isbn13, searchText }: CatalogEntry): KnownBook {
-  return { title, authors, isbn13, searchText };
+function toKnownBook({ title, subtitle, authors, isbn13, series }: CatalogEntry): KnownBook {
+  return { title, subtitle, authors, isbn13, series };
 }
 
 /** Reads in a worker of its own, which starts while the file opens. Unsubscribing ends it. */
