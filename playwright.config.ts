@@ -29,7 +29,7 @@ export default defineConfig({
   ],
   // Without --bypass-lock, Vite would refuse to run beside `npm start`.
   webServer: {
-    command: `vite preview --outDir www --port ${PORT} --strictPort --bypass-lock`,
+    command: `vite preview --config e2e/preview.config.ts --outDir www --port ${PORT} --strictPort --bypass-lock`,
     port: PORT,
   },
 });

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from './support/app';
-import { book, collection, manyBooks, uuid } from './support/records';
+import { backup, book, collection, manyBooks, uuid } from './support/records';
 import { storedRows } from './support/storage';
 import { unlock } from './support/store';
 
@@ -13,7 +13,7 @@ test('progress counts before the unlock, an import too, and nothing nags', async
   page,
 }) => {
   const collections = [1, 2, 3, 4].map((number) => collection(number, `C${number}`));
-  await app.seed({ books: NINE_READ, collections });
+  await app.importBackup(backup({ books: NINE_READ, collections }));
   await app.addBook({ Title: 'Tenth', Notes: 'Good', 'New collection': 'Fifth' });
   await page.waitForLoadState('networkidle');
   await expect(notices(page)).toHaveCount(0);
@@ -33,7 +33,10 @@ test('progress counts before the unlock, an import too, and nothing nags', async
   await expect(notices(page)).toHaveCount(0);
 });
 
-test('a badge gets one notice, and outlasts a deletion and a backup', async ({ app, page }) => {
+test('a badge gets one notice, and outlasts a deletion and a backup @long', async ({
+  app,
+  page,
+}) => {
   await unlock(page);
   await app.seed({ books: [...NINE_READ, book(10)] }, `/books/${uuid(10)}`);
   await app.field('Read').check();
@@ -50,7 +53,7 @@ test('a badge gets one notice, and outlasts a deletion and a backup', async ({ a
   await expect(badge(app, 'Finisher')).toContainText('Earned February 3, 2020');
 });
 
-test('after any changes, the counts equal a recount', async ({ app, page }) => {
+test('after any changes, the counts equal a recount @long', async ({ app, page }) => {
   test.slow();
   const changes = {
     own: () => app.toggle('Owned').click(),

@@ -140,7 +140,7 @@ for (const [device, options] of Object.entries(DEVICES)) {
   test.describe(`2,000 collections, ${device}`, { tag: '@long' }, () => {
     test.use(options);
 
-    test('only rows near the screen are drawn, and a new one comes into view', async ({
+    test('only rows near the screen are drawn, and a new one comes into view @long', async ({
       app,
       page,
     }) => {

@@ -50,7 +50,7 @@ test('a small transparent PNG gets a light ground and is not enlarged', async ({
   await expect(image(app)).toHaveJSProperty('naturalWidth', 60);
 });
 
-test('a bad file gets a message that names the cause, with the form intact', async ({
+test('a bad file gets a message that names the cause, with the form intact @long', async ({
   app,
   page,
 }) => {

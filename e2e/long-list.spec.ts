@@ -16,7 +16,7 @@ test.use({
   ],
 });
 
-test('every book is in reach of a list that is taller than an element can be', async ({
+test('every book is in reach of a list that is taller than an element can be @long', async ({
   app,
   page,
 }) => {

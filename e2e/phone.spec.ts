@@ -121,7 +121,7 @@ test('an unreadable image in the copy costs only that image', async ({
   });
 });
 
-test('what the reader deletes leaves the copy', async ({ app, page, phone, library }) => {
+test('what the reader deletes leaves the copy @long', async ({ app, page, phone, library }) => {
   await page.goto(`/books/${library.books[0].id}/edit`);
   await app.button('Remove cover 1').click();
   await app.save();

@@ -56,7 +56,7 @@ for (const scene of [
   });
 }
 
-test('another code gets a hint, and a book outside the picture is not read', async ({
+test('another code gets a hint, and a book outside the picture is not read @long', async ({
   app,
   page,
 }) => {

@@ -40,6 +40,8 @@ export function installCamera(options: Partial<FakeCamera> = {}): void {
     return `101${patterns.slice(0, 6).join('')}01010${patterns.slice(6).join('')}101`;
   }
 
+  // Tests seed the library from a page that is no HTML.
+  if (document.contentType !== 'text/html') return;
   const canvas = Object.assign(document.createElement('canvas'), { width: WIDTH, height: HEIGHT });
   const pen = canvas.getContext('2d') as CanvasRenderingContext2D;
 

@@ -18,7 +18,7 @@ export interface BookChange extends CollectionChange {
 }
 
 export function isSame(a: unknown, b: unknown): boolean {
-  return JSON.stringify(a) === JSON.stringify(b);
+  return a === b || JSON.stringify(a) === JSON.stringify(b);
 }
 
 export function isBlank(value: unknown): boolean {

@@ -41,8 +41,15 @@ async function digestOf(json: SealedRow['json']): Promise<string> {
   return `${CATALOG_CACHE_VERSION}:${digest.join()}`;
 }
 
+/** Decoding is several times quicker for a text that is all ASCII. */
+function asciiJson(value: unknown): string {
+  const escaped = (unit: string): string =>
+    `\\u${unit.charCodeAt(0).toString(16).padStart(4, '0')}`;
+  return JSON.stringify(value).replace(/[\u0080-\uffff]/g, escaped);
+}
+
 async function sealed(label: unknown, entries: readonly CatalogEntry[]): Promise<SealedRow> {
-  const json = new TextEncoder().encode(JSON.stringify([label, toColumns(entries)]));
+  const json = new TextEncoder().encode(asciiJson([label, toColumns(entries)]));
   return { json, digest: await digestOf(json) };
 }
 
