@@ -73,7 +73,7 @@ async function visitScreens(app, check) {
 
 checkEverywhere(visitScreens);
 
-test('a book is added, opened and left by keyboard alone', async ({ app, page }) => {
+test('a book is added, opened and left by keyboard alone @long', async ({ app, page }) => {
   const tabTo = async (target) => {
     await expect(target).toBeVisible();
     await expect(async () => {

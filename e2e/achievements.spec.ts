@@ -8,7 +8,7 @@ const badge = (app, name) => app.screen.getByRole('listitem').filter({ hasText: 
 const notices = (page) => page.locator('ion-toast');
 const NINE_READ = manyBooks(9).map((record) => ({ ...record, readingStatus: 'read' }));
 
-test('progress counts before the unlock, an import too, and nothing nags', async ({
+test('progress counts before the unlock, an import too, and nothing nags @long', async ({
   app,
   page,
 }) => {

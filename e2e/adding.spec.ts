@@ -30,7 +30,10 @@ test('a book that is neither owned nor wished for is not called owned', async ({
   await expect(app.screen.getByRole('status')).toContainText('In your library, but not owned');
 });
 
-test('"I bought it" fills in a wish that lacks the ISBN, and shelves it', async ({ app, page }) => {
+test('"I bought it" fills in a wish that lacks the ISBN, and shelves it @long', async ({
+  app,
+  page,
+}) => {
   const edition = { key: '/books/OL1M', title: 'The Weir', cover_i: 7, publisher: ['Gull'] };
   await fakeSources(page, {
     openLibrary: openLibraryReply(edition),
@@ -66,7 +69,7 @@ test('"I bought it" turns a wish into an owned book', async ({ app }) => {
   expect((await app.exportBackup()).books).toMatchObject([{ owned: true, wishlist: false }]);
 });
 
-test('the form offers it too, and keeps what was typed', async ({ app }) => {
+test('the form offers it too, and keeps what was typed @long', async ({ app }) => {
   await app.seed({ books: [WISH] }, '/books/new');
   await app.fill({ Title: 'Again', ISBN, 'Shelf location': 'Hall', Notes: 'Signed' });
   await app.button('Save').click();
@@ -103,7 +106,7 @@ test('a card claims another edition, doubts a shorter title, and knows other vol
   await expect(app.screen.locator('app-edition-card')).toHaveCount(0);
 });
 
-test('each further book takes three taps and its ISBN', async ({ app, page }) => {
+test('each further book takes three taps and its ISBN @long', async ({ app, page }) => {
   await fakeSources(page, {
     crossref: (url) => crossrefReply({ title: [url.match(/\d{13}/)[0]] }),
   });
@@ -133,7 +136,7 @@ test('each further book takes three taps and its ISBN', async ({ app, page }) =>
   });
 });
 
-test('a typed book is followed by a blank form, ready to type', async ({ app, page }) => {
+test('a typed book is followed by a blank form, ready to type @long', async ({ app, page }) => {
   await page.goto('/');
   await app.screen.getByRole('link', { name: 'Add manually' }).click();
   await app.fill({ 'Shelf location': 'Hall', Notes: 'Only the first' });
@@ -175,7 +178,7 @@ test.describe('by title', () => {
     await expect(app.field('ISBN')).toHaveValue('');
   });
 
-  test('Edit fills the blanks, fetches a cover, and changes nothing else', async ({
+  test('Edit fills the blanks, fetches a cover, and changes nothing else @long', async ({
     app,
     page,
   }) => {

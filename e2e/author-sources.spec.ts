@@ -117,7 +117,7 @@ test('a name typed without its accent is found by its surname', async ({ app, pa
   await expect(works(app)).toHaveText(['Nana']);
 });
 
-test('the cache is used at 6 days, and renewed at 8', async ({ app, page }) => {
+test('the cache is used at 6 days, and renewed at 8 @long', async ({ app, page }) => {
   await visitOnce(app);
   const gutendex = gutendexReply([gutendexBook(3, 'Sanditon'), gutendexBook(1, 'Emma')]);
   const requests = await fakeSources(page, { ...AUSTEN_SOURCES, gutendex });
@@ -131,7 +131,10 @@ test('the cache is used at 6 days, and renewed at 8', async ({ app, page }) => {
   await expect(works(app)).toHaveText(['Sanditon', 'Emma', 'Persuasion']);
 });
 
-test('an older profile stands in when the sources fail, and offline', async ({ app, page }) => {
+test('an older profile stands in when the sources fail, and offline @long', async ({
+  app,
+  page,
+}) => {
   await visitOnce(app);
   await fakeSources(page, { gutendex: DOWN, people: DOWN });
   await setClockAhead(page, 8);
@@ -159,7 +162,7 @@ test('offline with no cache shows the own books and the notice', async ({ app, p
   await expect(works(app)).toHaveText(ALL);
 });
 
-test('Clear cache empties it', async ({ app, page }) => {
+test('Clear cache empties it @long', async ({ app, page }) => {
   await visitOnce(app);
   await page.goto('/settings');
   await app.button('Clear cache').click();
@@ -167,7 +170,7 @@ test('Clear cache empties it', async ({ app, page }) => {
   expect(await cacheRows(page)).toEqual([]);
 });
 
-test('the cache drops its oldest rows past 400', async ({ app, page }) => {
+test('the cache drops its oldest rows past 400 @long', async ({ app, page }) => {
   await visitOnce(app);
   await page.evaluate(async () => {
     const request = indexedDB.open('book-library-device');
@@ -192,7 +195,7 @@ test('works show even if the cache cannot be written', async ({ app, page }) => 
   await expect(alert(app)).toBeHidden();
 });
 
-test('requests to a host go a second apart, a lookup too, and leaving ends them', async ({
+test('requests to a host go a second apart, a lookup too, and leaving ends them @long', async ({
   app,
   page,
 }) => {

@@ -93,7 +93,10 @@ test.describe('on a German device', () => {
   });
 });
 
-test('the ISBN picks among namesakes, and without it no years show', async ({ app, page }) => {
+test('the ISBN picks among namesakes, and without it no years show @long', async ({
+  app,
+  page,
+}) => {
   const younger = { author_key: ['OL2A'] };
   await fakeSources(page, {
     ...AUSTEN_SOURCES,
@@ -112,7 +115,10 @@ test('the ISBN picks among namesakes, and without it no years show', async ({ ap
   await expect(app.screen.locator('.life')).toHaveText('');
 });
 
-test('"Add to wishlist" makes one book with its language and cover', async ({ app, page }) => {
+test('"Add to wishlist" makes one book with its language and cover @long', async ({
+  app,
+  page,
+}) => {
   const body = await paint(page, { colour: 'lime' });
   await fakeSources(page, { ...AUSTEN_SOURCES, cover: { body, contentType: 'image/jpeg' } });
   await app.seed(EMMA, AUTHOR);
@@ -141,7 +147,10 @@ test('"Add to wishlist" makes one book with its language and cover', async ({ ap
   ]);
 });
 
-test('a wish that is not saved says so, and one with no cover is kept', async ({ app, page }) => {
+test('a wish that is not saved says so, and one with no cover is kept @long', async ({
+  app,
+  page,
+}) => {
   await fakeSources(page, AUSTEN_SOURCES);
   await app.seed(EMMA, AUTHOR);
   await app.button('Persuasion').click();
@@ -155,7 +164,7 @@ test('a wish that is not saved says so, and one with no cover is kept', async ({
   await expect(ownTitles(app)).toHaveCount(2);
 });
 
-test("the backdrop and Android's Back close the preview, and nothing else", async ({
+test("the backdrop and Android's Back close the preview, and nothing else @long", async ({
   app,
   page,
   context,
@@ -210,7 +219,7 @@ test('markup and signs stay text, and a cover on another host is ignored', async
   expect(searchesTo(requests, 'gutendex.com')[0].searchParams.get('search')).toBe('<b>ann</b> #1');
 });
 
-test('an unknown number leads to the book, and a deleted book to the Library', async ({
+test('an unknown number leads to the book, and a deleted book to the Library @long', async ({
   app,
   page,
   context,
@@ -232,7 +241,10 @@ test('an unknown number leads to the book, and a deleted book to the Library', a
   await expect(app.heading('Your library is empty')).toBeVisible();
 });
 
-test('opening a book sends nothing, before and after its row was loaded', async ({ app, page }) => {
+test('opening a book sends nothing, before and after its row was loaded @long', async ({
+  app,
+  page,
+}) => {
   const requests = await fakeSources(page, AUSTEN_SOURCES);
   await app.seed({ books: [austen(1, 'Emma'), austen(2, 'Sanditon')] }, DETAIL);
   await expect(app.button('Show works')).toBeVisible();

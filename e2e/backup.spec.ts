@@ -72,7 +72,7 @@ test(
   },
 );
 
-test('a bad file gets one error that names the cause, and changes nothing', async ({
+test('a bad file gets one error that names the cause, and changes nothing @long', async ({
   app,
   page,
 }) => {
@@ -181,7 +181,7 @@ test.describe('an import that breaks off', () => {
     expect(contentOf(await app.exportBackup())).toEqual(contentOf(OLD));
   });
 
-  test('just after the switch leaves the new library', async ({ app, page, context }) => {
+  test('just after the switch leaves the new library @long', async ({ app, page, context }) => {
     await page.evaluate(
       () => (IDBFactory.prototype.deleteDatabase = () => (console.log('stalled'), {})),
     );

@@ -30,7 +30,7 @@ async function killAndRestart({ page }) {
   return restarted;
 }
 
-test('Take photo leads to Unlock and back with all that was typed, and Buy opens the camera', async ({
+test('Take photo leads to Unlock and back with all that was typed, and Buy opens the camera @long', async ({
   app,
   page,
 }) => {
@@ -59,7 +59,7 @@ test('Take photo leads to Unlock and back with all that was typed, and Buy opens
   await app.back();
 });
 
-test('on the web, the browser’s own Back returns to the form, and the camera is a file input', async ({
+test('on the web, the browser’s own Back returns to the form, and the camera is a file input @long', async ({
   app,
   page,
 }) => {
@@ -92,7 +92,10 @@ test('leaving Unlock by the menu asks before the form beneath is lost', async ({
   await expect(app.field('Title')).toHaveValue('');
 });
 
-test('the camera is silent when cancelled, and names any other cause', async ({ app, page }) => {
+test('the camera is silent when cancelled, and names any other cause @long', async ({
+  app,
+  page,
+}) => {
   const { phone } = await phoneWithStore(page);
   await unlock(page);
   await page.goto('/books/new');
@@ -115,7 +118,7 @@ for (const [button, methodName] of [
   ['Take photo', 'takePhoto'],
   ['Add photo', 'chooseFromGallery'],
 ]) {
-  test(`the form and the photo outlive Android ending the app behind ${button}`, async ({
+  test(`the form and the photo outlive Android ending the app behind ${button} @long`, async ({
     app,
     page,
   }) => {
@@ -151,7 +154,7 @@ for (const [button, methodName] of [
   });
 }
 
-test('a new book outlives the app being ended at Unlock, and is still guarded', async ({
+test('a new book outlives the app being ended at Unlock, and is still guarded @long', async ({
   app,
   page,
 }) => {

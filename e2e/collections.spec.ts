@@ -26,7 +26,7 @@ test('check 5: deleting a collection keeps its books, and their other collection
   });
 });
 
-test('names are unique ignoring case, and at most 60 characters', async ({ app, page }) => {
+test('names are unique ignoring case, and at most 60 characters @long', async ({ app, page }) => {
   await page.goto('/collections');
   await expect(app.heading('No collections yet')).toBeVisible();
   await app.fill({ 'New collection': 'Été' });
@@ -162,7 +162,7 @@ for (const [device, options] of Object.entries(DEVICES)) {
       await expectAccessible(page);
     });
 
-    test('a row far down moves by dragging, keyboard and menu', async ({ app, page }) => {
+    test('a row far down moves by dragging, keyboard and menu @long', async ({ app, page }) => {
       await app.seed(MANY, '/collections');
       await scrollToRow(app, 1500);
       await handle(app, 'Set 1500').hover();
@@ -204,7 +204,7 @@ test('the Library has chips for the first 30 collections and the open one', asyn
   await expect(app.button('Set 1500 1 book')).toBeInViewport();
 });
 
-test('of 4,620 collections, those that a search finds are merged or deleted', async ({
+test('of 4,620 collections, those that a search finds are merged or deleted @long', async ({
   app,
   page,
 }) => {
@@ -245,7 +245,7 @@ test('of 4,620 collections, those that a search finds are merged or deleted', as
   await expect(rows(app)).toHaveText([/Science fiction\s*3 books/, /Poetry\s*0 books/]);
 });
 
-test('Edit offers 30 collections and the ticked ones, and a search finds the rest', async ({
+test('Edit offers 30 collections and the ticked ones, and a search finds the rest @long', async ({
   app,
   page,
 }) => {

@@ -73,7 +73,7 @@ test.describe('in two tabs', () => {
     await other.page.goto(DETAIL);
   });
 
-  test('changes to one book add up, and show in both', async ({ app }) => {
+  test('changes to one book add up, and show in both @long', async ({ app }) => {
     await other.edit();
     await other.fill({ Notes: 'Theirs' });
     await other.field('A').check();
@@ -88,7 +88,7 @@ test.describe('in two tabs', () => {
     });
   });
 
-  test('a change to the same field is not overwritten unasked', async ({ app }) => {
+  test('a change to the same field is not overwritten unasked @long', async ({ app }) => {
     await other.edit();
     await other.fill({ Notes: 'Theirs' });
     await other.save();
@@ -101,7 +101,7 @@ test.describe('in two tabs', () => {
     await expect(other.text('Mine')).toBeVisible();
   });
 
-  test('a deleted book does not come back', async ({ app }) => {
+  test('a deleted book does not come back @long', async ({ app }) => {
     await other.button('Delete').click();
     await other.answer('Delete');
     await app.fill({ Notes: 'Mine' });
@@ -110,7 +110,7 @@ test.describe('in two tabs', () => {
     await expect(app.field('Notes')).toHaveValue('Mine');
   });
 
-  test('an import reaches the other tab', async ({ app, page }) => {
+  test('an import reaches the other tab @long', async ({ app, page }) => {
     await page.goto('/library');
     await expect(app.titles).toHaveText(['Book 1']);
     await other.importBackup(backup({ books: [book(7)] }));

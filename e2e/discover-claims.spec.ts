@@ -22,7 +22,7 @@ async function find(app) {
 
 test.beforeEach(({ page }) => unlock(page));
 
-test('a failed, missing or cleared answer is asked for again', async ({ app, page }) => {
+test('a failed, missing or cleared answer is asked for again @long', async ({ app, page }) => {
   await fakeSources(page, { gutendex: DOWN, people: DOWN });
   await app.seed(EMMA, '/discover');
   await find(app);
@@ -47,7 +47,10 @@ test('a failed, missing or cleared answer is asked for again', async ({ app, pag
   await expect(titles(app)).toHaveCount(2);
 });
 
-test('a further page is tried again, and only the last ends the search', async ({ app, page }) => {
+test('a further page is tried again, and only the last ends the search @long', async ({
+  app,
+  page,
+}) => {
   const pages = [gutendexReply([gutendexBook(1, 'Emma')], 'next'), DOWN];
   const gutendex = (url) => pages[url.includes('page=2') ? 1 : 0];
   await fakeSources(page, { gutendex });
@@ -84,7 +87,7 @@ test('a hanging source is named, holds up no other, and rests', async ({ app, pa
   await expect(app.text('Nothing more')).toBeHidden();
 });
 
-test('a return fetches no cover, and an import ends the cards', async ({ app, page }) => {
+test('a return fetches no cover, and an import ends the cards @long', async ({ app, page }) => {
   const covers = app.screen.locator('app-suggestion-card img');
   const requests = await fakeSources(page, { ...AUSTEN_SOURCES, cover: never });
   await app.seed(EMMA, '/discover');
@@ -105,7 +108,7 @@ test('a return fetches no cover, and an import ends the cards', async ({ app, pa
   expect(requests).toEqual([]);
 });
 
-test("Discover's answer does not cost the author's page its years", async ({ app, page }) => {
+test("Discover's answer does not cost the author's page its years @long", async ({ app, page }) => {
   await fakeSources(page, {
     openLibrary: docsReply([{ author_key: ['OL2A'], author_name: ['Jane Austen'] }]),
     people: docsReply([

@@ -110,7 +110,10 @@ test.describe('with the unlock', () => {
     await expect(titles(app).first()).toHaveText('Tale 13-1');
   });
 
-  test('Add to wishlist makes one book, which is not suggested again', async ({ app, page }) => {
+  test('Add to wishlist makes one book, which is not suggested again @long', async ({
+    app,
+    page,
+  }) => {
     await fakeSources(page, AUSTEN_SOURCES);
     await app.seed(EMMA, '/discover');
     await find(app);
@@ -124,7 +127,7 @@ test.describe('with the unlock', () => {
     ]);
   });
 
-  test('Dismiss is undone at once, or lasts through Clear cache and a backup', async ({
+  test('Dismiss is undone at once, or lasts through Clear cache and a backup @long', async ({
     app,
     page,
   }) => {
@@ -154,7 +157,7 @@ test.describe('with the unlock', () => {
     await expect(titles(app)).toHaveText(['Sanditon']);
   });
 
-  test('offline shows the notice, with the cached cards', async ({ app, page }) => {
+  test('offline shows the notice, with the cached cards @long', async ({ app, page }) => {
     const requests = await fakeSources(page, AUSTEN_SOURCES);
     await app.seed(EMMA, '/discover');
     await find(app);
@@ -167,7 +170,7 @@ test.describe('with the unlock', () => {
     expect(requests).toEqual([]);
   });
 
-  test('a source that fails is named, and can be tried again', async ({ app, page }) => {
+  test('a source that fails is named, and can be tried again @long', async ({ app, page }) => {
     await fakeSources(page, { ...AUSTEN_SOURCES, gutendex: { status: 503 } });
     await app.seed(EMMA, '/discover');
     await find(app);

@@ -82,7 +82,7 @@ test('a double tap on Save makes one book', async ({ app, page }) => {
   expect((await app.exportBackup()).books).toHaveLength(1);
 });
 
-test('a second copy of an ISBN is asked about, an edit of the first is not', async ({
+test('a second copy of an ISBN is asked about, an edit of the first is not @long', async ({
   app,
   page,
 }) => {
@@ -118,7 +118,7 @@ test('leaving with unsaved changes asks first, also by the back button', async (
   await expect(page).toHaveURL(DETAIL);
 });
 
-test('a full storage is reported, and the form is kept', async ({ app, page }) => {
+test('a full storage is reported, and the form is kept @long', async ({ app, page }) => {
   await page.goto('/books/new');
   await app.fill({ Title: 'Kept' });
   await fillStorage(page, 'books');
@@ -163,7 +163,7 @@ test.describe('dates', () => {
     await expect(app.field('Finished')).toHaveValue('2026-03-01');
   });
 
-  test('stay when notes are edited, and can be changed or cleared', async ({ app, page }) => {
+  test('stay when notes are edited, and can be changed or cleared @long', async ({ app, page }) => {
     const dates = { startedAt: '2026-01-02T03:04:05.000Z', finishedAt: TIME };
     await app.seed({ books: [book(1, { readingStatus: 'read', ...dates })] }, `${DETAIL}/edit`);
     await app.fill({ Notes: 'Good' });

@@ -60,7 +60,7 @@ test('a Goodreads library moves in from the empty Library, and nothing is sent',
   expect((await storedRows(page)).tally).toEqual([{ books: 4, owned: 3, read: 1, withNotes: 1 }]);
 });
 
-test('it adds and never replaces, and a second time adds nothing', async ({ app }) => {
+test('it adds and never replaces, and a second time adds nothing @long', async ({ app }) => {
   await app.seed(OLD, '/import');
   const list = 'Title,Author,Notes,Tags\nSea Glass,Ana Ruiz,Theirs,\nTide,Kel,,club\nTide,Kel,,';
   await importList(app, list);
@@ -122,7 +122,7 @@ test('bare ISBNs are offered for lookup, and their misread lines named', async (
 });
 
 for (const isFull of [false, true]) {
-  test(`Undo takes back the books and their new collections${isFull ? ', in a full storage too' : ''}`, async ({
+  test(`Undo takes back the books and their new collections${isFull ? ', in a full storage too' : ''} @long`, async ({
     app,
     page,
   }) => {
@@ -144,7 +144,7 @@ for (const [table, after] of [
   ['tally', 1],
   ['head', 0],
 ]) {
-  test(`a page that is closed while writing ${table} adds nothing`, async ({
+  test(`a page that is closed while writing ${table} adds nothing @long`, async ({
     app,
     page,
     context,
@@ -160,7 +160,7 @@ for (const [table, after] of [
     await expectUnchanged(new App(await context.newPage()));
   });
 
-  test(`a storage that fills while writing ${table} adds nothing, until there is room`, async ({
+  test(`a storage that fills while writing ${table} adds nothing, until there is room @long`, async ({
     app,
     page,
   }) => {
@@ -180,7 +180,7 @@ for (const [table, after] of [
   });
 }
 
-test('leaving during an import stops it, and asks', async ({ app, page }) => {
+test('leaving during an import stops it, and asks @long', async ({ app, page }) => {
   await app.seed(OLD, '/settings');
   await app.screen.getByRole('link', { name: 'Import a list' }).click();
   await expect(app.field('Choose a list')).toBeAttached();
@@ -196,14 +196,14 @@ test('leaving during an import stops it, and asks', async ({ app, page }) => {
   await expectUnchanged(app);
 });
 
-test('the preview follows what another window adds', async ({ app, context }) => {
+test('the preview follows what another window adds @long', async ({ app, context }) => {
   await chooseList(app, GOODREADS);
   await expect(app.button('Add 4 books')).toBeVisible();
   await importList(new App(await context.newPage()), GOODREADS);
   await expect(app.text('0 new 4 already here')).toBeVisible();
 });
 
-test('an ambiguous date is asked about before anything is added', async ({ app }) => {
+test('an ambiguous date is asked about before anything is added @long', async ({ app }) => {
   await chooseList(app, 'Title;Date Read\nSalt;01/02/2020');
   await addButton(app).click();
   await expect(alert(app)).toBeInViewport();

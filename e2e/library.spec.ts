@@ -103,7 +103,7 @@ for (const url of ['/nowhere', '/books/nothing', `/books/${uuid(9)}/edit`]) {
   });
 }
 
-test('the 800th of 7,000 books is edited, and the Library is as it was left', async ({
+test('the 800th of 7,000 books is edited, and the Library is as it was left @long', async ({
   app,
   page,
 }) => {
@@ -198,7 +198,7 @@ test('wishes and books being read are marked, and a row tells editions apart', a
   await expectMarks();
 });
 
-test('a book added under the wishlist or a collection starts out in it', async ({ app }) => {
+test('a book added under the wishlist or a collection starts out in it @long', async ({ app }) => {
   await app.seed({ books: [book(1)], collections: [collection(2, 'A')] });
   for (const filter of ['Wishlist', 'A']) {
     await app.button('All').click();
@@ -213,7 +213,7 @@ test('a book added under the wishlist or a collection starts out in it', async (
   }
 });
 
-test('a search ends with an import, and with the last book', async ({ app }) => {
+test('a search ends with an import, and with the last book @long', async ({ app }) => {
   await app.seed({ books: [book(1, { title: 'Old' })] });
   await app.field('Search').fill('old');
   await app.menu('Settings');

@@ -18,7 +18,7 @@ async function download(page, tap) {
   return readFileSync(await file.path(), 'utf8');
 }
 
-test('the whole list gives every exported field back in an empty library', async ({
+test('the whole list gives every exported field back in an empty library @long', async ({
   app,
   page,
 }) => {

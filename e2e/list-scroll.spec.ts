@@ -38,7 +38,9 @@ test.beforeEach(async ({ app, page }) => {
   await expect(row(app, 0).locator('img')).toBeVisible();
 });
 
-test('rows that are drawn together each get their own cover, down and up', async ({ app }) => {
+test('rows that are drawn together each get their own cover, down and up @long', async ({
+  app,
+}) => {
   for (const top of [1, 2, 4, 7, 11, 30, 28, 25, 21, 0]) {
     await scrollTo(app, top);
     for (let index = top; index < top + 8; index++) {

@@ -106,7 +106,7 @@ test('cards show as they arrive, and stay when the other source fails', async ({
   await expect(card(app, 'Tide')).toBeVisible();
 });
 
-test('a late reply to an earlier lookup is ignored', async ({ app, page }) => {
+test('a late reply to an earlier lookup is ignored @long', async ({ app, page }) => {
   const { opened, open } = gate();
   await fakeSources(page, {
     crossref: (url) => (url.includes(ISBN) ? opened : crossrefReply({ title: ['Second'] })),
@@ -134,7 +134,7 @@ test('a reply with 25 authors, a 400-character title and markup can be saved', a
   await expect(app.heading(`${title.slice(0, 299)}…`)).toBeVisible();
 });
 
-test('an edition without a cover does not inherit one', async ({ app, page }) => {
+test('an edition without a cover does not inherit one @long', async ({ app, page }) => {
   const replies = { crossref: crossrefReply(SEA_GLASS), openLibrary: openLibraryReply(WITH_COVER) };
   await fakeSources(page, {
     ...replies,
@@ -198,7 +198,7 @@ test('the number pad gets its X from a button', async ({ app, page }) => {
   await expect.poll(() => requests[0]?.url()).toContain('9780743419260');
 });
 
-test("without the large cover the card's is kept, and Edit fetches it later", async ({
+test("without the large cover the card's is kept, and Edit fetches it later @long", async ({
   app,
   page,
 }) => {
@@ -250,7 +250,7 @@ test.describe('while the cover and the details are on their way', () => {
       .toMatchObject([{ pageCount: 212, description: null }]);
   });
 
-  test('an edit is not taken for a conflict', async ({ app, page }) => {
+  test('an edit is not taken for a conflict @long', async ({ app, page }) => {
     await app.save();
     await app.edit();
     await app.addPhoto(await paint(page, { colour: 'lime' }));
@@ -273,7 +273,7 @@ test.describe('while the cover and the details are on their way', () => {
   });
 });
 
-test('"I bought it" saves the corrected form into the wish, with one fetched cover', async ({
+test('"I bought it" saves the corrected form into the wish, with one fetched cover @long', async ({
   app,
   page,
 }) => {
@@ -315,7 +315,7 @@ test('a Fetch cover that fails lets the waiting Save through, and says so', asyn
   await expect(page.getByRole('alert')).toContainText('“Tide” is saved. The cover could not be');
 });
 
-test('a second pick by title replaces the first, but for what the reader typed', async ({
+test('a second pick by title replaces the first, but for what the reader typed @long', async ({
   app,
   page,
 }) => {

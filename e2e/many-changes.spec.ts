@@ -56,7 +56,7 @@ test('another window follows a bulk change, also after a deletion in a full stor
   expect((await storedRows(page)).tally).toMatchObject([{ books: 648, owned: 648 }]);
 });
 
-test('bulk changes are undone in turn, with a collection that was made for one', async ({
+test('bulk changes are undone in turn, with a collection that was made for one @long', async ({
   app,
   page,
 }) => {
@@ -97,7 +97,7 @@ test.describe('the Undo of an import', () => {
     other = new App(await context.newPage());
   });
 
-  test('leaves a book that got notes in another window, and its collection', async ({
+  test('leaves a book that got notes in another window, and its collection @long', async ({
     app,
     page,
   }) => {
@@ -113,7 +113,7 @@ test.describe('the Undo of an import', () => {
     expect(collections).toMatchObject([{ name: 'used' }]);
   });
 
-  test('ends when a backup has restored the books', async ({ app }) => {
+  test('ends when a backup has restored the books @long', async ({ app }) => {
     await expect(app.button('Undo')).toBeVisible();
     await other.importBackup(await other.exportBackup());
     await expect(app.button('Undo')).toHaveCount(0);

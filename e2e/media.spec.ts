@@ -139,7 +139,7 @@ test('photos are deleted after a question, and the last one leads to the book', 
   await app.back();
 });
 
-test('it follows another window, and leaves when that deletes the book', async ({
+test('it follows another window, and leaves when that deletes the book @long', async ({
   app,
   page,
   context,

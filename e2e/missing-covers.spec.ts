@@ -13,7 +13,7 @@ const asked = (requests) =>
   requests.flatMap((request) => new URL(request.url()).searchParams.get('isbn') ?? []);
 const fetchCovers = (app) => app.button('Fetch missing covers').click();
 
-test('after an import, covers come on a tap, and one that does not exist is asked for once', async ({
+test('after an import, covers come on a tap, and one that does not exist is asked for once @long', async ({
   app,
   page,
 }) => {
@@ -36,7 +36,7 @@ test('after an import, covers come on a tap, and one that does not exist is aske
   expect((await app.exportBackup()).covers).toMatchObject([{ kind: 'fetched' }]);
 });
 
-test('it stops, is taken up again, and serves two copies with one request', async ({
+test('it stops, is taken up again, and serves two copies with one request @long', async ({
   app,
   page,
 }) => {
@@ -58,7 +58,7 @@ test('it stops, is taken up again, and serves two copies with one request', asyn
   expect((await app.exportBackup()).covers).toHaveLength(4);
 });
 
-test('a photo is never replaced, not even one added while the reply was under way', async ({
+test('a photo is never replaced, not even one added while the reply was under way @long', async ({
   app,
   page,
 }) => {
@@ -87,7 +87,7 @@ test('a photo is never replaced, not even one added while the reply was under wa
   ]);
 });
 
-test('a source that is down ends the run, and its books are asked for again, last', async ({
+test('a source that is down ends the run, and its books are asked for again, last @long', async ({
   app,
   page,
 }) => {

@@ -20,7 +20,7 @@ const test = base.extend({
   },
 });
 
-test('export goes to the share sheet, and Clear cache removes its file', async ({
+test('export goes to the share sheet, and Clear cache removes its file @long', async ({
   app,
   phone,
   library,
@@ -69,7 +69,7 @@ test('an evicted database is restored from the safety copy, again and again', as
   expect(phone.callsTo('writeFile').filter(({ path }) => path.includes('.jpg'))).toHaveLength(2);
 });
 
-test('an eviction while the app runs does not overwrite the copy', async ({
+test('an eviction while the app runs does not overwrite the copy @long', async ({
   app,
   page,
   phone,
@@ -84,7 +84,7 @@ test('an eviction while the app runs does not overwrite the copy', async ({
   expect((await share(app, phone)).books).toEqual(expect.arrayContaining(library.books));
 });
 
-test('a copy that cannot be read is left alone until it can', async ({
+test('a copy that cannot be read is left alone until it can @long', async ({
   app,
   page,
   phone,
@@ -105,7 +105,7 @@ test('a copy that cannot be read is left alone until it can', async ({
   await expect(app.books).toHaveCount(library.books.length);
 });
 
-test('an unreadable image in the copy costs only that image', async ({
+test('an unreadable image in the copy costs only that image @long', async ({
   app,
   page,
   phone,

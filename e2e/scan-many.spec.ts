@@ -21,7 +21,7 @@ import { fillStorage, freeStorage, storedRows } from './support/storage';
 const [ONE, TWO, THREE] = [1, 2, 3].map(isbnOf);
 const titles = (app) => rowsOf(app).getByRole('heading');
 
-test('a shelf is scanned, checked and saved with one tap', async ({ app, page }) => {
+test('a shelf is scanned, checked and saved with one tap @long', async ({ app, page }) => {
   const requests = await fakeShelf(
     page,
     { [ONE]: ['Sea Glass', 'Sea Glass, abridged'], [TWO]: ['Salt'], [THREE]: ['Tide'] },
@@ -89,7 +89,7 @@ test(
   },
 );
 
-test('a book in the library says so with its shelf, and is saved only on request', async ({
+test('a book in the library says so with its shelf, and is saved only on request @long', async ({
   app,
   page,
 }) => {
@@ -112,7 +112,7 @@ test('a book in the library says so with its shelf, and is saved only on request
   expect((await savedBooks(page)).map(({ isbn13 }) => isbn13)).toEqual([ONE, ONE, TWO]);
 });
 
-test('rows scanned offline or without a match stay, until the connection is back or for Manual', async ({
+test('rows scanned offline or without a match stay, until the connection is back or for Manual @long', async ({
   app,
   page,
 }) => {
@@ -151,7 +151,11 @@ test('rows scanned offline or without a match stay, until the connection is back
   ]);
 });
 
-test('the list survives a kill, and goes on with its lookups', async ({ app, page, context }) => {
+test('the list survives a kill, and goes on with its lookups @long', async ({
+  app,
+  page,
+  context,
+}) => {
   const shelf = { [ONE]: ['Sea Glass', 'Sea Glass, abridged'], [TWO]: never() };
   await fakeShelf(page, shelf);
   await openMany(app);
@@ -173,7 +177,7 @@ test('the list survives a kill, and goes on with its lookups', async ({ app, pag
   await expect(restarted.field('Shelf location')).toHaveValue('Hall');
 });
 
-test('a save that fails stores no book and keeps the list', async ({ app, page }) => {
+test('a save that fails stores no book and keeps the list @long', async ({ app, page }) => {
   await fakeShelf(page, { [ONE]: ['Sea Glass'], [TWO]: ['Salt'] });
   await openMany(app);
   await scanAll(app, [ONE, TWO]);
@@ -191,7 +195,10 @@ test('a save that fails stores no book and keeps the list', async ({ app, page }
   await expect(app.text('2 books saved')).toBeVisible();
 });
 
-test('a list that cannot be stored says so, and clearing it asks first', async ({ app, page }) => {
+test('a list that cannot be stored says so, and clearing it asks first @long', async ({
+  app,
+  page,
+}) => {
   await fakeShelf(page, {});
   await openMany(app);
   await fillStorage(page, 'values');

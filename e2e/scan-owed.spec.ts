@@ -21,7 +21,10 @@ async function restart(app, replies, url) {
   return { restarted, requests };
 }
 
-test('what scanned books are owed is counted, and comes after a restart', async ({ app, page }) => {
+test('what scanned books are owed is counted, and comes after a restart @long', async ({
+  app,
+  page,
+}) => {
   const replies = await working(page);
   await fakeShelf(page, SHELF, SILENT);
   await openMany(app);

@@ -19,7 +19,10 @@ const WISHED = { authors: ['Mira Kel'], owned: false, wishlist: true };
 const rowWith = (app, text) => rowsOf(app).filter({ hasText: text });
 const bought = (app, title) => rowWith(app, title).getByRole('button', { name: 'I bought it' });
 
-test('a row keeps what it was scanned under, and shows on a small phone', async ({ app, page }) => {
+test('a row keeps what it was scanned under, and shows on a small phone @long', async ({
+  app,
+  page,
+}) => {
   await page.setViewportSize({ width: 360, height: 640 });
   await fakeShelf(page, { [ONE]: ['Sea Glass'], [TWO]: ['Salt'], [THREE]: ['Tide'] });
   await app.seed({ collections: [collection(11, 'Club')] });
@@ -52,7 +55,10 @@ test('a row keeps what it was scanned under, and shows on a small phone', async 
   expect(inClub.sort()).toEqual([books[1].id, books[2].id].sort());
 });
 
-test('a wish waits for "I bought it", which fills it in and shelves it', async ({ app, page }) => {
+test('a wish waits for "I bought it", which fills it in and shelves it @long', async ({
+  app,
+  page,
+}) => {
   await fakeShelf(
     page,
     { [ONE]: ['Sea Glass'], [TWO]: ['Weir, The'], [THREE]: ['Ember: Ash Gate'] },
@@ -85,7 +91,10 @@ test('a wish waits for "I bought it", which fills it in and shelves it', async (
     ]);
 });
 
-test('one scanned book that is wished for by its title can be bought', async ({ app, page }) => {
+test('one scanned book that is wished for by its title can be bought @long', async ({
+  app,
+  page,
+}) => {
   await fakeShelf(page, { [ONE]: ['Sea Glass'] });
   await app.seed({ books: [book(1, { ...WISHED, title: 'Sea Glass' })] });
   await openScanner(app);
@@ -94,7 +103,7 @@ test('one scanned book that is wished for by its title can be bought', async ({ 
   await expect.poll(() => savedBooks(page)).toMatchObject([{ isbn13: ONE, owned: true }]);
 });
 
-test('a row goes on when requests get through again, and names a source that failed', async ({
+test('a row goes on when requests get through again, and names a source that failed @long', async ({
   app,
   page,
 }) => {

@@ -19,7 +19,7 @@ const setHidden = (page, value) =>
     document.dispatchEvent(new Event('visibilitychange'));
   }, value);
 
-test('a scan taps, goes to the lookup and stops the rear camera', async ({
+test('a scan taps, goes to the lookup and stops the rear camera @long', async ({
   app,
   page,
   context,
@@ -85,7 +85,7 @@ test('the torch is offered only where there is one', async ({ app, page }) => {
   }
 });
 
-test('the camera runs only while the screen is in front', async ({ app, page, context }) => {
+test('the camera runs only while the screen is in front @long', async ({ app, page, context }) => {
   await new FakePhone().install(context);
   await openScanner(app);
   await expectCameras(page, 1);
@@ -182,7 +182,7 @@ test('in a browser, Settings explains, and a granted permission starts the camer
   await expectCameras(page, 1);
 });
 
-test('no camera, and one in use, have their own messages', async ({ app, page }) => {
+test('no camera, and one in use, have their own messages @long', async ({ app, page }) => {
   await openScanner(app, { error: 'NotFoundError' });
   await expect(app.text('No camera was found')).toBeVisible();
   await setError(page, 'NotReadableError');

@@ -48,7 +48,10 @@ test.describe('by touch', () => {
   });
 });
 
-test('30 scattered books join a collection in 34 taps, and leave it', async ({ app, page }) => {
+test('30 scattered books join a collection in 34 taps, and leave it @long', async ({
+  app,
+  page,
+}) => {
   await app.seed({ books: manyBooks(1500), collections: [collection(1, 'Club')] });
   await page.evaluate(() => {
     window.taps = 0;
@@ -82,7 +85,7 @@ test('30 scattered books join a collection in 34 taps, and leave it', async ({ a
   await expect(app.text('30 books')).toBeVisible();
 });
 
-test('each change is undone exactly, and Read stamps no date', async ({ app, page }) => {
+test('each change is undone exactly, and Read stamps no date @long', async ({ app, page }) => {
   const books = [
     book(1, { shelfLocation: 'Hall', readingStatus: 'reading', startedAt: TIME }),
     book(2, { owned: false, wishlist: true, mainCoverId: uuid(9) }),
@@ -167,7 +170,11 @@ test('a selection bar that cannot be loaded says so', async ({ app, page }) => {
   await expect(banner(page)).toContainText('could not be loaded');
 });
 
-test('a bulk write that fails or is killed changes no book', async ({ app, page, context }) => {
+test('a bulk write that fails or is killed changes no book @long', async ({
+  app,
+  page,
+  context,
+}) => {
   const books = manyBooks(600);
   await app.seed({ books });
   await fillStorage(page, 'books', 400);
@@ -187,7 +194,7 @@ test('a bulk write that fails or is killed changes no book', async ({ app, page,
   expect((await new App(await context.newPage()).exportBackup()).books).toEqual(books);
 });
 
-test('no book joins a collection that another window has deleted', async ({
+test('no book joins a collection that another window has deleted @long', async ({
   app,
   page,
   context,

@@ -20,7 +20,10 @@ for (const [locale, language, heading] of [
   });
 }
 
-test('a new language reaches every menu, title and date with no reload', async ({ app, page }) => {
+test('a new language reaches every menu, title and date with no reload @long', async ({
+  app,
+  page,
+}) => {
   await page.setViewportSize({ width: 1180, height: 820 });
   await app.seed({ books: [book(1, { pageCount: 1200 })] }, '/settings');
   await page.evaluate(() => (window.isSamePage = true));
@@ -47,7 +50,7 @@ test('the default view and sort apply to the Library', async ({ app }) => {
   await expect(app.screen.locator('app-book-row .title')).toHaveText(['Book 2', 'Book 1']);
 });
 
-test('clearing the cache touches no book or cover', async ({ app, page }) => {
+test('clearing the cache touches no book or cover @long', async ({ app, page }) => {
   await app.seed({
     books: [book(1, { mainCoverId: uuid(5) })],
     covers: [cover(5, 1, await picture(page))],

@@ -51,7 +51,7 @@ test('a shelf of 100 moves in four taps and its name, and moves back', async ({ 
   await expect(app.button('S3 100 books')).toBeVisible();
 });
 
-test('of 2,000 shelves only those near the screen are drawn, and the last can be renamed', async ({
+test('of 2,000 shelves only those near the screen are drawn, and the last can be renamed @long', async ({
   app,
   page,
 }) => {
@@ -75,7 +75,10 @@ test('of 2,000 shelves only those near the screen are drawn, and the last can be
   expect((await app.button('Top 1 book').boundingBox()).y).toBeCloseTo(place.y, -1);
 });
 
-test('the open shelf stays open under its new name, and after Undo', async ({ app, page }) => {
+test('the open shelf stays open under its new name, and after Undo @long', async ({
+  app,
+  page,
+}) => {
   await app.seed(LIBRARY, '/shelves');
   await app.button('Room 7 3 books').click();
   for (const [from, to, isUndone] of [

@@ -106,7 +106,7 @@ test('a book that turns out to be damaged leaves the Library, with a word', asyn
   await expect(app.titles).toHaveText(['Book 2']);
 });
 
-test('a start that is kept waiting says why, and goes on when it can', async ({
+test('a start that is kept waiting says why, and goes on when it can @long', async ({
   app,
   page,
   context,
@@ -148,7 +148,7 @@ test('a small file with too many pixels is refused before it is decoded', async 
   await expect(app.screen.getByRole('alert')).toContainText('more than 210 megapixels');
 });
 
-test('many changes bring a reminder, which rests for 30 days once dismissed', async ({
+test('many changes bring a reminder, which rests for 30 days once dismissed @long', async ({
   app,
   page,
 }) => {

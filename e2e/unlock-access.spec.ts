@@ -45,7 +45,10 @@ async function visitScreens(app, check) {
 
 checkEverywhere(visitScreens);
 
-test('the list is checked and saved by keyboard, and keeps the focus', async ({ app, page }) => {
+test('the list is checked and saved by keyboard, and keeps the focus @long', async ({
+  app,
+  page,
+}) => {
   await fakeShelf(page, { [ISBNS[0]]: ['Salt'], [ISBNS[1]]: ['Tide', 'Tide, abridged'] });
   await openScanner(app);
   await app.button('Scan many').press('Space');
