@@ -29,8 +29,8 @@ export class RowWindow {
   private scroller?: HTMLElement;
 
   readonly from = signal(0);
-  /** It may lie past the end of the list. */
-  readonly to = signal(rowsOnScreen() + SPARE_ROWS);
+  /** It may lie past the end of the list. Spare rows come with the first scroll. */
+  readonly to = signal(rowsOnScreen());
 
   constructor() {
     const stop = new AbortController();
@@ -65,7 +65,7 @@ export class RowWindow {
   /** For a list that has other rows now, or another order. */
   restart(): void {
     this.from.set(0);
-    this.to.set(rowsOnScreen() + SPARE_ROWS);
+    this.to.set(rowsOnScreen());
     this.scroller?.scrollTo(0, 0);
   }
 
