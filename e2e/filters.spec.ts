@@ -46,7 +46,11 @@ test('an author, a series and a decade combine as chips, and stay out of the URL
     await app.button(option).click();
   }
   await expect(app.screen.locator('summary', { hasText: 'Publisher' })).toHaveCount(0);
+  await app.button('Unread 0').click();
+  await expect(app.button('Tides 0')).toHaveAttribute('aria-pressed', 'true');
+  await app.button('Read 1').click();
   await app.button('Show 1 book').click();
+  await app.button('Read').click();
   await expect(app.titles).toHaveText(['Book 1']);
   await app.button('1990s').click();
   await expect(app.titles).toHaveText(['Book 1', 'Book 2']);

@@ -1,5 +1,3 @@
-import { mainAuthor, type Series, type SeriesBook } from '#models/series/series-groups';
-import { seriesKey } from '#models/series/series-name';
 import { memoized } from '#models/text/memoized';
 import { personKey } from '#models/text/same-person';
 import { fold } from '#models/text/text';
@@ -20,22 +18,4 @@ export function booksByAuthor(name: string): NamedBooks {
 export function booksByPublisher(name: string): NamedBooks {
   const key = publisherKeyOf(name);
   return { name, key, has: ({ publisher }) => !!publisher && publisherKeyOf(publisher) === key };
-}
-
-/** Tells apart the series that go by one name. */
-export function seriesIdentity(series: Series<SeriesBook>): string {
-  return `${series.key}/${mainAuthor(series)}`;
-}
-
-/** Another author's series of that name stays out, and a later volume by its own authors joins. */
-export function booksInSeries(series: Series<SeriesBook>): NamedBooks {
-  const ids = new Set(series.members.map(({ book }) => book.id));
-  const authors = new Set(series.members.flatMap(({ book }) => book.authors));
-  return {
-    name: series.name,
-    key: seriesIdentity(series),
-    has: (entry) =>
-      entry.series.some(({ name }) => seriesKey(name) === series.key) &&
-      (ids.has(entry.id) || entry.authors.some((author) => authors.has(author))),
-  };
 }

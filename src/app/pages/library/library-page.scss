@@ -28,7 +28,7 @@
 
   // A phone on its side has height to spare for one row of tools only.
   @media (max-height: 480px) and (min-width: 560px) {
-    flex-basis: 11rem;
+    flex: 20 1 14rem;
   }
 }
 
@@ -38,8 +38,12 @@ app-search-box {
 
 .sort {
   position: relative;
-  max-width: 45%;
+  max-width: 42%;
   margin-left: auto;
+
+  @media (max-height: 480px) {
+    max-width: 8rem;
+  }
 
   > app-icon {
     position: absolute;
@@ -57,12 +61,12 @@ app-search-box {
     border: 0;
     background: var(--paper);
     color: var(--accent);
-    font-size: 0.875rem;
+    font-size: min(0.875rem, 18px);
     field-sizing: content;
 
     // iOS zooms the page for a field with smaller type.
     @supports (-webkit-touch-callout: none) {
-      font-size: max(0.875rem, 16px);
+      font-size: clamp(16px, 0.875rem, 18px);
     }
 
     &:active {

@@ -1,8 +1,7 @@
-import { mainAuthor, type Series } from '#models/series/series-groups';
+import type { Member } from '#models/series/series-groups';
 import { addToGroup } from '#models/storage/groups';
 import type { CatalogEntry } from '../catalog-entry';
-import type { Filter } from '../filter';
-import { booksInSeries, seriesIdentity } from '../named-books';
+import type { Filter, NamedBooks } from '../filter';
 import { lacksShelf, shelfKey, shelvesOf } from '../shelves';
 import { type FacetKind, FACETS } from './facets';
 import { NameCounter } from './name-counter';
@@ -47,21 +46,22 @@ export function shelfOptions(books: Entries, locale: string): FilterOption[] {
 }
 
 /** It takes the whole library's series, since a few of their books might be grouped otherwise. */
-export function seriesOptions(
-  all: readonly Series<CatalogEntry>[],
+export function seriesOptions<Listed extends NamedCount & { members: Member<CatalogEntry>[] }>(
+  all: readonly Listed[],
   books: Entries,
+  booksOf: (series: Listed) => NamedBooks,
 ): FilterOption[] {
   const shown = new Set(books);
-  const byName = new Map<string, Series<CatalogEntry>[]>();
-  for (const series of all) addToGroup(byName, series.key, series);
+  const byName = new Map<string, Listed[]>();
+  for (const series of all) addToGroup(byName, series.name, series);
   const options = all.map((series): FilterOption => {
-    const key = seriesIdentity(series);
+    const { key, name, note, members } = series;
     return {
       key,
-      name: series.name,
-      note: byName.get(series.key)?.length === 1 ? undefined : mainAuthor(series),
-      count: series.members.filter(({ book }) => shown.has(book)).length,
-      filter: () => ({ series: booksInSeries(series) }),
+      name,
+      note: byName.get(name)?.length === 1 ? undefined : note,
+      count: members.filter(({ book }) => shown.has(book)).length,
+      filter: () => ({ series: booksOf(series) }),
       isChosen: (filter) => filter.series?.key === key,
     };
   });

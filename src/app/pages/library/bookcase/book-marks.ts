@@ -46,7 +46,6 @@ const FORMAT_DRAWINGS: Partial<Record<string, string>> = {
     }
     .wish,
     .format {
-      width: max(24%, 20px);
       border: 1px solid var(--accent);
       border-radius: 3px;
       background: var(--leaf);
@@ -54,11 +53,13 @@ const FORMAT_DRAWINGS: Partial<Record<string, string>> = {
     .wish {
       right: -3px;
       bottom: 6%;
+      width: max(24%, 20px);
       fill: var(--accent);
     }
     .format {
-      top: 3%;
+      top: 2px;
       left: -3px;
+      width: clamp(20px, 20%, 28px);
       fill: none;
       stroke: var(--accent);
       stroke-width: 1.6;

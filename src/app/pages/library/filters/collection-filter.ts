@@ -8,12 +8,13 @@ import { CatalogQuery } from '#services/catalog/catalog-query';
 import { LibrarySummary } from '#services/storage/library-summary';
 import { Icon } from '#shared/controls/icon';
 import { SearchBox } from '#shared/controls/search-box';
+import { OptionCount } from './option-count';
 import { OptionSearch } from './option-search';
 
 /** Chooses collections, combines them, and excludes them. */
 @Component({
   selector: 'app-collection-filter',
-  imports: [Icon, SearchBox, TranslatePipe],
+  imports: [OptionCount, Icon, SearchBox, TranslatePipe],
   template: `
     <h3 class="label">{{ 'collections.title' | translate }}</h3>
     @if (search.isNeeded()) {
@@ -34,9 +35,7 @@ import { OptionSearch } from './option-search';
           (click)="toggleChosen(collection.id)"
         >
           {{ collection.name }}
-          <small>{{
-            'filter.number' | translate: { count: counts().get(collection.id) ?? 0 }
-          }}</small>
+          <small [appCount]="counts().get(collection.id) ?? 0"></small>
         </button>
         <button
           type="button"

@@ -12,6 +12,7 @@
   <button
     type="button"
     class="chip fixed"
+    [class]="option.part"
     [attr.aria-pressed]="filter[option.part] === option.value"
     (click)="query.filterBy(toggled(filter, option.part, option.value))"
   >

@@ -8,6 +8,7 @@ import { CatalogQuery } from '#services/catalog/catalog-query';
 import { LibrarySummary } from '#services/storage/library-summary';
 import { Modal } from '#shared/dialogs/modal';
 import { CollectionFilter } from './collection-filter';
+import { OptionCount } from './option-count';
 import { NAMED_PARTS } from './part-names';
 import { PartFold } from './part-fold';
 
@@ -16,7 +17,7 @@ const STOPPED = { part: 'status', value: 'stopped' } as const;
 /** Every filter, with the books that each choice would show. A choice applies at once. */
 @Component({
   selector: 'app-filter-sheet',
-  imports: [CollectionFilter, IonButton, Modal, PartFold, TranslatePipe],
+  imports: [OptionCount, CollectionFilter, IonButton, Modal, PartFold, TranslatePipe],
   template: `
     @let filter = query.filter();
     <dialog #sheet [appModal]="'filter.title' | translate" (close)="closed.emit()">
@@ -34,7 +35,7 @@ const STOPPED = { part: 'status', value: 'stopped' } as const;
                 {{
                   (option.value === 'stopped' ? 'status.' : 'filter.') + option.value | translate
                 }}
-                <small>{{ 'filter.number' | translate: { count: counts()[option.value] } }}</small>
+                <small [appCount]="counts()[option.value]"></small>
               </button>
             }
           </div>

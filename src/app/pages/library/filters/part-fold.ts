@@ -12,6 +12,7 @@ import { CatalogQuery } from '#services/catalog/catalog-query';
 import { LibrarySeries } from '#services/series/library-series';
 import { Language } from '#services/settings/language';
 import { SearchBox } from '#shared/controls/search-box';
+import { OptionCount } from './option-count';
 import { OptionSearch } from './option-search';
 import { type NamedPart, partName } from './part-names';
 
@@ -28,10 +29,10 @@ const HEADINGS: Record<NamedPart, string> = {
 /** The choices for one part of the filter. They are counted only while it is unfolded. */
 @Component({
   selector: 'app-part-fold',
-  imports: [SearchBox, TranslatePipe],
+  imports: [OptionCount, SearchBox, TranslatePipe],
   template: `
     <details #fold (toggle)="isOpen.set(fold.open)">
-      <summary>
+      <summary #summary>
         {{ headings[part()] | translate }}
         <strong>{{ partName(query.filter(), part(), language) }}</strong>
       </summary>
@@ -44,6 +45,17 @@ const HEADINGS: Record<NamedPart, string> = {
           />
         }
         <div class="chips">
+          @if (isChosenEmpty()) {
+            <button
+              type="button"
+              class="chip"
+              aria-pressed="true"
+              (click)="query.filterBy(otherParts()); summary.focus()"
+            >
+              {{ partName(query.filter(), part(), language) }}
+              <small [appCount]="0"></small>
+            </button>
+          }
           @for (option of search.offered(); track option.key) {
             <button
               type="button"
@@ -55,7 +67,7 @@ const HEADINGS: Record<NamedPart, string> = {
               @if (option.note) {
                 ({{ option.note }})
               }
-              <small>{{ 'filter.number' | translate: { count: option.count } }}</small>
+              <small [appCount]="option.count"></small>
             </button>
           } @empty {
             <p class="hint">{{ 'library.noMatch' | translate }}</p>
@@ -85,7 +97,7 @@ const HEADINGS: Record<NamedPart, string> = {
   `,
 })
 export class PartFold {
-  private readonly series = inject(LibrarySeries).all;
+  private readonly series = inject(LibrarySeries);
   protected readonly query = inject(CatalogQuery);
   protected readonly language = inject(Language);
 
@@ -95,14 +107,16 @@ export class PartFold {
   protected readonly partName = partName;
   protected readonly isOpen = signal(false);
   /** A choice in this part changes none of its counts. */
-  private readonly otherParts = computed(
+  protected readonly otherParts = computed(
     () => ({ ...this.query.filter(), [this.part()]: undefined }),
     { equal: isSame },
   );
   protected readonly options = computed(() => {
     const part = this.part();
     const books = booksUnder(this.query.unfiltered(), this.otherParts());
-    if (part === 'series') return seriesOptions(this.series(), books);
+    if (part === 'series') {
+      return seriesOptions(this.series.all(), books, (one) => this.series.booksOf(one));
+    }
     const options =
       part === 'shelf' ? shelfOptions(books, this.language.locale()) : optionsFor(part, books);
     if (part === 'author' || part === 'publisher') return options;
@@ -111,6 +125,11 @@ export class PartFold {
   protected readonly search = new OptionSearch(this.options, (option) =>
     option.isChosen(this.query.filter()),
   );
+  /** The other parts may leave the chosen value no book, and so no option to take it back by. */
+  protected readonly isChosenEmpty = computed(() => {
+    const filter = this.query.filter();
+    return filter[this.part()] !== undefined && !this.options().some((one) => one.isChosen(filter));
+  });
 
   protected toggle(option: FilterOption): void {
     const isChosen = option.isChosen(this.query.filter());
