@@ -165,3 +165,8 @@ it('tells kinds of item from genres and bindings under "Type"', () => {
   expect(column('Type', ['Roman', 'Musique', 'Histoire']).preview.collectionCount).toBe(3);
   expect(column('Type', ['Paperback']).preview.columns[1].role).toBe('format');
 });
+
+it.each(['Total', ''])('takes no scale from the sum in a last row named "%s"', (name) => {
+  const result = readText(`Title,Rating\nSalt,4.5\nTide,1.5\n${name},6`);
+  expect(values('rating', result)).toEqual([4.5, 1.5]);
+});

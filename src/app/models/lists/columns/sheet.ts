@@ -15,6 +15,8 @@ export interface Cell {
   text: string;
 }
 
+const TOTAL = /^(?:grand )?(?:totals?|sum|summe|gesamt|somme|suma):?$/i;
+
 export const excerpt = (text: string): string => clip(text.trim(), 60);
 
 export const isSound = ({ flaw }: Row): boolean => flaw !== 'shifted' && flaw !== 'cutOff';
@@ -52,6 +54,18 @@ export class Sheet {
     this.columns = Object.fromEntries(
       ROLES.map((role) => [role, ranked.filter((at) => this.roles[at] === role)]),
     ) as Record<Role, number[]>;
+    // A sum of ratings says nothing about their scale.
+    const last = this.soundRows.at(-1);
+    if (last && (this.isTotal(last) || this.cells(last, 'title').length === 0))
+      this.soundRows.pop();
+  }
+
+  isTotal(row: Row): boolean {
+    return (
+      row === this.table.rows.at(-1) &&
+      TOTAL.test(this.cells(row, 'title')[0]?.text ?? '') &&
+      [...this.cells(row, 'authors'), ...this.cells(row, 'status')].length === 0
+    );
   }
 
   nameOf(column: number): Message {
