@@ -93,8 +93,16 @@ ion-menu {
   }
 
   // A message with Undo is short, and leaves room for both buttons.
-  &:has(button + button) p {
-    flex-basis: 5rem;
+  &:has(button + button) {
+    column-gap: 8px;
+
+    p {
+      flex-basis: 4.5rem;
+    }
+
+    button {
+      padding-inline: 16px;
+    }
   }
 
   button {

@@ -4,7 +4,7 @@
 <p class="hint">
   @if (info()?.lastExportAt; as time) {
     {{ 'backup.lastExport' | translate: { day: language.day(time) } }}
-  } @else {
+  } @else if (info()) {
     {{ 'backup.neverExported' | translate }}
   }
 </p>
