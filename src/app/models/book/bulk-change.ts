@@ -42,7 +42,7 @@ export function partAfter(before: BulkPart, change: BulkChange): BulkPart {
   const collectionIds = collectionsAfter(before.collectionIds, change);
   const reading = status && withBulkStatus(before, status);
   const names = change.names && namesAfter(before, change.names);
-  return Object.assign(bulkPartOf(before), plain, reading, names, { collectionIds });
+  return Object.assign(bulkPartOf(before), plain, reading, { ...names, collectionIds });
 }
 
 /** Takes a change back for one book. What the reader has changed again since then stays. */
