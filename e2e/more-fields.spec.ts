@@ -60,38 +60,42 @@ test('the folded fields are saved, shown, and cleared again', async ({ app, page
   expect((await storedBooks(page))[0].series).toBeUndefined();
 });
 
-test('bad input opens the fold, has its message, and outlives the app', async ({ app, page }) => {
-  const typed = {
-    Number: 'soon',
-    'Audiobook length': '9:75',
-    Contributor: 'x'.repeat(151),
-    'First published': 'old',
-  };
-  await phoneWithStore(page);
-  await page.goto('/books/new');
-  await toggleFold(app);
-  await app.fill({ Title: 'Weir', ...typed });
-  await app.screen.getByRole('button', { name: 'Take photo' }).click();
-  await expect(app.heading('Unlock')).toBeVisible();
-  const again = new App(await page.context().newPage());
-  await page.close();
-  await again.page.goto('/');
-  for (const [label, text] of Object.entries(typed))
-    await expect(again.field(label)).toHaveValue(text);
+test(
+  'bad input opens the fold, has its message, and outlives the app',
+  { tag: '@long' },
+  async ({ app, page }) => {
+    const typed = {
+      Number: 'soon',
+      'Audiobook length': '9:75',
+      Contributor: 'x'.repeat(151),
+      'First published': 'old',
+    };
+    await phoneWithStore(page);
+    await page.goto('/books/new');
+    await toggleFold(app);
+    await app.fill({ Title: 'Weir', ...typed });
+    await app.screen.getByRole('button', { name: 'Take photo' }).click();
+    await expect(app.heading('Unlock')).toBeVisible();
+    const again = new App(await page.context().newPage());
+    await page.close();
+    await again.page.goto('/');
+    for (const [label, text] of Object.entries(typed))
+      await expect(again.field(label)).toHaveValue(text);
 
-  await toggleFold(again);
-  await again.button('Save').click();
-  await expect(again.field('Series')).toBeFocused();
-  for (const [label, message] of Object.entries({
-    Series: 'A name is required.',
-    Number: /like 3, 1.5 or 1-3/,
-    'Audiobook length': /9:05/,
-    Contributor: /at most 150/,
-    'First published': /whole number/,
-  }))
-    await expect(again.field(label)).toHaveAccessibleDescription(message);
-  await expectAccessible(again.page);
-});
+    await toggleFold(again);
+    await again.button('Save').click();
+    await expect(again.field('Series')).toBeFocused();
+    for (const [label, message] of Object.entries({
+      Series: 'A name is required.',
+      Number: /like 3, 1.5 or 1-3/,
+      'Audiobook length': /9:05/,
+      Contributor: /at most 150/,
+      'First published': /whole number/,
+    }))
+      await expect(again.field(label)).toHaveAccessibleDescription(message);
+    await expectAccessible(again.page);
+  },
+);
 
 test('two windows each keep their field, and one list is not overwritten unasked', async ({
   app,
@@ -135,6 +139,23 @@ test('a second pick takes back what the first filled in, and the next form is bl
   expect([saved.contributors, saved.originalYear]).toEqual([undefined, undefined]);
 });
 
+test('a bought wish keeps its own, and gains those of the form', async ({ app, page }) => {
+  const wish = { title: 'Weir', authors: ['Mira Kel'], owned: false, wishlist: true };
+  await app.seed(
+    { books: [book(1, { ...wish, series: [TIDES], format: 'hardcover' })] },
+    '/books/new',
+  );
+  await toggleFold(app);
+  await app.fill({ Title: 'Weir', Authors: 'Mira Kel', Contributor: 'Ida Venn' });
+  await app.field('Format').selectOption({ label: 'Paperback' });
+  await app.button('Save').click();
+  await app.answer('I bought it');
+  await expect(fact(app, 'Format')).toHaveText('Paperback');
+  expect(await storedBooks(page)).toMatchObject([
+    { owned: true, series: [TIDES], contributors: [IDA] },
+  ]);
+});
+
 test('a list of scans gets them from its lookups', async ({ app, page }) => {
   await fakeSources(page, { openLibrary: docsReply([IN_SERIES]), details: DETAILS });
   await page.goto('/import');
@@ -152,7 +173,7 @@ test('another format starts from the book, and the copies link to each other', a
   const own = { isbn13: ISBN, publisher: 'Gull', shelfLocation: 'Hall', series: [TIDES] };
   const doubt = book(2, { ...weir, title: 'Weir: Ash Gate' });
   await app.seed({ books: [book(1, { ...weir, ...own }), doubt] }, DETAIL);
-  await app.button('Add another format').click();
+  await app.button('Add another format').dblclick();
   await page.locator('ion-action-sheet').getByRole('button', { name: 'E-book' }).click();
   await expect(app.field('Series')).toHaveValue('Tides');
   await expect(app.field('ISBN')).toHaveValue('');

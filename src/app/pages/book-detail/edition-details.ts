@@ -37,7 +37,7 @@ interface Fact {
   styles: `
     dl {
       display: grid;
-      gap: 8px;
+      gap: 14px;
       margin: 0;
     }
     div {
@@ -58,7 +58,7 @@ interface Fact {
     button {
       min-width: 44px;
       min-height: 44px;
-      margin-block: -4px;
+      margin-block: -7px;
       padding: 0;
       background: none;
       color: var(--accent);

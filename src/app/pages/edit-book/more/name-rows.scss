@@ -21,8 +21,8 @@
 
   // Beside the control, beneath its label.
   button {
-    height: 48px;
-    margin-top: calc(1.225rem + 6px);
+    height: max(48px, 1.4rem + 22px);
+    margin-top: calc(1rem + 6px);
   }
 }
 
