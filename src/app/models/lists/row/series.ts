@@ -2,7 +2,6 @@ import { BOOK_LIMITS, type SeriesPlace } from '#models/book/book';
 import { seriesInTitle } from '#models/series/series-in-title';
 import { seriesKey } from '#models/series/series-name';
 import { splitAtVolume } from '#models/series/volumes';
-import { tidyLine } from '#models/text/text';
 import { plainVolume, splitSeries, VOLUME_AS_DATE } from '../cells/series';
 import type { Cell } from '../columns/sheet';
 import { readSeriesPlace, splitItems } from '../list-writer';
@@ -57,10 +56,10 @@ export function readTitleAndSeries(row: RowCells): { title: string; series: Seri
   if (!cell) return null;
   const { isOwnExport } = row.sheet;
   const isLiteral = isOwnExport || cell.text.length > LONGEST_TITLE;
-  const inTitle = isLiteral ? null : seriesInTitle(tidyLine(cell.text));
+  const inTitle = isLiteral ? null : seriesInTitle(cell.text);
   const title = row.fit(cell, inTitle?.title ?? cell.text, BOOK_LIMITS.title);
   if (!title) return null;
   const named = namedInColumn(row).concat(inTitle?.series ?? []);
-  const places = withVolume(row, isOwnExport ? named : distinct(named), title);
+  const places = withVolume(row, isOwnExport || named.length < 2 ? named : distinct(named), title);
   return { title, series: row.capped(places, BOOK_LIMITS.series, 'lists.tooManySeries') };
 }
