@@ -2,8 +2,6 @@ import { LEADING_SIGNS, withoutArticle } from '#models/text/articles';
 import { fold } from '#models/text/text';
 import { splitName } from './surname';
 
-export { withoutArticle };
-
 const GROUPED_NUMBER = /(?<![\d.,])\d{1,3}(?:[.,\s]\d{3})+(?!\d)/g;
 /** Folding takes their mark, but they are letters of their own, after the plain one. */
 const CYRILLIC_WITH_MARK = /[йїўѓќ]/giu;
