@@ -5,7 +5,7 @@ import { Problem } from '#models/failures/problem';
 import type { OnProgress } from '#models/text/message';
 import { Database } from '#services/storage/database';
 import { unrecordedDeletions } from '#services/storage/deletions';
-import { withOldLibrary } from '#services/storage/migration';
+import { withOldLibrary } from '#services/storage/opening/migration';
 import { type BackupSource, BackupWriter } from './backup-writer';
 import { openExportTarget } from './export-target';
 

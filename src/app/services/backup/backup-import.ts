@@ -8,7 +8,7 @@ import type { OnProgress } from '#models/text/message';
 import { Database } from '#services/storage/database';
 import { LibraryBuilder } from './library-builder';
 import { LibrarySummary } from '#services/storage/library-summary';
-import { switchToNewLibrary } from '#services/storage/library-switch';
+import { switchToNewLibrary } from '#services/storage/opening/library-switch';
 
 const PIECE_BYTES = 2 * 2 ** 20;
 

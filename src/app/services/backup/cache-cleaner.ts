@@ -1,6 +1,6 @@
 import { Injectable } from '@angular/core';
 import { deleteExports } from './export-target';
-import { deviceDb } from '#services/storage/device-db';
+import { deviceDb } from '#services/storage/device/device-db';
 import { deleteUnusedLibraries } from '#services/storage/registry';
 
 @Injectable({ providedIn: 'root' })

@@ -1,6 +1,6 @@
 import { Injectable } from '@angular/core';
 import { Capacitor } from '@capacitor/core';
-import { DeviceValue } from '#services/storage/device-db';
+import { DeviceValue } from '#services/storage/device/device-db';
 
 interface Parked {
   url: string;

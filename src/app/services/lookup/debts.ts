@@ -1,7 +1,7 @@
 import { computed, inject, Injectable, signal } from '@angular/core';
 import { type Debt, debtId } from '#models/lookup/debt';
 import { Catalog } from '#services/catalog/catalog';
-import { DeviceRecords } from '#services/storage/device-records';
+import { DeviceRecords } from '#services/storage/device/device-records';
 
 export const storedDebts = new DeviceRecords<Debt>('debt', debtId);
 

@@ -7,7 +7,7 @@ import { Books } from '#services/book/books';
 import { Catalog } from '#services/catalog/catalog';
 import { RemoteCovers } from './remote-covers';
 import { describeSourceFailure } from './source-failure';
-import { DeviceValue } from '#services/storage/device-db';
+import { DeviceValue } from '#services/storage/device/device-db';
 
 /** After this many, the source is taken to be down. */
 export const FAILURES_IN_A_ROW = 3;

@@ -9,7 +9,7 @@ import { Problem } from '#models/failures/problem';
 import { ImageResizer } from '#services/covers/image-resizer';
 import type { OnProgress } from '#models/text/message';
 import { LibraryBuilder } from '#services/backup/library-builder';
-import { switchToNewLibrary } from '#services/storage/library-switch';
+import { switchToNewLibrary } from '#services/storage/opening/library-switch';
 import { Notices } from '#services/text/notices';
 import { copiesNewestFirst, type Copy, imageName, isNewer, listIn } from './safety-copy-files';
 

@@ -3,8 +3,8 @@ import { Subject } from 'rxjs';
 import { describeFailure, Problem } from '#models/failures/problem';
 import { NOWHERE, type Placement } from '#models/lookup/placement';
 import { isKnown, MAX_SCAN_ROWS, newRow, type ScanRow } from '#models/scanner/scan-row';
-import { DeviceValue } from '#services/storage/device-db';
-import { DeviceRecords } from '#services/storage/device-records';
+import { DeviceValue } from '#services/storage/device/device-db';
+import { DeviceRecords } from '#services/storage/device/device-records';
 import { Notices } from '#services/text/notices';
 
 type Scan = Pick<ScanRow, 'isbn13' | 'copies'>;

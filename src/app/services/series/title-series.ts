@@ -6,7 +6,7 @@ import { changeBooks } from '#services/book/book-writes';
 import { checkLibrary, Undo } from '#services/book/undo';
 import { Catalog } from '#services/catalog/catalog';
 import { Database } from '#services/storage/database';
-import { DeviceValue } from '#services/storage/device-db';
+import { DeviceValue } from '#services/storage/device/device-db';
 import { LibrarySummary } from '#services/storage/library-summary';
 
 export interface TitleOffer {

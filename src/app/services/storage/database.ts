@@ -172,7 +172,7 @@ export class Database {
     const db = id ? await openLibraryDb(id) : undefined;
     if (db && db.verno >= DATABASE_VERSION) return db;
     db?.close();
-    const { migrateLibrary, recoverLibrary } = await loaded(import('./library-recovery'));
+    const { migrateLibrary, recoverLibrary } = await loaded(import('./opening/library-recovery'));
     const showing = (label: string) => (fraction: number) =>
       this.preparation.set({ label, fraction });
     try {

@@ -1,6 +1,6 @@
 import { computed, Injectable, signal } from '@angular/core';
 import type { Entitlement } from '#models/unlock/entitlement';
-import { DeviceValue } from '#services/storage/device-db';
+import { DeviceValue } from '#services/storage/device/device-db';
 
 const stored = new DeviceValue<Entitlement>('entitlement');
 

@@ -4,12 +4,12 @@ import { DATABASE_VERSION, type LibraryInfo } from '#models/storage/library-info
 import { OldRows } from '#models/storage/old-rows';
 import { salvageBook } from '#models/storage/salvage';
 import type { OnProgress } from '#models/text/message';
-import { awardBadges } from './award-badges';
-import { deletedNow, recordDeletions } from './deletions';
-import { activeLibraryId } from './registry';
-import { pagesOf, type Reader } from './row-reads';
+import { awardBadges } from '../award-badges';
+import { deletedNow, recordDeletions } from '../deletions';
+import { activeLibraryId } from '../registry';
+import { pagesOf, type Reader } from '../row-reads';
 import { openWithSchema } from './schema';
-import { type LibraryDb, ONLY_ROW, openLibraryDb, readInfo } from './tables';
+import { type LibraryDb, ONLY_ROW, openLibraryDb, readInfo } from '../tables';
 
 /** A library of version 1 to 5, read as it is. */
 export interface OldLibrary {

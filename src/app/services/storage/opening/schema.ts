@@ -1,6 +1,6 @@
 import { DATABASE_VERSION } from '#models/storage/library-info';
 import { KINDS, RECORD_KINDS } from '#models/storage/record-kinds';
-import { libraryConnection, type LibraryDb } from './tables';
+import { libraryConnection, type LibraryDb } from '../tables';
 
 const TABLES = {
   ...Object.fromEntries(KINDS.map((kind) => [kind, RECORD_KINDS[kind].keys])),

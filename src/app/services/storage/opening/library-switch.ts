@@ -1,6 +1,6 @@
-import { deleteUnusedLibraries, withRegistry } from './registry';
+import { deleteUnusedLibraries, withRegistry } from '../registry';
 import { openWithSchema } from './schema';
-import { LIBRARY_PREFIX, type LibraryDb } from './tables';
+import { LIBRARY_PREFIX, type LibraryDb } from '../tables';
 
 export function activateLibrary(id: string): Promise<void> {
   return withRegistry((table) =>

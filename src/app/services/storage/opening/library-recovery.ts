@@ -1,8 +1,8 @@
 import { EMPTY_TALLY } from '#models/achievements/tally';
 import { newLibraryInfo } from '#models/storage/library-info';
 import { activateLibrary, switchToNewLibrary } from './library-switch';
-import { unusedLibraryIds, withRegistry } from './registry';
-import { LIBRARY_PREFIX, ONLY_ROW, openLibraryDb } from './tables';
+import { unusedLibraryIds, withRegistry } from '../registry';
+import { LIBRARY_PREFIX, ONLY_ROW, openLibraryDb } from '../tables';
 
 export { migrateLibrary } from './migration';
 

@@ -1,5 +1,5 @@
 import type { Dexie, Table } from 'dexie';
-import { newConnection } from './connection';
+import { newConnection } from '../connection';
 
 interface CacheRow {
   key: string;
