@@ -1,0 +1,4 @@
+import { Component } from '@angular/core';
+
+@Component({ selector: 'app-deleted-page', template: '' })
+export default class DeletedPage {}
