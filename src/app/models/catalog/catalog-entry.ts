@@ -1,5 +1,4 @@
-import type { Book, Format, ReadingStatus, SeriesPlace } from '#models/book/book';
-import { instantOf } from '#models/book/reading-dates';
+import type { Book, Format, Loan, ReadingStatus, SeriesPlace } from '#models/book/book';
 import { placeLine, seriesOrder } from '#models/series/series-number';
 import { UI_LANGUAGES, type UiLanguage } from '#models/settings/language';
 import { withoutArticle } from '#models/text/articles';
@@ -27,11 +26,20 @@ export interface CatalogEntry {
   collectionIds: string[];
   coverId: string | null;
   hasNotes: boolean;
+  hasQuotes: boolean;
   rating: number | null;
   year: number | null;
   added: number;
-  /** The end of its last finished reading. */
-  finished: number | null;
+  /** The end of each finished reading as it is stored, oldest first. It is empty if undated. */
+  finishes: string[];
+  pages: number | null;
+  minutes: number | null;
+  progress: NonNullable<Book['progress']> | null;
+  /** The one that is still open. */
+  loan: Loan | null;
+  /** Those of all its loans, open or not. */
+  loanPeople: string[];
+  price: NonNullable<Book['price']> | null;
   titleKey: string;
   /** For a book of unknown language: its key in each interface language that sees an article. */
   titleKeyIn: Partial<Record<UiLanguage, string>> | null;
@@ -51,12 +59,19 @@ function titleKeysByUiLanguage(title: string): CatalogEntry['titleKeyIn'] {
   return keys.length > 0 ? Object.fromEntries(keys) : null;
 }
 
+function finishesOf({ earlierReadings, readingStatus, finishedAt }: Book): string[] {
+  const earlier = earlierReadings.filter(({ stoppedAt }) => !stoppedAt);
+  const readings = readingStatus === 'read' ? [...earlier, { finishedAt }] : earlier;
+  return readings.map((reading) => reading.finishedAt ?? '').sort();
+}
+
 export function toCatalogEntry(book: Book, collectionIds: string[]): CatalogEntry {
   const { title, subtitle, authors, isbn13, publisher, notes, shelfLocation } = book;
-  const series = book.series ?? [];
+  const { series = [], contributors = [], quotes = [], loans = [] } = book;
+  const loan = loans.findLast(({ returnedAt }) => !returnedAt) ?? null;
   const names = searchableText([title, subtitle, ...authors].join(' '));
-  const others = [...series.map(placeLine), ...(book.contributors ?? []).map(({ name }) => name)];
-  const finishedAt = [...book.earlierReadings, book].findLast((one) => one.finishedAt)?.finishedAt;
+  const others = [...series.map(placeLine), ...contributors.map(({ name }) => name)];
+  const own = [loan?.person, notes, ...quotes.map(({ text }) => text)];
   return {
     id: book.id,
     title,
@@ -70,19 +85,26 @@ export function toCatalogEntry(book: Book, collectionIds: string[]): CatalogEntr
     shelfLocation,
     coverId: book.mainCoverId,
     hasNotes: Boolean(notes),
+    hasQuotes: quotes.length > 0,
     owned: book.owned,
     wishlist: book.wishlist,
     status: book.readingStatus,
     rating: book.rating,
     year: book.publishedYear,
     added: Date.parse(book.createdAt),
-    finished: finishedAt ? instantOf(finishedAt) : null,
+    finishes: finishesOf(book),
+    pages: book.pageCount,
+    minutes: book.minutes ?? null,
+    progress: book.progress ?? null,
+    loan,
+    loanPeople: [...new Set(loans.map(({ person }) => person))],
+    price: book.price ?? null,
     collectionIds,
     titleKey: titleSortKey(title, book.language ?? ''),
     titleKeyIn: book.language ? null : titleKeysByUiLanguage(title),
     authorKey: authors[0] ? authorSortKey(authors[0]) : null,
     seriesKey: series[0] ? seriesOrder(series[0]) : null,
-    searchText: `${names} ${searchableText([...others, publisher, notes].join(' '))}`,
+    searchText: `${names} ${searchableText([...others, publisher, ...own].join(' '))}`,
     namesLength: names.length,
   };
 }

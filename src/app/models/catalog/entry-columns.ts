@@ -1,7 +1,7 @@
 import type { CatalogEntry } from './catalog-entry';
 
 /** Raise it with any change to an entry or to how one is worked out. It changes no stored format. */
-export const CATALOG_CACHE_VERSION = 3;
+export const CATALOG_CACHE_VERSION = 4;
 
 /** A column in which values repeat holds each once, so that entries share them in memory too. */
 type Column = unknown[] | { values: unknown[]; picks: number[] };
@@ -48,13 +48,20 @@ export function entriesIn(stored: EntryColumns): CatalogEntry[] {
     shelfLocation: columns.shelfLocation[at],
     coverId: columns.coverId[at],
     hasNotes: columns.hasNotes[at],
+    hasQuotes: columns.hasQuotes[at],
     owned: columns.owned[at],
     wishlist: columns.wishlist[at],
     status: columns.status[at],
     rating: columns.rating[at],
     year: columns.year[at],
     added: columns.added[at],
-    finished: columns.finished[at],
+    finishes: columns.finishes[at],
+    pages: columns.pages[at],
+    minutes: columns.minutes[at],
+    progress: columns.progress[at],
+    loan: columns.loan[at],
+    loanPeople: columns.loanPeople[at],
+    price: columns.price[at],
     collectionIds: columns.collectionIds[at],
     titleKey: columns.titleKey[at],
     titleKeyIn: columns.titleKeyIn[at],

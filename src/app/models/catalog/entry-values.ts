@@ -1,9 +1,16 @@
 import type { Format } from '#models/book/book';
+import { instantOf } from '#models/book/reading-dates';
 import type { UiLanguage } from '#models/settings/language';
 import type { SortKey } from '#models/settings/settings';
 import type { CatalogEntry } from './catalog-entry';
 
 // The start needs these, but not the rules that make an entry.
+
+/** It is not cached, since a month or a year begins in the time zone where the reader is now. */
+export function lastFinish({ finishes }: CatalogEntry): number | null {
+  const last = finishes.at(-1);
+  return last ? instantOf(last) : null;
+}
 
 export function sortValue(
   entry: CatalogEntry,
@@ -11,6 +18,7 @@ export function sortValue(
   language: UiLanguage,
 ): string | number | null {
   if (sortKey === 'title') return entry.titleKeyIn?.[language] ?? entry.titleKey;
+  if (sortKey === 'finished') return lastFinish(entry);
   return sortKey === 'author' ? entry.authorKey : entry[sortKey];
 }
 

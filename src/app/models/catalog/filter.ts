@@ -25,6 +25,8 @@ export interface Filter {
   author?: NamedBooks;
   series?: NamedBooks;
   publisher?: NamedBooks;
+  /** The books behind a figure on another screen. */
+  figure?: NamedBooks;
   language?: string;
   /** Its first year. */
   decade?: number;
@@ -98,6 +100,8 @@ export function filterTest(filter: Filter): EntryTest | null {
     collectionsTest(filter),
     isExcluded ? (entry): boolean => !isExcluded(entry) : null,
     shelf === undefined ? null : shelfTest(shelf),
-    ...[filter.series, filter.publisher, filter.author].map((books) => books?.has ?? null),
+    ...[filter.figure, filter.series, filter.publisher, filter.author].map(
+      (books) => books?.has ?? null,
+    ),
   ]);
 }

@@ -1,7 +1,7 @@
 import type { UiLanguage } from '#models/settings/language';
 import type { SortKey } from '#models/settings/settings';
 import type { CatalogEntry } from './catalog-entry';
-import { sortValue } from './entry-values';
+import { lastFinish, sortValue } from './entry-values';
 
 /** A run of books under one heading. Those that lack the sort's value have no label. */
 export interface Section {
@@ -21,7 +21,10 @@ function initialOf(key: string): string {
 /** The sorts that have headings. Books with one label must lie together in them. */
 export const SECTION_LABELS: Partial<Record<SortKey, LabelOf>> = {
   author: ({ authorKey }) => authorKey && initialOf(authorKey),
-  finished: ({ finished }) => (finished === null ? null : String(new Date(finished).getFullYear())),
+  finished: (entry) => {
+    const time = lastFinish(entry);
+    return time === null ? null : String(new Date(time).getFullYear());
+  },
 };
 
 /** For entries that are sorted, in either direction. */

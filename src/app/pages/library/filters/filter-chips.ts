@@ -35,7 +35,9 @@ export class FilterChips {
   protected readonly label = translate('library.filter');
   protected readonly parts = computed(() => {
     const filter = this.query.filter();
-    const named = NAMED_PARTS.filter((part) => filter[part] !== undefined);
+    const named = (['figure', ...NAMED_PARTS] as const).filter(
+      (part) => filter[part] !== undefined,
+    );
     return filter.status === 'stopped' ? ['status' as const, ...named] : named;
   });
   protected readonly setIds = computed(() => {

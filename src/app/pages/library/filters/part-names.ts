@@ -15,7 +15,11 @@ export const NAMED_PARTS = [
 export type NamedPart = (typeof NAMED_PARTS)[number];
 
 /** What a part of a filter is called. It is empty for one that is not set. */
-export function partName(filter: Filter, part: NamedPart | 'status', language: Language): string {
+export function partName(
+  filter: Filter,
+  part: NamedPart | 'status' | 'figure',
+  language: Language,
+): string {
   const value = filter[part];
   if (value === undefined) return '';
   if (typeof value === 'object') return value.name;
