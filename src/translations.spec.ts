@@ -1,7 +1,7 @@
 import { globSync, readFileSync } from 'node:fs';
 import { expect, it } from 'vitest';
 import { BADGE_IDS } from '#models/achievements/badges';
-import { ALL_STATUSES } from '#models/book/book';
+import { ALL_STATUSES, FORMATS } from '#models/book/book';
 import { FIXED_FILTERS } from '#models/catalog/filter';
 import { UI_LANGUAGES } from '#models/settings/language';
 import { SORT_DIRECTIONS, SORT_KEYS, VIEW_MODES } from '#models/settings/settings';
@@ -36,6 +36,7 @@ const computedKeys = Object.entries({
   'achievements.name': BADGE_IDS,
   'achievements.goal': BADGE_IDS,
   status: ALL_STATUSES,
+  formats: FORMATS,
   filter: FIXED_FILTERS.map(({ value }) => value),
   view: VIEW_MODES,
   store: STORE_OUTCOMES,

@@ -1,5 +1,5 @@
 import { type MarkedWork, markOwnWorks } from '#models/authors/own/own-books';
-import { samePerson } from '#models/authors/same-person';
+import { samePerson } from '#models/text/same-person';
 import { identitiesOf, indexOfWorks, type Work } from '#models/authors/work';
 import type { CatalogEntry } from '#models/catalog/catalog-entry';
 import type { FavouriteAuthor } from './favourite-authors';

@@ -1,7 +1,7 @@
 import { liveQuery } from 'dexie';
 import { catchError, from, map, type Observable, of } from 'rxjs';
 import { appliesTo, type AuthorQuery, type Findings } from '#models/authors/findings';
-import { personKey } from '#models/authors/same-person';
+import { personKey } from '#models/text/same-person';
 import { deviceDb } from '#services/storage/device/device-db';
 
 const FRESH_MS = 7 * 24 * 60 * 60 * 1000;

@@ -1,6 +1,6 @@
 import { computed, inject, Injectable, linkedSignal, signal } from '@angular/core';
 import { mayBeBy } from '#models/authors/own/own-editions';
-import { lastNamesOf } from '#models/authors/same-person';
+import { lastNamesOf } from '#models/text/same-person';
 import {
   mixed,
   type Suggestion,

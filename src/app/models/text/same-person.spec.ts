@@ -2,8 +2,8 @@ import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { BLANK_BOOK } from '#models/book/book';
 import { toCatalogEntry } from '#models/catalog/catalog-entry';
-import { authorTest } from './own/own-books';
-import { naturalName, personKey, samePerson } from '#models/text/same-person';
+import { authorTest } from '#models/authors/own/own-books';
+import { naturalName, personKey, samePerson } from './same-person';
 
 const SAME = [
   ['Émile Zola', 'Emile Zola'],

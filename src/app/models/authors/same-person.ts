@@ -1,1 +1,0 @@
-export * from '#models/text/same-person';
