@@ -32,9 +32,12 @@ export function hasDates({ startedAt, finishedAt, stoppedAt }: ReadingDates): bo
 }
 
 /** The present reading becomes an earlier one, and the book is unread. */
-function setAside({ startedAt, finishedAt, stoppedAt, earlierReadings }: Reading): Reading {
+function setAside(current: Reading): Reading {
+  const { startedAt, finishedAt, stoppedAt, earlierReadings } = current;
   const dates = { startedAt, finishedAt, ...(stoppedAt && { stoppedAt }) };
-  return { ...NOT_BEGUN, earlierReadings: [...earlierReadings, dates] };
+  // An earlier reading with no date at all counts as a finished one.
+  const isKept = hasDates(dates) || current.readingStatus === 'read';
+  return { ...NOT_BEGUN, earlierReadings: isKept ? [...earlierReadings, dates] : earlierReadings };
 }
 
 function isOfAnotherDay(time: string | null | undefined, now: string): boolean {
@@ -43,6 +46,8 @@ function isOfAnotherDay(time: string | null | undefined, now: string): boolean {
 
 /** Whether a new status has to ask if the book is being read again. */
 export function mayBeNewReading(current: Reading, status: ReadingStatus, now: string): boolean {
+  if (current.readingStatus === 'stopped' && status === 'reading')
+    return hasDates(current) || current.progress !== undefined;
   const isChange = status !== current.readingStatus && status !== 'unread';
   return isChange && [current.finishedAt, current.stoppedAt].some((at) => isOfAnotherDay(at, now));
 }
@@ -74,6 +79,14 @@ export function withStatus(
     case 'stopped':
       return { ...open, stoppedAt: from.stoppedAt ?? now };
   }
+}
+
+/** Finishes or gives up the book in hand. A finish that it still bears was an earlier reading's. */
+export function withEnd(current: Reading, status: 'read' | 'stopped', now: string): Reading {
+  const { finishedAt, readingStatus } = current;
+  if (!finishedAt || readingStatus !== 'reading') return withStatus(current, status, now);
+  const earlierReadings = [...current.earlierReadings, { startedAt: null, finishedAt }];
+  return withStatus({ ...current, finishedAt: null, earlierReadings }, status, now);
 }
 
 /**
