@@ -1,6 +1,6 @@
-/** Where a backup is written, piece by piece. */
+/** Where a file for the reader is written, piece by piece. */
 export interface ExportTarget {
-  append(text: string): Promise<void>;
+  append(piece: string | Uint8Array<ArrayBuffer>): Promise<void>;
   /** Hands the file to the reader. Not every system tells whether they took it. */
   deliver(): Promise<'taken' | 'refused' | 'unknown'>;
 }

@@ -31,8 +31,8 @@ export function downloadTarget(fileName: string, type: string): ExportTarget {
   let size = 0;
   let spill: SpillFile | undefined;
   return {
-    async append(text) {
-      const piece = new Blob([text]);
+    async append(content) {
+      const piece = new Blob([content]);
       pieces.push(piece);
       size += piece.size;
       if (size > IN_MEMORY_BYTES && navigator.storage) {

@@ -1,6 +1,7 @@
 import { Capacitor } from '@capacitor/core';
 import { Directory, Encoding } from '@capacitor/filesystem';
 import { Share } from '@capacitor/share';
+import { fromUint8Array } from 'js-base64';
 import { type ExportTarget, mayBeInUse, newExportName } from '#models/backup/export-target';
 import { Problem } from '#models/failures/problem';
 import { deleteSpillFiles, downloadTarget } from './download-target';
@@ -14,8 +15,10 @@ function shareSheet(fileName: string): ExportTarget {
   const path = `${FOLDER}/${newExportName()}/${fileName}`;
   let isCreated = false;
   return {
-    async append(text) {
-      await (isCreated ? cache.appendText(path, text) : cache.create(path, text, Encoding.UTF8));
+    async append(piece) {
+      const [data, encoding] =
+        typeof piece === 'string' ? [piece, Encoding.UTF8] : [fromUint8Array(piece)];
+      await (isCreated ? cache.append(path, data, encoding) : cache.create(path, data, encoding));
       isCreated = true;
     },
     async deliver() {

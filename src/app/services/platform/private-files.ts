@@ -46,9 +46,9 @@ export class PrivateFiles {
       .catch(fail);
   }
 
-  async appendText(path: string, data: string): Promise<void> {
+  async append(path: string, data: string, encoding?: Encoding): Promise<void> {
     const { directory } = this;
-    await Filesystem.appendFile({ path, data, directory, encoding: Encoding.UTF8 }).catch(fail);
+    await Filesystem.appendFile({ path, data, directory, encoding }).catch(fail);
   }
 
   async uriOf(path: string): Promise<string> {
