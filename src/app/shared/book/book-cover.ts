@@ -5,6 +5,11 @@ import { CoverImages } from '#services/covers/cover-images';
 const CLOTH_TONES = 10;
 const TOOLINGS = ['frame', 'bands', 'plate'];
 
+/** The theme's variable for the tone of a title's binding. */
+export function clothOf(title: string): string {
+  return `--cloth-${hash(title) % CLOTH_TONES}`;
+}
+
 /** A book's image, or a typeset cloth binding when it has none. */
 @Component({
   selector: 'app-book-cover',
@@ -59,7 +64,7 @@ export class BookCover {
           ? 'medium'
           : 'large';
     return {
-      tone: `var(--cloth-${pick % CLOTH_TONES})`,
+      tone: `var(${clothOf(title)})`,
       classes: `${TOOLINGS[pick % TOOLINGS.length]} ${type}`,
     };
   });
