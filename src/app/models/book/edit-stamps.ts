@@ -1,51 +1,116 @@
 import * as v from 'valibot';
-import { isSame } from './book-change';
-import { listOf, optional, timeSchema } from './field-rules';
+import { hash } from '#models/text/text';
+import { isBlank, isSame } from './book-change';
+import { listOf, optional } from './field-rules';
 
 /**
- * The times of each edited field's last few edits, oldest first. A copy that knows another's newest
- * time has seen that edit, whatever the two clocks say. An item of a list is named `quotes.<id>`.
+ * What each edited part of a record has held, oldest first. A stamp is `<time>#<fingerprint>`, with
+ * no time for a value from before the first edit. A copy that has another's newest stamp has seen
+ * that edit, whatever the two clocks say.
  */
 export type EditStamps = Record<string, string[]>;
 
-type Fields = Record<string, unknown>;
+export type Fields = Record<string, unknown> & { edits?: EditStamps };
 
-const STAMPS_PER_FIELD = 8;
-const UNSTAMPED = new Set(['updatedAt', 'edits']);
-const MERGED_BY_ITEM = new Set(['collectionIds', 'quotes', 'loans']);
+export const ITEM_LISTS = ['collectionIds', 'quotes', 'loans', 'earlierReadings'];
 
-export const editStampsRule = optional(v.record(v.string(), listOf(timeSchema, 1000)));
+/** Enough for the progress of a long book between two merges. */
+const STAMPS_PER_PART = 100;
+const BOOKKEEPING = new Set(['id', 'createdAt', 'updatedAt', 'edits', 'revision']);
+const STAMP = /^([1-8]\d{3}-\d\d-\d\dT\d\d:\d\d:\d\d\.\d{3}Z)?(#[\da-z]{1,7})?$/;
 
-function itemsByName(field: string, list: unknown): Fields {
-  const items = (list ?? []) as (string | { id: string })[];
-  return Object.fromEntries(
-    items.map((item) => [`${field}.${typeof item === 'string' ? item : item.id}`, item]),
-  );
+const stampRule = v.pipe(
+  v.string(),
+  v.regex(STAMP),
+  v.check((stamp) => !Number.isNaN(timeOf(stamp))),
+);
+
+export const editStampsRule = optional(v.record(v.string(), listOf(stampRule, 1000)));
+
+export function fingerprint(value: unknown): string {
+  return `#${hash(isBlank(value) ? '' : JSON.stringify(value)).toString(36)}`;
 }
 
-function differences(before: Fields, after: Fields): string[] {
-  const names = new Set([...Object.keys(before), ...Object.keys(after)]);
-  return [...names].filter((name) => !isSame(before[name], after[name]));
+export function isTimed(stamp: string): boolean {
+  return !stamp.startsWith('#');
 }
 
-function editedNames(before: Fields, after: Fields): string[] {
-  return differences(before, after).flatMap((field) => {
-    // A book's first cover becomes its main one by itself.
-    if (UNSTAMPED.has(field) || (field === 'mainCoverId' && before[field] === null)) return [];
-    if (!MERGED_BY_ITEM.has(field)) return field;
-    return differences(itemsByName(field, before[field]), itemsByName(field, after[field]));
+export function timeOf(stamp: string): number {
+  return isTimed(stamp) ? Date.parse(stamp.split('#')[0] ?? '') : 0;
+}
+
+/** A reading has no id, so its dates name it. Equal ones are numbered. */
+function itemsOf(field: string, list: unknown): [string, unknown][] {
+  const counts = new Map<string, number>();
+  return ((list ?? []) as (string | { id?: string })[]).map((item) => {
+    if (typeof item === 'string') return [`${field}.${item}`, true];
+    if (item.id) return [`${field}.${item.id}`, item];
+    const name = `${field}.${fingerprint(item).slice(1)}`;
+    const count = (counts.get(name) ?? 0) + 1;
+    counts.set(name, count);
+    return [`${name}-${count}`, item];
   });
 }
 
-/** The record with a stamp on all that differs. Each stamp is later than the one before it. */
+/** What is stamped and merged apart: each field, and each item of a list as `quotes.<id>`. */
+export function partsOf(record: object, fields = Object.keys(record)): Map<string, unknown> {
+  const parts = fields.flatMap((field): [string, unknown][] => {
+    const value = (record as Fields)[field];
+    if (BOOKKEEPING.has(field)) return [];
+    return ITEM_LISTS.includes(field) ? itemsOf(field, value) : [[field, value]];
+  });
+  return new Map(parts);
+}
+
+export function fieldOf(part: string): string {
+  return part.split('.')[0] ?? part;
+}
+
+export function joinedStamps(...lists: (readonly string[])[]): string[] {
+  const all = [...new Set(lists.flat())].sort();
+  const untimed = all.filter((stamp) => !isTimed(stamp));
+  return [...untimed.slice(-STAMPS_PER_PART), ...all.filter(isTimed).slice(-STAMPS_PER_PART)];
+}
+
+export function hasHeld(stamps: readonly string[], value: unknown): boolean {
+  const print = fingerprint(value);
+  return stamps.some((stamp) => stamp.endsWith(print));
+}
+
+/** The stamps after an edit that saw those values. The new one is later than all before it. */
+export function stampsAfter(
+  earlier: readonly string[],
+  seen: unknown[],
+  value: unknown,
+  now: number,
+): string[] {
+  const unstamped = seen.filter((old) => !hasHeld(earlier, old)).map(fingerprint);
+  const time = Math.max(now, timeOf(earlier.at(-1) ?? '#') + 1);
+  return joinedStamps(earlier, unstamped, [new Date(time).toISOString() + fingerprint(value)]);
+}
+
+/** The record with a stamp on all that differs. */
 export function stamped<T extends object>(before: T, after: T, now: number): T {
-  const names = editedNames(before as Fields, after as Fields);
+  const [old, next] = [before as Fields, after as Fields];
+  const fields = [...new Set([...Object.keys(old), ...Object.keys(next)])]
+    .filter((field) => !BOOKKEEPING.has(field) && !isSame(old[field], next[field]))
+    // A book's first cover becomes its main one by itself.
+    .filter((field) => field !== 'mainCoverId' || old[field] !== null);
+  const [was, is] = [partsOf(old, fields), partsOf(next, fields)];
+  const names = [...new Set([...was.keys(), ...is.keys()])].filter(
+    (name) => !isSame(was.get(name), is.get(name)),
+  );
   if (names.length === 0) return after;
-  const edits: EditStamps = { ...(before as { edits?: EditStamps }).edits };
+  const edits: EditStamps = Object.assign({}, old.edits);
   for (const name of names) {
-    const earlier = edits[name] ?? [];
-    const next = Math.max(now, ...earlier.map((time) => Date.parse(time) + 1));
-    edits[name] = [...earlier, new Date(next).toISOString()].slice(-STAMPS_PER_FIELD);
+    edits[name] = stampsAfter(edits[name] ?? [], [was.get(name)], is.get(name), now);
   }
   return Object.assign({}, after, { edits });
+}
+
+/** A record that returns from its deletion. That counts as a change, or a merge would delete it. */
+export function revived<T extends object>(record: T, now: number): T {
+  const { edits } = record as Fields;
+  const restored = stampsAfter(edits?.['restored'] ?? [], [null], null, now);
+  return Object.assign({}, record, { edits: { ...edits, restored } });
 }

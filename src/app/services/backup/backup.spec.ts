@@ -78,7 +78,7 @@ it('carries edit stamps and deletions, and nothing of what was deleted', async (
   await app.books.deleteAll([uuid(3)]);
   await app.collections.rename(uuid(2), 'New');
   const file = await app.export();
-  const stamp = [expect.any(String)];
+  const stamp = [expect.any(String), expect.any(String)];
   expect(file.books[0].edits).toEqual({ rating: stamp, [`collectionIds.${uuid(2)}`]: stamp });
   expect(file.collections[0].edits).toEqual({ name: stamp });
   expect(file.deletions).toEqual([{ kind: 'books', id: uuid(3), deletedAt: expect.any(String) }]);
