@@ -1,0 +1,125 @@
+import { inject, Injectable } from '@angular/core';
+import {
+  BLANK_BOOK,
+  type Contributor,
+  type Loan,
+  type Quote,
+  type ReadingDates,
+  type SeriesPlace,
+} from '#models/book/book';
+import { isBlank } from '#models/book/book-change';
+import { fieldOf } from '#models/book/edit-stamps';
+import type { Reading } from '#models/book/reading-dates';
+import { languageName } from '#models/settings/language';
+import type { Message } from '#models/text/message';
+import { Language } from '#services/settings/language';
+import { ReadingTexts } from '#shared/book/reading-texts';
+
+/** A label's key, and how a value that is not blank is written. */
+type FieldText = [label: string, write?: (value: never) => string | string[]];
+
+/** The fields of books, collections and goals in words. */
+@Injectable({ providedIn: 'root' })
+export class FieldTexts {
+  private readonly language = inject(Language);
+  private readonly readings = inject(ReadingTexts);
+
+  private readonly day = (time: string): string => this.language.day(time);
+  private readonly number = (count: number): string => count.toLocaleString(this.language.locale());
+  private readonly yesOrNo = (isSo: boolean): string =>
+    this.text(isSo ? 'compare.yes' : 'compare.no');
+
+  private readonly fields: Record<string, FieldText | undefined> = {
+    title: ['book.title'],
+    subtitle: ['book.subtitle'],
+    authors: ['book.authors'],
+    isbn13: ['book.isbn'],
+    publisher: ['book.publisher'],
+    publishedYear: ['book.year'],
+    originalYear: ['book.originalYear', (year: number) => this.year(year)],
+    language: ['book.language', (code: string) => languageName(code, this.language.locale())],
+    pageCount: ['book.pages', this.number],
+    description: ['book.description'],
+    owned: ['book.owned', this.yesOrNo],
+    wishlist: ['book.wishlist', this.yesOrNo],
+    rating: ['book.rating', (count: number) => this.text('book.stars', { count })],
+    shelfLocation: ['book.shelfLocation'],
+    notes: ['book.notes'],
+    sourceRef: ['compare.source'],
+    series: ['book.series', ({ name, number = '' }: SeriesPlace) => `${name} ${number}`.trim()],
+    format: ['book.format', (format: string) => this.text(`formats.${format}`)],
+    minutes: ['book.minutes', (minutes: number) => this.length(minutes)],
+    contributors: ['book.contributors', (person: Contributor) => this.contributor(person)],
+    reading: ['book.status', (reading: Reading) => this.reading(reading)],
+    readingStatus: ['book.status', (status: string) => this.text(`status.${status}`)],
+    startedAt: ['book.startedAt', this.day],
+    finishedAt: ['book.finishedAt', this.day],
+    stoppedAt: ['status.stopped', this.day],
+    progress: [
+      'compare.progress',
+      (progress) => this.readings.progress({ ...BLANK_BOOK, progress }),
+    ],
+    earlierReadings: ['readings.earlier', (dates: ReadingDates) => this.readings.period(dates)],
+    quotes: ['compare.quotes', (quote: Quote) => this.quote(quote)],
+    loans: ['compare.loans', (loan: Loan) => this.loan(loan)],
+    price: ['compare.price', ({ amount, currency }) => this.money(amount, currency)],
+    acquiredAt: ['compare.acquired', this.day],
+    createdAt: ['detail.added', this.day],
+    collectionIds: ['collections.title'],
+    covers: ['compare.covers'],
+    name: ['compare.name'],
+    sortIndex: ['compare.order'],
+    books: ['compare.books', this.number],
+    pages: ['book.pages', this.number],
+    kept: ['compare.deletion', (isKept) => this.text(isKept ? 'compare.kept' : 'compare.deleted')],
+  };
+
+  label(name: string): string {
+    return this.text(this.fields[fieldOf(name)]?.[0] ?? name);
+  }
+
+  /** A line for each item of a list, and none for a blank. */
+  lines(name: string, value: unknown): string[] {
+    if (isBlank(value)) return [];
+    const write = this.fields[fieldOf(name)]?.[1] ?? String;
+    return [value].flat().flatMap((item) => write(item as never));
+  }
+
+  private text(key: string, params?: Message['params']): string {
+    return this.language.text({ key, params });
+  }
+
+  private year(year: number): string {
+    return year < 0 ? this.text('detail.beforeCommonEra', { year: String(-year) }) : String(year);
+  }
+
+  private length(minutes: number): string {
+    return minutes.toLocaleString(this.language.locale(), { style: 'unit', unit: 'minute' });
+  }
+
+  private money(amount: number, currency: string): string {
+    return amount.toLocaleString(this.language.locale(), { style: 'currency', currency });
+  }
+
+  private contributor({ name, role }: Contributor): string {
+    return `${name} (${this.text(`roles.${role}`)})`;
+  }
+
+  private reading(reading: Reading): string[] {
+    const status = this.text(`status.${reading.readingStatus}`);
+    return [...new Set([status, ...this.readings.facts(reading)])];
+  }
+
+  private quote({ text, page }: Quote): string[] {
+    return page === undefined ? [text] : [text, this.text('readings.atPage', { page })];
+  }
+
+  private loan({ direction, person, since, due, returnedAt }: Loan): string[] {
+    const key = direction === 'lent' ? 'compare.lent' : 'compare.borrowed';
+    return [
+      this.text(key, { person, day: this.day(since) }),
+      ...(due ? [this.text('compare.due', { day: this.day(due) })] : []),
+      ...(returnedAt ? [this.text('compare.returned', { day: this.day(returnedAt) })] : []),
+    ];
+  }
+}
