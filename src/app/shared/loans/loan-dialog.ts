@@ -14,6 +14,8 @@ import { TranslatePipe } from '@ngx-translate/core';
 import { type Loan, LOAN_DIRECTIONS } from '#models/book/book';
 import { localDay } from '#models/book/reading-dates';
 import { type LoanTerms, termErrors, type TermErrors } from '#models/loans/loan-terms';
+import { suggestedPeople } from '#models/loans/people';
+import { LoanedBooks } from '#services/loans/loaned-books';
 import { Loans } from '#services/loans/loans';
 import { Field } from '#shared/controls/field';
 import { Modal } from '#shared/dialogs/modal';
@@ -45,6 +47,7 @@ export class LoanDialog {
   readonly closed = output();
 
   private readonly loans = inject(Loans);
+  private readonly people = inject(LoanedBooks).people;
   private readonly modal = viewChild.required(Modal);
   private readonly dueInput = viewChild.required<ElementRef<HTMLInputElement>>('dueInput');
 
@@ -61,7 +64,9 @@ export class LoanDialog {
     return { direction, person, since: localDay(since), due: due && localDay(due) };
   });
   protected readonly terms = linkedSignal(this.start);
-  protected readonly suggestions = computed((): string[] => []);
+  protected readonly suggestions = computed(() =>
+    suggestedPeople(this.people(), this.terms().person),
+  );
 
   protected type(part: Partial<LoanTerms>): void {
     this.terms.update((terms) => ({ ...terms, ...part }));
