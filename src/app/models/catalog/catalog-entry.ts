@@ -1,4 +1,5 @@
 import type { Book, Format, Loan, ReadingStatus, SeriesPlace } from '#models/book/book';
+import { hasDates, instantOf } from '#models/book/reading-dates';
 import { placeLine, seriesOrder } from '#models/series/series-number';
 import { UI_LANGUAGES, type UiLanguage } from '#models/settings/language';
 import { withoutArticle } from '#models/text/articles';
@@ -30,8 +31,10 @@ export interface CatalogEntry {
   rating: number | null;
   year: number | null;
   added: number;
-  /** The end of each finished reading as it is stored, oldest first. It is empty if undated. */
+  /** The end of each finished reading as it is stored, oldest first, and '' for no date. */
   finishes: string[];
+  /** When it was begun, or else added. Null unless it is being read. */
+  readingSince: number | null;
   pages: number | null;
   minutes: number | null;
   progress: NonNullable<Book['progress']> | null;
@@ -60,7 +63,8 @@ function titleKeysByUiLanguage(title: string): CatalogEntry['titleKeyIn'] {
 }
 
 function finishesOf({ earlierReadings, readingStatus, finishedAt }: Book): string[] {
-  const earlier = earlierReadings.filter(({ stoppedAt }) => !stoppedAt);
+  // One with only a start was left unfinished.
+  const earlier = earlierReadings.filter((reading) => reading.finishedAt ?? !hasDates(reading));
   const readings = readingStatus === 'read' ? [...earlier, { finishedAt }] : earlier;
   return readings.map((reading) => reading.finishedAt ?? '').sort();
 }
@@ -93,6 +97,8 @@ export function toCatalogEntry(book: Book, collectionIds: string[]): CatalogEntr
     year: book.publishedYear,
     added: Date.parse(book.createdAt),
     finishes: finishesOf(book),
+    readingSince:
+      book.readingStatus === 'reading' ? instantOf(book.startedAt ?? book.createdAt) : null,
     pages: book.pageCount,
     minutes: book.minutes ?? null,
     progress: book.progress ?? null,

@@ -3,7 +3,7 @@ import type { EntryTest } from './search/search';
 import { type Sort, SORT_KEYS, type SortKey } from '#models/settings/settings';
 import type { CatalogEntry } from './catalog-entry';
 import { sortValue } from './entry-values';
-import { compareSlots, compareValues, descending, type Order, type Value } from './order';
+import { compareSlots, compareValues, descending, endOfRun, type Order, type Value } from './order';
 import { Scan } from './search/scan';
 
 /** Up to this many changed books are moved one by one; past it, sorting anew is quicker. */
@@ -115,15 +115,9 @@ export class CatalogIndex {
     }
     const byTitle = this.byTitle(this.orderBy('title').valueBySlot);
     for (const order of this.orders.values()) {
-      const { slots } = order;
-      let [low, high] = [0, slots.length];
-      while (low < high) {
-        const middle = (low + high) >>> 1;
-        const other = slots[middle] as number;
-        const sign = compareSlots(order, other, slot) || byTitle(other, slot);
-        [low, high] = sign < 0 ? [middle + 1, high] : [low, middle];
-      }
-      slots.splice(low, 0, slot);
+      const isBefore = (other: number): boolean =>
+        (compareSlots(order, other, slot) || byTitle(other, slot)) < 0;
+      order.slots.splice(endOfRun(order.slots, 0, isBefore), 0, slot);
     }
   }
 

@@ -56,6 +56,7 @@ export function entriesIn(stored: EntryColumns): CatalogEntry[] {
     year: columns.year[at],
     added: columns.added[at],
     finishes: columns.finishes[at],
+    readingSince: columns.readingSince[at],
     pages: columns.pages[at],
     minutes: columns.minutes[at],
     progress: columns.progress[at],

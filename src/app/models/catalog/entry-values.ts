@@ -6,6 +6,14 @@ import type { CatalogEntry } from './catalog-entry';
 
 // The start needs these, but not the rules that make an entry.
 
+/** About what a narrator needs. */
+const MINUTES_PER_PAGE = 2;
+
+/** In pages. An audiobook stands among the books that would take as long to read aloud. */
+function lengthOf({ pages, minutes }: CatalogEntry): number | null {
+  return pages ?? (minutes === null ? null : Math.ceil(minutes / MINUTES_PER_PAGE));
+}
+
 /** It is not cached, since a month or a year begins in the time zone where the reader is now. */
 export function lastFinish({ finishes }: CatalogEntry): number | null {
   const last = finishes.at(-1);
@@ -19,6 +27,7 @@ export function sortValue(
 ): string | number | null {
   if (sortKey === 'title') return entry.titleKeyIn?.[language] ?? entry.titleKey;
   if (sortKey === 'finished') return lastFinish(entry);
+  if (sortKey === 'length') return lengthOf(entry);
   return sortKey === 'author' ? entry.authorKey : entry[sortKey];
 }
 

@@ -34,3 +34,17 @@ export function descending({ valueBySlot, slots }: Order): number[] {
   }
   return turned;
 }
+
+/** Where the items from `start` on stop passing. None may pass after one that fails. */
+export function endOfRun<Item>(
+  items: readonly Item[],
+  start: number,
+  passes: (item: Item) => boolean,
+): number {
+  let [low, high] = [start, items.length];
+  while (low < high) {
+    const middle = (low + high) >>> 1;
+    [low, high] = passes(items[middle] as Item) ? [middle + 1, high] : [low, middle];
+  }
+  return low;
+}

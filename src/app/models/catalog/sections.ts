@@ -2,6 +2,7 @@ import type { UiLanguage } from '#models/settings/language';
 import type { SortKey } from '#models/settings/settings';
 import type { CatalogEntry } from './catalog-entry';
 import { lastFinish, sortValue } from './entry-values';
+import { endOfRun } from './order';
 
 /** A run of books under one heading. Those that lack the sort's value have no label. */
 export interface Section {
@@ -29,26 +30,21 @@ export const SECTION_LABELS: Partial<Record<SortKey, LabelOf>> = {
 
 /** For entries that are sorted, in either direction. */
 export function sectionsOf(entries: readonly CatalogEntry[], labelOf: LabelOf): Section[] {
-  const labelAt = (index: number): string | null => labelOf(entries[index] as CatalogEntry);
   const sections: Section[] = [];
   for (let start = 0; start < entries.length;) {
-    const label = labelAt(start);
-    let [low, high] = [start + 1, entries.length];
-    while (low < high) {
-      const middle = (low + high) >>> 1;
-      [low, high] = labelAt(middle) === label ? [middle + 1, high] : [low, middle];
-    }
-    sections.push({ label, start, count: low - start });
-    start = low;
+    const label = labelOf(entries[start] as CatalogEntry);
+    const end = endOfRun(entries, start, (entry) => labelOf(entry) === label);
+    sections.push({ label, start, count: end - start });
+    start = end;
   }
   return sections;
 }
 
-/** The letter, year or rating under which a book stands in an order. */
+/** The letter, year, rating or length under which a book stands in an order. */
 export function indexLabel(entry: CatalogEntry, sortKey: SortKey, language: UiLanguage): string {
   const value = sortValue(entry, sortKey, language);
   if (value === null) return '–';
   if (typeof value === 'string') return initialOf(value);
   if (sortKey === 'rating') return `${value.toLocaleString(language)} ★`;
-  return String(sortKey === 'year' ? value : new Date(value).getFullYear());
+  return String(sortKey === 'year' || sortKey === 'length' ? value : new Date(value).getFullYear());
 }

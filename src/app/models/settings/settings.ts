@@ -2,7 +2,15 @@ import { UI_LANGUAGES } from './language';
 
 export const LANGUAGE_CHOICES = ['system', ...UI_LANGUAGES] as const;
 export const VIEW_MODES = ['grid', 'list'] as const;
-export const SORT_KEYS = ['title', 'author', 'added', 'year', 'rating', 'finished'] as const;
+export const SORT_KEYS = [
+  'title',
+  'author',
+  'added',
+  'year',
+  'rating',
+  'finished',
+  'length',
+] as const;
 export const SORT_DIRECTIONS = ['asc', 'desc'] as const;
 
 export type ViewMode = (typeof VIEW_MODES)[number];

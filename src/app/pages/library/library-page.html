@@ -27,12 +27,13 @@
           [text]="catalogQuery.typed()"
           (typed)="catalogQuery.search($event)"
         />
-        @if (isNarrowed()) {
+        @if (hasMenu()) {
           <button
-            [appIcon]="icons.export"
-            [label]="'lists.exportView' | translate"
+            aria-haspopup="dialog"
+            [appIcon]="icons.more"
+            [label]="'library.more' | translate"
             [disabled]="!catalogQuery.isComplete() || content() !== 'books'"
-            (click)="exportView()"
+            (click)="openMenu()"
           ></button>
         }
         <button
@@ -55,7 +56,7 @@
     </div>
     <app-shelf-offers />
   }
-  <ng-container #exporting />
+  <ng-container #viewActions />
   <app-export-reminder [class.crowded]="selection.isActive()" />
   @if (catalogQuery.isNear()) {
     <p class="near hint" role="status">{{ 'library.near' | translate }}</p>
@@ -68,9 +69,18 @@
       <app-bookcase
         [entries]="catalogQuery.results()"
         [viewMode]="preferences.viewMode()"
-        [sortKey]="catalogQuery.isNear() ? null : preferences.sort().sortKey"
+        [sort]="catalogQuery.isNear() ? null : preferences.sort()"
         [isRanked]="catalogQuery.isRanked()"
-      />
+        [hasReadingRow]="reading() !== null"
+      >
+        @if (reading(); as books) {
+          <app-reading-row
+            [reading]="books"
+            [inert]="selection.isActive()"
+            (picked)="updatedId.set($event)"
+          />
+        }
+      </app-bookcase>
     }
     @case ('none') {
       <!-- Its buttons would slow every start of a library that has books. -->
@@ -98,6 +108,14 @@
 @if (selection.isActive()) {
   @defer (on immediate) {
     <app-selection-bar />
+  } @error {
+    <ng-container appNotLoaded />
+  }
+}
+
+@if (updatedId(); as id) {
+  @defer (on immediate) {
+    <app-progress-editor [bookId]="id" (closed)="updatedId.set(null)" />
   } @error {
     <ng-container appNotLoaded />
   }

@@ -8,13 +8,14 @@ import {
   arrowDownOutline,
   arrowUpOutline,
   checkmarkCircleOutline,
+  ellipsisHorizontal,
   funnelOutline,
   gridOutline,
   listOutline,
-  shareOutline,
 } from 'ionicons/icons';
 import { describeFailure } from '#models/failures/problem';
 import type { Settings } from '#models/settings/settings';
+import { Catalog } from '#services/catalog/catalog';
 import { CatalogQuery } from '#services/catalog/catalog-query';
 import { Selection } from '#services/catalog/selection';
 import { LibrarySummary } from '#services/storage/library-summary';
@@ -23,6 +24,7 @@ import { Preferences } from '#services/settings/preferences';
 import { Icon } from '#shared/controls/icon';
 import { IconButton } from '#shared/controls/icon-button';
 import { NotLoaded } from '#shared/shell/not-loaded';
+import { ProgressEditor } from '#shared/reading/progress-editor';
 import { SearchBox } from '#shared/controls/search-box';
 import { SortSelect } from '#shared/controls/sort-select';
 import { TitleBar } from '#shared/shell/title-bar';
@@ -30,10 +32,14 @@ import { Bookcase } from './bookcase/bookcase';
 import { ExportReminder } from './export-reminder';
 import { FilterChips } from './filters/filter-chips';
 import { FilterSheet } from './filters/filter-sheet';
+import type { ViewActions } from './in-view/view-actions';
 import { NoBooks } from './no-books';
+import { ReadingRow } from './reading-now/reading-row';
 import { SelectionBar } from './selection/selection-bar';
 import { ShelfOffers } from './shelf-offers';
-import type { ViewExport } from './view-export';
+
+/** Fewer are taken in at a glance, and need no menu. */
+const BOOKS_FOR_MENU = 13;
 
 @Component({
   selector: 'app-library-page',
@@ -48,6 +54,8 @@ import type { ViewExport } from './view-export';
     Icon,
     NoBooks,
     NotLoaded,
+    ProgressEditor,
+    ReadingRow,
     RouterLink,
     SearchBox,
     SelectionBar,
@@ -61,17 +69,18 @@ import type { ViewExport } from './view-export';
 })
 export class LibraryPage {
   private readonly summary = inject(LibrarySummary);
+  private readonly readingNow = inject(Catalog).readingNow;
   private readonly notices = inject(Notices);
   private readonly chips = viewChild(FilterChips);
-  private readonly exporting = viewChild.required('exporting', { read: ViewContainerRef });
-  private viewExport?: ViewExport;
+  private readonly actionsPlace = viewChild.required('viewActions', { read: ViewContainerRef });
+  private viewActions?: ViewActions;
   protected readonly catalogQuery = inject(CatalogQuery);
   protected readonly selection = inject(Selection);
   protected readonly preferences = inject(Preferences);
 
   protected readonly icons = {
     add,
-    export: shareOutline,
+    more: ellipsisHorizontal,
     grid: gridOutline,
     list: listOutline,
     select: checkmarkCircleOutline,
@@ -80,6 +89,8 @@ export class LibraryPage {
     desc: arrowDownOutline,
   };
   protected readonly isFiltering = signal(false);
+  /** The book whose progress is being updated. */
+  protected readonly updatedId = signal<string | null>(null);
   protected readonly otherView = computed(() =>
     this.preferences.viewMode() === 'grid' ? 'list' : 'grid',
   );
@@ -90,20 +101,27 @@ export class LibraryPage {
     return this.catalogQuery.isComplete() ? 'none' : 'loading';
   });
   protected readonly hasBooks = computed(() => this.summary.bookCount() > 0);
-  /** The whole library is exported in Settings. */
-  protected readonly isNarrowed = computed(
+  private readonly isNarrowed = computed(
     () => this.catalogQuery.isFiltered() || this.catalogQuery.query() !== '',
   );
+  protected readonly hasMenu = computed(
+    () => this.isNarrowed() || this.summary.bookCount() >= BOOKS_FOR_MENU,
+  );
+  protected readonly reading = computed(() => {
+    const reading = this.isNarrowed() ? null : this.readingNow();
+    return reading?.count ? reading : null;
+  });
 
   ionViewDidEnter(): void {
     this.chips()?.revealPlace();
   }
 
-  protected async exportView(): Promise<void> {
+  protected async openMenu(): Promise<void> {
     this.catalogQuery.settle();
     try {
-      const { ViewExport } = await import('./view-export');
-      await (this.viewExport ??= this.exporting().createComponent(ViewExport).instance).ask();
+      const { ViewActions } = await import('./in-view/view-actions');
+      this.viewActions ??= this.actionsPlace().createComponent(ViewActions).instance;
+      await this.viewActions.offer();
     } catch {
       this.notices.current.set({ key: 'errors.notLoaded' });
     }

@@ -7,6 +7,7 @@ import {
   type EntryColumns,
   toColumns,
 } from '#models/catalog/entry-columns';
+import type { ReadingNow } from '#models/catalog/readings/reading-now';
 import { batches } from '#models/storage/batches';
 import { Database } from '#services/storage/database';
 
@@ -23,6 +24,7 @@ export interface Snapshot {
 export interface SavedScreen {
   stamp: string;
   entries: CatalogEntry[];
+  reading: ReadingNow;
 }
 
 interface SealedRow {
@@ -67,14 +69,14 @@ export class CatalogCache {
   private readonly database = inject(Database);
 
   readFirstScreen(): Promise<SavedScreen | null> {
-    return this.read<string>(FIRST_SCREEN_ROW).then(
-      ([stamp, entries]) => ({ stamp, entries }),
+    return this.read<Omit<SavedScreen, 'entries'>>(FIRST_SCREEN_ROW).then(
+      ([about, entries]) => ({ ...about, entries }),
       () => null,
     );
   }
 
-  async writeFirstScreen({ stamp, entries }: SavedScreen): Promise<void> {
-    const row = await sealed(stamp, entries);
+  async writeFirstScreen({ entries, ...about }: SavedScreen): Promise<void> {
+    const row = await sealed(about, entries);
     await this.database.withCatalogCache('rw', (cache) => cache.put(row, FIRST_SCREEN_ROW));
   }
 

@@ -14,9 +14,9 @@ import {
 import { isSame } from '#models/book/book-change';
 import type { CatalogEntry } from '#models/catalog/catalog-entry';
 import { type Filter, filterTest, keepingCollections } from '#models/catalog/filter';
-import type { nearMatches } from '#models/catalog/search/near-search';
 import type { Scan } from '#models/catalog/search/scan';
-import { allOf, namesTest, searchTest } from '#models/catalog/search/search';
+import { allOf, searchTest } from '#models/catalog/search/search';
+import { type NearRules, SearchRun } from '#models/catalog/search/search-run';
 import { presentName, shelfKey } from '#models/catalog/shelves';
 import { LibrarySummary } from '#services/storage/library-summary';
 import { Preferences } from '#services/settings/preferences';
@@ -36,7 +36,7 @@ export class CatalogQuery {
   private readonly sort = inject(Preferences).sort;
   private readonly typing = new Subject<string>();
   private readonly settling = new Subject<void>();
-  private readonly nearMatches = signal<typeof nearMatches | null>(null);
+  private readonly nearRules = signal<NearRules>(null);
   private readonly chosenFilter = signal<Filter>({});
   /** Without the collections that have been deleted since. */
   private readonly liveFilter = computed(() => {
@@ -76,18 +76,15 @@ export class CatalogQuery {
     const test = filterTest(this.filter());
     return (test && this.catalog.index()?.scan(test)) ?? null;
   });
-  /** Keeps its last scan, which the pause after a key may already have finished. */
-  private readonly scanner = computed(() => {
+  /** Keeps its last run, which the pause after a key may already have finished. */
+  private readonly runner = computed(() => {
     const [index, collections] = [this.catalog.index(), this.collections()];
-    let last: { text: string; scan: Scan | null } | undefined;
-    return (text: string): Scan | null => {
-      if (last?.text === text) return last.scan;
-      const test = searchTest(text, collections);
-      last = { text, scan: test && index && index.scan(test).favouring(namesTest(text)) };
-      return last.scan;
-    };
+    let last: SearchRun | null = null;
+    return (text: string): SearchRun | null =>
+      last?.text === text ? last : (last = index && new SearchRun(text, index, collections));
   });
-  private readonly searchScan = computed(() => this.scanner()(this.query()));
+  private readonly run = computed(() => this.runner()(this.query()));
+  private readonly searchScan = computed(() => this.run()?.exact ?? null);
 
   /** False while books are still loading, when `results` may lack some. */
   readonly isComplete = computed(() => this.catalog.index() !== null);
@@ -116,8 +113,10 @@ export class CatalogQuery {
   );
 
   constructor() {
+    const advance = (text: string): boolean =>
+      this.runner()(text)?.advance(BOOKS_PER_STEP, this.nearRules()) ?? false;
     const scanAhead = (text: string): Observable<unknown> =>
-      interval(0).pipe(takeWhile(() => this.scanner()(text)?.advance(BOOKS_PER_STEP) === true));
+      interval(0).pipe(takeWhile(() => advance(text)));
     this.typing.pipe(switchMap(scanAhead)).subscribe();
 
     const libraryId = inject(LibrarySummary).filledLibraryId;
@@ -131,9 +130,9 @@ export class CatalogQuery {
   search(text: string): void {
     this.typing.next(text);
     // It loads during the pause after the first key, and so costs the start nothing.
-    if (!text || this.nearMatches()) return;
+    if (!text || this.nearRules()) return;
     import('#models/catalog/search/near-search')
-      .then((module) => this.nearMatches.set(module.nearMatches))
+      .then((module) => this.nearRules.set(module.nearSearch))
       .catch(console.warn);
   }
 
@@ -160,11 +159,6 @@ export class CatalogQuery {
   }
 
   private nearWithin(filter: Scan | null): CatalogEntry[] {
-    const [nearMatches, index] = [this.nearMatches(), this.catalog.index()];
-    // An exact hit outside the filter means that the words were spelt right.
-    if (!nearMatches || !index || this.searchScan()?.count() !== 0) return [];
-    return nearMatches(this.query(), this.collections(), (test) =>
-      index.list(this.sort(), index.scan(test), filter),
-    );
+    return this.run()?.nearHits(this.nearRules(), this.sort(), filter) ?? [];
   }
 }

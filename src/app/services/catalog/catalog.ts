@@ -1,6 +1,7 @@
 import { computed, effect, inject, Injectable, signal } from '@angular/core';
 import { animationFrames, concat, debounceTime, ignoreElements, Subject, take } from 'rxjs';
 import type { CatalogIndex } from '#models/catalog/catalog-index';
+import { readingNow } from '#models/catalog/readings/reading-now';
 import { describeFailure, isOutdated } from '#models/failures/problem';
 import { SORT_KEYS } from '#models/settings/settings';
 import type { LibraryInfo } from '#models/storage/library-info';
@@ -21,6 +22,7 @@ const IDLE_MS = 2000;
 export class Catalog {
   private readonly database = inject(Database);
   private readonly loader = inject(CatalogLoader);
+  private readonly firstScreen = inject(FirstScreen);
   private readonly summary = inject(LibrarySummary);
   private readonly language = inject(Language).current;
   private readonly sort = inject(Preferences).sort;
@@ -42,17 +44,22 @@ export class Catalog {
   readonly entries = computed(() => this.index()?.list(this.sort()) ?? null);
   /** The same books in no order, for counting. Sorting anew does not change them. */
   readonly unsorted = computed(() => this.index()?.all() ?? null);
+  /** Known as early as the first covers, so that its row never pushes them down. */
+  readonly readingNow = computed(() => {
+    const entries = this.unsorted();
+    return entries ? readingNow(entries) : this.firstScreen.reading();
+  });
 
   constructor() {
-    const firstScreen = inject(FirstScreen);
+    const { firstScreen } = this;
     const wait = animationFrames().pipe(take(firstScreen.entries().length > 0 ? FIRST_FRAMES : 0));
     concat(wait.pipe(ignoreElements()), this.database.changes$).subscribe(() => {
       this.lastRound = this.lastRound.then(() => this.catchUp());
     });
     this.caughtUp.pipe(debounceTime(IDLE_MS)).subscribe(() => void this.settle());
     effect(() => {
-      const [info, entries] = [this.loadedInfo(), this.entries()];
-      if (info && entries) firstScreen.save(info, entries);
+      const [info, entries, reading] = [this.loadedInfo(), this.entries(), this.readingNow()];
+      if (info && entries && reading) firstScreen.save(info, entries, reading);
     });
     effect((onCleanup) => {
       const index = this.index();

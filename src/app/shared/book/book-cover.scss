@@ -108,7 +108,8 @@ img {
 :host(.wished) {
   outline: 1.5px dashed var(--outline);
   outline-offset: -1px;
-  background: var(--paper);
+  // Light in both themes, since a cover that fades into the dark looks muddy.
+  background: var(--gilt);
   box-shadow: none;
 
   > * {

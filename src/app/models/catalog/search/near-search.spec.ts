@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { book } from '#testing/records';
 import { toCatalogEntry } from '../catalog-entry';
-import { nearMatches } from './near-search';
+import { nearSearch } from './near-search';
 
 const entriesOf = (books) => books.map((fields, at) => toCatalogEntry(book(at, fields), []));
 const LIBRARY = entriesOf([
@@ -17,8 +17,10 @@ const LIBRARY = entriesOf([
   { title: 'Matilda', authors: ['Roald Dahl'] },
   { title: 'Anthem', authors: ['Ayn Rand'] },
 ]);
-const titlesFor = (query, entries = LIBRARY) =>
-  nearMatches(query, [], (test) => entries.filter(test)).map(({ title }) => title);
+const titlesFor = (query, entries = LIBRARY) => {
+  const { test, closestFirst } = nearSearch(query, []);
+  return closestFirst(entries.filter(test)).map(({ title }) => title);
+};
 
 it.each([
   ['Nietsche', ['Ecce homo']],

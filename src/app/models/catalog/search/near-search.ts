@@ -12,6 +12,7 @@ type Distance = (entry: CatalogEntry) => number;
 const [ELSEWHERE, SLIP] = [1, 2];
 /** A word this short is too near too many others, so its letters may only be swapped. */
 const SHORT_WORD = 3;
+const SPACE = 32;
 
 /** A wrong number is another number. */
 function slipsAllowedIn(word: string): number {
@@ -42,40 +43,69 @@ function slipsBetween(typed: string, known: string, allowed: number): number {
   return editsBetween(typed, known, typed[0] === known[0] ? allowed : 1);
 }
 
-function distanceTo(word: string, collections: readonly Collection[]): Distance {
-  const [isExact, isInNames] = [searchTest(word, collections), namesTest(word)];
+/** A bit for each letter. Letters share bits, which only lets more words be compared. */
+function letterBit(text: string, at: number): number {
+  return 1 << (text.charCodeAt(at) & 31);
+}
+
+function hasFewBits(bits: number, most: number): boolean {
+  for (let cleared = 0; cleared < most; cleared++) bits &= bits - 1;
+  return bits === 0;
+}
+
+/** The fewest slips between the word and one of a book's title or authors. */
+function slipsFrom(word: string): Distance {
   const allowed = slipsAllowedIn(word);
+  if (allowed === 0) return () => Infinity;
   const slipsTo = memoized((known) => slipsBetween(word, known, allowed));
-  return (entry) => {
-    if (isExact?.(entry)) return isInNames?.(entry) ? 0 : ELSEWHERE;
-    const { searchText, namesLength } = entry;
+  const typedLetters = word.split('').reduce((bits, _, at) => bits | letterBit(word, at), 0);
+  return ({ searchText, namesLength }) => {
     let fewest = Infinity;
-    // Most words are passed over by their length, without being cut out.
-    for (let start = 0, end; allowed > 0 && start < namesLength; start = end + 1) {
-      end = searchText.indexOf(' ', start);
-      if (end < 0) end = searchText.length;
+    // Nearly all words are passed over by their length or their letters, without being cut out.
+    for (let start = 0, end; start < namesLength; start = end + 1) {
+      let letters = 0;
+      for (end = start; end < namesLength && searchText.charCodeAt(end) !== SPACE; end++) {
+        letters |= letterBit(searchText, end);
+      }
       if (Math.abs(end - start - word.length) > allowed) continue;
+      if (!hasFewBits(typedLetters & ~letters, allowed)) continue;
+      if (!hasFewBits(letters & ~typedLetters, allowed)) continue;
       fewest = Math.min(fewest, slipsTo(searchText.slice(start, end)));
     }
-    return fewest * SLIP;
+    return fewest;
   };
 }
 
-/**
- * The books in which each word is found, or nearly found in the title or the authors. The closest
- * come first, and equals keep their order.
- */
-export function nearMatches(
-  query: string,
-  collections: readonly Collection[],
-  entriesPassing: (test: EntryTest) => CatalogEntry[],
-): CatalogEntry[] {
-  const words = new Set(fold(wordsOf(query).join(' ')).split(' '));
-  const measures = [...words].map((word) => distanceTo(word, collections));
-  const byDistance: CatalogEntry[][] = [];
-  const isNear: EntryTest = (entry) => measures.every((measure) => measure(entry) < Infinity);
-  for (const entry of entriesPassing(isNear)) {
-    (byDistance[measures.reduce((sum, measure) => sum + measure(entry), 0)] ??= []).push(entry);
-  }
-  return byDistance.flat();
+function distanceTo(word: string, isExact: EntryTest | null): Distance {
+  const [isInNames, slipsIn] = [namesTest(word), slipsFrom(word)];
+  return (entry) => {
+    if (isExact?.(entry)) return isInNames?.(entry) ? 0 : ELSEWHERE;
+    return slipsIn(entry) * SLIP;
+  };
+}
+
+export interface NearSearch {
+  /** Each word is found, or nearly found in the title or the authors. */
+  test: EntryTest;
+  /** For entries that pass. Equals keep their order. */
+  closestFirst: (entries: readonly CatalogEntry[]) => CatalogEntry[];
+}
+
+/** For a query that has no exact hit. */
+export function nearSearch(query: string, collections: readonly Collection[]): NearSearch {
+  const words = [...new Set(fold(wordsOf(query).join(' ')).split(' '))];
+  // A word on its own has been looked for already.
+  const measures = words.map((word) =>
+    distanceTo(word, words.length > 1 ? searchTest(word, collections) : null),
+  );
+  return {
+    test: (entry) => measures.every((measure) => measure(entry) < Infinity),
+    closestFirst: (entries) => {
+      const byDistance: CatalogEntry[][] = [];
+      for (const entry of entries) {
+        (byDistance[measures.reduce((sum, measure) => sum + measure(entry), 0)] ??= []).push(entry);
+      }
+      return byDistance.flat();
+    },
+  };
 }

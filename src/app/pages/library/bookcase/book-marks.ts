@@ -8,7 +8,7 @@ const FORMAT_DRAWINGS: Partial<Record<string, string>> = {
   audiobook: 'M5 14v-2a7 7 0 0114 0v2M5 14h3v5H5zm11 0h3v5h-3z',
 };
 
-/** Lies on a cover: a ribbon while the book is being read, and slips for a wish and a format. */
+/** Lies on a cover: a ribbon, torn off if the book was given up, and slips for a wish and a format. */
 @Component({
   selector: 'app-book-marks',
   imports: [TranslatePipe],
@@ -17,6 +17,12 @@ const FORMAT_DRAWINGS: Partial<Record<string, string>> = {
       <svg class="ribbon" viewBox="0 0 16 34" role="img">
         <title>{{ 'status.reading' | translate }}</title>
         <path d="M1 0h14v32l-7-6-7 6z" />
+      </svg>
+    }
+    @if (entry().status === 'stopped') {
+      <svg class="ribbon torn" viewBox="0 0 16 34" role="img">
+        <title>{{ 'status.stopped' | translate }}</title>
+        <path d="M1 0h14v15l-3 5-3-3-3 6-2-3-3 5z" />
       </svg>
     }
     @if (entry().wishlist) {
@@ -43,6 +49,9 @@ const FORMAT_DRAWINGS: Partial<Record<string, string>> = {
       fill: var(--accent);
       stroke: var(--leaf);
       stroke-width: 1.5;
+    }
+    .torn {
+      fill: var(--outline);
     }
     .wish,
     .format {

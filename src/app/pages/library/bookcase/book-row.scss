@@ -91,3 +91,12 @@ app-stars {
   color: var(--accent);
   font-size: 0.8125rem;
 }
+
+app-loan-line {
+  padding-inline: 0.5em;
+  border: 1px solid var(--accent);
+  border-radius: 1px;
+  background: var(--leaf);
+  color: var(--ink);
+  font: 600 0.75rem var(--serif);
+}

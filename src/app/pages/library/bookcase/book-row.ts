@@ -7,10 +7,11 @@ import { BookCover } from '#shared/book/book-cover';
 import { Stars } from '#shared/rating/stars';
 import { StatusBadge } from '#shared/book/status-badge';
 import { BookMarks } from './book-marks';
+import { LoanLine } from './loan-line';
 
 @Component({
   selector: 'app-book-row',
-  imports: [BookCover, BookMarks, RouterLink, Stars, StatusBadge, TranslatePipe],
+  imports: [BookCover, BookMarks, LoanLine, RouterLink, Stars, StatusBadge, TranslatePipe],
   template: `
     @let book = entry();
     <a [routerLink]="'/books/' + book.id">
@@ -34,8 +35,12 @@ import { BookMarks } from './book-marks';
           [attr.aria-label]="'book.stars' | translate: { count: book.rating }"
         />
         <span class="shelf parts">
-          <span class="line">{{ shelf()[0] }}</span>
-          <span class="line last-word">{{ shelf()[1] }}</span>
+          @if (book.loan; as loan) {
+            <app-loan-line class="line" [loan]="loan" />
+          } @else {
+            <span class="line">{{ shelf()[0] }}</span>
+            <span class="line last-word">{{ shelf()[1] }}</span>
+          }
         </span>
       </span>
       <span class="cover">

@@ -4,10 +4,11 @@ import type { CatalogEntry } from '#models/catalog/catalog-entry';
 import { authorLine } from '#models/catalog/entry-values';
 import { BookCover } from '#shared/book/book-cover';
 import { BookMarks } from './book-marks';
+import { LoanLine } from './loan-line';
 
 @Component({
   selector: 'app-book-tile',
-  imports: [BookCover, BookMarks, RouterLink],
+  imports: [BookCover, BookMarks, LoanLine, RouterLink],
   template: `
     @let book = entry();
     <a [routerLink]="'/books/' + book.id">
@@ -20,6 +21,9 @@ import { BookMarks } from './book-marks';
           [image]="book.coverId"
         />
         <app-book-marks [entry]="book" />
+        @if (book.loan; as loan) {
+          <app-loan-line [loan]="loan" />
+        }
         @if (book.series[0]?.number; as number) {
           <span class="number">#{{ number }}</span>
         }
@@ -55,6 +59,20 @@ import { BookMarks } from './book-marks';
       border-radius: 3px;
       background: var(--leaf);
       font: 600 min(0.8125rem, 18px) / 1.3 var(--serif);
+      text-overflow: ellipsis;
+      white-space: nowrap;
+    }
+    /* A paper band around the book, above the slips at its foot. */
+    app-loan-line {
+      position: absolute;
+      inset: auto -2px calc(6% + 34px);
+      padding: 1px 5px;
+      overflow: clip;
+      border: 1px solid var(--accent);
+      border-radius: 1px;
+      background: var(--leaf);
+      font: 600 min(0.75rem, 16px) / 1.4 var(--serif);
+      text-align: center;
       text-overflow: ellipsis;
       white-space: nowrap;
     }

@@ -10,6 +10,12 @@ interface BookcaseLayout {
 }
 
 export const LEAST_BUFFER = 200;
+/** From this width on, covers are larger than a phone's, unless the reader wants them small. */
+export const WIDE_BOOKCASE = 560;
+
+export function readingRowHeight(em: number): number {
+  return Math.ceil(1.3 * em + Math.max(66, 3.6 * em) + 14);
+}
 
 /** Virtual scrolling needs a row's height before it is drawn. `em` is the reader's text size. */
 export function bookcaseLayout(
@@ -17,6 +23,7 @@ export function bookcaseLayout(
   width: number,
   em: number,
   isHeaded: boolean,
+  hasSmallCovers: boolean,
 ): BookcaseLayout {
   if (viewMode === 'list') {
     const columns = Math.max(1, Math.floor(width / (24 * em)));
@@ -24,7 +31,8 @@ export function bookcaseLayout(
     // Two rows at a time cost much less than one after the other.
     return { columns, gap: 24, coverHeight: 72, rowHeight, buffer: LEAST_BUFFER + rowHeight };
   }
-  const [narrowestTile, gap] = width < 560 ? [6.2 * em, 14] : [8.5 * em, 24];
+  const [narrowestTile, gap] =
+    width < WIDE_BOOKCASE || hasSmallCovers ? [6.2 * em, 14] : [8.5 * em, 24];
   const columns = Math.max(2, Math.floor((width + gap) / (narrowestTile + gap)));
   const coverHeight = Math.round(((width - gap * (columns - 1)) / columns) * 1.5);
   return {

@@ -7,15 +7,17 @@
     [class.headed]="sections()"
     [count]="rows().count"
     [rowHeight]="layout.rowHeight"
+    [lead]="lead()"
     [buffer]="layout.buffer"
     [height]="height()"
-    [appThumbnailsAhead]="entries()"
+    [appThumbnailsAhead]="shown()"
     [rows]="rows()"
     [style.--columns]="layout.columns"
     [style.--column-gap.px]="layout.gap"
     [style.--cover-height.px]="layout.coverHeight"
     [style.--row-height.px]="layout.rowHeight"
   >
+    <ng-content ngProjectAs="[lead]" />
     <div *appRecycledRows="scroller.drawn(); let index" class="row">
       @let row = rows().at(index);
       @if (row.heading; as section) {
@@ -24,7 +26,7 @@
           <span class="hint">{{ 'library.count' | translate: section }}</span>
         </h2>
       }
-      @for (entry of entries().slice(row.start, row.end); track $index) {
+      @for (entry of shown().slice(row.start, row.end); track $index) {
         <div class="cell" (appLongPress)="selection.set([entry], true)">
           @if (viewMode() === 'grid') {
             <app-book-tile
@@ -39,12 +41,12 @@
               (click)="noteOpened(row.start + $index)"
             />
           }
-          @if (selection.ids(); as ids) {
+          @if (selection.isActive()) {
             <input
               type="checkbox"
               [attr.aria-label]="entry.title"
-              [checked]="ids.has(entry.id)"
-              (change)="tick(entry, !ids.has(entry.id))"
+              [checked]="selection.has(entry, entries())"
+              (change)="tick(entry)"
             />
           }
         </div>

@@ -14,16 +14,18 @@ import {
   viewChild,
 } from '@angular/core';
 import { TranslatePipe } from '@ngx-translate/core';
-import type { SortKey, ViewMode } from '#models/settings/settings';
+import type { Sort, ViewMode } from '#models/settings/settings';
 import type { CatalogEntry } from '#models/catalog/catalog-entry';
 import { indexLabel, SECTION_LABELS, sectionsOf } from '#models/catalog/sections';
 import type { Place } from '#models/catalog/place';
+import { onceForEachReading } from '#models/catalog/readings/each-reading';
+import { CoverSize } from '#services/catalog/cover-size';
 import { LibraryPlace } from '#services/catalog/library-place';
 import { Selection } from '#services/catalog/selection';
 import { Language } from '#services/settings/language';
 import { BookRow } from './book-row';
 import { BookTile } from './book-tile';
-import { bookcaseLayout } from './bookcase-layout';
+import { bookcaseLayout, readingRowHeight } from './bookcase-layout';
 import { BookcasePlaces } from './bookcase-places';
 import { BookcaseRows } from './bookcase-rows';
 import { LongPress } from './long-press';
@@ -54,13 +56,16 @@ export class Bookcase {
   readonly entries = input.required<readonly CatalogEntry[]>();
   readonly viewMode = input.required<ViewMode>();
   /** Null for books that are in no order of their own. */
-  readonly sortKey = input.required<SortKey | null>();
+  readonly sort = input.required<Sort | null>();
   /** Whether the better hits of a search come first, so that the order starts twice. */
   readonly isRanked = input.required<boolean>();
+  /** Whether the row of the books being read is projected, to scroll away above the others. */
+  readonly hasReadingRow = input.required<boolean>();
 
   private readonly view = inject(ChangeDetectorRef);
   private readonly element = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
   private readonly language = inject(Language).current;
+  private readonly hasSmallCovers = inject(CoverSize).isSmall;
   private readonly wantedPlace = inject(LibraryPlace).current;
   protected readonly selection = inject(Selection);
   private readonly scroller = viewChild(RowScroller);
@@ -72,18 +77,33 @@ export class Bookcase {
   private shownPlace: Place = { book: 0 };
 
   protected readonly height = signal(0);
+  private readonly sortKey = computed(() => this.sort()?.sortKey ?? null);
   private readonly labelOf = computed(() => {
     const sortKey = this.sortKey();
     return sortKey && !this.isRanked() ? SECTION_LABELS[sortKey] : undefined;
   });
   protected readonly layout = computed(() =>
     this.width() > 0
-      ? bookcaseLayout(this.viewMode(), this.width(), this.em(), this.labelOf() !== undefined)
+      ? bookcaseLayout(
+          this.viewMode(),
+          this.width(),
+          this.em(),
+          this.labelOf() !== undefined,
+          this.hasSmallCovers(),
+        )
       : null,
   );
+  protected readonly lead = computed(() =>
+    this.hasReadingRow() ? readingRowHeight(this.em()) : 0,
+  );
+  protected readonly shown = computed(() => {
+    const sort = this.sort();
+    const isByYear = sort?.sortKey === 'finished' && !this.isRanked();
+    return isByYear ? onceForEachReading(this.entries(), sort.sortDir) : this.entries();
+  });
   protected readonly sections = computed(() => {
     const labelOf = this.labelOf();
-    return labelOf ? sectionsOf(this.entries(), labelOf) : null;
+    return labelOf ? sectionsOf(this.shown(), labelOf) : null;
   });
   protected readonly noLabel = computed(() =>
     this.sortKey() === 'author' ? 'library.noAuthor' : 'library.notFinished',
@@ -91,20 +111,20 @@ export class Bookcase {
   protected readonly rows = computed(
     () =>
       new BookcaseRows(
-        this.entries().length,
+        this.shown().length,
         this.sections(),
         this.layout()?.columns ?? 1,
         this.viewMode() === 'list',
       ),
   );
   private readonly places = computed(
-    () => new BookcasePlaces(this.rows(), this.layout()?.rowHeight ?? 1),
+    () => new BookcasePlaces(this.rows(), this.layout()?.rowHeight ?? 1, this.lead()),
   );
   protected readonly isLong = computed(
     () => this.sortKey() !== null && this.rows().count > LONG_LIST_ROWS,
   );
   protected readonly topLabel = computed(() => {
-    const [entry, sortKey] = [this.entries()[this.topBook()], this.sortKey()];
+    const [entry, sortKey] = [this.shown()[this.topBook()], this.sortKey()];
     return entry && sortKey ? indexLabel(entry, sortKey, this.language()) : '';
   });
 
@@ -126,8 +146,8 @@ export class Bookcase {
     effect(() => this.scroller()?.moves.subscribe((offset) => this.noteMove(offset)));
   }
 
-  protected tick(entry: CatalogEntry, isSelected: boolean): void {
-    this.selection.set([entry], isSelected);
+  protected tick(entry: CatalogEntry): void {
+    this.selection.set([entry], !this.selection.has(entry, this.entries()));
     // A scroll may give the box to another book before the next frame, with its tick unnoticed.
     this.view.detectChanges();
   }

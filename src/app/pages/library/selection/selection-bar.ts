@@ -60,12 +60,12 @@ export class SelectionBar {
   private readonly dialogs = inject(Dialogs);
   private readonly menu = inject(ActionMenu);
   private readonly selection = inject(Selection);
-  private readonly ids = computed(() => [...(this.selection.ids() ?? [])]);
+  private readonly ids = this.selection.idList;
   protected readonly query = inject(CatalogQuery);
 
   protected readonly isBusy = signal(false);
   protected readonly placing = signal<Placing | null>(null);
-  protected readonly count = computed(() => this.ids().length);
+  protected readonly count = this.selection.count;
   protected readonly hasAll = computed(() => this.selection.hasAll(this.query.results()));
   protected readonly actions: SelectionAction[] = [
     { key: 'bulk.shelf', act: () => this.placing.set('shelf') },

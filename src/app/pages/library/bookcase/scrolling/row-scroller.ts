@@ -21,6 +21,7 @@ const MOST_DEVICE_PIXELS = 16_000_000;
   selector: 'app-row-scroller',
   template: `
     <div [style.height.px]="scrollHeight()">
+      <div class="lead" [style.height.px]="lead()"><ng-content select="[lead]" /></div>
       <div class="drawn" [style.transform]="'translateY(' + drawnTop() + 'px)'"><ng-content /></div>
     </div>
   `,
@@ -33,6 +34,10 @@ const MOST_DEVICE_PIXELS = 16_000_000;
       contain: strict;
       will-change: scroll-position;
     }
+    .lead {
+      position: absolute;
+      inset: 0 0 auto;
+    }
     .drawn {
       contain: content;
     }
@@ -42,6 +47,8 @@ const MOST_DEVICE_PIXELS = 16_000_000;
 export class RowScroller {
   readonly count = input.required<number>();
   readonly rowHeight = input.required<number>();
+  /** The pixels above the first row, for the content that is marked `lead`. */
+  readonly lead = input.required<number>();
   /** The most pixels of rows to draw beyond the screen. */
   readonly buffer = input.required<number>();
   /** Its own height, which is none while another screen covers it. */
@@ -56,11 +63,12 @@ export class RowScroller {
   readonly drawn = signal<RowRange>({ start: 0, end: 0 });
   /** The pixels above the screen, whenever the reader has moved. */
   readonly moves = new Subject<number>();
+  private readonly contentHeight = computed(() => this.lead() + this.count() * this.rowHeight());
   protected readonly scrollHeight = computed(() =>
-    Math.min(this.count() * this.rowHeight(), Math.floor(MOST_DEVICE_PIXELS / devicePixelRatio)),
+    Math.min(this.contentHeight(), Math.floor(MOST_DEVICE_PIXELS / devicePixelRatio)),
   );
   protected readonly drawnTop = computed(
-    () => this.drawn().start * this.rowHeight() - this.skipped(),
+    () => this.lead() + this.drawn().start * this.rowHeight() - this.skipped(),
   );
 
   constructor() {
@@ -83,7 +91,7 @@ export class RowScroller {
   show(offset: number): void {
     const [height, formerTop] = [this.height(), this.map?.top];
     const rangeOf = (pixels: number): number => Math.max(0, pixels - height);
-    const contentRange = rangeOf(this.count() * this.rowHeight());
+    const contentRange = rangeOf(this.contentHeight());
     this.map = height > 0 ? new ScrollMap(contentRange, rangeOf(this.scrollHeight())) : null;
     if (!this.map) return;
     this.map.goTo(offset);
@@ -122,7 +130,8 @@ export class RowScroller {
   }
 
   private rowsNear(offset: number, buffer: number): RowRange {
-    const [from, to] = [offset - buffer, offset + this.height() + buffer];
+    const top = offset - this.lead();
+    const [from, to] = [top - buffer, top + this.height() + buffer];
     return {
       start: clamp(Math.floor(from / this.rowHeight()), 0, this.count()),
       end: clamp(Math.ceil(to / this.rowHeight()), 0, this.count()),

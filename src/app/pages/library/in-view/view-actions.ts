@@ -1,0 +1,48 @@
+import { Component, ElementRef, inject, signal, viewChild } from '@angular/core';
+import { CatalogQuery } from '#services/catalog/catalog-query';
+import { CoverSize } from '#services/catalog/cover-size';
+import { Preferences } from '#services/settings/preferences';
+import { ActionMenu, type MenuItem } from '#shared/dialogs/action-menu';
+import { WIDE_BOOKCASE } from '../bookcase/bookcase-layout';
+import { SurpriseDialog } from './surprise-dialog';
+import { ViewExport } from './view-export';
+
+/** What can be done with the books in view. It is loaded by the first tap that needs it. */
+@Component({
+  selector: 'app-view-actions',
+  imports: [SurpriseDialog, ViewExport],
+  template: `
+    <app-view-export />
+    @if (opened() === 'surprise') {
+      <app-surprise-dialog [entries]="query.results()" (closed)="opened.set(null)" />
+    }
+  `,
+  styles: `
+    /* As wide as the bookcase's rows. */
+    :host {
+      display: block;
+      margin-inline: var(--gutter-left) var(--gutter-right);
+    }
+  `,
+})
+export class ViewActions {
+  private readonly element = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
+  private readonly menu = inject(ActionMenu);
+  private readonly coverSize = inject(CoverSize);
+  private readonly viewMode = inject(Preferences).viewMode;
+  private readonly viewExport = viewChild.required(ViewExport);
+  protected readonly query = inject(CatalogQuery);
+
+  protected readonly opened = signal<'surprise' | null>(null);
+
+  offer(): Promise<void> {
+    const count = this.query.results().length;
+    const items: MenuItem[] = [['lists.exportView', () => this.viewExport().ask()]];
+    if (count > 1) items.unshift(['library.surprise', () => this.opened.set('surprise')]);
+    if (this.viewMode() === 'grid' && this.element.clientWidth >= WIDE_BOOKCASE) {
+      const key = this.coverSize.isSmall() ? 'library.largerCovers' : 'library.smallerCovers';
+      items.push([key, () => this.coverSize.toggle()]);
+    }
+    return this.menu.open({ key: 'library.count', params: { count } }, items);
+  }
+}
