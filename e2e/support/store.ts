@@ -73,9 +73,11 @@ class PlayStore extends FakeStore {
 
 class AppStore extends FakeStore {
   isSignedIn = true;
+  /** Lasts as long as the app's process, and so outlasts a reload of the page. */
+  hasReported = false;
 
   methods = {
-    init: () => this.replay(),
+    init: () => (this.hasReported ? undefined : this.replay()),
     canMakePayments: () => ({ canMakePayments: true }),
     getStorefront: () => ({ countryCode: 'DEU' }),
     load: () => {
@@ -117,14 +119,19 @@ class AppStore extends FakeStore {
       ...fields,
     });
 
+  report(state) {
+    this.hasReported = true;
+    return this.update(state, { transactionIdentifier: '1' });
+  }
+
   async replay() {
-    if (this.purchase === 'bought') await this.update('Restored', { transactionIdentifier: '1' });
+    if (this.purchase === 'bought') await this.report('Restored');
   }
 
   settle(purchase) {
     this.purchase = purchase;
     if (purchase === 'pending') return this.update('Deferred');
-    return this.update('Purchased', { transactionIdentifier: '1' });
+    return this.report('Purchased');
   }
 }
 

@@ -34,8 +34,8 @@ export interface Store {
   readonly warning?: Record<UiLanguage, string>;
   /** As the store writes it, with its currency. */
   price(): Promise<string>;
-  /** Never asks the reader anything. */
-  owned(productId: string): Promise<boolean>;
+  /** Never asks the reader anything. Null if the store's answer may be incomplete. */
+  owned(productId: string): Promise<boolean | null>;
   buy(): Promise<StoreOutcome>;
   restore(): Promise<StoreOutcome>;
 }

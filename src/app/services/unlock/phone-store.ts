@@ -49,9 +49,11 @@ export class PhoneStore implements Store {
     return (await this.connection.offer()).pricingPhases[0]?.price ?? '';
   }
 
-  async owned(productId: string): Promise<boolean> {
+  async owned(productId: string): Promise<boolean | null> {
     await this.connection.refreshPurchases();
-    return this.collect(productId);
+    if (await this.collect(productId)) return true;
+    // iOS reports a purchase once a process, and the page may have been reloaded since.
+    return this.connection.isAndroid ? false : null;
   }
 
   async buy(): Promise<StoreOutcome> {

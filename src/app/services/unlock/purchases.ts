@@ -49,7 +49,8 @@ export class Purchases {
   /** A store that cannot be reached changes nothing. */
   async check(): Promise<void> {
     try {
-      if (!(await (await this.store()).owned(PRODUCT_ID))) await this.noteAbsence();
+      const store = await this.store();
+      if ((await store.owned(PRODUCT_ID)) === false) await this.noteAbsence();
     } catch (error) {
       if (!(error instanceof StoreFailure)) console.warn(error);
     }
