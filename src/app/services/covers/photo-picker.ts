@@ -40,9 +40,20 @@ type CameraAnswer = MediaResult | { results: MediaResult[] };
 
 async function readAnswer(answer: CameraAnswer): Promise<Blob> {
   const result = 'results' in answer ? answer.results[0] : answer;
-  // On the web, the plugin leaves out a file that is no image.
   if (!result) throw new Problem('covers.notImage');
   return readPhoto(result);
+}
+
+/** The system's own picker, which needs no permission. iOS opens it only within a tap. */
+function pickFile(): Promise<Blob | null> {
+  const input = document.createElement('input');
+  Object.assign(input, { type: 'file', accept: 'image/*', hidden: true });
+  // WebKit may collect an input that is not in the page while its picker is open.
+  document.body.append(input);
+  return new Promise<Blob | null>((resolve) => {
+    input.onchange = input.oncancel = () => resolve(input.files?.[0] ?? null);
+    input.click();
+  }).finally(() => input.remove());
 }
 
 @Injectable({ providedIn: 'root' })
@@ -59,6 +70,8 @@ export class PhotoPicker {
 
   /** Null if the reader cancels. */
   async pick(source: PhotoSource = 'gallery'): Promise<Blob | null> {
+    // On iOS the plugin would ask for the whole photo library.
+    if (source === 'gallery' && Capacitor.getPlatform() !== 'android') return pickFile();
     const answer = await this.ask(source);
     return answer && readAnswer(answer);
   }

@@ -1,11 +1,11 @@
 import { Component, output } from '@angular/core';
+import { TEXT_FILES } from '#services/platform/file-types';
 
 @Component({
   selector: 'app-file-button',
   template: `
     <label class="chip">
-      <!-- No "accept": Android would grey out a file that a cloud drive has given another type. -->
-      <input #file class="overlay-input" type="file" (change)="take(file)" />
+      <input #file class="overlay-input" type="file" [attr.accept]="accept" (change)="take(file)" />
       <ng-content />
     </label>
   `,
@@ -31,6 +31,8 @@ import { Component, output } from '@angular/core';
 })
 export class FileButton {
   readonly chosen = output<File>();
+
+  protected readonly accept = TEXT_FILES;
 
   protected take(input: HTMLInputElement): void {
     const file = input.files?.[0];
