@@ -2,7 +2,7 @@
   <div class="screens">
     <ion-split-pane
       contentId="screen"
-      when="(min-width: 960px), (min-width: 768px) and (min-height: 500px)"
+      [when]="menuBesideWhen()"
       (ionSplitPaneVisible)="isMenuBeside.set($event.detail.visible)"
     >
       <ion-menu
@@ -16,7 +16,16 @@
       >
         @if (hasMenu()) {
           <div class="menu">
-            <p class="brand"><img src="icon.svg" alt="" />{{ 'app.name' | translate }}</p>
+            <div class="brand">
+              <img src="icon.svg" alt="" />
+              <p>{{ 'app.name' | translate }}</p>
+              <button
+                class="fold"
+                [appIcon]="isMenuBeside() ? icons.fold : icons.keep"
+                [label]="(isMenuBeside() ? 'app.foldMenu' : 'app.keepMenu') | translate"
+                (click)="toggleFold(menu)"
+              ></button>
+            </div>
             <!-- Going forward keeps the Library beneath, as the reader left it. -->
             @for (link of links(); track link.path) {
               <a

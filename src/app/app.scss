@@ -49,12 +49,31 @@ ion-menu {
 }
 
 .brand {
-  margin: 4px 8px 24px;
+  margin: 4px 0 24px 8px;
   font: 600 min(1.125rem, 22px) / 1.2 var(--serif);
 
   img {
     width: 36px;
     border-radius: var(--radius);
+  }
+
+  p {
+    flex: 1;
+  }
+
+  .fold {
+    display: none;
+  }
+
+  // On an upright tablet, the button needs the icon's room.
+  @media (orientation: portrait) and (min-width: 768px) {
+    .fold {
+      display: inline-grid;
+    }
+
+    img {
+      display: none;
+    }
   }
 }
 

@@ -9,20 +9,24 @@ import { IonSplitPane } from '@ionic/angular/ion-split-pane';
 import { TranslatePipe } from '@ngx-translate/core';
 import {
   albumsOutline,
+  chevronBack,
   layersOutline,
   libraryOutline,
   listOutline,
   locationOutline,
   optionsOutline,
+  pinOutline,
 } from 'ionicons/icons';
 import { map, timer } from 'rxjs';
 import { Catalog } from '#services/catalog/catalog';
+import { Appearance } from '#services/settings/appearance';
 import { SETTLE_MS } from '#services/startup/startup';
 import { Database } from '#services/storage/database';
 import { LibrarySummary } from '#services/storage/library-summary';
 import { Notices } from '#services/text/notices';
 import { DoubleTapGuard } from '#shared/shell/double-tap-guard';
 import { Icon } from '#shared/controls/icon';
+import { IconButton } from '#shared/controls/icon-button';
 import { MenuPlaces } from '#shared/shell/menu-places';
 import { NotLoaded } from '#shared/shell/not-loaded';
 import { LockBadge } from '#shared/shell/lock-badge';
@@ -40,6 +44,9 @@ const LINKS = [
   { path: '/achievements', label: 'achievements.title', icon: rosetteIcon, needsUnlock: true },
   { path: '/settings', label: 'settings.title', icon: optionsOutline },
 ];
+const IN_LANDSCAPE =
+  '(orientation: landscape) and ((min-width: 960px) or ((min-width: 768px) and (min-height: 500px)))';
+const IN_PORTRAIT = '(orientation: portrait) and (min-width: 768px)';
 /** Fewer books are counted in no time, when a screen asks. */
 const COUNT_AHEAD_FROM = 1000;
 
@@ -49,6 +56,7 @@ const COUNT_AHEAD_FROM = 1000;
     DoubleTapGuard,
     IonApp,
     Icon,
+    IconButton,
     IonMenu,
     IonRouterLinkWithHref,
     IonRouterOutlet,
@@ -67,11 +75,16 @@ const COUNT_AHEAD_FROM = 1000;
 })
 export class App {
   private readonly injector = inject(Injector);
+  private readonly portraitMenu = inject(Appearance).portraitMenu;
+  protected readonly icons = { fold: chevronBack, keep: pinOutline };
   protected readonly database = inject(Database);
   protected readonly failure = inject(LibrarySummary).failure;
   protected readonly notice = inject(Notices).current;
   protected readonly isMenuOpen = signal(false);
   protected readonly isMenuBeside = signal(false);
+  protected readonly menuBesideWhen = computed(() =>
+    this.portraitMenu() === 'folded' ? IN_LANDSCAPE : `${IN_LANDSCAPE}, ${IN_PORTRAIT}`,
+  );
   private readonly hasSettled = toSignal(timer(SETTLE_MS).pipe(map(() => true)));
   /** A phone's menu is not drawn until the first screen has been. */
   protected readonly hasMenu = computed(
@@ -100,5 +113,11 @@ export class App {
         .then(({ CountAhead }) => this.injector.get(CountAhead))
         .catch(console.warn);
     });
+  }
+
+  protected async toggleFold(menu: IonMenu): Promise<void> {
+    const choice = this.isMenuBeside() ? 'folded' : 'open';
+    await menu.close(false);
+    this.portraitMenu.set(choice);
   }
 }

@@ -24,6 +24,22 @@
   }
 }
 
+@mixin dark {
+  @include palette(#1d1813, #efe5d3, #e8a183);
+  --leaf: #29221b;
+  --wash: #362d23;
+  --ink-soft: #bcad98;
+  --rule: #40362b;
+  --outline: #877865;
+  --on-accent: #2b140c;
+  --danger: #ffa399;
+  --star: #e3b657;
+  --board: #5c4630;
+  --board-edge: #3f2f1f;
+  --shadow: #00000099;
+  color-scheme: dark;
+}
+
 :root {
   @include palette(#f6efe2, #2b2118, #8a3324);
   --leaf: #fffbf2;
@@ -55,18 +71,15 @@
   --gutter-left: max(16px, var(--ion-safe-area-left, 0px));
   --gutter-right: max(16px, var(--ion-safe-area-right, 0px));
 
+  color-scheme: light;
+
+  &[data-theme='dark'] {
+    @include dark;
+  }
+
   @media (prefers-color-scheme: dark) {
-    @include palette(#1d1813, #efe5d3, #e8a183);
-    --leaf: #29221b;
-    --wash: #362d23;
-    --ink-soft: #bcad98;
-    --rule: #40362b;
-    --outline: #877865;
-    --on-accent: #2b140c;
-    --danger: #ffa399;
-    --star: #e3b657;
-    --board: #5c4630;
-    --board-edge: #3f2f1f;
-    --shadow: #00000099;
+    &:not([data-theme='light']) {
+      @include dark;
+    }
   }
 }

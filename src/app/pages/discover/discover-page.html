@@ -11,9 +11,13 @@
         <app-source-notices />
       }
       @if (cards.length > 0 || hasAsked()) {
-        <p class="hint">{{ whatIsSent }}</p>
+        <p class="hint">
+          {{ whatIsSent }} <a routerLink="/privacy">{{ 'privacy.title' | translate }}</a>
+        </p>
       } @else {
-        <app-empty-state [heading]="'discover.heading' | translate" [hint]="whatIsSent" />
+        <app-empty-state [heading]="'discover.heading' | translate" [hint]="whatIsSent"
+          ><a routerLink="/privacy">{{ 'privacy.title' | translate }}</a></app-empty-state
+        >
       }
       @if (leftOut(); as leftOut) {
         <p class="hint">{{ 'discover.leftOut' | translate: leftOut }}</p>

@@ -40,3 +40,8 @@ progress {
   width: 100%;
   margin-top: 4px;
 }
+
+a {
+  padding-block: 12px;
+  color: var(--accent);
+}

@@ -22,6 +22,15 @@
           }
         </select>
       </app-field>
+      <app-field [label]="'settings.theme' | translate">
+        <select #control class="control" (change)="selectTheme($event)">
+          @for (one of themes; track one.value) {
+            <option [value]="one.value" [selected]="theme() === one.value">
+              {{ one.label | translate }}
+            </option>
+          }
+        </select>
+      </app-field>
       <app-field [label]="'settings.defaultView' | translate">
         <select #control class="control" (change)="select('viewMode', $event)">
           @for (mode of viewModes; track mode) {
@@ -41,13 +50,15 @@
     <app-fetch-covers class="stack ruled" />
 
     <section class="stack ruled">
-      <h2>{{ 'privacy.title' | translate }}</h2>
-      <p>{{ 'privacy.lookup' | translate }}</p>
-      <p>{{ 'privacy.authors' | translate }}</p>
-      <p>{{ 'privacy.discover' | translate }}</p>
-      <p>{{ 'privacy.covers' | translate }}</p>
-      <p>{{ 'privacy.store' | translate }}</p>
-      <p>{{ 'privacy.rest' | translate }}</p>
+      <h2>{{ 'settings.tidying' | translate }}</h2>
+      <div class="actions wide">
+        <ion-button fill="outline" routerLink="/deleted">{{
+          'deleted.title' | translate
+        }}</ion-button>
+        <ion-button fill="outline" routerLink="/duplicates">{{
+          'duplicates.title' | translate
+        }}</ion-button>
+      </div>
     </section>
 
     <section class="stack ruled">
@@ -61,6 +72,18 @@
       @if (clearing.outcome(); as outcome) {
         <app-outcome [message]="outcome.message" [isFailure]="outcome.isFailure" />
       }
+    </section>
+
+    <section class="stack ruled">
+      <p>{{ 'privacy.inShort' | translate }}</p>
+      <div class="actions wide">
+        <ion-button fill="outline" routerLink="/privacy">{{
+          'privacy.title' | translate
+        }}</ion-button>
+        <ion-button fill="outline" routerLink="/licences">{{
+          'licences.title' | translate
+        }}</ion-button>
+      </div>
     </section>
   </div>
 </ion-content>

@@ -1,12 +1,15 @@
 import { Component, inject } from '@angular/core';
+import { RouterLink } from '@angular/router';
 import { IonButton } from '@ionic/angular/ion-button';
 import { IonContent } from '@ionic/angular/ion-content';
 import { IonHeader } from '@ionic/angular/ion-header';
+import { IonRouterLink } from '@ionic/angular/ion-router-link';
 import { TranslatePipe } from '@ngx-translate/core';
 import { languageName, UI_LANGUAGES } from '#models/settings/language';
 import { type Settings, VIEW_MODES } from '#models/settings/settings';
 import { describeFailure, Problem } from '#models/failures/problem';
 import { CacheCleaner } from '#services/backup/cache-cleaner';
+import { Appearance, type Theme } from '#services/settings/appearance';
 import { Preferences } from '#services/settings/preferences';
 import { Dialogs } from '#shared/dialogs/dialogs';
 import { FetchCovers } from '#shared/lookup/fetch-covers';
@@ -27,8 +30,10 @@ import { ListsSection } from './lists-section';
     IonButton,
     IonContent,
     IonHeader,
+    IonRouterLink,
     ListsSection,
     Outcome,
+    RouterLink,
     SortSelect,
     TitleBar,
     TranslatePipe,
@@ -50,6 +55,12 @@ export default class SettingsPage {
     code,
     name: languageName(code, code),
   }));
+  protected readonly theme = inject(Appearance).theme;
+  protected readonly themes: { value: Theme; label: string }[] = [
+    { value: 'system', label: 'settings.systemTheme' },
+    { value: 'light', label: 'settings.light' },
+    { value: 'dark', label: 'settings.dark' },
+  ];
   protected readonly viewModes = VIEW_MODES;
   protected readonly clearing = new Task();
 
@@ -59,6 +70,10 @@ export default class SettingsPage {
 
   protected select(setting: 'language' | 'viewMode', { target }: Event): void {
     this.change({ [setting]: (target as HTMLSelectElement).value });
+  }
+
+  protected selectTheme({ target }: Event): void {
+    this.theme.set((target as HTMLSelectElement).value as Theme);
   }
 
   protected clearCache(): Promise<void> {

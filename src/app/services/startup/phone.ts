@@ -1,11 +1,12 @@
-import { inject, Injectable, Injector } from '@angular/core';
+import { effect, inject, Injectable, Injector } from '@angular/core';
 import { App } from '@capacitor/app';
 import { SystemBars, SystemBarsStyle } from '@capacitor/core';
 import { StatusBar, Style } from '@capacitor/status-bar';
 import { Platform } from '@ionic/angular/platform';
-import { auditTime, concatMap, fromEvent, map, merge, startWith } from 'rxjs';
+import { auditTime, concatMap, map, merge } from 'rxjs';
 import { isOutdated } from '#models/failures/problem';
 import { ParkedForm } from '#services/book/parked-form';
+import { Appearance } from '#services/settings/appearance';
 import { Database } from '#services/storage/database';
 import { Notices } from '#services/text/notices';
 import { appEvents } from '#services/platform/app-events';
@@ -20,6 +21,7 @@ const BACK_PRIORITY = 10;
 /** All that the app does only on a phone. The web build never loads it. */
 @Injectable({ providedIn: 'root' })
 export class Phone {
+  private readonly appearance = inject(Appearance);
   private readonly database = inject(Database);
   private readonly notices = inject(Notices);
   private readonly injector = inject(Injector);
@@ -43,10 +45,7 @@ export class Phone {
     this.reopenParkedForm().catch(console.warn);
     setTimeout(() => void this.checkUnlock(), STORE_DELAY_MS);
 
-    const dark = matchMedia('(prefers-color-scheme: dark)');
-    fromEvent(dark, 'change')
-      .pipe(startWith(null))
-      .subscribe(() => void this.tintBars(dark.matches).catch(console.warn));
+    effect(() => void this.tintBars().catch(console.warn), { injector: this.injector });
   }
 
   private async updateCopy(isThorough: boolean): Promise<void> {
@@ -77,11 +76,11 @@ export class Phone {
     await this.injector.get(Purchases).check();
   }
 
-  private async tintBars(isDark: boolean): Promise<void> {
+  private async tintBars(): Promise<void> {
+    const isDark = this.appearance.isDark();
     await SystemBars.setStyle({ style: isDark ? SystemBarsStyle.Dark : SystemBarsStyle.Light });
     await StatusBar.setStyle({ style: isDark ? Style.Dark : Style.Light });
     // For Android before 15. Elsewhere the page's own paper shows through the bar.
-    const color = getComputedStyle(document.documentElement).getPropertyValue('--paper').trim();
-    await StatusBar.setBackgroundColor({ color });
+    await StatusBar.setBackgroundColor({ color: this.appearance.paper() });
   }
 }
