@@ -1,5 +1,5 @@
 import { Problem } from '#models/failures/problem';
-import { tidyLine } from '#models/text/text';
+import { clip, tidyLine } from '#models/text/text';
 
 export const COLLECTION_NAME_LIMIT = 60;
 
@@ -45,4 +45,22 @@ export function checkCollectionName(input: string, isTaken: (nameKey: string) =>
   }
   if (isTaken(collectionNameKey(name))) throw new Problem('invalid.nameTaken', { name });
   return name;
+}
+
+/** Collections that return. One whose name another has taken meanwhile becomes "Name (2)". */
+export function withFreeNames(
+  returning: readonly Collection[],
+  all: readonly Collection[],
+): Collection[] {
+  const others = all.filter(({ id }) => !returning.some((one) => one.id === id));
+  const taken = new Set(others.map(({ name }) => collectionNameKey(name)));
+  return returning.map((collection) => {
+    let { name } = collection;
+    for (let number = 2; taken.has(collectionNameKey(name)); number++) {
+      const suffix = ` (${number})`;
+      name = clip(collection.name, COLLECTION_NAME_LIMIT - suffix.length) + suffix;
+    }
+    taken.add(collectionNameKey(name));
+    return { ...collection, name };
+  });
 }

@@ -41,6 +41,11 @@ const LISTS = {
       edits: editStampsRule,
     }),
   },
+  /** Two books that look alike, and that the reader wants both of. */
+  keptPairs: {
+    keys: 'id',
+    schema: v.object({ id: idSchema, bookIds: v.pipe(v.array(idSchema), v.length(2)) }),
+  },
 } satisfies Record<string, RecordKind>;
 
 export type ListKind = keyof typeof LISTS;
@@ -67,6 +72,10 @@ export const RECORD_KINDS = {
       kind: v.picklist(['books', 'covers', ...LIST_KINDS]),
       id: v.pipe(v.string(), v.maxLength(36)),
       deletedAt: timeSchema,
+      /** Marks of the edits that the record had, by which a merge knows it as untouched. */
+      seen: optional(v.array(v.string())),
+      /** The namesake that a merge joined a collection into. */
+      into: optional(idSchema),
     }),
   },
 } satisfies Record<string, RecordKind>;
@@ -80,6 +89,11 @@ export const KINDS = Object.keys(RECORD_KINDS) as Kind[];
 /** The id by which a deletion names the record. A goal's is its year. */
 export function idOf(record: { id: string } | { year: number }): string {
   return 'id' in record ? record.id : String(record.year);
+}
+
+/** The key of the row that holds the record with that id. */
+export function keyOf(kind: Kind, id: string): string | number {
+  return kind === 'goals' ? Number(id) : id;
 }
 
 /** The rows that are not damaged, as records. */

@@ -10,6 +10,7 @@ import {
   recordDeletions,
   type Removal,
 } from '#services/storage/deletions';
+import { removeRecords } from '#services/storage/kept/discard';
 import { booksIn, readRows, ROWS_AT_ONCE } from '#services/storage/row-reads';
 import { type Change, saveRecords } from '#services/storage/row-writes';
 import type { LibraryDb } from '#services/storage/tables';
@@ -43,20 +44,15 @@ export async function deleteCovers(
   return ids.map((id) => ({ kind: 'covers', id, bookId }));
 }
 
-/** A book's deletion stands for that of its covers too. */
+/** For good. It stores nothing, so it works on a full storage. */
 export async function deleteBooks(
   db: LibraryDb,
   info: LibraryInfo,
   ids: string[],
 ): Promise<Required<Removal>> {
-  const books: StoredBook[] = [];
-  for (const batch of batches(ids, ROWS_AT_ONCE)) {
-    books.push(...booksIn(await readRows(db.books, batch)));
-    await db.books.bulkDelete(batch);
-    await deleteCovers(db, '', await db.covers.where('bookId').anyOf(batch).primaryKeys());
-  }
-  info.unexportedChanges += books.length;
-  return { deleted: ids.map((id) => ({ kind: 'books', id })), books };
+  const removal = await removeRecords(db, 'books', ids);
+  info.unexportedChanges += removal.books.length;
+  return removal;
 }
 
 /** Saves books with their covers. Each may be named once. */
@@ -93,20 +89,30 @@ export async function changeBooks(
   }
 }
 
-/** Of collections that were only made for a change, deletes those that nothing has used since. */
-export async function deleteUnusedCollections(db: LibraryDb, ids: string[]): Promise<Deleted[]> {
-  const untouched = (await db.collections.bulkGet(ids)).flatMap((row) =>
-    row && !row.edits ? row : [],
-  );
-  if (untouched.length === 0) return [];
-  const madeAt = untouched.reduce((first, { revision = 0 }) => Math.min(first, revision), Infinity);
-  const unused = new Set(untouched.map(({ id }) => id));
+/** Of collections that came with that revision, those that no book is in. */
+export async function unusedCollections(
+  db: LibraryDb,
+  ids: string[],
+  revision: number,
+): Promise<string[]> {
+  const unused = new Set(ids);
   // Only a book that was saved since can be in one.
-  const candidates = await db.books.where('revision').aboveOrEqual(madeAt).primaryKeys();
+  const candidates = await db.books.where('revision').aboveOrEqual(revision).primaryKeys();
   for (const batch of batches(candidates, ROWS_AT_ONCE)) {
     const books = booksIn(await readRows(db.books, batch));
     for (const id of books.flatMap(({ collectionIds }) => collectionIds)) unused.delete(id);
   }
-  await db.collections.bulkDelete([...unused]);
-  return [...unused].map((id) => ({ kind: 'collections', id }));
+  return [...unused];
+}
+
+/** Of collections that were only made for a change, deletes those that nothing has used since. */
+export async function deleteUnusedCollections(db: LibraryDb, made: string[]): Promise<Deleted[]> {
+  const untouched = (await db.collections.bulkGet(made)).flatMap((row) =>
+    row && !row.edits ? row : [],
+  );
+  if (untouched.length === 0) return [];
+  const madeAt = untouched.reduce((first, { revision = 0 }) => Math.min(first, revision), Infinity);
+  const ids = untouched.map(({ id }) => id);
+  const unused = await unusedCollections(db, ids, madeAt);
+  return (await removeRecords(db, 'collections', unused)).deleted;
 }

@@ -6,10 +6,11 @@ import { blankRecord } from '#models/book/book-edit';
 import type { NewCover } from '#models/covers/cover';
 import { Problem } from '#models/failures/problem';
 import { Database, type Work } from '#services/storage/database';
+import { deleteRecords } from '#services/storage/kept/discard';
 import { readBooks } from '#services/storage/row-reads';
 import type { LibraryDb } from '#services/storage/tables';
 import { watch } from '#services/storage/watch';
-import { deleteBooks, deleteCovers, saveEdits } from './book-writes';
+import { deleteCovers, saveEdits } from './book-writes';
 
 /** A book keeps the id of a deleted collection, which no screen needs to know. */
 async function readShownRecord(db: LibraryDb, id: string): Promise<BookRecord | null> {
@@ -82,8 +83,9 @@ export class Books {
     });
   }
 
-  async deleteAll(ids: string[]): Promise<void> {
-    await this.database.delete((db, info) => deleteBooks(db, info, ids));
+  /** They wait in Recently deleted, so this needs room. */
+  deleteAll(ids: string[]): Promise<void> {
+    return this.database.write((db, info) => deleteRecords(db, info, 'books', ids));
   }
 
   async deleteCover(id: string, coverId: string): Promise<void> {

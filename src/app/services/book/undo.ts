@@ -11,10 +11,12 @@ export interface UndoStep {
   message?: Message;
   /** It must call `checkLibrary` in its transaction. */
   takeBack: () => Promise<unknown>;
+  /** For a change that closes its screen. It can be undone on the one that follows. */
+  leavesScreen?: boolean;
 }
 
 /** A backup may have brought the same books back, and those are not the change's to take. */
-export function checkLibrary(now: LibraryInfo, then: LibraryInfo): void {
+export function checkLibrary(now: LibraryInfo, then: Pick<LibraryInfo, 'id'>): void {
   if (now.id !== then.id) throw new Problem('errors.libraryReplaced');
 }
 
@@ -31,7 +33,7 @@ export class Undo {
 
   constructor() {
     inject(Router).events.subscribe((event) => {
-      if (event instanceof NavigationStart) this.end();
+      if (event instanceof NavigationStart) this.leaveScreen();
     });
     let known = this.libraryId();
     effect(() => {
@@ -58,6 +60,12 @@ export class Undo {
     await step?.takeBack();
     this.steps.update((steps) => steps.filter((other) => other !== step));
     this.show(this.steps().at(-1)?.message);
+  }
+
+  private leaveScreen(): void {
+    const last = this.steps().at(-1);
+    this.end();
+    if (last?.leavesScreen) this.offer({ ...last, leavesScreen: false });
   }
 
   private end(): void {

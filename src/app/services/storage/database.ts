@@ -8,13 +8,13 @@ import {
   deletedNow,
   holdUnrecorded,
   recordDeletions,
+  recordRemoval,
   type Removal,
   unrecordedDeletions,
 } from './deletions';
 import { activeLibraryId } from './registry';
 import type { Reader } from './row-reads';
 import { LIBRARY_PREFIX, type LibraryDb, ONLY_ROW, openLibraryDb, readInfo } from './tables';
-import { adjustTally } from './tally';
 
 /** Runs inside one transaction, so it may await nothing but Dexie. */
 export type Work<T> = (db: LibraryDb, info: LibraryInfo) => T | Promise<T>;
@@ -91,8 +91,7 @@ export class Database {
     try {
       return await this.write(async (db, info) => {
         const removal = await deleteRows(db, info);
-        await recordDeletions(db, info, deletedNow(removal.deleted));
-        await adjustTally(db, [], removal.books ?? []);
+        await recordRemoval(db, info, removal);
         return removal;
       });
     } catch (error) {

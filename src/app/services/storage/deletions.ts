@@ -1,8 +1,9 @@
 import type { StoredBook } from '#models/book/book';
 import type { LibraryInfo } from '#models/storage/library-info';
 import type { DeletionRow, LibraryDb } from './tables';
+import { adjustTally } from './tally';
 
-export type Deleted = Pick<DeletionRow, 'kind' | 'id' | 'bookId'>;
+export type Deleted = Pick<DeletionRow, 'kind' | 'id'> & Partial<DeletionRow>;
 
 /** What has been deleted, with the books among it as they were. */
 export interface Removal {
@@ -41,7 +42,7 @@ export function holdUnrecorded(info: LibraryInfo, rows: DeletionRow[]): void {
 
 export function deletedNow(deleted: readonly Deleted[]): DeletionRow[] {
   const deletedAt = new Date().toISOString();
-  return deleted.map((one) => Object.assign({ deletedAt }, one));
+  return deleted.map((one) => Object.assign(one.isLocal ? {} : { deletedAt }, one) as DeletionRow);
 }
 
 export function recordDeletions(
@@ -50,6 +51,15 @@ export function recordDeletions(
   rows: readonly DeletionRow[],
 ): Promise<unknown> {
   return db.deletions.bulkPut(rows.map((row) => Object.assign({}, row, { revision })));
+}
+
+export async function recordRemoval(
+  db: LibraryDb,
+  info: LibraryInfo,
+  { deleted, books = [] }: Removal,
+): Promise<void> {
+  await recordDeletions(db, info, deletedNow(deleted));
+  await adjustTally(db, [], books);
 }
 
 /** The ids of the books that were saved or deleted, or lost a cover, after that revision. */

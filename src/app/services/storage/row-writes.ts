@@ -3,7 +3,7 @@ import { stamped } from '#models/book/edit-stamps';
 import { checked, type Rule } from '#models/book/field-rules';
 import { Problem } from '#models/failures/problem';
 import type { LibraryInfo } from '#models/storage/library-info';
-import { type Kind, RECORD_KINDS, type RecordOf } from '#models/storage/record-kinds';
+import { idOf, type Kind, RECORD_KINDS, type RecordOf } from '#models/storage/record-kinds';
 import { awardBadges } from './award-badges';
 import type { LibraryDb } from './tables';
 import { adjustTally, readTally } from './tally';
@@ -12,6 +12,8 @@ export interface Change<Record> {
   /** Absent for a new record. */
   before?: Record;
   after: Record;
+  /** For a record from another copy, or from what was kept. Its stamps stay as they are. */
+  isStamped?: boolean;
 }
 
 async function countIn(
@@ -40,13 +42,20 @@ export async function saveRecords<K extends Exclude<Kind, 'deletions'>>(
   changes: readonly Change<RecordOf<K>>[],
 ): Promise<void> {
   const now = new Date();
-  const written = { revision: info.revision, ...(kind === 'books' && { updatedAt: now.toJSON() }) };
-  const sound = changes.map(({ before, after }) => {
+  const { revision } = info;
+  const written = { revision, ...(kind === 'books' && { updatedAt: now.toJSON() }) };
+  const sound = changes.map(({ before, after, isStamped }) => {
     const record = checked(RECORD_KINDS[kind].schema as Rule<object>, after);
+    if (isStamped) return { before, after: Object.assign(record, { revision }) };
     const row = before ? stamped<object>(before, record, now.getTime()) : record;
     return { before, after: Object.assign(row, written) };
   });
   await db.table(kind).bulkPut(sound.map(({ after }) => after));
+  // A goal is named by its year, so even a new one may have been deleted before.
+  const back = changes.filter(
+    ({ before, isStamped }) => !before && (isStamped || kind === 'goals'),
+  );
+  await db.deletions.bulkDelete(back.map(({ after }) => [kind, idOf(after)]));
   if (kind === 'books') await countIn(db, info, sound as unknown as Change<StoredBook>[]);
   if (kind === 'books' || kind === 'collections') await awardBadges(db);
 }

@@ -2,6 +2,7 @@ import type { Dexie, Table } from 'dexie';
 import type { Tally } from '#models/achievements/tally';
 import type { Collection } from '#models/book/collection';
 import { Problem } from '#models/failures/problem';
+import type { KeptKey, KeptRecord, Step } from '#models/storage/kept';
 import {
   DATABASE_VERSION,
   type LibraryInfo,
@@ -19,14 +20,21 @@ export interface StoredImage {
 /** Any row may be damaged, so what is read has to be checked. */
 type Row<K extends Kind> = RecordOf<K> & { revision?: number };
 
-/** A cover's deletion names its book, for those who follow the changes. No file holds that. */
-export type DeletionRow = Row<'deletions'> & { bookId?: string };
+export type DeletionRow = Row<'deletions'> & {
+  /** A cover's deletion names its book, for those who follow the changes. No file holds that. */
+  bookId?: string;
+  /** The record has only left this device. The row then has no time, so no file takes it. */
+  isLocal?: true;
+};
 
 export type LibraryDb = Dexie & { [K in Exclude<Kind, 'deletions'>]: Table<Row<K>, string> } & {
   deletions: Table<DeletionRow, [Deletion['kind'], string]>;
   /** Every release looks for the library's own row under this name. */
   head: Table<LibraryInfo, typeof ONLY_ROW>;
   images: Table<StoredImage, string>;
+  /** Records as they were before a deletion or a step. */
+  kept: Table<KeptRecord, KeptKey>;
+  steps: Table<Step, number>;
   /** Checked books of an import, as JSON, until their links and covers are known. */
   incoming: Table<string, number>;
   thumbnails: Table<StoredImage, string>;

@@ -6,6 +6,8 @@ const TABLES = {
   ...Object.fromEntries(KINDS.map((kind) => [kind, RECORD_KINDS[kind].keys])),
   head: '',
   images: 'id',
+  kept: '[step+kind+id], id, [step+kind+keptAt]',
+  steps: 'revision',
   incoming: '++',
   thumbnails: 'id',
   tally: '',

@@ -1,0 +1,88 @@
+import { type Collection, withFreeNames } from '#models/book/collection';
+import type { Cover } from '#models/covers/cover';
+import { batches } from '#models/storage/batches';
+import { type KeptKey, type KeptKind, WAITING, type Whole } from '#models/storage/kept';
+import type { LibraryInfo } from '#models/storage/library-info';
+import type { RecordOf } from '#models/storage/record-kinds';
+import { readRows, ROWS_AT_ONCE } from '../row-reads';
+import { type Change, saveRecords } from '../row-writes';
+import { collectionsInOrder, type LibraryDb } from '../tables';
+import type { WaitingKind } from './discard';
+import { dropKept, readWaiting, readWholes } from './kept-rows';
+
+/** The reader's doing is stamped like any edit. Otherwise a record returns exactly as it was. */
+export type Manner = 'asEdit' | 'asItWas';
+
+type AnyRecord = RecordOf<KeptKind>;
+
+function changeTo(
+  after: AnyRecord,
+  before: AnyRecord | undefined,
+  manner: Manner,
+): Change<AnyRecord> {
+  if (manner === 'asItWas') return { before, after, isStamped: true };
+  return before ? { before, after } : { after, isStamped: true };
+}
+
+/** A photo that the reader has deleted meanwhile has no image any more, and stays deleted. */
+async function restoreCovers(db: LibraryDb, info: LibraryInfo, covers: Cover[]): Promise<void> {
+  const ids = covers.map(({ id }) => id);
+  const withImage = new Set(await db.images.where(':id').anyOf(ids).primaryKeys());
+  const live = await readRows(db.covers, ids);
+  const missing = covers.filter(({ id }, at) => withImage.has(id) && !live[at]);
+  const changes = missing.map((after) => ({ after, isStamped: true }));
+  await saveRecords(db, info, 'covers', changes);
+}
+
+/** Makes each record, with its covers, what it was. A name that is taken by now gets a number. */
+export async function restoreWholes(
+  db: LibraryDb,
+  info: LibraryInfo,
+  kind: KeptKind,
+  wholes: readonly Whole[],
+  manner: Manner,
+): Promise<void> {
+  const ids = wholes.map(({ id }) => id);
+  const live = new Map((await readWholes(db, kind, ids)).map(({ id, record }) => [id, record]));
+  const kept = wholes.map(({ record }) => record);
+  const records =
+    kind === 'collections'
+      ? withFreeNames(kept as Collection[], await collectionsInOrder(db))
+      : kept;
+  const changes = records.map((record, at) =>
+    changeTo(record, live.get(ids[at] as string), manner),
+  );
+  await saveRecords(db, info, kind, changes);
+  await restoreCovers(
+    db,
+    info,
+    wholes.flatMap(({ covers }) => covers),
+  );
+  await dropKept(
+    db,
+    ids.map((id): KeptKey => [WAITING, kind, id]),
+  );
+}
+
+/** Returns records from Recently deleted, and gives their number. None overwrites a present one. */
+export async function putBack(
+  db: LibraryDb,
+  info: LibraryInfo,
+  kind: WaitingKind,
+  ids: readonly string[],
+  manner: Manner = 'asEdit',
+): Promise<number> {
+  let count = 0;
+  for (const batch of batches(ids.toSorted(), ROWS_AT_ONCE)) {
+    const present = new Set((await readWholes(db, kind, batch)).map(({ id }) => id));
+    const waiting = await readWaiting(db, kind, batch);
+    const absent = waiting.filter(({ id }) => !present.has(id));
+    await restoreWholes(db, info, kind, absent, manner);
+    await dropKept(
+      db,
+      [...present].map((id): KeptKey => [WAITING, kind, id]),
+    );
+    count += waiting.length;
+  }
+  return count;
+}
