@@ -44,7 +44,7 @@ const stepSchema = v.object({
 export type Step = v.InferOutput<typeof stepSchema>;
 
 export function soundSteps(rows: readonly unknown[]): Step[] {
-  return rows.filter((row) => v.is(stepSchema, row));
+  return rows.filter((row): row is Step => v.is(stepSchema, row));
 }
 
 /** What can be read of a record. */

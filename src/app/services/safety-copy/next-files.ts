@@ -9,7 +9,7 @@ import {
 import type { LibraryInfo } from '#models/storage/library-info';
 import { unrecordedDeletions } from '#services/storage/deletions';
 import { readBooks, readList, readRows } from '#services/storage/row-reads';
-import type { LibraryDb } from '#services/storage/tables';
+import type { DeletionRow, LibraryDb } from '#services/storage/tables';
 import type { DeletionKey, PackKeys } from './pack-keys';
 import { type CopyHead, type CopyPack, listIn, SAFETY_COPY_VERSION } from './safety-copy-files';
 
@@ -20,7 +20,7 @@ async function deletionsAmong(
   db: LibraryDb,
   info: LibraryInfo,
   keys: DeletionKey[],
-): Promise<Deletion[]> {
+): Promise<DeletionRow[]> {
   const wanted = new Map(keys.map((key) => [String(key), key]));
   const waiting = unrecordedDeletions(info).filter(({ kind, id }) =>
     wanted.delete(String([kind, id])),
@@ -29,9 +29,12 @@ async function deletionsAmong(
   // A garbled row still shows by its key that the record was deleted.
   const recorded = [...wanted.values()].flatMap(([kind, id], at) => {
     if (rows[at] === undefined) return [];
-    return soundRecords('deletions', [rows[at]])[0] ?? { kind, id, deletedAt: info.builtAt };
+    const { isLocal } = Object(rows[at]) as DeletionRow;
+    return (
+      soundRecords('deletions', [rows[at]])[0] ?? { kind, id, isLocal, deletedAt: info.builtAt }
+    );
   });
-  return [...recorded, ...soundRecords('deletions', waiting)];
+  return [...recorded, ...waiting];
 }
 
 /** Of records that the copy has and the database lacks, those that nobody deleted. */
@@ -90,8 +93,17 @@ export async function nextPack(
     lacking(oldRecords, present, ({ book }) => book.id),
   );
 
-  const deletions = await deletionsAmong(db, info, keys.deletions);
+  const recorded = await deletionsAmong(db, info, keys.deletions);
   const oldDeletions = soundRecords('deletions', listIn(old?.deletions));
-  deletions.push(...lacking(oldDeletions, deletions, ({ kind, id }) => kind + id).values());
+  const all = [
+    ...recorded,
+    ...lacking(oldDeletions, recorded, ({ kind, id }) => kind + id).values(),
+  ];
+  // A book that was put back is deleted no more, and what only left this device never was.
+  const presentIds = new Set(present.map(({ book }) => book.id));
+  const deletions = soundRecords(
+    'deletions',
+    all.filter((one: DeletionRow) => !one.isLocal && !presentIds.has(one.id)),
+  );
   return { version: SAFETY_COPY_VERSION, deletions, records: [...present, ...kept] };
 }

@@ -1,10 +1,11 @@
 import type { StoredBook } from '#models/book/book';
+import { marksOf } from '#models/book/edit-marks';
 import { batches } from '#models/storage/batches';
 import { type KeptKind, WAITING, type Whole } from '#models/storage/kept';
 import type { LibraryInfo } from '#models/storage/library-info';
 import { keyOf } from '#models/storage/record-kinds';
 import { type Deleted, deletedNow, recordDeletions, type Removal } from '../deletions';
-import { ROWS_AT_ONCE } from '../row-reads';
+import { readRows, ROWS_AT_ONCE } from '../row-reads';
 import type { LibraryDb } from '../tables';
 import { adjustTally } from '../tally';
 import { deleteImages, keepWholes, readWholes } from './kept-rows';
@@ -13,6 +14,22 @@ import { deleteImages, keepWholes, readWholes } from './kept-rows';
 
 /** The kinds that wait in Recently deleted. */
 export type WaitingKind = 'books' | 'collections';
+
+/** A record that could not be read needs a deletion too, unless another window has just made one. */
+async function damagedAmong(
+  db: LibraryDb,
+  kind: KeptKind,
+  ids: string[],
+  wholes: Whole[],
+): Promise<Deleted[]> {
+  const read = new Set(wholes.map(({ id }) => id));
+  const unread = ids.filter((id) => !read.has(id));
+  const recorded = await readRows(
+    db.deletions,
+    unread.map((id) => [kind, id]),
+  );
+  return unread.filter((_, at) => !recorded[at]).map((id) => ({ kind, id }));
+}
 
 async function takeOut(
   db: LibraryDb,
@@ -27,7 +44,10 @@ async function takeOut(
     await db.table(kind).bulkDelete(batch.map((id) => keyOf(kind, id)));
     await db.covers.bulkDelete(coverIds);
     await onTaken(wholes, coverIds);
-    deleted.push(...batch.map((id) => ({ kind, id })));
+    deleted.push(
+      ...wholes.map(({ id, record, covers }) => ({ kind, id, seen: marksOf(record, covers) })),
+    );
+    deleted.push(...(await damagedAmong(db, kind, batch, wholes)));
     if (kind === 'books') books.push(...wholes.map(({ record }) => record as StoredBook));
   }
   return { deleted, books };

@@ -1,4 +1,5 @@
 import { type Collection, withFreeNames } from '#models/book/collection';
+import { revived } from '#models/book/edit-stamps';
 import type { Cover } from '#models/covers/cover';
 import { batches } from '#models/storage/batches';
 import { type KeptKey, type KeptKind, WAITING, type Whole } from '#models/storage/kept';
@@ -21,7 +22,7 @@ function changeTo(
   manner: Manner,
 ): Change<AnyRecord> {
   if (manner === 'asItWas') return { before, after, isStamped: true };
-  return before ? { before, after } : { after, isStamped: true };
+  return before ? { before, after } : { after: revived(after, Date.now()), isStamped: true };
 }
 
 /** A photo that the reader has deleted meanwhile has no image any more, and stays deleted. */
