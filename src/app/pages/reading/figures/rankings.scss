@@ -1,0 +1,46 @@
+@use '../almanac';
+
+h2 {
+  @include almanac.heading;
+}
+
+ul {
+  @include almanac.list;
+}
+
+// The rule beneath a line is inked as far as its share of the books.
+button {
+  @include almanac.figure;
+  display: flex;
+  align-items: center;
+  gap: 8px;
+  width: 100%;
+  padding-block: 4px;
+  border-bottom: 1px solid var(--rule);
+  border-radius: 0;
+  background: linear-gradient(var(--accent) 0 0) 0 100% / var(--share) 3px no-repeat;
+  font-family: var(--serif);
+}
+
+.name {
+  overflow-wrap: anywhere;
+}
+
+app-stars {
+  font-size: 1.125rem;
+}
+
+.leader {
+  flex: 1 0 16px;
+  margin-top: 0.6em;
+  border-bottom: 1px dotted var(--outline);
+}
+
+strong {
+  font-weight: 600;
+}
+
+.hint {
+  margin-top: 8px;
+  text-align: end;
+}
