@@ -49,6 +49,8 @@ export function finishesByYear<Book extends CountedBook>(
 
 /** Each book once, the one finished last first. */
 export function latestBooks<Book>(finishes: readonly Finish<Book>[]): Book[] {
-  const latestFirst = finishes.toSorted((a, b) => Number(a.time < b.time) - Number(a.time > b.time));
+  const latestFirst = finishes.toSorted(
+    (a, b) => Number(a.time < b.time) - Number(a.time > b.time),
+  );
   return [...new Set(latestFirst.map(({ book }) => book))];
 }

@@ -2,7 +2,14 @@
 @use '../almanac';
 
 // The cloth and the height of each spine in a row, which then repeats.
-$spines: 0 92%, 1 78%, 3 100%, 2 84%, 6 72%, 5 96%, 4 82%;
+$spines:
+  0 92%,
+  1 78%,
+  3 100%,
+  2 84%,
+  6 72%,
+  5 96%,
+  4 82%;
 
 :host {
   display: block;
@@ -76,8 +83,11 @@ button {
       $layers: list.append(
         $layers,
         linear-gradient(90deg, $cloth calc(var(--spine) - 1px), #0000 0)
-          calc(var(--spine) * #{$at - 1}) 100% / calc(var(--spine) * #{$count})
-          list.nth($spine, 2) repeat-x,
+          calc(var(--spine) * #{$at - 1})
+          100% /
+          calc(var(--spine) * #{$count})
+          list.nth($spine, 2)
+          repeat-x,
         comma
       );
     }

@@ -8,17 +8,16 @@ ul {
   @include almanac.list;
 }
 
-// The rule beneath a line is inked as far as its share of the books.
+// A line is underscored as far as its share of the books.
 button {
   @include almanac.figure;
   display: flex;
   align-items: center;
   gap: 8px;
   width: 100%;
-  padding-block: 4px;
-  border-bottom: 1px solid var(--rule);
+  padding-block: 4px 10px;
   border-radius: 0;
-  background: linear-gradient(var(--accent) 0 0) 0 100% / var(--share) 3px no-repeat;
+  background: linear-gradient(var(--accent) 0 0) 0 calc(100% - 4px) / var(--share) 3px no-repeat;
   font-family: var(--serif);
 }
 

@@ -6,9 +6,11 @@ import { Wording } from '../wording';
   selector: 'app-totals',
   template: `
     @for (total of totals(); track $index) {
-      <button type="button" (click)="almanac.open(total.finishes(), total.amount + ' ' + total.unit)">
-        <strong>{{ total.amount }}</strong
-        >&ngsp;<span>{{ total.unit }}</span>
+      <button
+        type="button"
+        (click)="almanac.open(total.finishes(), total.amount + ' ' + total.unit)"
+      >
+        <strong>{{ total.amount }}</strong>&ngsp;<span>{{ total.unit }}</span>
       </button>
     }
   `,

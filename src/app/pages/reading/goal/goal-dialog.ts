@@ -35,7 +35,9 @@ function controlFor(goal: Goal, unit: GoalUnit): FormControl<TypedNumber> {
         }
         <div class="actions wide">
           @if (isSet(goal())) {
-            <ion-button fill="outline" (click)="save({})">{{ 'goal.remove' | translate }}</ion-button>
+            <ion-button fill="outline" (click)="save({})">{{
+              'goal.remove' | translate
+            }}</ion-button>
           }
           <ion-button type="submit">{{ 'actions.save' | translate }}</ion-button>
         </div>

@@ -18,7 +18,7 @@ function remarksOn(goal: Goal, unit: GoalUnit, done: number): Message[] {
   if (!pace) return [];
   const { left, needed, expected } = pace;
   const forecast = expected ? [{ key: 'goal.expected', params: { count: expected } }] : [];
-  const key = needed > 0 ? TEXTS[unit].pace : 'goal.left';
+  const key = needed > 0 && needed < left ? TEXTS[unit].pace : 'goal.left';
   return [{ key, params: { left, count: needed } }, ...forecast];
 }
 
@@ -54,10 +54,12 @@ function remarksOn(goal: Goal, unit: GoalUnit, done: number): Message[] {
       gap: 12px;
       width: min(100%, 32rem);
       margin-inline: auto;
-      text-align: center;
     }
     :host(:empty) {
       display: none;
+    }
+    p {
+      text-align: center;
     }
     .standing {
       font: 600 1.0625rem var(--serif);

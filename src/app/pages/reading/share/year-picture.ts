@@ -16,7 +16,7 @@ export interface PictureContent {
   footnotes: string[];
 }
 
-export const MAX_JACKETS = 20;
+export const MAX_JACKETS = 16;
 export const MAX_PERIODS = 12;
 
 /** Four to five, which photo feeds show uncropped. */
