@@ -26,22 +26,7 @@
                 (click)="toggleFold(menu)"
               ></button>
             </div>
-            <!-- Going forward keeps the Library beneath, as the reader left it. -->
-            @for (link of links(); track link.path) {
-              <a
-                [routerLink]="link.path"
-                [routerDirection]="$first ? 'back' : 'forward'"
-                routerLinkActive="current"
-                ariaCurrentWhenActive="page"
-                (click)="menu.close()"
-              >
-                <app-icon [icon]="link.icon" />
-                {{ link.label | translate }}
-                @if (link.needsUnlock) {
-                  <app-lock-badge />
-                }
-              </a>
-            }
+            <app-menu-links (chosen)="menu.close()" />
             <!-- eslint-disable-next-line @angular-eslint/template/click-events-have-key-events, @angular-eslint/template/interactive-supports-focus -- The clicks are those of its buttons. -->
             <div class="places" (click)="menu.close()">
               @if (hasPlaces()) {

@@ -20,35 +20,12 @@ ion-menu {
     calc(var(--ion-safe-area-left, 0px) + 12px);
   background: var(--wash);
   overflow-wrap: anywhere;
-
-  > :not(.places) {
-    display: flex;
-    align-items: center;
-    gap: 12px;
-  }
-
-  a {
-    min-height: 48px;
-    padding: 4px 12px;
-    border-radius: var(--radius);
-    color: var(--ink);
-    font-size: min(1rem, 26px);
-    text-decoration: none;
-  }
-
-  a:active,
-  .current {
-    background: var(--leaf);
-    color: var(--accent);
-    font-weight: 600;
-  }
-
-  app-icon {
-    font-size: 22px;
-  }
 }
 
 .brand {
+  display: flex;
+  align-items: center;
+  gap: 12px;
   margin: 4px 0 24px 8px;
   font: 600 min(1.125rem, 22px) / 1.2 var(--serif);
 
@@ -68,7 +45,7 @@ ion-menu {
   // On an upright tablet, the button needs the icon's room.
   @media (orientation: portrait) and (min-width: 768px) {
     .fold {
-      display: inline-grid;
+      display: grid;
     }
 
     img {

@@ -1,22 +1,11 @@
 import { Component, computed, effect, inject, Injector, signal } from '@angular/core';
 import { toSignal } from '@angular/core/rxjs-interop';
-import { RouterLink, RouterLinkActive } from '@angular/router';
 import { IonApp } from '@ionic/angular/ion-app';
 import { IonMenu } from '@ionic/angular/ion-menu';
-import { IonRouterLinkWithHref } from '@ionic/angular/ion-router-link';
 import { IonRouterOutlet } from '@ionic/angular/ion-router-outlet';
 import { IonSplitPane } from '@ionic/angular/ion-split-pane';
 import { TranslatePipe } from '@ngx-translate/core';
-import {
-  albumsOutline,
-  chevronBack,
-  layersOutline,
-  libraryOutline,
-  listOutline,
-  locationOutline,
-  optionsOutline,
-  pinOutline,
-} from 'ionicons/icons';
+import { chevronBack, pinOutline } from 'ionicons/icons';
 import { map, timer } from 'rxjs';
 import { Catalog } from '#services/catalog/catalog';
 import { Appearance } from '#services/settings/appearance';
@@ -25,25 +14,13 @@ import { Database } from '#services/storage/database';
 import { LibrarySummary } from '#services/storage/library-summary';
 import { Notices } from '#services/text/notices';
 import { DoubleTapGuard } from '#shared/shell/double-tap-guard';
-import { Icon } from '#shared/controls/icon';
 import { IconButton } from '#shared/controls/icon-button';
+import { MenuLinks } from '#shared/shell/menu-links';
 import { MenuPlaces } from '#shared/shell/menu-places';
 import { NotLoaded } from '#shared/shell/not-loaded';
-import { LockBadge } from '#shared/shell/lock-badge';
 import { MessagePipe } from '#shared/tasks/message-pipe';
 import { PageFocus } from '#shared/shell/page-focus';
-import { compassIcon, rosetteIcon } from '#shared/shell/unlock-icons';
 
-const LINKS = [
-  { path: '/library', label: 'library.title', icon: libraryOutline },
-  { path: '/browse', label: 'browse.title', icon: listOutline },
-  { path: '/series', label: 'series.title', icon: layersOutline },
-  { path: '/collections', label: 'collections.title', icon: albumsOutline },
-  { path: '/shelves', label: 'shelves.title', icon: locationOutline },
-  { path: '/discover', label: 'discover.title', icon: compassIcon, needsUnlock: true },
-  { path: '/achievements', label: 'achievements.title', icon: rosetteIcon, needsUnlock: true },
-  { path: '/settings', label: 'settings.title', icon: optionsOutline },
-];
 const IN_LANDSCAPE =
   '(orientation: landscape) and ((min-width: 960px) or ((min-width: 768px) and (min-height: 500px)))';
 const IN_PORTRAIT = '(orientation: portrait) and (min-width: 768px)';
@@ -55,19 +32,15 @@ const COUNT_AHEAD_FROM = 1000;
   imports: [
     DoubleTapGuard,
     IonApp,
-    Icon,
     IconButton,
     IonMenu,
-    IonRouterLinkWithHref,
     IonRouterOutlet,
     IonSplitPane,
-    LockBadge,
+    MenuLinks,
     MenuPlaces,
     MessagePipe,
     NotLoaded,
     PageFocus,
-    RouterLink,
-    RouterLinkActive,
     TranslatePipe,
   ],
   templateUrl: './app.html',
@@ -94,20 +67,12 @@ export class App {
   protected readonly hasPlaces = computed(
     () => this.isMenuOpen() || (this.isMenuBeside() && this.hasSettled() === true),
   );
-  /** Asking for the catalog starts it loading, which the first screen must not wait for. */
-  private readonly entries = computed(() =>
-    this.hasMenu() ? this.injector.get(Catalog).unsorted() : null,
-  );
-  private readonly hasSeries = computed(() =>
-    this.entries()?.some(({ series }) => series.length > 0),
-  );
-  protected readonly links = computed(() =>
-    LINKS.filter(({ path }) => path !== '/series' || this.hasSeries()),
-  );
 
   constructor() {
     const countAhead = effect(() => {
-      if (!this.hasSettled() || (this.entries()?.length ?? 0) < COUNT_AHEAD_FROM) return;
+      // Asking for the catalog starts it loading, which the first screen must not wait for.
+      if (!this.hasSettled()) return;
+      if ((this.injector.get(Catalog).unsorted()?.length ?? 0) < COUNT_AHEAD_FROM) return;
       countAhead.destroy();
       import('#services/startup/count-ahead')
         .then(({ CountAhead }) => this.injector.get(CountAhead))
