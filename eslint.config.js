@@ -38,7 +38,9 @@ const TOPICS = {
     `text failures settings covers book achievements storage series reading loans catalog backup
     lookup authors merge discover lists scanner unlock`.split(/\s+/),
   services: `storage settings text platform unlock achievements book catalog series reading loans
-    covers backup safety-copy lookup authors merge deleted discover scanner lists startup`.split(/\s+/),
+    covers backup safety-copy lookup authors merge deleted discover scanner lists startup`.split(
+    /\s+/,
+  ),
 };
 
 const topicsOf = (name, patterns, globals) =>
@@ -86,10 +88,7 @@ export default defineConfig(
     files: ['src/app/**/*.html'],
     extends: [angular.configs.templateRecommended, angular.configs.templateAccessibility],
     rules: {
-      '@angular-eslint/template/elements-content': [
-        'error',
-        { allowList: ['appIcon', 'appFinalX'] },
-      ],
+      '@angular-eslint/template/elements-content': ['error', { allowList: ['appIcon'] }],
     },
   },
   topicsOf(

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { parseIsbn } from './isbn';
+import { mayEndInX, parseIsbn, toIsbn10 } from './isbn';
 
 it.each([
   ['978-0-306-40615-7', '9780306406157'],
@@ -36,3 +36,14 @@ it('accepts exactly one check character for any nine digits, and gives a valid I
     }),
   );
 });
+
+it('gives the short form of an ISBN that has one', () => {
+  expect(['9780743419260', '9791032305690'].map(toIsbn10)).toEqual(['074341926X', null]);
+});
+
+it.each([
+  ['0-7434-1926-', true],
+  ['07434192', false],
+  ['074341926X', false],
+  ['978030640', false],
+])('after %j, an X may follow: %s', (typed, may) => expect(mayEndInX(typed)).toBe(may));

@@ -35,3 +35,15 @@ export function parseIsbn(input: string): string | null {
   const stem = `978${code.slice(0, 9)}`;
   return `${stem}${eanCheckDigit(stem)}`;
 }
+
+/** Null for an ISBN that starts with 979, which has no short form. */
+export function toIsbn10(isbn13: string): string | null {
+  const candidates = [...'0123456789X'].map((check) => isbn13.slice(3, 12) + check);
+  return candidates.find((isbn10) => parseIsbn(isbn10) === isbn13) ?? null;
+}
+
+/** Whether an X may come next. Nine digits of a longer number seldom pass for that. */
+export function mayEndInX(typed: string): boolean {
+  const digits = typed.replace(SEPARATORS, '');
+  return /^(?!97[89])\d{9}$/.test(digits) || (digits.length === 9 && passesMod11(`${digits}x`));
+}

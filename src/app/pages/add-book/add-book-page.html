@@ -4,6 +4,12 @@
 
 <ion-content>
   <div class="sheet stack">
+    @if (isUnlocked()) {
+      <ion-button class="scan" (click)="scan()">
+        <app-icon slot="start" [icon]="icons.scan" />
+        {{ 'scan.title' | translate }}<app-lock-badge />
+      </ion-button>
+    }
     <form (submit)="lookUp($event)">
       <app-field [label]="'book.isbn' | translate" [error]="error()">
         <div class="with-button wrapping">
@@ -18,9 +24,11 @@
             enterkeyhint="search"
             (input)="onTyped(control.value)"
           />
-          <button [appFinalX]="control"></button>
-          <ion-button type="submit">{{ 'lookup.lookUp' | translate }}</ion-button>
+          <ion-button type="submit" [fill]="isUnlocked() ? 'outline' : 'solid'">
+            {{ 'lookup.lookUp' | translate }}
+          </ion-button>
         </div>
+        <app-final-x [field]="control" [typed]="typed()" />
       </app-field>
       <p class="hint">{{ 'add.isbnHint' | translate }}</p>
     </form>
@@ -30,20 +38,35 @@
       <app-lookup-results [state]="result" (picked)="pick($event)" />
     }
 
-    <div class="stack ruled">
-      <app-waiting-books />
-      <ion-button fill="outline" (click)="scan()">
-        <app-icon slot="start" [icon]="scanIcon" />
-        {{ 'scan.title' | translate }}<app-lock-badge />
-      </ion-button>
-      <ion-button fill="outline" (click)="isFindingTitle.set(true)">{{
-        'lookup.byTitle' | translate
-      }}</ion-button>
-      <p class="hint">{{ 'add.manualHint' | translate }}</p>
-      <ion-button fill="outline" (click)="addManually()">{{ 'add.manual' | translate }}</ion-button>
-      <p class="hint">{{ 'add.listHint' | translate }}</p>
-      <ion-button fill="outline" routerLink="/import">{{ 'lists.import' | translate }}</ion-button>
-    </div>
+    <app-waiting-books />
+    <ul class="ways">
+      @if (!isUnlocked()) {
+        <li>
+          <app-icon [icon]="icons.scan" />
+          <button type="button" (click)="scan()">
+            {{ 'scan.title' | translate }}<app-lock-badge />
+          </button>
+          <p class="hint">{{ 'add.scanHint' | translate }}</p>
+        </li>
+      }
+      <li>
+        <app-icon [icon]="icons.title" />
+        <button type="button" (click)="isFindingTitle.set(true)">
+          {{ 'lookup.byTitle' | translate }}
+        </button>
+        <p class="hint">{{ 'add.byTitleHint' | translate }}</p>
+      </li>
+      <li>
+        <app-icon [icon]="icons.manual" />
+        <button type="button" (click)="addManually()">{{ 'add.manual' | translate }}</button>
+        <p class="hint">{{ 'add.manualHint' | translate }}</p>
+      </li>
+      <li>
+        <app-icon [icon]="icons.list" />
+        <a routerLink="/import">{{ 'lists.import' | translate }}</a>
+        <p class="hint">{{ 'add.listHint' | translate }}</p>
+      </li>
+    </ul>
   </div>
   @if (isFindingTitle()) {
     <app-title-lookup (picked)="pick($event)" (closed)="isFindingTitle.set(false)" />

@@ -14,16 +14,21 @@ import { Lookup } from '#services/lookup/lookup';
 import { Prefill } from '#services/lookup/prefill';
 import { Trail } from '#services/platform/trail';
 import { ScannedIsbn } from '#services/scanner/scanned-isbn';
+import { Entitlements } from '#services/unlock/entitlements';
 import { Field } from '#shared/controls/field';
 import { LockBadge } from '#shared/shell/lock-badge';
 import { TitleBar } from '#shared/shell/title-bar';
-import { barcodeIcon } from '#shared/shell/unlock-icons';
 import { FinalX } from '#shared/controls/final-x';
 import { Icon } from '#shared/controls/icon';
 import { LookupResults } from '#shared/lookup/lookup-results';
 import { TitleLookup } from '#shared/lookup/title-lookup';
 import { WaitingBooks } from '#shared/scan-list/waiting-books';
+import { ICONS } from './icons';
 import { IsbnInLibrary } from './isbn-in-library';
+
+function hasTouchKeyboard(): boolean {
+  return matchMedia('(pointer: coarse)').matches;
+}
 
 @Component({
   selector: 'app-add-book-page',
@@ -44,11 +49,7 @@ import { IsbnInLibrary } from './isbn-in-library';
     WaitingBooks,
   ],
   templateUrl: './add-book-page.html',
-  styles: `
-    form .hint {
-      margin-top: 10px;
-    }
-  `,
+  styleUrl: './add-book-page.scss',
 })
 export default class AddBookPage {
   private readonly lookup = inject(Lookup);
@@ -59,7 +60,8 @@ export default class AddBookPage {
   private readonly navigation = inject(NavController);
   protected readonly trail = inject(Trail);
 
-  protected readonly scanIcon = barcodeIcon;
+  protected readonly icons = ICONS;
+  protected readonly isUnlocked = inject(Entitlements).isUnlocked;
   protected readonly typed = signal('');
   protected readonly isbn13 = computed(() => parseIsbn(this.typed()));
   protected readonly isFindingTitle = signal(false);
@@ -80,7 +82,9 @@ export default class AddBookPage {
   }
 
   ionViewDidEnter(): void {
-    if (!this.result()) this.isbnInput().nativeElement.focus({ preventScroll: true });
+    // A reader who can scan has no use for the keyboard yet.
+    if (this.result() || (this.isUnlocked() && hasTouchKeyboard())) return;
+    this.isbnInput().nativeElement.focus({ preventScroll: true });
   }
 
   protected onTyped(text: string): void {
@@ -98,7 +102,7 @@ export default class AddBookPage {
     if (running?.pending && running.isbn13 === isbn13) return;
     this.requests.next(isbn13);
     // On a phone, the keyboard would hide the cards.
-    if (isbn13 && matchMedia('(pointer: coarse)').matches) input.blur();
+    if (isbn13 && hasTouchKeyboard()) input.blur();
   }
 
   protected pick(edition: Edition): void {

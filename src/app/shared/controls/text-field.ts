@@ -15,21 +15,19 @@ import { Suggest } from './suggest';
       @if (kind() === 'paragraphs') {
         <textarea #control class="control" rows="4" [formControl]="field()"></textarea>
       } @else {
-        <div class="with-button">
-          <input
-            #control
-            class="control"
-            type="text"
-            autocomplete="off"
-            [attr.inputmode]="kind() === 'line' ? null : 'numeric'"
-            [appSuggest]="suggest()"
-            [attr.spellcheck]="kind() === 'line'"
-            [formControl]="field()"
-          />
-          @if (kind() === 'isbn') {
-            <button [appFinalX]="control"></button>
-          }
-        </div>
+        <input
+          #control
+          class="control"
+          type="text"
+          autocomplete="off"
+          [attr.inputmode]="kind() === 'line' ? null : 'numeric'"
+          [appSuggest]="suggest()"
+          [attr.spellcheck]="kind() === 'line'"
+          [formControl]="field()"
+        />
+        @if (kind() === 'isbn') {
+          <app-final-x [field]="control" [typed]="state().value" />
+        }
       }
     </app-field>
   `,
