@@ -4,7 +4,7 @@
     <meta charset="utf-8" />
     <meta
       http-equiv="Content-Security-Policy"
-      content="default-src 'self'; script-src 'self' 'wasm-unsafe-eval' 'sha256-ATEvdagHRGwYoYOTQ0+ql3car4Zoh2BlXsodDLy6tMo='; style-src 'self' 'unsafe-inline'; img-src 'self' blob: data: https://covers.openlibrary.org https://archive.org https://*.archive.org https://www.gutenberg.org; connect-src 'self' blob: https://gutendex.com https://api.crossref.org https://openlibrary.org https://covers.openlibrary.org https://archive.org https://*.archive.org; object-src 'none'; base-uri 'self'; form-action 'none'"
+      content="default-src 'self'; script-src 'self' 'wasm-unsafe-eval' 'sha256-ATEvdagHRGwYoYOTQ0+ql3car4Zoh2BlXsodDLy6tMo='; style-src 'self' 'unsafe-inline'; img-src 'self' blob: data: https://covers.openlibrary.org https://archive.org https://*.archive.org https://www.gutenberg.org; connect-src 'self' blob: https://gutendex.com https://api.crossref.org https://services.dnb.de https://catalogue.bnf.fr https://catalogo.bne.es https://openlibrary.org https://covers.openlibrary.org https://archive.org https://*.archive.org; object-src 'none'; base-uri 'self'; form-action 'none'"
     />
     <!-- Opens the device's storage while the bundle loads. The policy above holds its hash. -->
     <!-- prettier-ignore -->

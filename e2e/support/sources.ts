@@ -1,3 +1,5 @@
+import { sruXml } from './catalogues';
+
 export const ISBN = '9780306406157';
 
 export const crossrefReply = (...items) => ({ json: { message: { items } } });
@@ -7,6 +9,8 @@ export const openLibraryReply = (...editions) => ({
     docs: editions.map((edition) => ({ author_name: ['Mira Kel'], editions: { docs: [edition] } })),
   },
 });
+
+export const sruReply = (...records) => ({ body: sruXml(...records), contentType: 'text/xml' });
 
 export const SEA_GLASS = {
   DOI: '10.1000/x',
@@ -50,6 +54,9 @@ export const openLibraryWork = (id, title, edition = {}, fields = {}) => ({
 
 export const docsReply = (docs = [], numFound = docs.length) => ({ json: { numFound, docs } });
 
+/** As a host that does not let a web page read its reply. */
+export const UNREACHABLE = Symbol('unreachable');
+
 export const never = () => new Promise(() => undefined);
 
 /** Stands in for the remote services. A reply may be a function of the URL. Gives the requests. */
@@ -62,6 +69,9 @@ export async function fakeSources(page, replies = {}) {
     gutendex = gutendexReply(),
     people = docsReply(),
     works = docsReply(),
+    dnb = sruReply(),
+    bnf = sruReply(),
+    bne = sruReply(),
   } = replies;
   const requests = [];
   for (const [pattern, reply] of [
@@ -73,10 +83,14 @@ export async function fakeSources(page, replies = {}) {
     ['https://www.gutenberg.org/**', cover],
     ['https://openlibrary.org/search/authors.json?**', people],
     ['https://openlibrary.org/search.json?author**', works],
+    ['https://services.dnb.de/**', dnb],
+    ['https://catalogue.bnf.fr/**', bnf],
+    ['https://catalogo.bne.es/**', bne],
   ]) {
     await page.route(pattern, async (route) => {
       requests.push(route.request());
-      await route.fulfill(typeof reply === 'function' ? await reply(route.request().url()) : reply);
+      const answer = typeof reply === 'function' ? await reply(route.request().url()) : reply;
+      await (answer === UNREACHABLE ? route.abort() : route.fulfill(answer));
     });
   }
   return requests;

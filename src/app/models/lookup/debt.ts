@@ -1,4 +1,4 @@
-import type { BookFields } from '#models/book/book';
+import { BLANK_BOOK, type BookFields } from '#models/book/book';
 import { entriesOf, fieldsToFill } from '#models/book/book-change';
 import type { Edition } from './edition';
 
@@ -33,6 +33,11 @@ export function debtsFor(
     debts.push({ bookId, failures: 0, kind: 'details', url: detailsUrl, fields });
   }
   return debts;
+}
+
+/** What comes late replaces what a card said, but not what a national library said. */
+export function detailsBeside(card: Edition, late: Partial<BookFields>): Partial<BookFields> {
+  return card.isCatalogued ? fieldsToFill({ ...BLANK_BOOK, ...card.fields }, late) : late;
 }
 
 /** Of the details that came, those that are owed and overwrite nothing. */

@@ -79,7 +79,7 @@ it('merges doubles, and keeps records that disagree apart', () => {
   };
   const shown = addEditions(
     [],
-    fromCrossref(work, work, { ...work, issued: { 'date-parts': [[2011]] } }),
+    fromCrossref(work, work, { ...work, publisher: 'Tern', issued: { 'date-parts': [[2011]] } }),
   );
   const arrived = fromOpenLibrary(
     { title: 'Sea glass', publisher: ['Acme'], cover_i: 7, language: ['eng'] },

@@ -11,9 +11,10 @@ import { searchableText } from '#models/catalog/search/search-text';
 import { withoutArticle } from '#models/text/articles';
 import { toIso6391, UI_LANGUAGES } from '#models/settings/language';
 import { clip, fold, tidyLine, tidyParagraphs } from '#models/text/text';
+import { areDoubles, standsFor } from './doubles';
 import { withinRule } from './reply-schema';
 
-type EditionFields = Pick<
+export type EditionFields = Pick<
   BookFields,
   | 'title'
   | 'subtitle'
@@ -28,7 +29,8 @@ type EditionFields = Pick<
   | 'format'
   | 'contributors'
   | 'originalYear'
->;
+> &
+  Partial<Pick<BookFields, 'pageCount'>>;
 
 /** One card of a lookup. Its fields are always within a book's limits. */
 export interface Edition {
@@ -38,17 +40,11 @@ export interface Edition {
   detailsUrl: string | null;
   /** It is a guess, which another pick may replace. One found by its ISBN is the book in hand. */
   isByTitle?: boolean;
+  /** A national library has described it, whose word counts before the other sources'. */
+  isCatalogued?: boolean;
+  /** Of the latest printing, if the card stands for several. Its `publishedYear` is the first's. */
+  lastYear?: number;
 }
-
-const TELLING_FIELDS = [
-  'subtitle',
-  'isbn13',
-  'authors',
-  'publisher',
-  'publishedYear',
-  'language',
-  'format',
-] as const;
 
 /** How catalogues say that they do not know, folded. */
 const NO_PUBLISHER = /^(?:sine nomine|s ?n|unknown(?: publisher)?|publisher not identified)$/;
@@ -121,44 +117,52 @@ export function toEditionFields(raw: EditionFields): EditionFields | null {
       format: raw.format,
       contributors: fitContributors(raw.contributors),
       originalYear: fitOriginalYear(raw),
+      pageCount: withinRule(bookFieldRules.pageCount, raw.pageCount),
     }),
   };
 }
 
-/** Records are doubles when they have one title and contradict each other in nothing. */
-function areDoubles({ fields: a }: Edition, { fields: b }: Edition): boolean {
-  const words = (value: unknown[]): string[] => fold(value.join(' ')).split(' ').filter(Boolean);
-  const agree = (key: keyof EditionFields): boolean => {
-    const [ofA, ofB] = [words([a[key]].flat()), words([b[key]].flat())];
-    return ofA.every((word) => ofB.includes(word)) || ofB.every((word) => ofA.includes(word));
-  };
-  return fold(a.title) === fold(b.title) && TELLING_FIELDS.every(agree);
-}
-
-function merged(first: Edition, second: Edition): Edition {
-  // Doubles agree on their people, so the longer list holds the shorter.
-  const { authors } = (second.fields.authors.length > first.fields.authors.length ? second : first)
-    .fields;
+/** The second only fills the gaps of the first. */
+function filledFrom(first: Edition, second: Edition): Edition {
+  const fields = { ...second.fields, ...withoutBlanks(first.fields) };
   return {
     ...first,
-    fields: { ...second.fields, ...withoutBlanks(first.fields), authors },
+    fields: toEditionFields(fields) ?? fields,
     sources: [...new Set([...first.sources, ...second.sources])],
     cover: first.cover ?? second.cover,
     detailsUrl: first.detailsUrl ?? second.detailsUrl,
   };
 }
 
-/** Cards that are already shown keep their place; a double only fills their gaps. */
-export function addEditions(shown: readonly Edition[], arrived: readonly Edition[]): Edition[] {
-  const editions = [...shown];
-  for (const edition of arrived) {
-    const double = editions.find((other) => areDoubles(other, edition));
-    if (double) editions[editions.indexOf(double)] = merged(double, edition);
-    else editions.push(edition);
+function merged(first: Edition, second: Edition): Edition {
+  if (second.isCatalogued && !first.isCatalogued) return merged(second, first);
+  const card = filledFrom(first, second);
+  // Doubles agree on their people, so the longer list holds the shorter.
+  if (second.fields.authors.length > card.fields.authors.length) {
+    card.fields.authors = second.fields.authors;
   }
-  return editions;
+  const years = [first, second].flatMap((one) => [one.fields.publishedYear, one.lastYear]);
+  const known = [...new Set(years)].filter((year) => typeof year === 'number');
+  if (known.length < 2) return card;
+  const fields = { ...card.fields, publishedYear: Math.min(...known) };
+  return { ...card, fields, lastYear: Math.max(...known) };
 }
 
-export function imprintOf({ fields }: Edition): string {
-  return [fields.publisher, fields.publishedYear].filter(Boolean).join(', ');
+/** Cards that are already shown keep their place, also where a library's record takes it over. */
+export function addEditions(shown: readonly Edition[], arrived: readonly Edition[]): Edition[] {
+  const all = [...shown];
+  for (const edition of arrived) {
+    const double = all.find((other) => areDoubles(other, edition));
+    if (double) all[all.indexOf(double)] = merged(double, edition);
+    else all.push(edition);
+  }
+  const cards = new Set(all.map((card) => all.find((record) => standsFor(record, card)) ?? card));
+  return [...cards].map((card) =>
+    all.filter((other) => standsFor(card, other)).reduce(filledFrom, card),
+  );
+}
+
+export function imprintOf({ fields, lastYear }: Edition): string {
+  const years = [fields.publishedYear, lastYear].filter(Boolean).join('–');
+  return [fields.publisher, years].filter(Boolean).join(', ');
 }

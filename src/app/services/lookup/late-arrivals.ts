@@ -15,7 +15,7 @@ import { clip } from '#models/text/text';
 import { Books } from '#services/book/books';
 import { Notices } from '#services/text/notices';
 import { Debts } from './debts';
-import { FAILURES_IN_A_ROW } from './missing-covers';
+import { FAILURES_IN_A_ROW } from './filling/isbn-run';
 import type { Draft } from './prefill';
 import { RemoteCovers } from './remote-covers';
 import { RemoteDetails } from './remote-details';

@@ -3,7 +3,7 @@ import { NavigationEnd, Router } from '@angular/router';
 import { Subject } from 'rxjs';
 import type { BookFields } from '#models/book/book';
 import type { NewCover } from '#models/covers/cover';
-import type { EditionLinks } from '#models/lookup/debt';
+import { detailsBeside, type EditionLinks } from '#models/lookup/debt';
 import type { Edition } from '#models/lookup/edition';
 import { type Placement, placementIn } from '#models/lookup/placement';
 import { CatalogQuery } from '#services/catalog/catalog-query';
@@ -49,9 +49,13 @@ export class Prefill {
   }
 
   /** Starts to fetch what an edition's card lacks. */
-  draftOf({ fields, cover, detailsUrl, isByTitle }: Edition, urgency?: Urgency): Draft {
+  draftOf(edition: Edition, urgency?: Urgency): Draft {
+    const { fields, cover, detailsUrl, isByTitle } = edition;
     const draft: Draft = { fields, isByTitle, links: { cover, detailsUrl } };
-    if (detailsUrl) draft.details = this.details.find(detailsUrl, urgency).catch(() => null);
+    if (detailsUrl) {
+      const arriving = this.details.find(detailsUrl, urgency);
+      draft.details = arriving.then((late) => detailsBeside(edition, late)).catch(() => null);
+    }
     if (cover) draft.cover = this.covers.fetch(cover, urgency);
     return draft;
   }

@@ -21,13 +21,18 @@ export class RemoteCovers {
     return this.find(urls, urgency).catch(() => null);
   }
 
-  /** Null if the source has no usable picture. Rejects if asking again may help. */
   find(urls: CoverUrls, urgency?: Urgency): Promise<NewCover | null> {
-    return firstValueFrom(this.download(urls, urgency)).catch((error: unknown) => {
-      const isUnusable = error instanceof Problem && error.key.startsWith('covers.');
-      if (isUnusable || isNotFound(error)) return null;
-      throw error;
-    });
+    return firstValueFrom(this.ask(urls, urgency));
+  }
+
+  /** Null if the source has no usable picture. Fails if asking again may help. */
+  ask(urls: CoverUrls, urgency?: Urgency): Observable<NewCover | null> {
+    return this.download(urls, urgency).pipe(
+      catchError((error: unknown) => {
+        const isUnusable = error instanceof Problem && error.key.startsWith('covers.');
+        return isUnusable || isNotFound(error) ? of(null) : throwError(() => error);
+      }),
+    );
   }
 
   /** Emits null if Open Library has no cover for the ISBN. */

@@ -1,5 +1,5 @@
 import { inject, Injectable } from '@angular/core';
-import { firstValueFrom, map } from 'rxjs';
+import { catchError, firstValueFrom, map, type Observable, of, throwError } from 'rxjs';
 import type { BookFields } from '#models/book/book';
 import { readEditionDetails } from '#models/lookup/open-library';
 import { Remote } from './remote';
@@ -11,12 +11,15 @@ import { isNotFound } from './source-failure';
 export class RemoteDetails {
   private readonly remote = inject(Remote);
 
-  /** Empty if the source has none. Rejects if asking again may help. */
+  /** Empty if the source has none. Fails if asking again may help. */
+  ask(url: string, urgency?: Urgency): Observable<Partial<BookFields>> {
+    return this.remote.json(url, urgency).pipe(
+      map(readEditionDetails),
+      catchError((error: unknown) => (isNotFound(error) ? of({}) : throwError(() => error))),
+    );
+  }
+
   find(url: string, urgency?: Urgency): Promise<Partial<BookFields>> {
-    const details$ = this.remote.json(url, urgency).pipe(map(readEditionDetails));
-    return firstValueFrom(details$).catch((error: unknown) => {
-      if (isNotFound(error)) return {};
-      throw error;
-    });
+    return firstValueFrom(this.ask(url, urgency));
   }
 }

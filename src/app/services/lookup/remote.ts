@@ -1,6 +1,8 @@
 import { HttpClient } from '@angular/common/http';
 import { inject, Injectable } from '@angular/core';
-import { type Observable, switchMap, timeout } from 'rxjs';
+import { Capacitor } from '@capacitor/core';
+import { defer, type Observable, timeout } from 'rxjs';
+import { nativeText } from './native-http';
 import { RequestQueue, type Urgency } from './request-queue';
 
 const TIMEOUT_MS = 10_000;
@@ -10,7 +12,8 @@ const ANONYMOUS = { credentials: 'omit', referrerPolicy: 'no-referrer' } as cons
 @Injectable({ providedIn: 'root' })
 export class Remote {
   private readonly http = inject(HttpClient);
-  private readonly queueByHost = new Map<string, RequestQueue>();
+  /** Crossref allows one request in flight. */
+  private readonly queueByHost = new Map([['api.crossref.org', new RequestQueue(1)]]);
 
   json(url: string, urgency: Urgency = 'awaited'): Observable<unknown> {
     return this.paced(url, urgency, this.http.get<unknown>(url, ANONYMOUS));
@@ -20,17 +23,21 @@ export class Remote {
     return this.paced(url, urgency, this.http.get(url, { ...ANONYMOUS, responseType: 'blob' }));
   }
 
+  /** For the national libraries alone, which may not let a web page read their replies. */
+  catalogue(url: string, urgency: Urgency = 'awaited'): Observable<string> {
+    const request = Capacitor.isNativePlatform()
+      ? defer(() => nativeText(url, TIMEOUT_MS))
+      : this.http.get(url, { ...ANONYMOUS, responseType: 'text' });
+    return this.paced(url, urgency, request);
+  }
+
   private paced<T>(url: string, urgency: Urgency, request: Observable<T>): Observable<T> {
     const { host } = new URL(url);
     const queue = this.queueByHost.get(host) ?? new RequestQueue();
     this.queueByHost.set(host, queue);
-    const turn = queue.turn(urgency);
     // A reader's ten seconds include the wait. Background work may stand in line for longer.
     return urgency === 'awaited'
-      ? turn.pipe(
-          switchMap(() => request),
-          timeout(TIMEOUT_MS),
-        )
-      : turn.pipe(switchMap(() => request.pipe(timeout(TIMEOUT_MS))));
+      ? queue.send(request, urgency).pipe(timeout(TIMEOUT_MS))
+      : queue.send(request.pipe(timeout(TIMEOUT_MS)), urgency);
   }
 }

@@ -1,3 +1,4 @@
+import { of } from 'rxjs';
 import { afterEach, beforeEach, expect, it, vi } from 'vitest';
 import { RequestQueue } from './request-queue';
 
@@ -7,7 +8,7 @@ afterEach(() => vi.useRealTimers());
 it('starts one request a second, the awaited first, and none that was given up', () => {
   const [queue, started] = [new RequestQueue(), []];
   const ask = (name, urgency) =>
-    queue.turn(urgency).subscribe(() => started.push(`${name} at ${Date.now()}`));
+    queue.send(of(name), urgency).subscribe(() => started.push(`${name} at ${Date.now()}`));
   ask('first', 'background');
   ask('later', 'background');
   ask('given up', 'awaited').unsubscribe();

@@ -12,26 +12,38 @@ export class RequestQueue {
     awaited: new Set(),
     background: new Set(),
   };
+  private readonly inFlight = new Set<() => void>();
   private isPausing = false;
 
-  /** Emits when the request may go out. Unsubscribing gives up its place. */
-  turn(urgency: Urgency): Observable<void> {
+  constructor(private readonly mostInFlight = Infinity) {}
+
+  /** Sends the request in its turn. Unsubscribing gives up its place, or the request. */
+  send<T>(request: Observable<T>, urgency: Urgency): Observable<T> {
     return new Observable((subscriber) => {
       const start = (): void => {
-        subscriber.next();
-        subscriber.complete();
+        this.waiting[urgency].delete(start);
+        this.inFlight.add(start);
+        request.subscribe(subscriber);
       };
       this.waiting[urgency].add(start);
-      if (!this.isPausing) this.startNext();
-      return () => this.waiting[urgency].delete(start);
+      this.startNext();
+      return () => {
+        this.waiting[urgency].delete(start);
+        if (this.inFlight.delete(start)) this.startNext();
+      };
     });
   }
 
   private startNext(): void {
     const [start] = [...this.waiting.awaited, ...this.waiting.background];
-    this.isPausing = start !== undefined;
-    if (!start) return;
-    setTimeout(() => this.startNext(), PAUSE_MS);
+    if (!start || this.isPausing || this.inFlight.size >= this.mostInFlight) return;
+    this.isPausing = true;
+    setTimeout(() => this.endPause(), PAUSE_MS);
     start();
+  }
+
+  private endPause(): void {
+    this.isPausing = false;
+    this.startNext();
   }
 }

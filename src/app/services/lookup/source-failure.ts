@@ -1,5 +1,6 @@
 import { HttpErrorResponse } from '@angular/common/http';
 import { TimeoutError } from 'rxjs';
+import { Problem } from '#models/failures/problem';
 import type { Message } from '#models/text/message';
 
 function failureKey(error: unknown): string {
@@ -10,6 +11,7 @@ function failureKey(error: unknown): string {
 
 /** For a call to a remote source, or the reading of its reply. */
 export function describeSourceFailure(error: unknown, source: string): Message {
+  if (error instanceof Problem && error.key === 'errors.notLoaded') return { key: error.key };
   return { key: failureKey(error), params: { source } };
 }
 

@@ -3,13 +3,16 @@ import { TranslatePipe } from '@ngx-translate/core';
 import { claimAbout } from '#models/authors/own/claims';
 import { fullTitle } from '#models/authors/same-book/title-parts';
 import { type Format, isOnlyWished } from '#models/book/book';
+import { translatorsOf } from '#models/lookup/doubles';
 import { type Edition, imprintOf } from '#models/lookup/edition';
+import { retrievalOf } from '#models/lookup/libraries/national-libraries';
 import { authorLine } from '#models/catalog/catalog-entry';
 import { placeLine } from '#models/series/series-number';
 import { OwnEditions } from '#services/authors/own-editions';
 import { Language } from '#services/settings/language';
 import { BookCover } from '#shared/book/book-cover';
 import { OwnVolumes } from '#shared/series/own-volumes';
+import { creditLine } from './credit-line';
 
 function joined(...parts: (string | null)[]): string {
   return parts.filter(Boolean).join(' · ');
@@ -30,16 +33,18 @@ function joined(...parts: (string | null)[]): string {
         <span class="title">{{ book.title }}</span>
         <span class="hint">{{ book.subtitle }}</span>
         <span>{{ authors() }}</span>
-        <span class="hint">{{ seriesAndFormat() }}</span>
+        @if (translators(); as names) {
+          <span class="hint">{{ 'lookup.translatedBy' | translate: { names } }}</span>
+        }
+        <span class="hint">{{ series() }}</span>
+        <span class="hint">{{ binding() }}</span>
         <span class="hint">{{ imprint() }}</span>
         <span class="hint">{{ book.isbn13 }}</span>
         @if (ownEdition(); as own) {
           <strong class="source"> {{ own.claim | translate }} {{ own.details }} </strong>
         }
         <app-own-volumes [book]="seriesBook()" />
-        <span class="source">{{
-          'lookup.source' | translate: { source: edition().sources.join(', ') }
-        }}</span>
+        <span class="source">{{ 'lookup.source' | translate: { source: sources() } }}</span>
       </span>
     </button>
   `,
@@ -106,9 +111,21 @@ export class EditionCard {
     const [{ fields }, own] = [this.edition(), this.match()];
     return !fields.series && own?.sameness === 'same' ? own.item : fields;
   });
-  protected readonly seriesAndFormat = computed(() => {
-    const { series = [], format } = this.edition().fields;
-    return joined(...series.map(placeLine), this.formatName(format));
+  protected readonly series = computed(() =>
+    joined(...(this.edition().fields.series ?? []).map(placeLine)),
+  );
+  protected readonly binding = computed(() => {
+    const { format, pageCount: count } = this.edition().fields;
+    const pages = count ? this.language.text({ key: 'lookup.pages', params: { count } }) : null;
+    return joined(this.formatName(format), pages);
+  });
+  protected readonly translators = computed(() => authorLine(translatorsOf(this.edition().fields)));
+  protected readonly sources = computed(() => {
+    const { fields, sources } = this.edition();
+    const credit = retrievalOf(fields.sourceRef);
+    return sources
+      .map((name) => (name === credit?.source ? creditLine(credit, this.language) : name))
+      .join(', ');
   });
   protected readonly authors = computed(() => authorLine(this.edition().fields.authors));
   protected readonly imprint = computed(() => imprintOf(this.edition()));

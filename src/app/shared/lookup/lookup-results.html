@@ -25,3 +25,6 @@
 } @else {
   <p class="callout" role="status">{{ noMatch() | translate }}</p>
 }
+@if (result.pending === 0 && !result.isOffline && result.remark; as remark) {
+  <p class="hint">{{ remark | message }}</p>
+}

@@ -1,5 +1,6 @@
 import {
   Component,
+  computed,
   type ElementRef,
   inject,
   input,
@@ -49,7 +50,12 @@ import { Modal } from '#shared/dialogs/modal';
             [value]="start().author"
           />
         </app-field>
-        <p class="hint">{{ 'lookup.titleHint' | translate }}</p>
+        <p class="hint">
+          {{
+            (library() ? 'lookup.titleHintLibrary' : 'lookup.titleHint')
+              | translate: { library: library() }
+          }}
+        </p>
         <ion-button type="submit">{{ 'lookup.findEditions' | translate }}</ion-button>
       </form>
       @if (result(); as state) {
@@ -75,6 +81,7 @@ export class TitleLookup {
   readonly picked = output<Edition>();
   readonly closed = output();
 
+  protected readonly library = computed(() => this.lookup.libraryFor(this.start())?.name);
   protected readonly error = signal<Message | null>(null);
   protected readonly result = toSignal(
     this.requests.pipe(switchMap((query) => this.lookup.byTitle(query))),
@@ -83,7 +90,8 @@ export class TitleLookup {
   protected find(): void {
     const title = tidyLine(this.titleField().nativeElement.value);
     if (!title) return this.error.set({ key: 'invalid.titleRequired' });
-    this.requests.next({ title, author: tidyLine(this.authorField().nativeElement.value) });
+    const author = tidyLine(this.authorField().nativeElement.value);
+    this.requests.next({ ...this.start(), title, author });
     // On a phone, the keyboard would hide the cards.
     const focused = this.form().nativeElement.querySelector<HTMLElement>('input:focus');
     if (matchMedia('(pointer: coarse)').matches) focused?.blur();

@@ -13,11 +13,11 @@ const BINDINGS: [Format, RegExp][] = [
   ],
   [
     'paperback',
-    /\b(paper ?back|soft ?(cover|back|bound)|mass market|pbk|taschenbuch|\w*brosch\w+|kartoniert|broche|poche|(tapa|pasta) blanda|rustica|bolsillo)\b/,
+    /\b(paper ?back|soft ?(cover|back|bound)|mass market|pbk|taschenbuch|\w*brosch\w+|kartoniert|broche|poche|(tapa|pasta) blanda|rustica|bolsillo|grand format)\b|^(tb|pb|kart|br|rust)$/,
   ],
   [
     'hardcover',
-    /\b(hard ?(cover|back|bound)|library binding|leather ?bound|cloth\w*|hbk|gebunden\w*|festeinband|leinen|relie|cartonne|(tapa|pasta) dura|cartone)\b/,
+    /\b(hard ?(cover|back|bound)|library binding|leather ?bound|cloth\w*|hbk|gebunden\w*|festeinband|leinen|relie|cartonne|(tapa|pasta) dura|cartone)\b|^(hc|geb|gb|gewebe|lw|pp|rel|cart)$/,
   ],
 ];
 

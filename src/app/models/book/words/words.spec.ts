@@ -14,7 +14,9 @@ describe('a word for a binding', () => {
       'kindle_edition|E-Book|digital|epub, original_epub|Livre numérique|Libro electrónico',
     ],
     ['audiobook', 'Audible Audio|Audio CD|Digital Audio|Hörbuch|Hoerbuch|Livre audio|Audiolibro'],
-    [undefined, 'Unknown Binding|Book|DVD|Music CD|Spiral-bound|'],
+    ['hardcover', 'HC|Lw.|Pp.|geb.|rel.|cart.'],
+    ['paperback', 'TB|Grand format|kart.|br.|rúst.'],
+    [undefined, '320 pp.|2 TB|Unknown Binding|Book|DVD|Music CD|Spiral-bound|'],
   ])('is read as %s', (format, words) => {
     for (const word of words.split('|')) expect(formatOfBinding(word), word).toBe(format);
   });
