@@ -1,4 +1,4 @@
-import type { Book } from '#models/book/book';
+import type { Book, Format } from '#models/book/book';
 import { personKey, samePerson, surnameOf } from '#models/text/same-person';
 import { type Titled, type TitleParts, titlePartsOf } from './title-parts';
 
@@ -67,4 +67,11 @@ export function compareTraits(a: Traits, b: Traits): Sameness {
 /** Two ISBNs settle it. Otherwise title, volume and author must agree, and any doubt stays one. */
 export function sameBook(a: BookIdentity, b: BookIdentity): Sameness {
   return compareTraits(traitsOf(a), traitsOf(b));
+}
+
+type Copy = Pick<Book, 'isbn13'> & { format?: Format | null };
+
+/** The paperback is not the audiobook, unless an ISBN says so. */
+export function isOtherFormat(a: Copy, b: Copy): boolean {
+  return Boolean(a.format && b.format && a.format !== b.format && !(a.isbn13 && b.isbn13));
 }
