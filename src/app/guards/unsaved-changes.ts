@@ -9,17 +9,18 @@ export interface HasUnsavedChanges {
   stopSaving?(): Promise<unknown>;
 }
 
+export function confirmDiscarding(dialogs: Dialogs): Promise<boolean> {
+  return dialogs.confirm({
+    title: 'edit.discardTitle',
+    message: 'edit.discardMessage',
+    yes: 'edit.discard',
+    no: 'edit.keepEditing',
+    isDestructive: true,
+  });
+}
+
 export const unsavedChanges: CanDeactivateFn<HasUnsavedChanges> = async (page, _, __, next) => {
   const dialogs = inject(Dialogs);
   await page.stopSaving?.();
-  return (
-    !page.hasUnsavedChanges(next.url) ||
-    dialogs.confirm({
-      title: 'edit.discardTitle',
-      message: 'edit.discardMessage',
-      yes: 'edit.discard',
-      no: 'edit.keepEditing',
-      isDestructive: true,
-    })
-  );
+  return !page.hasUnsavedChanges(next.url) || confirmDiscarding(dialogs);
 };

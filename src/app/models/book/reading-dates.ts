@@ -27,14 +27,18 @@ export function readingOf(book: Reading): Reading {
   return { readingStatus, startedAt, finishedAt, stoppedAt, progress, earlierReadings };
 }
 
+export function datesOf({ startedAt, finishedAt, stoppedAt }: ReadingDates): ReadingDates {
+  return { startedAt, finishedAt, ...(stoppedAt && { stoppedAt }) };
+}
+
 export function hasDates({ startedAt, finishedAt, stoppedAt }: ReadingDates): boolean {
   return Boolean(startedAt ?? finishedAt ?? stoppedAt);
 }
 
 /** The present reading becomes an earlier one, and the book is unread. */
 function setAside(current: Reading): Reading {
-  const { startedAt, finishedAt, stoppedAt, earlierReadings } = current;
-  const dates = { startedAt, finishedAt, ...(stoppedAt && { stoppedAt }) };
+  const { earlierReadings } = current;
+  const dates = datesOf(current);
   // An earlier reading with no date at all counts as a finished one.
   const isKept = hasDates(dates) || current.readingStatus === 'read';
   return { ...NOT_BEGUN, earlierReadings: isKept ? [...earlierReadings, dates] : earlierReadings };

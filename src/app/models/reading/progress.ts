@@ -26,11 +26,18 @@ function parsePercent(typed: string): number {
   throw new Problem('invalid.percent');
 }
 
+/** Nothing for a blank. Throws for what is no page. */
+export function parsePage(typed: string): number | undefined {
+  const page = parseWholeNumber(typed);
+  return page === null ? undefined : checked(wholeNumber(BOOK_LIMITS.pageCount, 0), page);
+}
+
 /** A blank takes the progress away, and `45%` is a percentage in either unit. Throws for the rest. */
 export function parseProgress(typed: string, unit: ProgressUnit): Bookmark | undefined {
-  if (!typed.trim()) return undefined;
-  if (unit === 'percent' || typed.includes('%')) return { percent: parsePercent(typed) };
-  return { page: checked(wholeNumber(BOOK_LIMITS.pageCount, 0), parseWholeNumber(typed)) };
+  const isPercent = unit === 'percent' || typed.includes('%');
+  if (isPercent && typed.trim()) return { percent: parsePercent(typed) };
+  const page = parsePage(typed);
+  return page === undefined ? undefined : { page };
 }
 
 /** The page count of a book in which the reader has got to that page. A blank is an unknown one. */

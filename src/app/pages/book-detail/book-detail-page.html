@@ -24,61 +24,30 @@
           />
         </a>
         <div class="board"></div>
-        <p class="shelf">
-          @if (!book.shelfLocation && isDigital(book)) {
-            <span class="caption">{{ 'book.format' | translate }}</span>
-            <button type="button" (click)="openLibrary({ format: book.format })">
-              {{ 'formats.' + book.format | translate }}
-            </button>
-          } @else {
-            <span class="caption">{{ 'book.shelfLocation' | translate }}</span>
-            @if (book.shelfLocation; as shelf) {
-              <button type="button" (click)="openLibrary({ shelf })">{{ shelf }}</button>
-            } @else {
-              <span class="hint">{{ 'detail.noShelf' | translate }}</span>
-            }
+        <app-shelf-label [book]="book" />
+      </div>
+
+      <div class="names" [attr.lang]="book.language">
+        <h1 tabindex="-1" [class.long]="book.title.length > 44">{{ book.title }}</h1>
+        @if (book.subtitle) {
+          <p class="subtitle">{{ book.subtitle }}</p>
+        }
+        <p class="authors">
+          @for (name of book.authors; track $index) {
+            <a [routerLink]="['/books', id, 'authors', $index]">{{ name }}</a>
           }
         </p>
       </div>
 
-      <div class="stack">
-        <div class="names">
-          <h1 tabindex="-1">{{ book.title }}</h1>
-          @if (book.subtitle) {
-            <p class="subtitle">{{ book.subtitle }}</p>
-          }
-          <p class="authors">
-            @for (name of book.authors; track $index) {
-              <a [routerLink]="['/books', id, 'authors', $index]">{{ name }}</a>
-            }
-          </p>
-        </div>
+      <div class="body stack">
+        <app-reading-state [book]="book" />
+        <app-rating-input [rating]="book.rating" (rated)="set({ rating: $event })" />
         @if (book.series?.length) {
           <app-book-series [book]="book" />
         }
-
-        <div>
-          <app-status-picker [status]="book.readingStatus" [pick]="setStatus" />
-          <p class="dates hint">
-            @for (fact of readingTexts.facts(book); track $index) {
-              <span>{{ fact }}</span>
-            }
-          </p>
-          @for (reading of book.earlierReadings; track $index) {
-            <p class="hint">
-              {{ 'readings.earlierOne' | translate: { dates: readingTexts.period(reading) } }}
-            </p>
-          }
-        </div>
-        <app-rating-input [rating]="book.rating" (rated)="set({ rating: $event })" />
         <app-ownership-toggles [owned]="book.owned" [wishlist]="book.wishlist" [save]="set" />
-
-        @if (book.notes) {
-          <section class="stack ruled">
-            <h2>{{ 'book.notes' | translate }}</h2>
-            <p class="prose">{{ book.notes }}</p>
-          </section>
-        }
+        <app-book-loans [book]="book" />
+        <app-own-words [book]="book" />
         @if (collections().length > 0) {
           <section class="stack ruled">
             <h2>{{ 'collections.title' | translate }}</h2>
@@ -103,6 +72,7 @@
         }
         <app-owed-covers [bookId]="book.id" />
         <app-edition-details class="stack ruled" [book]="book" (opened)="openLibrary($event)" />
+        <ng-container *ngComponentOutlet="later()?.BookSources ?? null; inputs: { book }" />
         <ng-container *ngComponentOutlet="later()?.OtherCopies ?? null; inputs: { book }" />
         <div class="actions ruled">
           <app-add-format [book]="book" />

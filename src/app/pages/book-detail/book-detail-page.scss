@@ -1,19 +1,23 @@
+@use 'prose';
+
 ion-content {
   container-type: inline-size;
 }
 
+// The cover and the names stand side by side on one board.
 article {
   display: grid;
-  grid-template-columns: minmax(0, 1fr);
-  align-items: start;
-  gap: 18px 5cqw;
-  max-width: 62rem;
+  grid-template:
+    'cover names'
+    'board board'
+    'label label'
+    'body body' / auto minmax(0, 1fr);
+  column-gap: clamp(14px, 4.5cqw, 32px);
+  padding-top: clamp(16px, 4cqw, 32px);
 }
 
 .display {
-  display: grid;
-  grid-template-columns: minmax(0, 1fr);
-  justify-items: center;
+  display: contents;
 }
 
 a:active {
@@ -21,7 +25,10 @@ a:active {
 }
 
 .cover {
-  width: min(86%, var(--cover-height, 37vh) * var(--shape));
+  grid-area: cover;
+  align-self: end;
+  width: min(40cqw, min(50cqw, 30vh) * var(--shape));
+  margin-left: 2cqw;
 }
 
 app-book-cover {
@@ -30,76 +37,49 @@ app-book-cover {
 }
 
 .board {
+  z-index: 1;
+  grid-area: board;
   width: 100%;
   height: 12px;
   border-bottom: 3px solid var(--board-edge);
   border-radius: 2px;
   background: var(--board);
-  z-index: 1;
 }
 
-.shelf {
-  position: relative;
-  z-index: 1;
-  display: grid;
-  min-width: min(11rem, 100%);
-  max-width: 100%;
-  margin-top: -6px;
-  padding: 8px 18px 9px;
-  border: 4px double var(--accent);
-  border-radius: 3px;
-  background: var(--leaf);
-  text-align: center;
-  overflow-wrap: anywhere;
-
-  &:has(:active) {
-    background: var(--wash);
-  }
-
-  button {
-    padding: 0;
-    background: none;
-    color: inherit;
-    font: 600 1.1875rem / 1.25 var(--serif);
-
-    // The whole label leads to the shelf.
-    &::after {
-      content: '';
-      position: absolute;
-      inset: -4px;
-    }
-  }
-}
-
-.caption {
-  color: var(--accent);
-  font-size: 0.75rem;
-  font-weight: 600;
-  letter-spacing: 0.08em;
-  text-transform: uppercase;
+app-shelf-label {
+  grid-area: label;
 }
 
 .names {
   display: grid;
+  grid-area: names;
+  align-content: end;
   gap: 4px;
-  text-align: center;
+  padding-bottom: 4px;
   overflow-wrap: anywhere;
+  hyphens: auto;
 }
 
 h1 {
-  font-size: min(1.75rem, 10vw);
+  font-size: min(2.125rem, 6.4cqw);
+  line-height: 1.18;
+
+  &.long {
+    font-size: min(1.625rem, max(1rem, 4.8cqw));
+  }
 }
 
 .subtitle {
-  font: 1.125rem / 1.3 var(--serif);
+  font: min(1.125rem, max(0.9375rem, 3cqw)) / 1.3 var(--serif);
 }
 
 .authors {
   display: flex;
   flex-wrap: wrap;
-  justify-content: center;
   column-gap: 18px;
+  min-height: 8px;
   font-size: 1.0625rem;
+  line-height: 1.25;
 
   a {
     align-content: center;
@@ -111,41 +91,39 @@ h1 {
   }
 }
 
-.dates:not(:empty) {
-  display: flex;
-  flex-wrap: wrap;
-  column-gap: 16px;
-  margin-top: 8px;
+.body {
+  grid-area: body;
+  margin-top: 10px;
 }
 
-.prose {
-  font-family: var(--serif);
-  line-height: 1.55;
-  white-space: pre-wrap;
-  overflow-wrap: anywhere;
-}
+// Only a screen on its side has no room for the cover above the text.
+@media (min-aspect-ratio: 5/4) {
+  @container (min-width: 520px) {
+    article {
+      grid-template:
+        'display names' auto
+        'display body' 1fr / minmax(0, 2fr) minmax(276px, 3fr);
+      max-width: 62rem;
+      padding-inline: max(4cqw, var(--gutter-left)) max(4cqw, var(--gutter-right));
+    }
 
-@container (min-width: 520px) {
-  article {
-    grid-template-columns: minmax(0, 2fr) minmax(276px, 3fr);
-    padding: 32px max(4cqw, var(--gutter-right)) 48px max(4cqw, var(--gutter-left));
-  }
+    .display {
+      position: sticky;
+      top: 32px;
+      display: flex;
+      flex-direction: column;
+      grid-area: display;
+      align-self: start;
+    }
 
-  .display {
-    --cover-height: calc(85vh - 160px);
-    position: sticky;
-    top: 32px;
-  }
+    .cover {
+      align-self: center;
+      width: min(86%, (85vh - 160px) * var(--shape));
+      margin: 0;
+    }
 
-  .names {
-    text-align: start;
-  }
-
-  .authors {
-    justify-content: start;
-  }
-
-  h1 {
-    font-size: 2.125rem;
+    h1 {
+      font-size: min(2.125rem, max(1.375rem, 7vh));
+    }
   }
 }

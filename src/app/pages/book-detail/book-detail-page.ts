@@ -1,41 +1,41 @@
 import { NgComponentOutlet } from '@angular/common';
-import { Component, computed, inject, signal } from '@angular/core';
+import { Component, computed, inject, signal, viewChild } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { IonButton } from '@ionic/angular/ion-button';
 import { IonContent } from '@ionic/angular/ion-content';
 import { IonHeader } from '@ionic/angular/ion-header';
 import { TranslatePipe } from '@ngx-translate/core';
-import type { Book, BookFields, ReadingStatus } from '#models/book/book';
-import { withStatus } from '#models/book/reading-dates';
-import { authorLine, isDigital } from '#models/catalog/entry-values';
+import type { HasUnsavedChanges } from '#guards/unsaved-changes';
+import type { Book, BookFields } from '#models/book/book';
+import { authorLine } from '#models/catalog/entry-values';
 import type { Filter } from '#models/catalog/filter';
+import { deletionWarning } from '#models/loans/open-loan';
 import { clip } from '#models/text/text';
-import { Books } from '#services/book/books';
 import { LibraryVisits } from '#services/catalog/library-visits';
 import { LibrarySummary } from '#services/storage/library-summary';
-import { Optimistic } from '#services/storage/optimistic';
 import { BookCover } from '#shared/book/book-cover';
-import { Dialogs } from '#shared/dialogs/dialogs';
-import { OpenedBook } from '#shared/book/opened-book';
-import { OwedCovers } from '#shared/lookup/owed-covers';
 import { OwnershipToggles } from '#shared/book/ownership-toggles';
+import { BookDeletion } from '#shared/deleted/book-deletion';
+import { Dialogs } from '#shared/dialogs/dialogs';
+import { BookLoans } from '#shared/loans/book-loans';
+import { OwedCovers } from '#shared/lookup/owed-covers';
 import { RatingInput } from '#shared/rating/rating-input';
-import { ReadingQuestions } from '#shared/book/reading-questions';
-import { ReadingTexts } from '#shared/book/reading-texts';
 import { BookSeries } from '#shared/series/book-series';
-import { StatusPicker } from '#shared/book/status-picker';
 import { TitleBar } from '#shared/shell/title-bar';
-import { AddFormat } from './add-format';
-import { EditionDetails } from './edition-details';
+import { AddFormat } from './edition/add-format';
+import { EditionDetails } from './edition/edition-details';
 import type * as LaterParts from './later-parts';
-
-type Edit = (book: Book) => Partial<BookFields>;
+import { ReadingState } from './reading/reading-state';
+import { ShelfLabel } from './shelf-label';
+import { ShownBook } from './shown-book';
+import { OwnWords } from './writing/own-words';
 
 @Component({
   selector: 'app-book-detail-page',
   imports: [
     AddFormat,
     BookCover,
+    BookLoans,
     BookSeries,
     EditionDetails,
     IonButton,
@@ -44,28 +44,30 @@ type Edit = (book: Book) => Partial<BookFields>;
     NgComponentOutlet,
     OwedCovers,
     OwnershipToggles,
+    OwnWords,
     RatingInput,
+    ReadingState,
     RouterLink,
-    StatusPicker,
+    ShelfLabel,
     TitleBar,
     TranslatePipe,
   ],
+  providers: [ShownBook],
   templateUrl: './book-detail-page.html',
   styleUrl: './book-detail-page.scss',
 })
-export default class BookDetailPage {
-  private readonly books = inject(Books);
+export default class BookDetailPage implements HasUnsavedChanges {
+  private readonly deletion = inject(BookDeletion);
   private readonly dialogs = inject(Dialogs);
-  private readonly questions = inject(ReadingQuestions);
   private readonly visits = inject(LibraryVisits);
   private readonly allCollections = inject(LibrarySummary).collections;
-  protected readonly readingTexts = inject(ReadingTexts);
-  protected readonly opened = new OpenedBook();
+  private readonly shown = inject(ShownBook);
+  private readonly ownWords = viewChild(OwnWords);
+  protected readonly opened = this.shown.opened;
   protected readonly id = this.opened.id;
   private readonly record = this.opened.record;
-  private readonly shown = new Optimistic(computed(() => this.record()?.book));
 
-  protected readonly book = this.shown.value;
+  protected readonly book = this.shown.book;
   protected readonly authors = computed(() => authorLine(this.book()?.authors ?? []));
   protected readonly collections = computed(() =>
     this.allCollections().filter(({ id }) => this.record()?.collectionIds.includes(id)),
@@ -76,7 +78,6 @@ export default class BookDetailPage {
     return cover ? Math.min(1.4, Math.max(0.5, cover.width / cover.height)) : 2 / 3;
   });
 
-  protected readonly isDigital = isDigital;
   protected readonly later = signal<typeof LaterParts | null>(null);
 
   constructor() {
@@ -88,38 +89,31 @@ export default class BookDetailPage {
     import('./later-parts').then((parts) => this.later.set(parts), console.warn);
   }
 
-  protected readonly setStatus = async (status: ReadingStatus): Promise<void> => {
-    const current = this.book();
-    if (!current || !(await this.questions.mayErase(current, status))) return;
-    const isNewReading = await this.questions.isNewReading(current, status);
-    const now = new Date().toISOString();
-    if (isNewReading !== null)
-      await this.save((book) => withStatus(book, status, now, isNewReading));
-  };
+  /** Ionic keeps the page alive, and with it a text that the reader has agreed to discard. */
+  ionViewWillLeave(): void {
+    this.ownWords()?.discard();
+  }
+
+  hasUnsavedChanges(): boolean {
+    return this.ownWords()?.isChanged() ?? false;
+  }
 
   protected readonly set = (fields: Partial<BookFields>): Promise<boolean> =>
-    this.save(() => fields);
+    this.shown.change(() => fields);
 
   protected openLibrary(filter: Filter): void {
     this.visits.open(filter);
   }
 
-  protected async delete({ title }: Book): Promise<void> {
+  protected async delete(book: Book): Promise<void> {
+    const message = { key: 'detail.deleteMessage', params: { title: clip(book.title, 80) } };
+    const warning = deletionWarning(book);
     const isSure = await this.dialogs.confirm({
       title: 'detail.deleteTitle',
-      message: { key: 'detail.deleteMessage', params: { title: clip(title, 80) } },
+      message: warning ? { key: 'detail.warned', params: { warning, message } } : message,
       yes: 'actions.delete',
       isDestructive: true,
     });
-    if (isSure) await this.dialogs.attempt(this.books.deleteAll([this.id]), 'errors.notDeleted');
-  }
-
-  private save(edit: Edit): Promise<boolean> {
-    const edited = (book: Book): Book => ({ ...book, ...edit(book) });
-    // The edit stands in the record until the read that follows every write has replaced it.
-    const saving = this.books
-      .update(this.id, { fields: edit })
-      .then(() => this.record.update((old) => old && { ...old, book: edited(old.book) }));
-    return this.dialogs.attempt(this.shown.change((book) => book && edited(book), saving));
+    if (isSure) await this.deletion.delete([this.id], { leavesScreen: true });
   }
 }

@@ -135,11 +135,12 @@ export function createBookForm(): BookForm {
     return [key, new FormControl(value, { nonNullable: true, validators })];
   });
   const form = new FormGroup(Object.fromEntries(controls) as BookForm['controls']);
-  const { authors, authorDraft, startedAt, finishedAt } = form.controls;
+  const { authors, authorDraft, startedAt, finishedAt, acquiredAt } = form.controls;
   // The chips were valid when they were added, so only the draft can break the rule for authors.
   authors.clearValidators();
   authorDraft.addValidators(authorsRule);
   startedAt.addValidators(notInFuture);
+  acquiredAt.addValidators(notInFuture);
   finishedAt.addValidators([notInFuture, finishedAfterStart]);
   return form;
 }

@@ -123,7 +123,8 @@ export class EditBookPage implements HasUnsavedChanges {
 
   protected findByTitle(): void {
     const value = this.editor.value();
-    this.titleQuery.set({ title: value.title, author: allAuthors(value)[0] ?? '' });
+    const { title, language } = value;
+    this.titleQuery.set({ title, author: allAuthors(value)[0] ?? '', language });
   }
 
   protected async save(then: 'show' | 'next'): Promise<void> {

@@ -48,8 +48,14 @@ export class FormParking {
   }
 
   async during<T>(errand: () => Promise<T>): Promise<T> {
-    await this.park();
-    return errand().finally(() => this.release());
+    // The two start together, since iOS opens its picker only within the tap.
+    const parked = this.park();
+    try {
+      return await errand();
+    } finally {
+      await parked;
+      this.release();
+    }
   }
 
   /** Resolves when the form shows again. */

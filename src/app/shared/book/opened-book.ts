@@ -10,7 +10,7 @@ export class OpenedBook {
   private readonly router = inject(Router);
   private readonly trail = inject(Trail);
   private readonly route = inject(ActivatedRoute).snapshot;
-  private readonly path = `/${this.route.url.join('/')}`;
+  private readonly path = `/${this.route.pathFromRoot.flatMap(({ url }) => url).join('/')}`;
   private readonly resolved = this.route.data['record'] as BookRecord;
 
   readonly id = this.resolved.book.id;

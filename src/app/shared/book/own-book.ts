@@ -1,15 +1,24 @@
-import { Component, input, output } from '@angular/core';
+import { Component, computed, input, output } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { IonButton } from '@ionic/angular/ion-button';
 import { TranslatePipe } from '@ngx-translate/core';
 import { claimAbout, type Holding } from '#models/authors/own/claims';
 import { fullTitle } from '#models/authors/same-book/title-parts';
-import { type Book, type Format, isOnlyWished } from '#models/book/book';
+import { type Book, type Format, isOnlyWished, type Loan } from '#models/book/book';
+import { loanNote, openLoan } from '#models/loans/open-loan';
+import { MessagePipe } from '#shared/tasks/message-pipe';
+
+/** A book has all its loans, and a catalog entry the open one. */
+type Named = Holding &
+  Pick<Book, 'id' | 'title' | 'subtitle' | 'shelfLocation' | 'loans'> & {
+    format?: Format | null;
+    loan?: Loan | null;
+  };
 
 /** Names a book of the library that is the one in question, or may be, and where it stands. */
 @Component({
   selector: 'app-own-book',
-  imports: [IonButton, RouterLink, TranslatePipe],
+  imports: [IonButton, MessagePipe, RouterLink, TranslatePipe],
   template: `
     <p>
       {{ claimAbout(book(), isDoubt() ? 'doubt' : 'copy') | translate }}
@@ -19,6 +28,9 @@ import { type Book, type Format, isOnlyWished } from '#models/book/book';
       }
       @if (book().shelfLocation; as shelf) {
         <strong>{{ shelf }}</strong>
+      }
+      @if (loan(); as loan) {
+        <strong class="loan">{{ loanNote(loan) | message }}</strong>
       }
     </p>
     @if (offersBuying() && isOnlyWished(book())) {
@@ -36,6 +48,9 @@ import { type Book, type Format, isOnlyWished } from '#models/book/book';
       gap: 8px 16px;
       border-color: var(--accent);
     }
+    .loan {
+      display: block;
+    }
     a {
       display: block;
       align-content: center;
@@ -47,13 +62,13 @@ import { type Book, type Format, isOnlyWished } from '#models/book/book';
   host: { class: 'callout', role: 'status' },
 })
 export class OwnBook {
-  readonly book = input.required<
-    Holding & Pick<Book, 'id' | 'title' | 'subtitle' | 'shelfLocation'> & { format?: Format | null }
-  >();
+  readonly book = input.required<Named>();
   readonly isDoubt = input(false);
   readonly offersBuying = input(false);
   readonly bought = output();
 
+  protected readonly loan = computed(() => this.book().loan ?? openLoan(this.book()));
+  protected readonly loanNote = loanNote;
   protected readonly claimAbout = claimAbout;
   protected readonly fullTitle = fullTitle;
   protected readonly isOnlyWished = isOnlyWished;

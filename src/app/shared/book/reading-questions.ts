@@ -13,6 +13,8 @@ export class ReadingQuestions {
   /** Null if the reader calls the change off. */
   async isNewReading(current: Reading, status: ReadingStatus): Promise<boolean | null> {
     if (!mayBeNewReading(current, status, new Date().toISOString())) return false;
+    if (current.readingStatus === 'stopped' && status === 'reading')
+      return this.startsAnew(current);
     const isEndKept = status === 'read' && !current.stoppedAt;
     const answer = await this.dialogs.choose(
       'readings.newTitle',
@@ -35,5 +37,15 @@ export class ReadingQuestions {
       yes: 'readings.erase',
       isDestructive: true,
     });
+  }
+
+  private async startsAnew(current: Reading): Promise<boolean | null> {
+    const facts = this.texts.outsideForm(current).join(' · ');
+    const answer = await this.dialogs.choose(
+      'readings.takeUpTitle',
+      { key: 'readings.takeUpMessage', params: { facts } },
+      ['readings.continue', 'readings.anew'],
+    );
+    return answer === null ? null : answer === 'readings.anew';
   }
 }

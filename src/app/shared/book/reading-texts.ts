@@ -1,5 +1,5 @@
 import { inject, Injectable } from '@angular/core';
-import type { ReadingDates } from '#models/book/book';
+import type { Book, ReadingDates } from '#models/book/book';
 import { isMonthOrYear, type Reading } from '#models/book/reading-dates';
 import { Language } from '#services/settings/language';
 
@@ -14,6 +14,21 @@ export class ReadingTexts {
       ...this.dated('detail.finished', reading.finishedAt),
       ...this.outsideForm(reading),
     ];
+  }
+
+  dates(dates: ReadingDates): string[] {
+    return [...this.dated('detail.started', dates.startedAt), ...this.end(dates)];
+  }
+
+  /** How far the reader is in the book, or was on giving it up. */
+  standing(book: Reading & Pick<Book, 'pageCount'>): string {
+    const { progress, pageCount: pages } = book;
+    const place =
+      progress && 'page' in progress && pages && progress.page <= pages
+        ? [this.language.text({ key: 'readings.atPageOf', params: { ...progress, pages } })]
+        : this.progress(book);
+    const stop = book.readingStatus === 'stopped' ? [this.language.text('status.stopped')] : [];
+    return [...stop, ...place].join(' · ');
   }
 
   /** What no control shows: that the book was given up, and how far the reader got. */

@@ -75,7 +75,7 @@
           <ion-button fill="outline" (click)="close()">{{
             'progress.notYet' | translate
           }}</ion-button>
-          <ion-button (click)="finish()">{{ 'progress.finish' | translate }}</ion-button>
+          <ion-button (click)="finish(book)">{{ 'progress.finish' | translate }}</ion-button>
         </div>
       }
     }

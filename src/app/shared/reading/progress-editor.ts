@@ -16,9 +16,11 @@ import { TranslatePipe } from '@ngx-translate/core';
 import { switchMap, take } from 'rxjs';
 import type { Book, BookFields } from '#models/book/book';
 import { withEnd } from '#models/book/reading-dates';
+import { returnReminder } from '#models/loans/open-loan';
 import { numberOf, parsePageCount, parseProgress, unitOf } from '#models/reading/progress';
 import { shareRead } from '#models/reading/progress-share';
 import { Books } from '#services/book/books';
+import { Toasts } from '#services/text/toasts';
 import { Field } from '#shared/controls/field';
 import { Modal } from '#shared/dialogs/modal';
 import { RatingInput } from '#shared/rating/rating-input';
@@ -37,6 +39,7 @@ type Step = 'number' | 'pageCount' | 'finish';
 })
 export class ProgressEditor {
   private readonly books = inject(Books);
+  private readonly toasts = inject(Toasts);
   private readonly modal = viewChild(Modal);
   private readonly stepStart = viewChild<ElementRef<HTMLElement>>('start');
 
@@ -87,13 +90,15 @@ export class ProgressEditor {
     });
   }
 
-  protected finish(): Promise<void> {
+  protected finish(finished: Book): Promise<void> {
     return this.task.run(async () => {
       const [now, rating] = [new Date().toISOString(), this.rating()];
       await this.books.update(this.bookId(), {
         fields: (book) => ({ ...withEnd(book, 'read', now), rating }),
       });
       this.close();
+      const reminder = returnReminder(finished);
+      if (reminder) void this.toasts.show(reminder);
     });
   }
 

@@ -16,6 +16,10 @@ summary {
 
 .pair {
   display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(min(10rem, 100%), 1fr));
+  grid-template-columns: repeat(auto-fit, minmax(min(var(--column, 10rem), 100%), 1fr));
   gap: 16px 12px;
+
+  &.wide {
+    --column: 13rem;
+  }
 }

@@ -12,7 +12,9 @@ import type { FormControl } from '@angular/forms';
 import { TranslatePipe } from '@ngx-translate/core';
 import { isBlank } from '#models/book/book-change';
 import { NumberField } from '#shared/controls/number-field';
+import { PriceField } from '#shared/loans/price-field';
 import { BookEditor } from '../book-editor';
+import { DayField } from '../day-field';
 import { FormatField } from './format-field';
 import { NameRows } from './name-rows';
 import { CONTRIBUTOR_ROWS, SERIES_ROWS } from './row-kinds';
@@ -20,7 +22,7 @@ import { CONTRIBUTOR_ROWS, SERIES_ROWS } from './row-kinds';
 /** The fold with the optional fields. It opens when a control marked `#folded` gets a value. */
 @Component({
   selector: 'app-more-fields',
-  imports: [FormatField, NameRows, NumberField, TranslatePipe],
+  imports: [DayField, FormatField, NameRows, NumberField, PriceField, TranslatePipe],
   template: `
     <details #fold>
       <summary>{{ 'edit.moreFields' | translate }}</summary>
@@ -37,6 +39,16 @@ import { CONTRIBUTOR_ROWS, SERIES_ROWS } from './row-kinds';
           kind="signedYear"
           [field]="fields.originalYear"
         />
+        <div class="pair wide">
+          <app-price-field #folded [field]="fields.price" />
+          <app-day-field
+            #folded
+            label="book.acquiredAt"
+            clearLabel="edit.clearAcquiredAt"
+            [field]="fields.acquiredAt"
+            (typed)="fields.acquiredAt.markAsDirty(); fields.acquiredAt.setValue($event)"
+          />
+        </div>
       </div>
     </details>
   `,

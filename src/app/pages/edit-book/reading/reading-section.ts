@@ -5,7 +5,7 @@ import { IconButton } from '#shared/controls/icon-button';
 import { ReadingTexts } from '#shared/book/reading-texts';
 import { StatusPicker } from '#shared/book/status-picker';
 import { BookEditor } from '../book-editor';
-import { DayField } from './day-field';
+import { DayField } from '../day-field';
 
 @Component({
   selector: 'app-reading-section',

@@ -4,6 +4,7 @@ import { type Book, CONTRIBUTOR_ROLES, type ContributorRole } from '#models/book
 import { authorLine } from '#models/catalog/entry-values';
 import { decadeOf, type Filter } from '#models/catalog/filter';
 import { booksByPublisher } from '#models/catalog/named-books';
+import { priceText } from '#models/loans/price';
 import { languageName } from '#models/settings/language';
 import { Language } from '#services/settings/language';
 
@@ -99,6 +100,8 @@ export class EditionDetails {
       { label: 'book.language', value: language && languageName(language, locale) },
       { label: 'book.pages', value: book.pageCount?.toLocaleString(locale) },
       { label: 'book.isbn', value: book.isbn13 },
+      { label: 'book.price', value: book.price && priceText(book.price, locale) },
+      { label: 'book.acquiredAt', value: book.acquiredAt && this.language.day(book.acquiredAt) },
       { label: 'detail.added', value: this.language.day(book.createdAt) },
     ];
     return facts.filter(({ value }) => value);
