@@ -27,7 +27,7 @@ async function expectNoOverflow(app) {
   const overflowing = await app.screen.evaluate((screen) =>
     [
       ...screen.querySelectorAll(
-        '*:not(app-filter-chips *, app-shelf-offers *, .swiper-slide-next, .swiper-slide-next *, option)',
+        '*:not(app-filter-chips *, app-shelf-offers *, app-reading-row ul *, .swiper-slide-next, .swiper-slide-next *, option)',
       ),
     ]
       .filter((element) => element.getBoundingClientRect().right > innerWidth + 1)

@@ -22,7 +22,7 @@ export class App {
   }
 
   get books() {
-    return this.screen.locator('app-bookcase a[href^="/books/"]');
+    return this.screen.locator('app-bookcase .cell a[href^="/books/"]');
   }
 
   get titles() {

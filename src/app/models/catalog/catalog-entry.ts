@@ -1,5 +1,6 @@
 import type { Book, Format, Loan, ReadingStatus, SeriesPlace } from '#models/book/book';
 import { hasDates, instantOf } from '#models/book/reading-dates';
+import { openLoan } from '#models/loans/open-loan';
 import { placeLine, seriesOrder } from '#models/series/series-number';
 import { UI_LANGUAGES, type UiLanguage } from '#models/settings/language';
 import { withoutArticle } from '#models/text/articles';
@@ -65,14 +66,14 @@ function titleKeysByUiLanguage(title: string): CatalogEntry['titleKeyIn'] {
 function finishesOf({ earlierReadings, readingStatus, finishedAt }: Book): string[] {
   // One with only a start was left unfinished.
   const earlier = earlierReadings.filter((reading) => reading.finishedAt ?? !hasDates(reading));
-  const readings = readingStatus === 'read' ? [...earlier, { finishedAt }] : earlier;
+  const readings = readingStatus === 'read' || finishedAt ? [...earlier, { finishedAt }] : earlier;
   return readings.map((reading) => reading.finishedAt ?? '').sort();
 }
 
 export function toCatalogEntry(book: Book, collectionIds: string[]): CatalogEntry {
   const { title, subtitle, authors, isbn13, publisher, notes, shelfLocation } = book;
   const { series = [], contributors = [], quotes = [], loans = [] } = book;
-  const loan = loans.findLast(({ returnedAt }) => !returnedAt) ?? null;
+  const loan = openLoan(book) ?? null;
   const names = searchableText([title, subtitle, ...authors].join(' '));
   const others = [...series.map(placeLine), ...contributors.map(({ name }) => name)];
   const own = [loan?.person, notes, ...quotes.map(({ text }) => text)];

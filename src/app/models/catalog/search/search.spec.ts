@@ -119,3 +119,14 @@ it('finds every book by its own title, note and author', () => {
     }),
   );
 });
+
+it('finds a book by a quote and by who has it, but not by who had it', () => {
+  const loans = [
+    { id: 'a', direction: 'lent', person: 'Berta', since: '2019', returnedAt: '2020' },
+    { id: 'b', direction: 'lent', person: 'Jörg', since: '2021' },
+  ];
+  const entry = toCatalogEntry(book(1, { loans, quotes: [{ text: 'Call me Ishmael.' }] }), []);
+  const isFound = (query) => searchTest(query, [])(entry);
+  expect(['ishmael', 'joerg', 'berta'].map(isFound)).toEqual([true, true, false]);
+  expect(namesTest('ishmael')(entry)).toBe(false);
+});

@@ -100,3 +100,10 @@ app-loan-line {
   color: var(--ink);
   font: 600 0.75rem var(--serif);
 }
+
+// Who has the book matters more than its stars.
+@media (max-width: 23em) {
+  .facts:has(app-loan-line) app-stars {
+    display: none;
+  }
+}

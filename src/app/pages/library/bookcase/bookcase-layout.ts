@@ -10,11 +10,16 @@ interface BookcaseLayout {
 }
 
 export const LEAST_BUFFER = 200;
-/** From this width on, covers are larger than a phone's, unless the reader wants them small. */
-export const WIDE_BOOKCASE = 560;
+/** In a bookcase that is narrower, as on a phone, the covers are small enough. */
+export const LEAST_WIDTH_FOR_SMALL_COVERS = 480;
 
 export function readingRowHeight(em: number): number {
   return Math.ceil(1.3 * em + Math.max(66, 3.6 * em) + 14);
+}
+
+function tileFor(width: number, hasSmallCovers: boolean): [narrowestEms: number, gap: number] {
+  if (hasSmallCovers && width >= LEAST_WIDTH_FOR_SMALL_COVERS) return [5.2, 14];
+  return width < 560 ? [6.2, 14] : [8.5, 24];
 }
 
 /** Virtual scrolling needs a row's height before it is drawn. `em` is the reader's text size. */
@@ -31,9 +36,8 @@ export function bookcaseLayout(
     // Two rows at a time cost much less than one after the other.
     return { columns, gap: 24, coverHeight: 72, rowHeight, buffer: LEAST_BUFFER + rowHeight };
   }
-  const [narrowestTile, gap] =
-    width < WIDE_BOOKCASE || hasSmallCovers ? [6.2 * em, 14] : [8.5 * em, 24];
-  const columns = Math.max(2, Math.floor((width + gap) / (narrowestTile + gap)));
+  const [narrowestTile, gap] = tileFor(width, hasSmallCovers);
+  const columns = Math.max(2, Math.floor((width + gap) / (narrowestTile * em + gap)));
   const coverHeight = Math.round(((width - gap * (columns - 1)) / columns) * 1.5);
   return {
     columns,
