@@ -112,7 +112,7 @@ test("one book's blanks are filled in on a tap, and BnF is named", async ({ app,
   expect(requests).toEqual([]);
   await app.button('Fill in missing details').click();
   await expect(
-    app.text('Filled in: Subtitle, Authors, Format, Year, Language, Pages'),
+    page.getByText('Filled in: Subtitle, Authors, Format, Year, Language, Pages'),
   ).toBeVisible();
   await expect(app.text('From Bibliothèque nationale de France (retrieved')).toBeVisible();
   expect(await savedBooks(page)).toMatchObject([

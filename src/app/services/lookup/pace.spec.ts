@@ -1,7 +1,7 @@
 import '#testing/node-app';
 import { HttpClient, HttpErrorResponse } from '@angular/common/http';
 import { Injector, signal, ɵINJECTOR_SCOPE } from '@angular/core';
-import { defer, finalize, map, NEVER, timer } from 'rxjs';
+import { defer, map, NEVER, tap, timer } from 'rxjs';
 import { afterEach, beforeEach, expect, it, vi } from 'vitest';
 import { OwnEditions } from '#services/authors/own-editions';
 import { Books } from '#services/book/books';
@@ -73,7 +73,7 @@ it('waits for each reply of Crossref, however many books are scanned', async () 
   const app = start((url) => {
     if (!url.includes('crossref')) return slowly;
     inFlight.most = Math.max(inFlight.most, ++inFlight.now);
-    return slowly.pipe(finalize(() => inFlight.now--));
+    return slowly.pipe(tap(() => inFlight.now--));
   });
   scanAll(app);
   await pass(30);

@@ -4,9 +4,10 @@ import { TranslatePipe } from '@ngx-translate/core';
 import type { Book, BookFields } from '#models/book/book';
 import { retrievalOf } from '#models/lookup/libraries/national-libraries';
 import { lacksDetails } from '#models/lookup/missing-details';
-import type { Message, Report } from '#models/text/message';
+import type { Message } from '#models/text/message';
 import { type Filling, MissingDetails } from '#services/lookup/filling/missing-details';
 import { Language } from '#services/settings/language';
+import { Toasts } from '#services/text/toasts';
 import { MessagePipe } from '#shared/tasks/message-pipe';
 import { Outcome } from '#shared/tasks/outcome';
 import { Task } from '#shared/tasks/task';
@@ -44,11 +45,10 @@ const LABELS: [keyof BookFields, string][] = [
       <p class="hint" role="status">{{ progress.label | translate }}</p>
     }
     @if (task.outcome(); as outcome) {
-      <app-outcome [message]="outcome.message" [isFailure]="outcome.isFailure">
-        @if (remark(); as remark) {
-          <p class="hint">{{ remark | message }}</p>
-        }
-      </app-outcome>
+      <app-outcome [message]="outcome.message" [isFailure]="outcome.isFailure" />
+    }
+    @if (remark(); as remark) {
+      <p class="hint">{{ remark | message }}</p>
     }
   `,
   styles: `
@@ -66,6 +66,7 @@ const LABELS: [keyof BookFields, string][] = [
 export class BookSources {
   private readonly details = inject(MissingDetails);
   private readonly language = inject(Language);
+  private readonly toasts = inject(Toasts);
 
   readonly book = input.required<Book>();
 
@@ -82,19 +83,21 @@ export class BookSources {
       this.remark.set(null);
       this.task.showProgress('lookup.searching');
       const filling = await this.details.fillOne(this.book(), isbn13);
-      const report = this.reportOn(filling);
-      this.remark.set((report.isFailure ? null : filling.failure) ?? filling.remark ?? null);
-      this.task.outcome.set(report);
+      this.report(filling);
     });
   }
 
-  private reportOn({ filled, failure, isOtherBook }: Filling): Report {
+  private report({ filled, failure, remark = null, isOtherBook }: Filling): void {
     if (filled.length > 0) {
+      this.remark.set(failure ?? remark);
       const labels = LABELS.filter(([key]) => filled.includes(key));
       const fields = labels.map(([, label]) => this.language.text(label)).join(', ');
-      return { message: { key: 'fill.added', params: { fields } }, isFailure: false };
+      // The new facts push this part of the page out of sight.
+      void this.toasts.show({ key: 'fill.added', params: { fields } });
+      return;
     }
-    if (failure) return { message: failure, isFailure: true };
-    return { message: { key: isOtherBook ? 'fill.otherBook' : 'fill.nothing' }, isFailure: false };
+    this.remark.set(remark);
+    if (failure) this.task.outcome.set({ message: failure, isFailure: true });
+    else this.task.succeed({ key: isOtherBook ? 'fill.otherBook' : 'fill.nothing' });
   }
 }

@@ -60,6 +60,7 @@ function joined(...parts: (string | null)[]): string {
       border-radius: var(--radius);
       background: var(--leaf);
       color: inherit;
+      font-size: 0.9375rem;
       line-height: 1.35;
       text-align: start;
     }
@@ -76,8 +77,11 @@ function joined(...parts: (string | null)[]): string {
     }
     .source {
       margin-top: 4px;
-      color: var(--accent);
+      color: var(--ink-soft);
       font-size: 0.8125rem;
+    }
+    strong.source {
+      color: var(--accent);
     }
   `,
 })

@@ -95,7 +95,8 @@ export class MissingDetails {
   }
 
   private async save(books: Book[], findings: Findings): Promise<Filling> {
-    const { editions, remark } = findings;
+    const { editions } = findings;
+    const remark = findings.isOffline ? null : findings.remark;
     const known = books.filter((book) => cardsFor(book, editions).length > 0);
     const filled: Filling['filled'] = [];
     for (const book of known) filled.push(...(await this.fill(book, findings)));
