@@ -13,6 +13,25 @@ export function deleteDatabases(page, prefix = '') {
   }, prefix);
 }
 
+/** The names of the databases, but for replaced libraries that wait in Recently deleted. */
+function databasesInUse(page) {
+  return page.evaluate(async () => {
+    const result = (request) =>
+      new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+    const names = (await indexedDB.databases()).map(({ name }) => name);
+    if (!names.includes('personal-book-library')) return names;
+    const registry = await result(indexedDB.open('personal-book-library'));
+    const listed = await result(
+      registry.transaction('libraries').objectStore('libraries').getAll(),
+    );
+    registry.close();
+    return names.filter((name) => !listed.some(({ id, keptAt }) => keptAt && name.endsWith(id)));
+  });
+}
+
+const isLibrary = (name) => name.startsWith('personal-book-library-');
+const libraryName = async (page) => (await databasesInUse(page)).find(isLibrary);
+
 /** Does to the library what a later release might. Gives its name and new version. */
 export function changeSchema(page, { drop }) {
   return page.evaluate(async (table) => {
@@ -32,13 +51,10 @@ export function changeSchema(page, { drop }) {
 }
 
 /** Replaces a row of the library, or deletes it if there is no value, behind the app's back. */
-export function damageRow(page, table, key, value) {
+export async function damageRow(page, table, key, value) {
   return page.evaluate(
-    async ({ table, key, value }) => {
-      const databases = await indexedDB.databases();
-      const opening = indexedDB.open(
-        databases.find(({ name }) => /^personal-book-library-/.test(name)).name,
-      );
+    async ({ library, table, key, value }) => {
+      const opening = indexedDB.open(library);
       await new Promise((resolve) => (opening.onsuccess = resolve));
       const writing = opening.result.transaction(table, 'readwrite');
       const store = writing.objectStore(table);
@@ -49,31 +65,30 @@ export function damageRow(page, table, key, value) {
       await new Promise((resolve) => (writing.oncomplete = resolve));
       opening.result.close();
     },
-    { table, key, value },
+    { library: await libraryName(page), table, key, value },
   );
 }
 
 /** The keys in each of the library's tables. */
-export function storedKeys(page) {
-  return page.evaluate(async () => {
-    const result = (request) =>
-      new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
-    const databases = await indexedDB.databases();
-    const db = await result(
-      indexedDB.open(databases.find(({ name }) => /^personal-book-library-/.test(name)).name),
-    );
-    const keys = {};
-    for (const table of db.objectStoreNames) {
-      keys[table] = await result(db.transaction(table).objectStore(table).getAllKeys());
-    }
-    db.close();
-    return keys;
-  });
+export async function storedKeys(page) {
+  return page.evaluate(
+    async (library) => {
+      const result = (request) =>
+        new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+      const db = await result(indexedDB.open(library));
+      const keys = {};
+      for (const table of db.objectStoreNames) {
+        keys[table] = await result(db.transaction(table).objectStore(table).getAllKeys());
+      }
+      db.close();
+      return keys;
+    },
+    await libraryName(page),
+  );
 }
 
 export async function countLibraries(page) {
-  const databases = await page.evaluate(() => indexedDB.databases());
-  return databases.filter(({ name }) => name.startsWith('personal-book-library-')).length;
+  return (await databasesInUse(page)).filter(isLibrary).length;
 }
 
 const without = (row, ...names) =>
@@ -122,23 +137,27 @@ function withStandings(rows) {
 
 /** The rows of every table, by the table's name. */
 export async function storedRows(page) {
-  const stored = await page.evaluate(async () => {
-    const result = (request) =>
-      new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
-    const rows = {};
-    for (const { name } of await indexedDB.databases()) {
-      const db = await result(indexedDB.open(name));
-      // One transaction, so that the tables agree with each other.
-      const tables = [...db.objectStoreNames];
-      const reading = db.transaction(tables);
-      const contents = tables.map((table) => result(reading.objectStore(table).getAll()));
-      for (const [index, content] of (await Promise.all(contents)).entries()) {
-        rows[tables[index]] = [...(rows[tables[index]] ?? []), ...content];
+  const stored = await page.evaluate(
+    async (inUse) => {
+      const result = (request) =>
+        new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+      const rows = {};
+      for (const { name } of await indexedDB.databases()) {
+        if (!inUse.includes(name)) continue;
+        const db = await result(indexedDB.open(name));
+        // One transaction, so that the tables agree with each other.
+        const tables = [...db.objectStoreNames];
+        const reading = db.transaction(tables);
+        const contents = tables.map((table) => result(reading.objectStore(table).getAll()));
+        for (const [index, content] of (await Promise.all(contents)).entries()) {
+          rows[tables[index]] = [...(rows[tables[index]] ?? []), ...content];
+        }
+        db.close();
       }
-      db.close();
-    }
-    return JSON.parse(JSON.stringify(rows));
-  });
+      return JSON.parse(JSON.stringify(rows));
+    },
+    await databasesInUse(page),
+  );
   return withWholeBooks(stored);
 }
 

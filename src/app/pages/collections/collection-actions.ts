@@ -2,8 +2,11 @@ import { Component, computed, inject, input, output, signal } from '@angular/cor
 import { TranslatePipe } from '@ngx-translate/core';
 import type { Collection } from '#models/book/collection';
 import { Collections } from '#services/book/collections';
+import { Undo } from '#services/book/undo';
 import { Selection } from '#services/catalog/selection';
+import { Steps } from '#services/deleted/steps';
 import { NameForm } from '#shared/controls/name-form';
+import { Deleting } from '#shared/deleted/deleting';
 import { Dialogs } from '#shared/dialogs/dialogs';
 import { Modal } from '#shared/dialogs/modal';
 import { type SelectionAction, SelectionFrame } from '#shared/shell/selection-frame';
@@ -59,7 +62,10 @@ export class CollectionActions {
   readonly merged = output<string>();
 
   private readonly collections = inject(Collections);
+  private readonly deleting = inject(Deleting);
   private readonly dialogs = inject(Dialogs);
+  private readonly steps = inject(Steps);
+  private readonly undo = inject(Undo);
   protected readonly selection = inject(Selection);
 
   protected readonly selected = computed(() => this.selection.among(this.collections.all()));
@@ -74,8 +80,13 @@ export class CollectionActions {
     const saving = this.whileBusy(this.collections.merge(this.merging()?.ids ?? [], name));
     // The form shows a failure, unless the reader has closed it meanwhile.
     saving.catch(() => this.merging() === null && this.dialogs.attempt(saving));
-    this.merged.emit(await saving);
+    const { leftId, info } = await saving;
+    this.merged.emit(leftId);
     this.selection.end();
+    this.undo.offer({
+      message: { key: 'collections.merged' },
+      takeBack: () => this.steps.takeBack(info),
+    });
   };
 
   /** The fullest of them gives the name that is offered. */
@@ -99,8 +110,7 @@ export class CollectionActions {
       isDestructive: true,
     });
     if (!isSure) return;
-    const deleting = this.whileBusy(this.collections.deleteAll(ids));
-    if (await this.dialogs.attempt(deleting, 'errors.notDeleted')) this.selection.end();
+    if (await this.whileBusy(this.deleting.run('collections', ids))) this.selection.end();
   }
 
   private selectedIds(): string[] {

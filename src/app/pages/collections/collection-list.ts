@@ -22,6 +22,7 @@ import { BookCover } from '#shared/book/book-cover';
 import { IconButton } from '#shared/controls/icon-button';
 import { NameForm } from '#shared/controls/name-form';
 import { ActionMenu, type MenuItem } from '#shared/dialogs/action-menu';
+import { Deleting } from '#shared/deleted/deleting';
 import { Dialogs } from '#shared/dialogs/dialogs';
 import { NearRows } from '#shared/shell/near-rows';
 import { MessagePipe } from '#shared/tasks/message-pipe';
@@ -52,6 +53,7 @@ export class CollectionList {
   readonly opened = output<{ id: string; row: RowPlace }>();
 
   private readonly collections = inject(Collections);
+  private readonly deleting = inject(Deleting);
   private readonly dialogs = inject(Dialogs);
   private readonly injector = inject(Injector);
   private readonly menu = inject(ActionMenu);
@@ -120,7 +122,7 @@ export class CollectionList {
       yes: 'actions.delete',
       isDestructive: true,
     });
-    if (isSure) await this.dialogs.attempt(this.collections.delete(id), 'errors.notDeleted');
+    if (isSure) await this.deleting.run('collections', [id]);
   }
 
   /**

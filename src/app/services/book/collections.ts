@@ -9,12 +9,15 @@ import {
   nextSortIndex,
 } from '#models/book/collection';
 import { Problem } from '#models/failures/problem';
+import type { LibraryInfo } from '#models/storage/library-info';
 import { Database } from '#services/storage/database';
-import { type Deleted, deletedNow, recordDeletions } from '#services/storage/deletions';
+import { recordRemoval } from '#services/storage/deletions';
+import { removeRecords } from '#services/storage/kept/discard';
+import { asStep } from '#services/storage/kept/steps';
 import { collectionsInOrder, type LibraryDb } from '#services/storage/tables';
 import { LibrarySummary } from '#services/storage/library-summary';
 import { saveRecords } from '#services/storage/row-writes';
-import { readList } from '#services/storage/row-reads';
+import { pagesOf, readList } from '#services/storage/row-reads';
 import { Optimistic } from '#services/storage/optimistic';
 import { changeBooks } from './book-writes';
 
@@ -24,16 +27,24 @@ function checkAgainst(others: Collection[], input: string): string {
   return checkCollectionName(input, (key) => collectionWithKey(others, key) !== undefined);
 }
 
-async function deleteRows(db: LibraryDb, ids: string[]): Promise<Deleted[]> {
-  await db.collections.bulkDelete(ids);
-  return ids.map((id) => ({ kind: 'collections', id }));
+/** Read from the rows: the catalog is a cache, and a book that it missed would be left out. */
+async function membersOf(db: LibraryDb, collectionIds: ReadonlySet<string>): Promise<string[]> {
+  const ids: string[] = [];
+  for await (const rows of pagesOf((work) => work(db), 'books')) {
+    for (const row of rows) {
+      const book = Object(row) as StoredBook;
+      const isIn =
+        Array.isArray(book.collectionIds) && book.collectionIds.some((id) => collectionIds.has(id));
+      if (isIn) ids.push(book.id);
+    }
+  }
+  return ids;
 }
 
-/** Null for a book that is in none of those collections. */
-function movedFrom(ids: Set<string>, to: string, book: StoredBook): StoredBook | null {
-  if (!book.collectionIds.some((id) => ids.has(id))) return null;
-  const collectionIds = new Set(book.collectionIds.map((id) => (ids.has(id) ? to : id)));
-  return { ...book, collectionIds: [...collectionIds] };
+/** It keeps the ids of the collections that go, so that it is in them again if they return. */
+function joined(book: StoredBook, id: string): StoredBook | null {
+  if (book.collectionIds.includes(id)) return null;
+  return Object.assign({}, book, { collectionIds: [...book.collectionIds, id] });
 }
 
 @Injectable({ providedIn: 'root' })
@@ -86,8 +97,8 @@ export class Collections {
     );
   }
 
-  /** Gives the id of the one that is left: that which has the name already, or else the first. */
-  merge(ids: string[], input: string): Promise<string> {
+  /** The one that is left is that which has the name already, or else the first. */
+  merge(ids: string[], input: string): Promise<{ leftId: string; info: LibraryInfo }> {
     return this.database.write(async (db, info) => {
       const [all, chosen] = [await readList(db, 'collections'), new Set(ids)];
       const merged = all.filter(({ id }) => chosen.has(id)).sort(byPosition);
@@ -95,23 +106,17 @@ export class Collections {
       const name = checkAgainst(others, input);
       const before = collectionWithKey(merged, collectionNameKey(name)) ?? merged[0];
       if (!before) throw new Problem('collections.gone');
-      await saveRecords(db, info, 'collections', [{ before, after: { ...before, name } }]);
+      const leaving = merged.map(({ id }) => id).filter((id) => id !== before.id);
+      const bookIds = await membersOf(db, new Set(leaving));
 
-      const leaving = new Set(merged.map(({ id }) => id).filter((id) => id !== before.id));
-      // The catalog could name their books, but it is a cache, and one that it missed would be lost.
-      const bookIds = await db.books.toCollection().primaryKeys();
-      await changeBooks(db, info, bookIds, (book) => movedFrom(leaving, before.id, book));
-      await recordDeletions(db, info, deletedNow(await deleteRows(db, [...leaving])));
-      return before.id;
+      await asStep(db, info, 'collections', async (step) => {
+        await step.keep('collections', [before.id, ...leaving]);
+        await step.keep('books', bookIds);
+        await saveRecords(db, info, 'collections', [{ before, after: { ...before, name } }]);
+        await changeBooks(db, info, bookIds, (book) => joined(book, before.id));
+        await recordRemoval(db, info, await removeRecords(db, 'collections', leaving));
+      });
+      return { leftId: before.id, info };
     });
-  }
-
-  /** Their books stay. */
-  async deleteAll(ids: string[]): Promise<void> {
-    await this.database.delete(async (db) => ({ deleted: await deleteRows(db, ids) }));
-  }
-
-  delete(id: string): Promise<void> {
-    return this.deleteAll([id]);
   }
 }

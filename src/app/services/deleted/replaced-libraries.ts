@@ -1,4 +1,5 @@
 import { inject, Injectable } from '@angular/core';
+import { type Observable, switchMap } from 'rxjs';
 import { Problem } from '#models/failures/problem';
 import { DATABASE_VERSION } from '#models/storage/library-info';
 import { Database } from '#services/storage/database';
@@ -60,6 +61,18 @@ async function purge(db: LibraryDb, kind: WaitingKind, ids: string[]): Promise<v
 export class ReplacedLibraries {
   private readonly database = inject(Database);
 
+  /** Those that wait, and what has changed in the present library since it came. */
+  watch(): Observable<{ libraries: ReplacedLibrary[]; changes: number }> {
+    return this.database.changes$.pipe(
+      switchMap(async () => {
+        const libraries = await this.all();
+        // A library that cannot be opened is the best reason to go back to another.
+        const changes = libraries.length > 0 ? await this.changesSince().catch(() => 0) : 0;
+        return { libraries, changes };
+      }),
+    );
+  }
+
   /** The newest first. */
   async all(): Promise<ReplacedLibrary[]> {
     const libraries: ReplacedLibrary[] = [];
@@ -94,12 +107,15 @@ export class ReplacedLibraries {
 
   /** It stores nothing, so it works on a full storage. */
   async drop(isDropped: (library: Waiting) => boolean): Promise<void> {
-    for (const { id } of (await waitingLibraries()).filter(isDropped)) await deleteLibrary(id);
+    const dropped = (await waitingLibraries()).filter(isDropped);
+    for (const { id } of dropped) await deleteLibrary(id);
+    if (dropped.length > 0) await this.database.followSwitch();
   }
 
   /** An older state of a record that is deleted for good goes too. */
   async purge(kind: WaitingKind, ids: string[]): Promise<void> {
-    for (const { id } of await waitingLibraries())
+    for (const { id } of await waitingLibraries()) {
       await inLibrary(id, (db) => purge(db, kind, ids));
+    }
   }
 }

@@ -1,7 +1,7 @@
 import type { StoredBook } from '#models/book/book';
 import { isSame } from '#models/book/book-change';
 import { batches } from '#models/storage/batches';
-import { type KeptKey, type KeptKind, soundKept, type Step } from '#models/storage/kept';
+import { type KeptKind, soundKept, type Step } from '#models/storage/kept';
 import { LIST_KINDS } from '#models/storage/record-kinds';
 import { keysOfStep, type LiveRecord, readWholes } from '#services/storage/kept/kept-rows';
 import { readRows, ROWS_AT_ONCE } from '#services/storage/row-reads';
@@ -33,9 +33,10 @@ async function planKept(
   db: LibraryDb,
   step: Step,
   kind: KeptKind,
-  keys: KeptKey[],
+  keptIds: string[],
   plan: KindPlan,
 ): Promise<void> {
+  const keys = keptIds.map((id) => [step.revision, kind, id]);
   const kept = soundKept(kind, await readRows(db.kept, keys));
   const ids = kept.map(({ id }) => id);
   const present = new Map((await readWholes(db, kind, ids)).map((live) => [live.id, live]));
@@ -51,13 +52,28 @@ async function planKept(
 }
 
 export async function planFor(db: LibraryDb, step: Step, kind: KeptKind): Promise<KindPlan> {
-  const plan: KindPlan = { leaving: [], reverting: [], returning: [], staying: [] };
-  for (const ids of batches(step.added[kind] ?? [], ROWS_AT_ONCE)) {
+  const { revision } = step;
+  // The index names the books that are as the step left them, so only the others are read.
+  const asLeft = new Set(kind === 'books' ? await db.books.where({ revision }).primaryKeys() : []);
+  const added = step.added[kind] ?? [];
+  const kept = (await keysOfStep(db, revision)).flatMap(([, of, id]) => (of === kind ? id : []));
+  const isAsLeft = (id: string): boolean => asLeft.has(id);
+  const others = (ids: string[]): Iterable<string[]> =>
+    batches(
+      ids.filter((id) => !isAsLeft(id)),
+      ROWS_AT_ONCE,
+    );
+  const plan: KindPlan = {
+    leaving: added.filter(isAsLeft),
+    reverting: kept.filter(isAsLeft),
+    returning: [],
+    staying: [],
+  };
+  for (const ids of others(added)) {
     for (const live of await readWholes(db, kind, ids)) {
       (isUntouchedSince(step, kind, live) ? plan.leaving : plan.staying).push(live.id);
     }
   }
-  const keys = (await keysOfStep(db, step.revision)).filter((key) => key[1] === kind);
-  for (const batch of batches(keys, ROWS_AT_ONCE)) await planKept(db, step, kind, batch, plan);
+  for (const ids of others(kept)) await planKept(db, step, kind, ids, plan);
   return plan;
 }

@@ -1,4 +1,5 @@
 import { inject, Injectable } from '@angular/core';
+import type { Observable } from 'rxjs';
 import { Problem } from '#models/failures/problem';
 import { soundSteps, type Step } from '#models/storage/kept';
 import type { LibraryInfo } from '#models/storage/library-info';
@@ -8,11 +9,18 @@ import { Database, type Work } from '#services/storage/database';
 import { recordRemoval } from '#services/storage/deletions';
 import { dropSteps } from '#services/storage/kept/steps';
 import type { LibraryDb } from '#services/storage/tables';
+import { watch } from '#services/storage/watch';
 import { type KindPlan, PLAN_KINDS, planFor } from './step-plan';
 import { StepReversal } from './step-reversal';
 
 /** A step is named by its library, and by the revision of its write. */
 export type StepName = Pick<LibraryInfo, 'id' | 'revision'>;
+
+/** A step with what taking it back would do now. */
+export interface PlannedStep extends StepName, Pick<Step, 'kind' | 'keptAt'> {
+  books: KindPlan;
+  collections: KindPlan;
+}
 
 async function stepNamed(db: LibraryDb, info: LibraryInfo, name: StepName): Promise<Step> {
   checkLibrary(info, name);
@@ -26,11 +34,22 @@ async function stepNamed(db: LibraryDb, info: LibraryInfo, name: StepName): Prom
 export class Steps {
   private readonly database = inject(Database);
 
-  /** What taking it back would do to the books. */
-  plan(name: StepName): Promise<KindPlan> {
-    return this.database.read(async (db, info) =>
-      planFor(db, await stepNamed(db, info, name), 'books'),
-    );
+  /** The last step of each kind, the newest first. */
+  watchLast(): Observable<PlannedStep[]> {
+    return watch(this.database, async (db, { id }) => {
+      const newestFirst = soundSteps(await db.steps.toArray()).reverse();
+      const last = newestFirst.filter(
+        (step) => step === newestFirst.find(({ kind }) => kind === step.kind),
+      );
+      const planned: PlannedStep[] = [];
+      for (const step of last) {
+        const { kind, keptAt, revision } = step;
+        const books = await planFor(db, step, 'books');
+        const collections = await planFor(db, step, 'collections');
+        planned.push({ id, revision, kind, keptAt, books, collections });
+      }
+      return planned;
+    });
   }
 
   /** All or nothing. Gives the number of books that stay, because they have been changed since. */

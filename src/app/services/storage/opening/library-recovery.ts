@@ -1,6 +1,7 @@
 import { EMPTY_TALLY } from '#models/achievements/tally';
 import { newLibraryInfo } from '#models/storage/library-info';
 import { activateLibrary, switchToNewLibrary } from './library-switch';
+import { keepingTime } from '../kept/days-of-use';
 import { unusedLibraryIds, withRegistry } from '../registry';
 import { LIBRARY_PREFIX, ONLY_ROW, openLibraryDb } from '../tables';
 
@@ -20,8 +21,11 @@ async function adoptSurvivor(): Promise<boolean> {
     if (db) survivors.push({ id, builtAt: String((await db.head.get(ONLY_ROW))?.builtAt ?? '') });
     db?.close();
   }
-  const [newest] = survivors.sort((a, b) => b.builtAt.localeCompare(a.builtAt));
+  const [newest, ...older] = survivors.sort((a, b) => b.builtAt.localeCompare(a.builtAt));
   if (newest) await activateLibrary(newest.id);
+  // Unlisted, a replaced library could be neither taken back nor deleted.
+  const waiting = older.map(({ id }) => ({ id, active: false, keptAt: keepingTime() }));
+  await withRegistry((table) => table.bulkPut(waiting));
   return newest !== undefined;
 }
 
