@@ -12,6 +12,7 @@ import { Books } from '#services/book/books';
 import { Collections } from '#services/book/collections';
 import { CatalogLoader } from '#services/catalog/catalog-loader';
 import { ImageResizer } from '#services/covers/image-resizer';
+import { RecentlyDeleted } from '#services/deleted/recently-deleted';
 import { provideSafetyCopy } from '#services/safety-copy/provide-safety-copy';
 import { SafetyCopy } from '#services/safety-copy/safety-copy';
 import { Database } from '#services/storage/database';
@@ -64,6 +65,10 @@ export class NodeApp {
 
   get collections() {
     return this.injector.get(Collections);
+  }
+
+  get deleted() {
+    return this.injector.get(RecentlyDeleted);
   }
 
   info = () => this.database.read((_, info) => info);

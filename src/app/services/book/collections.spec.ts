@@ -1,5 +1,6 @@
 import { appWith, device } from '#testing/node-app';
 import { expect, it } from 'vitest';
+import { Steps } from '#services/deleted/steps';
 import { collection, link, manyBooks, uuid } from '#testing/records';
 
 const [A, B, C] = [11, 12, 13].map(uuid);
@@ -24,7 +25,7 @@ it.each([
   ['b', B],
 ])('merges into one collection named %j, with each book once', async (name, left) => {
   const app = await appWith(LIBRARY);
-  expect(await app.collections.merge([C, B, A], ` ${name} `)).toBe(left);
+  expect((await app.collections.merge([C, B, A], ` ${name} `)).leftId).toBe(left);
   expect(await contents(app)).toEqual({
     [name]: ['Book 1', 'Book 2', 'Book 3'],
     D: ['Book 2', 'Book 4'],
@@ -44,6 +45,16 @@ it.each([
   expect(await contents(app)).toEqual(before);
 });
 
+it('takes a merge back, and returns a book that was changed since to its collection too', async () => {
+  const app = await appWith(LIBRARY);
+  const before = await contents(app);
+  const { info } = await app.collections.merge([A, B, C], 'B');
+  await app.books.update(uuid(3), { fields: { rating: 4 } });
+  expect(await app.injector.get(Steps).takeBack(info)).toBe(1);
+  expect(await contents(app)).toEqual({ ...before, B: ['Book 1', 'Book 2', 'Book 3'] });
+  expect((await app.export()).deletions).toEqual([]);
+});
+
 it('changes nothing when the last write of a merge fails', async () => {
   const app = await appWith(LIBRARY);
   const before = await contents(app);
@@ -56,7 +67,7 @@ it('changes nothing when the last write of a merge fails', async () => {
 it('deletes many collections on a full storage, and keeps their books', async () => {
   const app = await appWith(LIBRARY);
   device.isFull = () => true;
-  await app.collections.deleteAll([A, B, C]);
+  await app.deleted.deleteAtOnce('collections', [A, B, C]);
   device.isFull = () => false;
   expect(await contents(app)).toEqual({ D: ['Book 2', 'Book 4'] });
   expect((await app.export()).books).toHaveLength(4);

@@ -12,7 +12,7 @@ import { Problem } from '#models/failures/problem';
 import type { LibraryInfo } from '#models/storage/library-info';
 import { Database } from '#services/storage/database';
 import { recordRemoval } from '#services/storage/deletions';
-import { removeRecords } from '#services/storage/kept/discard';
+import { deleteRecords, removeRecords } from '#services/storage/kept/discard';
 import { asStep } from '#services/storage/kept/steps';
 import { collectionsInOrder, type LibraryDb } from '#services/storage/tables';
 import { LibrarySummary } from '#services/storage/library-summary';
@@ -118,5 +118,14 @@ export class Collections {
       });
       return { leftId: before.id, info };
     });
+  }
+
+  /** They wait in Recently deleted, so this needs room. Their books stay. */
+  deleteAll(ids: string[]): Promise<void> {
+    return this.database.write((db, info) => deleteRecords(db, info, 'collections', ids));
+  }
+
+  delete(id: string): Promise<void> {
+    return this.deleteAll([id]);
   }
 }

@@ -4,7 +4,7 @@ import { soundSteps, type StepKind } from '#models/storage/kept';
 import { deleteBooks } from '#services/book/book-writes';
 import { Database, type Work } from '#services/storage/database';
 import { noteDayOfUse } from '#services/storage/kept/days-of-use';
-import { deleteRecords, removeRecords, type WaitingKind } from '#services/storage/kept/discard';
+import { removeRecords, type WaitingKind } from '#services/storage/kept/discard';
 import { dropKept, forgetRecords, waitingRows } from '#services/storage/kept/kept-rows';
 import { putBack } from '#services/storage/kept/put-back';
 import { dropSteps } from '#services/storage/kept/steps';
@@ -24,11 +24,6 @@ export class RecentlyDeleted {
   private readonly database = inject(Database);
   private readonly libraries = inject(ReplacedLibraries);
   private readonly traces = inject(Traces);
-
-  /** It needs room. */
-  add(kind: WaitingKind, ids: readonly string[]): Promise<void> {
-    return this.database.write((db, info) => deleteRecords(db, info, kind, ids));
-  }
 
   /** Without ids, all of that kind. Gives their number. */
   putBack(kind: WaitingKind, ids?: readonly string[]): Promise<number> {

@@ -89,7 +89,8 @@ it('returns every surviving book however it is broken, and calls only a whole co
         verdicts.add(isWhole);
         expect(params.count).toBe(library[0].length);
         if (isWhole) expect(wholeStates).toContainEqual(library);
-        else expect(library[0].map(({ id }) => id)).toEqual(expect.arrayContaining(surviving));
+        const found = [...library[0], ...(await rows()).kept].map(({ id }) => id);
+        if (!isWhole) expect(found).toEqual(expect.arrayContaining(surviving));
       },
     ),
   );
@@ -113,6 +114,38 @@ it('keeps what was copied of a first import, and finishes the copy at the next s
   expect(app.notice()).toEqual({ key: 'safetyCopy.restoredInPart', params: { count } });
   await app.updateCopy();
   expect(phone.copiedBooks()).toHaveLength(count);
+});
+
+it('lets the books of a replaced library wait, and mixes none into an unfinished copy', async () => {
+  const { phone } = device;
+  const app = await appWith({
+    books: manyBooks(3),
+    collections: [collection(11, 'Old')],
+    bookCollections: [link(1, 11)],
+    covers: [cover(21, 1, red)],
+  });
+  await app.books.deleteAll([uuid(3)]);
+  await app.updateCopy();
+  const oldFiles = phone.paths(/\/\d+\/\d+\.json$/).length;
+  let stop;
+  phone.onChange = () => {
+    const isDue = phone.paths(/\/\d+\/\d+\.json$/).length === oldFiles + 5;
+    if (!stop && isDue) stop = [new Map(phone.files), new Set(phone.folders)];
+  };
+  await app.import(backup({ books: manyBooks(20, 100) }));
+  await app.updateCopy();
+  [phone.files, phone.folders] = stop;
+
+  const next = await restored();
+  const file = await next.export();
+  const params = { count: file.books.length, waiting: 2 };
+  expect(next.notice()).toEqual({ key: 'safetyCopy.restoredMixed', params });
+  expect(file.books.every(({ id }) => id >= uuid(100))).toBe(true);
+  expect(file).toMatchObject({ collections: [], covers: [], deletions: [] });
+
+  await next.deleted.putBack('collections');
+  expect(await next.deleted.putBack('books')).toBe(2);
+  expect(await next.export()).toMatchObject({ bookCollections: [link(1, 11)], covers: [red] });
 });
 
 it('mends a copy that lacks files while the database lives', async () => {
@@ -184,7 +217,10 @@ it.each([
   let app = await appWith({ books: manyBooks(150) });
   await app.updateCopy();
   device.isFull = () => true;
-  await app.books.deleteAll(manyBooks(100).map(({ id }) => id));
+  await app.deleted.deleteAtOnce(
+    'books',
+    manyBooks(100).map(({ id }) => id),
+  );
   app = restart();
   device.isFull = () => !isFreed;
   if (isFreed) await app.database.write((_, info) => (info.settings.viewMode = 'list'));

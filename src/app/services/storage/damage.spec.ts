@@ -20,12 +20,17 @@ async function onFullStorage(work) {
   device.isFull = () => false;
 }
 
+const expectNoneWaited = ({ key }) => expect(key).toBe('deleted.gone');
+
 const CHANGES = {
   add: (app) => app.books.create({ fields: { title: 'New' } }),
   rate: (app, id) => app.books.update(id, { fields: { rating: 3 } }),
   shelve: (app, id) => app.changeAll([id, uuid(1), uuid(5)], { shelfLocation: 'Attic' }),
   delete: (app, id) => app.books.deleteAll([id]),
-  deleteWhenFull: (app, id) => onFullStorage(() => app.books.deleteAll([id])),
+  deleteWhenFull: (app, id) => onFullStorage(() => app.deleted.deleteAtOnce('books', [id])),
+  putBack: (app) => app.deleted.putBack('books').catch(expectNoneWaited),
+  putBackCollection: (app) => app.deleted.putBack('collections').catch(expectNoneWaited),
+  emptyWhenFull: (app) => onFullStorage(() => app.deleted.empty()),
   deleteCover: (app) => app.books.deleteCover(uuid(1), uuid(30)),
   deleteCoverWhenFull: (app) => onFullStorage(() => app.books.deleteCover(uuid(2), uuid(32))),
   deleteCollection: (app) => app.collections.delete(uuid(20)),

@@ -1,5 +1,5 @@
 import { MAX_BOOKS, type StoredBook } from '#models/book/book';
-import { stamped } from '#models/book/edit-stamps';
+import { revived, stamped } from '#models/book/edit-stamps';
 import { checked, type Rule } from '#models/book/field-rules';
 import { Problem } from '#models/failures/problem';
 import type { LibraryInfo } from '#models/storage/library-info';
@@ -31,6 +31,11 @@ async function countIn(
   }
 }
 
+/** A goal is named by its year, so even a new one may have been deleted, here or elsewhere. */
+function asNew(kind: Kind, record: object, now: Date): object {
+  return kind === 'goals' ? revived(record, now.getTime()) : record;
+}
+
 /**
  * The only way in which a record is saved: checked against its schema, with a stamp on each field
  * that changed, and under the revision of the write that this runs in.
@@ -47,11 +52,10 @@ export async function saveRecords<K extends Exclude<Kind, 'deletions'>>(
   const sound = changes.map(({ before, after, isStamped }) => {
     const record = checked(RECORD_KINDS[kind].schema as Rule<object>, after);
     if (isStamped) return { before, after: Object.assign(record, { revision }) };
-    const row = before ? stamped<object>(before, record, now.getTime()) : record;
+    const row = before ? stamped<object>(before, record, now.getTime()) : asNew(kind, record, now);
     return { before, after: Object.assign(row, written) };
   });
   await db.table(kind).bulkPut(sound.map(({ after }) => after));
-  // A goal is named by its year, so even a new one may have been deleted before.
   const back = changes.filter(
     ({ before, isStamped }) => !before && (isStamped || kind === 'goals'),
   );

@@ -1,5 +1,7 @@
 import { inject, Injectable } from '@angular/core';
 import { isStorageFull } from '#models/failures/problem';
+import { Books } from '#services/book/books';
+import { Collections } from '#services/book/collections';
 import { Undo, type UndoStep } from '#services/book/undo';
 import { RecentlyDeleted } from '#services/deleted/recently-deleted';
 import type { WaitingKind } from '#services/storage/kept/discard';
@@ -12,6 +14,7 @@ const DONE = { books: 'deleted.booksWent', collections: 'deleted.collectionsWent
 /** Deletes what the reader has agreed to delete: with an Undo, or on a full storage for good. */
 @Injectable({ providedIn: 'root' })
 export class Deleting {
+  private readonly stores = { books: inject(Books), collections: inject(Collections) };
   private readonly deleted = inject(RecentlyDeleted);
   private readonly dialogs = inject(Dialogs);
   private readonly undo = inject(Undo);
@@ -24,7 +27,7 @@ export class Deleting {
 
   private async delete(kind: WaitingKind, ids: string[], manner?: Manner): Promise<boolean> {
     try {
-      await this.deleted.add(kind, ids);
+      await this.stores[kind].deleteAll(ids);
     } catch (error) {
       if (!isStorageFull(error)) throw error;
       return this.deleteWithoutRoom(kind, ids, manner);

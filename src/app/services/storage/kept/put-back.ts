@@ -1,10 +1,11 @@
+import type { StoredBook } from '#models/book/book';
 import { type Collection, withFreeNames } from '#models/book/collection';
 import { revived } from '#models/book/edit-stamps';
 import type { Cover } from '#models/covers/cover';
 import { batches } from '#models/storage/batches';
 import { type KeptKey, type KeptKind, WAITING, type Whole } from '#models/storage/kept';
 import type { LibraryInfo } from '#models/storage/library-info';
-import type { RecordOf } from '#models/storage/record-kinds';
+import { type RecordOf, soundRecords } from '#models/storage/record-kinds';
 import { readRows, ROWS_AT_ONCE } from '../row-reads';
 import { type Change, saveRecords } from '../row-writes';
 import { collectionsInOrder, type LibraryDb } from '../tables';
@@ -65,6 +66,20 @@ export async function restoreWholes(
   );
 }
 
+/** A merge may have joined one of their collections into its namesake while the books waited. */
+async function followJoins(db: LibraryDb, books: StoredBook[]): Promise<void> {
+  const ids = new Set(books.flatMap(({ collectionIds }) => collectionIds));
+  const rows = await readRows(
+    db.deletions,
+    [...ids].map((id) => ['collections', id]),
+  );
+  const joins = new Map(soundRecords('deletions', rows).map(({ id, into }) => [id, into]));
+  for (const book of books) {
+    const joined = book.collectionIds.flatMap((id) => joins.get(id) ?? []);
+    book.collectionIds = [...new Set([...book.collectionIds, ...joined])];
+  }
+}
+
 /** Returns records from Recently deleted, and gives their number. None overwrites a present one. */
 export async function putBack(
   db: LibraryDb,
@@ -78,6 +93,11 @@ export async function putBack(
     const present = new Set((await readWholes(db, kind, batch)).map(({ id }) => id));
     const waiting = await readWaiting(db, kind, batch);
     const absent = waiting.filter(({ id }) => !present.has(id));
+    if (kind === 'books')
+      await followJoins(
+        db,
+        absent.map(({ record }) => record as StoredBook),
+      );
     await restoreWholes(db, info, kind, absent, manner);
     await dropKept(
       db,

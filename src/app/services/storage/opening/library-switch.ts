@@ -7,10 +7,10 @@ import { LIBRARY_PREFIX, type LibraryDb, readInfo } from '../tables';
 const SPARE_BYTES = 10e6;
 const BYTES_PER_BOOK = 2000;
 
-/** Whether the present library fits beside a new one, whose images are stored already. */
-export async function hasRoomToKeep(newBooks: number): Promise<boolean> {
+/** Whether the present library fits beside a new one. `moreBytes` is for images yet to be stored. */
+export async function hasRoomToKeep(newBooks: number, moreBytes = 0): Promise<boolean> {
   const { usage = 0, quota = Infinity } = (await navigator.storage?.estimate()) ?? {};
-  return quota - usage > SPARE_BYTES + newBooks * BYTES_PER_BOOK;
+  return quota - usage > SPARE_BYTES + newBooks * BYTES_PER_BOOK + moreBytes;
 }
 
 /** The library that was the reader's waits in Recently deleted, or else is left to be deleted. */
