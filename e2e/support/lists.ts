@@ -47,6 +47,33 @@ const some = (item, maxLength = 2) => fc.array(item, { minLength: 1, maxLength }
 const name = fc.oneof(risky, fc.constantFrom('Jo (editor)', 'Ember (#2)', 'Standalone', 'A|B'));
 const number = fc.oneof(risky, fc.constantFrom('3', '0.5', '1-3', '8.0', 'Vol. 2', '2 (#3)'));
 
+const day = fc.constantFrom(noon('2020-02-29'), noon('2021-11-03'), noon('2090-01-02'));
+const withIds = (item) =>
+  fc.uniqueArray(item, { minLength: 1, maxLength: 3, selector: ({ id }) => id });
+const quote = fc.record(
+  {
+    id: fc.uuid(),
+    text: fc
+      .tuple(edge, fc.oneof(risky, fc.constantFrom('So (p. 3, 2020-01-01)', 'One\n\ntwo;')), edge)
+      .map((parts) => parts.join('')),
+    page: fc.nat(BOOK_LIMITS.pageCount),
+    addedAt: day,
+  },
+  { requiredKeys: ['id', 'text', 'addedAt'] },
+);
+const loan = fc.record(
+  {
+    id: fc.uuid(),
+    direction: fc.constantFrom('lent', 'borrowed'),
+    person: fc.oneof(name, fc.constantFrom('No', 'Jo (lent 2020-01-01..)')),
+    since: day,
+    due: day,
+    returnedAt: day,
+  },
+  { requiredKeys: ['id', 'direction', 'person', 'since'] },
+);
+const returnedFirst = (a, b) => Number(!a.returnedAt) - Number(!b.returnedAt);
+
 export const anyListedBooks = fc.array(
   fc
     .tuple(
@@ -65,8 +92,22 @@ export const anyListedBooks = fc.array(
           startedAt: rough,
           stoppedAt: rough,
           earlierReadings: some(
-            fc.record({ startedAt: rough, finishedAt: fc.constant(null), stoppedAt: rough }),
+            fc.oneof(
+              fc.record({ startedAt: rough, finishedAt: fc.constant(null), stoppedAt: rough }),
+              fc.constant({ startedAt: null, finishedAt: null }),
+            ),
           ),
+          progress: fc.oneof(
+            fc.record({ page: fc.constantFrom(0, 212, 1200) }),
+            fc.record({ percent: fc.constantFrom(0, 37.5, 100) }),
+          ),
+          quotes: withIds(quote),
+          loans: withIds(loan).map((loans) => loans.toSorted(returnedFirst)),
+          price: fc.record({
+            amount: fc.constantFrom(0, 12.5, 1.234, 1234, 999_999.99),
+            currency: fc.constantFrom('EUR', 'JPY', 'KWD', 'ZZZ'),
+          }),
+          acquiredAt: rough,
           notes: risky.map((text) => ` ${text}\n`),
         },
         { requiredKeys: [] },
@@ -83,7 +124,11 @@ const dayOf = (time) => (isMonthOrYear(time) ? time : localDay(time));
 export function exportedFields(book) {
   const omitted = ['id', 'updatedAt', 'mainCoverId', 'sourceRef'];
   const replacer = (key, value) =>
-    omitted.includes(key) ? undefined : key.endsWith('At') && value ? dayOf(value) : value;
+    omitted.includes(key)
+      ? undefined
+      : /At$|^since$|^due$/.test(key) && value
+        ? dayOf(value)
+        : value;
   return JSON.parse(JSON.stringify(book, replacer));
 }
 

@@ -70,6 +70,7 @@ export interface ListPreview {
   isToReadWished: boolean | null;
   ambiguousDate: ColumnStyles['ambiguousDate'];
   ratingScale: ColumnStyles['ratingScale'];
+  currency: ColumnStyles['currency'];
   crowded: ColumnStyles['crowded'];
   /** How many cells that will be kept look wrongly decoded, and the first of them. */
   damage: { count: number; row: number; column: Message; text: string } | null;

@@ -112,6 +112,7 @@ export function readList(
     matches,
     ambiguousDate: styles.ambiguousDate,
     ratingScale: styles.ratingScale,
+    currency: styles.currency,
     crowded: styles.crowded,
     damage: findGarbledCells(sheet, text),
   };

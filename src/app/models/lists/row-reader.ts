@@ -1,11 +1,15 @@
 import { BOOK_LIMITS, type BookFields } from '#models/book/book';
+import { openLoan } from '#models/loans/open-loan';
 import { readIsbn, readOriginalYear, readYear } from './cells/numbers';
 import { readRating } from './cells/ratings';
 import { readLanguage, readYesOrNo } from './cells/words';
-import { readDayAdded } from './row/dates';
+import { readDate, readPastDay } from './row/dates';
 import { readGroups } from './row/groups';
+import { readLoans } from './row/loans';
 import { readMedium } from './row/medium';
 import { readPeople } from './row/people';
+import { readPrice } from './row/price';
+import { readQuotes } from './row/quotes';
 import { readReadings } from './row/readings';
 import type { RowCells } from './row/row-cells';
 import { readTitleAndSeries } from './row/series';
@@ -19,7 +23,21 @@ export interface ListedBook {
 export interface ReadRow {
   book: ListedBook;
   /** What the row says about having the book. Null where it is silent. */
-  possession: { owned: boolean | null; wishlist: boolean | null; isToRead: boolean };
+  possession: {
+    owned: boolean | null;
+    wishlist: boolean | null;
+    isToRead: boolean;
+    isBorrowed: boolean;
+  };
+}
+
+function addReadersOwn(row: RowCells, fields: ListedBook['fields']): void {
+  const [quotes, loans, price] = [readQuotes(row), readLoans(row), readPrice(row)];
+  const acquiredAt = readDate(row, row.all('acquiredAt')[0]);
+  if (quotes.length > 0) fields.quotes = quotes;
+  if (loans.length > 0) fields.loans = loans;
+  if (price) fields.price = price;
+  if (acquiredAt) fields.acquiredAt = acquiredAt;
 }
 
 /** Reads a book that is within every limit, or null without a title. Owned and wishlist stay open. */
@@ -54,10 +72,16 @@ export function readRow(row: RowCells): ReadRow | null {
   if (contributors.length > 0) fields.contributors = contributors;
   if (originalYear !== null) fields.originalYear = originalYear;
   if (series.length > 0) fields.series = series;
+  addReadersOwn(row, fields);
+  const isBorrowed = openLoan(fields)?.direction === 'borrowed' && !row.sheet.isOwnExport;
   const possession = {
     owned: row.value('owned', readYesOrNo),
     wishlist: said === 'wished' || row.value('wishlist', readYesOrNo),
-    isToRead: said === 'toRead',
+    isToRead: said === 'toRead' && !isBorrowed,
+    isBorrowed,
   };
-  return { book: { fields, addedAt: readDayAdded(row), collections }, possession };
+  return {
+    book: { fields, addedAt: readPastDay(row, row.all('addedAt')[0]), collections },
+    possession,
+  };
 }

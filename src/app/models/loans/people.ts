@@ -1,12 +1,13 @@
 import type { Loan } from '#models/book/book';
 import { addToGroup } from '#models/storage/groups';
+import { sortedByText } from '#models/text/sorted-by-text';
 import { fold } from '#models/text/text';
 import { isOverdue } from './open-loan';
 
 const MOST_SUGGESTED = 6;
 
 export interface OnLoan {
-  title: string;
+  titleKey: string;
   loan: Loan;
 }
 
@@ -14,6 +15,7 @@ export interface OnLoan {
 export interface PersonLoans<Book> {
   person: string;
   direction: Loan['direction'];
+  count: number;
   books: Book[];
 }
 
@@ -38,23 +40,39 @@ export function suggestedPeople(names: readonly string[], typed: string): string
 }
 
 /** What is due soonest comes first, and what has no due day follows, the oldest first. */
-function byUrgency({ loan: a }: OnLoan, { loan: b }: OnLoan): number {
-  const dueOf = ({ due }: Loan): number => (due ? Date.parse(due) : Infinity);
-  return dueOf(a) - dueOf(b) || Date.parse(a.since) - Date.parse(b.since);
+function urgencyOf({ loan, titleKey }: OnLoan): string {
+  return `${loan.due ?? 'never'} ${loan.since} ${titleKey}`;
 }
 
-/** Those with something overdue come first, the longest overdue at the top. The rest go by name. */
+/** Those with something overdue come first, the longest overdue at the top. The rest go by name, lenders last. */
 export function byPerson<Book extends OnLoan>(
   books: readonly Book[],
   now: string,
 ): PersonLoans<Book>[] {
-  const sorted = books.toSorted((a, b) => byUrgency(a, b) || a.title.localeCompare(b.title));
+  const sorted = sortedByText(books, urgencyOf);
   const piles = grouped(sorted, ({ loan }) => `${loan.direction} ${personKey(loan.person)}`);
   const groups = piles.map((own) => {
     const { loan } = own[0] as Book;
-    return { person: loan.person, direction: loan.direction, books: own, loan };
+    return { person: loan.person, direction: loan.direction, count: own.length, books: own, loan };
   });
   const late = groups.filter(({ loan }) => isOverdue(loan, now));
   const others = groups.filter(({ loan }) => !isOverdue(loan, now));
-  return [...late, ...others.sort((a, b) => a.person.localeCompare(b.person))];
+  const byName = sortedByText(others, ({ person }) => fold(person));
+  const lent = byName.filter(({ direction }) => direction === 'lent');
+  return [...late, ...lent, ...byName.filter(({ direction }) => direction === 'borrowed')];
+}
+
+/** The start of a long list. Each person keeps the count of all their books. */
+export function firstBooks<Book>(
+  people: readonly PersonLoans<Book>[],
+  limit: number,
+): PersonLoans<Book>[] {
+  const shown: PersonLoans<Book>[] = [];
+  let room = limit;
+  for (const person of people) {
+    if (room <= 0) break;
+    shown.push({ ...person, books: person.books.slice(0, room) });
+    room -= person.count;
+  }
+  return shown;
 }

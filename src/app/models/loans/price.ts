@@ -36,6 +36,12 @@ const decimalsOf = memoized(
 
 const GROUPED = /^[1-9]\d{0,2}([., '’])(\d{2,3}\1)*\d{3}$/;
 
+/** "EUR", "€" or "zł" as a code. A "$" is the usual currency's, if that is a dollar. */
+export function readCurrency(typed: string, usual: string): string | null {
+  const sign = typed.toUpperCase();
+  return sign === localSign(usual) ? usual : currencyWithSign(sign);
+}
+
 /** The last mark is the decimal one, unless it can only part thousands: nothing costs 1.234 €. */
 function readAmount(text: string, currency: string): number {
   const [, whole = '', mark, fraction] = /^(.*?)(?:([.,])(\d+))?$/.exec(text) ?? [];
@@ -59,7 +65,7 @@ export function parsePrice(typed: string, usual: string): Price | null {
     .filter(Boolean);
   // Of "$12 CAD", the code says more.
   const sign = signs.find((one) => /^[A-Z]{3}$/.test(one)) ?? signs.join(' ');
-  const currency = !sign || sign === localSign(usual) ? usual : currencyWithSign(sign);
+  const currency = sign ? readCurrency(sign, usual) : usual;
   if (!currency || /[-−–]/.test(text)) return null;
   const amount = readAmount(digits, currency);
   return Number.isFinite(amount) ? { amount, currency } : null;

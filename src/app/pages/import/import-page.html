@@ -12,9 +12,7 @@
 
     @if (added(); as added) {
       <div class="stack">
-        <app-outcome
-          [message]="{ key: 'lists.added', params: { count: added.books.bookIds.length } }"
-        />
+        <app-outcome [message]="{ key: 'lists.added', params: { count: added.books.count } }" />
         <div class="actions wide">
           <ion-button
             routerLink="/library"

@@ -12,6 +12,7 @@ import { Problem } from '#models/failures/problem';
 import type { Message } from '#models/text/message';
 import { Undo } from '#services/book/undo';
 import { CatalogQuery } from '#services/catalog/catalog-query';
+import { Steps } from '#services/deleted/steps';
 import { ListDraft } from '#services/lists/list-draft';
 import { type Added, ListImport } from '#services/lists/list-import';
 import { MissingCovers } from '#services/lookup/missing-covers';
@@ -53,6 +54,7 @@ import { RemarkList } from './remark-list';
 export class ImportPage implements HasUnsavedChanges {
   private readonly listImport = inject(ListImport);
   private readonly missingCovers = inject(MissingCovers);
+  private readonly steps = inject(Steps);
   private readonly undoing = inject(Undo);
   private isLeaving = false;
   protected readonly catalogQuery = inject(CatalogQuery);
@@ -117,7 +119,7 @@ export class ImportPage implements HasUnsavedChanges {
   private async takeBack(books: Added): Promise<void> {
     const onProgress = this.task.showProgress('lists.undoing');
     await this.missingCovers.stop();
-    const count = await this.listImport.takeBack(books, onProgress);
+    const count = await this.steps.takeBack(books.step, onProgress);
     this.added.set(null);
     this.undone.set(
       count > 0 ? { key: 'lists.undoneInPart', params: { count } } : { key: 'lists.undone' },

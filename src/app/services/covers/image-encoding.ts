@@ -62,6 +62,15 @@ export async function encodeCover(file: Blob, kind: CoverKind): Promise<NewCover
   });
 }
 
+/** A cover for a printed list, within a box of that size. */
+export function encodeMiniature(jpeg: ArrayBuffer, box: Size): Promise<ArrayBuffer> {
+  return withPixels(new Blob([jpeg]), (image) => {
+    const scale = Math.min(1, box.width / image.width, box.height / image.height);
+    const [width, height] = [Math.ceil(image.width * scale), Math.ceil(image.height * scale)];
+    return encode(image, { width, height });
+  });
+}
+
 export async function encodeThumbnail(jpeg: ArrayBuffer): Promise<ArrayBuffer> {
   if (!isJpeg(jpeg)) throw new Problem('covers.unreadable');
   const { width, height } = declaredSize(jpeg);

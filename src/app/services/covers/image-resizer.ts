@@ -1,7 +1,7 @@
 import { Injectable } from '@angular/core';
 import type { Remote } from 'comlink';
 import { BehaviorSubject, firstValueFrom, shareReplay, switchMap } from 'rxjs';
-import type { CoverKind, NewCover } from '#models/covers/cover';
+import type { CoverKind, NewCover, Size } from '#models/covers/cover';
 import { withWorker } from '#services/platform/workers';
 import type { Encoder } from './image.worker';
 
@@ -21,6 +21,11 @@ export class ImageResizer {
 
   makeCover(file: Blob, kind: CoverKind): Promise<NewCover> {
     return firstValueFrom(this.encoder$.pipe(switchMap((encoder) => encoder.cover(file, kind))));
+  }
+
+  /** Null for an image that cannot be read. */
+  makeMiniature(jpeg: ArrayBuffer, box: Size): Promise<ArrayBuffer | null> {
+    return firstValueFrom(this.encoder$.pipe(switchMap((encoder) => encoder.miniature(jpeg, box))));
   }
 
   /** For a cover from a backup. Throws unless it is a whole JPEG within the size limit. */

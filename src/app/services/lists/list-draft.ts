@@ -6,6 +6,7 @@ import type { ListChoices } from '#models/lists/list-preview';
 import { describeFailure } from '#models/failures/problem';
 import type { Message } from '#models/text/message';
 import { Catalog } from '#services/catalog/catalog';
+import { LastCurrency } from '#services/loans/last-currency';
 import { LibrarySummary } from '#services/storage/library-summary';
 import { openList, readInWorker, type ReadList } from './list-files';
 
@@ -26,6 +27,7 @@ interface Result {
 @Injectable()
 export class ListDraft {
   private readonly catalog = inject(Catalog);
+  private readonly lastCurrency = inject(LastCurrency).code;
   private readonly request = signal<Request | null>(null);
   private readonly collections = inject(LibrarySummary).collections;
   /** A new cover or status changes nothing about what the list would add. */
@@ -81,7 +83,8 @@ export class ListDraft {
   private read(request: Request | null): Observable<Pick<Result, 'list' | 'failure'>> {
     const library = this.catalog.entries();
     if (!request || !library) return EMPTY;
-    const job = { choices: request.choices, collections: this.collections() };
+    const choices = { currency: this.lastCurrency(), ...request.choices };
+    const job = { choices, collections: this.collections() };
     return readInWorker(request.file, job, library).pipe(
       map((list) => ({ list })),
       catchError((error: unknown) => of({ failure: describeFailure(error) })),

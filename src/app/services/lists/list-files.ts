@@ -2,7 +2,7 @@ import type { Remote } from 'comlink';
 import { defer, type Observable } from 'rxjs';
 import type { Collection } from '#models/book/collection';
 import type { CatalogEntry } from '#models/catalog/catalog-entry';
-import { checkListFile, START_BYTES } from '#models/lists/file/list-file';
+import { checkListFile, isTooLarge, START_BYTES } from '#models/lists/file/list-file';
 import { hasTitleColumn } from '#models/lists/file/table';
 import type { ListAddition } from '#models/lists/list-addition';
 import type { ListPreview } from '#models/lists/list-preview';
@@ -27,10 +27,11 @@ export async function isList(file: Blob): Promise<boolean> {
   return !/^\s*[[{]/.test(start) && hasTitleColumn(start);
 }
 
-/** Gives a copy, since the file may be changed or withdrawn during the preview. */
+/** Reads the file once and at once, which is all that a cloud drive may allow. Gives a copy. */
 export async function openList(file: Blob): Promise<Blob> {
-  checkListFile(await bytesOf(file.slice(0, START_BYTES)), file.size);
-  return new Blob([await bytesOf(file)]);
+  const bytes = await bytesOf(isTooLarge(file.size) ? file.slice(0, START_BYTES) : file);
+  checkListFile(bytes.subarray(0, START_BYTES), file.size);
+  return new Blob([bytes]);
 }
 
 function toKnownBook({

@@ -2,28 +2,23 @@ import { inject, Injectable } from '@angular/core';
 import type { StoredBook } from '#models/book/book';
 import { isSame } from '#models/book/book-change';
 import { Problem } from '#models/failures/problem';
-import { batches } from '#models/storage/batches';
-import type { LibraryInfo } from '#models/storage/library-info';
 import type { OnProgress } from '#models/text/message';
-import { deleteBooks, deleteUnusedCollections } from '#services/book/book-writes';
-import { checkLibrary } from '#services/book/undo';
+import type { StepName } from '#services/deleted/steps';
 import { Database } from '#services/storage/database';
-import { type ReadBook, readBooks, ROWS_AT_ONCE } from '#services/storage/row-reads';
-import { saveRecords } from '#services/storage/row-writes';
+import { asStep } from '#services/storage/kept/steps';
+import { type Change, saveRecords } from '#services/storage/row-writes';
 import { collectionsInOrder } from '#services/storage/tables';
 import { countBooks } from '#services/storage/tally';
 import type { ReadList } from './list-files';
 
-/** What an import has added. */
+/** How many books an import has added, and the step by which it is taken back. */
 export interface Added {
-  info: LibraryInfo;
-  bookIds: string[];
-  collectionIds: string[];
+  count: number;
+  step: StepName;
 }
 
-/** A cover that was fetched for it is no work of the reader's. */
-function isUntouched({ book, covers }: ReadBook): boolean {
-  return !book.edits && covers.every(({ kind }) => kind === 'fetched');
+function asNew<Record>(records: readonly Record[]): Change<Record>[] {
+  return records.map((after) => ({ after }));
 }
 
 @Injectable({ providedIn: 'root' })
@@ -33,6 +28,7 @@ export class ListImport {
   /** One transaction. If anything throws, `onProgress` included, the library is unchanged. */
   add({ addition, basis }: ReadList, onProgress: OnProgress): Promise<Added> {
     const { bookIds, newCollections, pieces } = addition;
+    const collectionIds = newCollections.map(({ id }) => id);
     return this.database.write(async (db, info) => {
       // Another window may just have added the same list.
       const present = {
@@ -40,43 +36,16 @@ export class ListImport {
         collections: await collectionsInOrder(db),
       };
       if (!isSame(present, basis)) throw new Problem('lists.changedMeanwhile');
-      await saveRecords(
-        db,
-        info,
-        'collections',
-        newCollections.map((after) => ({ after })),
-      );
-      for (const [at, piece] of pieces.entries()) {
-        onProgress(at / pieces.length);
-        const books = JSON.parse(piece) as StoredBook[];
-        await saveRecords(
-          db,
-          info,
-          'books',
-          books.map((after) => ({ after })),
-        );
-      }
-      return { info, bookIds, collectionIds: newCollections.map(({ id }) => id) };
-    });
-  }
-
-  /** What has been changed or used since stays. Gives the number of such books. */
-  async takeBack(added: Added, onProgress: OnProgress): Promise<number> {
-    const { kept } = await this.database.delete(async (db, info) => {
-      checkLibrary(info, added.info);
-      const [untouched, changed] = [[] as string[], [] as string[]];
-      for (const ids of batches(added.bookIds, ROWS_AT_ONCE)) {
-        for (const record of await readBooks(db, ids)) {
-          (isUntouched(record) ? untouched : changed).push(record.book.id);
+      await asStep(db, info, 'list', async (step) => {
+        step.added('collections', collectionIds);
+        step.added('books', bookIds);
+        await saveRecords(db, info, 'collections', asNew(newCollections));
+        for (const [at, piece] of pieces.entries()) {
+          onProgress(at / pieces.length);
+          await saveRecords(db, info, 'books', asNew(JSON.parse(piece) as StoredBook[]));
         }
-        onProgress(untouched.length / added.bookIds.length / 2);
-      }
-      const { deleted, books } = await deleteBooks(db, info, untouched);
-      // Adding and removing them is nothing to remind the reader of.
-      info.unexportedChanges = Math.max(0, info.unexportedChanges - 2 * books.length);
-      const collections = await deleteUnusedCollections(db, added.collectionIds);
-      return { deleted: deleted.concat(collections), books, kept: changed.length };
+      });
+      return { count: bookIds.length, step: { id: info.id, revision: info.revision } };
     });
-    return kept;
   }
 }

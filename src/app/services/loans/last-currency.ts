@@ -11,10 +11,10 @@ export class LastCurrency {
   private readonly used = signal<string | undefined>(undefined);
 
   readonly code = computed(() => this.used() ?? likelyCurrency(this.locale()));
-  /** Resolves once `code` is the stored one. */
-  readonly loaded = this.stored
-    .read()
-    .then((code) => this.used.update((newer) => newer ?? code), console.warn);
+
+  constructor() {
+    this.stored.read().then((code) => this.used.update((newer) => newer ?? code), console.warn);
+  }
 
   remember(code: string): void {
     if (code === this.used()) return;

@@ -1,11 +1,12 @@
 import { Component, computed, inject, input } from '@angular/core';
 import type { FormControl } from '@angular/forms';
 import { TranslatePipe } from '@ngx-translate/core';
-import { allCurrencies, amountText, parsePrice, type Price } from '#models/loans/price';
+import { amountText, parsePrice, type Price } from '#models/loans/price';
 import { LastCurrency } from '#services/loans/last-currency';
 import { Language } from '#services/settings/language';
 import { Field } from '#shared/controls/field';
 import { type Notation, TypedValue } from '#shared/controls/typed-value';
+import { CurrencySelect } from './currency-select';
 
 interface TypedPrice {
   text: string;
@@ -16,7 +17,7 @@ interface TypedPrice {
 /** An amount and its currency. A sign that is typed with the amount chooses the currency. */
 @Component({
   selector: 'app-price-field',
-  imports: [Field, TranslatePipe],
+  imports: [CurrencySelect, Field, TranslatePipe],
   template: `
     <app-field [label]="'book.price' | translate" [error]="error()">
       <div class="with-button">
@@ -32,15 +33,11 @@ interface TypedPrice {
           (blur)="leave()"
         />
         <select
-          #choice
           class="control"
           [attr.aria-label]="'book.currency' | translate"
-          (change)="type({ currency: choice.value })"
-        >
-          @for (code of currencies(); track code) {
-            <option [selected]="code === currency()">{{ code }}</option>
-          }
-        </select>
+          [appCurrency]="currency()"
+          (chosen)="type({ currency: $event })"
+        ></select>
       </div>
     </app-field>
   `,
@@ -70,10 +67,6 @@ export class PriceField {
   protected readonly currency = computed(
     () => this.price.state().value?.currency ?? this.price.typed().currency ?? this.last.code(),
   );
-  /** A backup may have brought a code that this device does not know. */
-  protected readonly currencies = computed(() => [
-    ...new Set([...allCurrencies(), this.currency()]),
-  ]);
   protected readonly error = computed(() => {
     const { error } = this.price.state();
     return error?.key === 'invalid.value' ? { key: 'invalid.price' } : error;

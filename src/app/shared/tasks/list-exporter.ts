@@ -1,5 +1,6 @@
 import { Component, inject } from '@angular/core';
 import type { CatalogEntry } from '#models/catalog/catalog-entry';
+import { PRIVATE_PARTS } from '#models/lists/hand-over/writer';
 import { ListExport } from '#services/lists/list-export';
 import { Outcome } from './outcome';
 import { ProgressDialog } from '#shared/dialogs/progress-dialog';
@@ -30,12 +31,12 @@ export class ListExporter {
 
   protected readonly task = new Task();
 
-  run(entries: readonly CatalogEntry[], withNotes: boolean): Promise<void> {
+  run(entries: readonly CatalogEntry[], isWhole: boolean): Promise<void> {
     return this.task.run(async () => {
       const onProgress = this.task.showProgress('lists.exporting');
-      const delivery = await this.listExport.run(entries, withNotes, onProgress);
-      const key = delivery === 'taken' ? 'lists.exported' : 'lists.handedOver';
-      if (delivery !== 'refused') this.task.succeed({ key, params: { count: entries.length } });
+      const parts = isWhole ? PRIVATE_PARTS : [];
+      const done = await this.listExport.toFile({ entries, form: 'table', parts }, onProgress);
+      if (done) this.task.succeed(done);
     });
   }
 

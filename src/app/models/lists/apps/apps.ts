@@ -1,12 +1,15 @@
 import { keyOf } from '../cells/keys';
-import { OWN_MARKS, splitItems, withoutFormulaGuard } from '../list-writer';
+import { splitItems, withoutFormulaGuard } from '../cells/own-notation';
 import { CATALOG_APPS } from './catalog-apps';
 import type { ListApp } from './list-app';
 import { READING_APPS } from './reading-apps';
 
 const OWN_EXPORT: ListApp = {
   name: 'Book Library',
-  marks: [OWN_MARKS.map(keyOf)],
+  marks: [
+    ['shelflocation', 'earlierreadings'],
+    ['lengthinminutes', 'earlierreadings'],
+  ],
   people: splitItems,
   collections: splitItems,
   unescape: withoutFormulaGuard,

@@ -33,6 +33,7 @@ export const CATALOG_APPS: ListApp[] = [
       summary: null,
       barcode: null,
       isbns: null,
+      lendingstatus: 'returnedAt',
     },
     tidy: {
       primaryauthor: givenNameFirst,
@@ -43,6 +44,7 @@ export const CATALOG_APPS: ListApp[] = [
           '',
         ),
       date: unless(/^\D*$/),
+      lendingstatus: (text) => (/returned|checked in/i.test(text) ? 'yes' : ''),
       review: lines,
       comment: lines,
       privatecomment: lines,
@@ -86,7 +88,8 @@ export const CATALOG_APPS: ListApp[] = [
   {
     name: 'Handy Library',
     marks: [['pageread', 'copyindex']],
-    roles: { bookshelf: 'collections' },
+    // Its price is the shop's, which it looks up.
+    roles: { bookshelf: 'collections', price: null },
     people: turnedAt(';'),
     collections: (text) => text.split(';'),
   },

@@ -20,6 +20,15 @@ export function readPages(text: string): number | null | undefined {
   return wholeNumber(text.replace(/(?<=\d)\s*[ps]\p{L}*\.?$/iu, ''), BOOK_LIMITS.pageCount);
 }
 
+export function readCount(text: string): number | null | undefined {
+  return wholeNumber(text, BOOK_LIMITS.earlierReadings);
+}
+
+export function readPercent(text: string): number | undefined {
+  const percent = Number(text.replace(/\s*%$/, '').replace(',', '.') || NaN);
+  return percent >= 0 && percent <= 100 ? percent : undefined;
+}
+
 /** A year, or the year of a date. */
 export function readYear(text: string): number | null | undefined {
   if (BEFORE_CHRIST.test(text) || text.startsWith('(')) return undefined;

@@ -66,6 +66,13 @@ function roleOf(column: number, roles: Roles, { header, textsOf }: Contents): Ro
       return roleOfKinds(name, textsOf(column));
     case 'minutes':
       return holdsLengths(name, textsOf(column)) ? role : null;
+    case 'percentRead':
+      // A bare "Progress" may be a page too.
+      return /%|percent/i.test(name) || isMostly(textsOf(column), (text) => text.endsWith('%'))
+        ? role
+        : null;
+    case 'acquiredAt':
+    case 'quotes':
     case 'series':
       return textsOf(column).every(saysOnlyWhether) ? null : role;
     case 'editor':

@@ -4,6 +4,7 @@ import { type DayOrder, orderClues } from '../cells/days';
 import { unitInName } from '../cells/lengths';
 import { nameOrderOf, splitPeople } from '../cells/names';
 import { splitReadings } from '../cells/periods';
+import { currencyInName, isBareAmount } from '../cells/prices';
 import { scaleInName, scaleOfValues } from '../cells/ratings';
 import { readYesOrNo, statusWord } from '../cells/words';
 
@@ -18,6 +19,8 @@ export interface ColumnStyles {
   ratingScale: { best: number; isOpen: boolean };
   /** The minutes that a bare 1 stands for as a length. Null if the column does not say. */
   lengthUnit: number | null;
+  /** That of a price that names none, and whether there is such a price. */
+  currency: { code: string; isOpen: boolean };
   splitPeople: Map<number, (text: string) => string[]>;
   /** The columns that would give too many collections to take without a question. */
   crowded: { column: number; count: number; isKept: boolean }[];
@@ -26,13 +29,25 @@ export interface ColumnStyles {
 export interface StyleChoices {
   dayOrder?: DayOrder;
   ratingScale?: number;
+  currency?: string;
   /** By column. */
   keepsCollections?: Record<number, boolean>;
 }
 
 export const MAX_COLLECTIONS_PER_BOOK = 200;
 const MANY_COLLECTIONS = 500;
-const DATE_ROLES = ['startedAt', 'finishedAt', 'stoppedAt', 'addedAt', 'readings'] as const;
+const DATE_ROLES = [
+  'startedAt',
+  'finishedAt',
+  'stoppedAt',
+  'addedAt',
+  'readings',
+  'acquiredAt',
+  'lentAt',
+  'borrowedAt',
+  'dueAt',
+  'returnedAt',
+] as const;
 
 /** A column that does not show its order follows the other columns, if those agree. */
 function settleDayOrders(
@@ -64,6 +79,16 @@ function settleRatingScale(sheet: Sheet, chosen?: number): ColumnStyles['ratingS
   const suggested = scaleOfValues(sheet.textsOf(column));
   const isOpen = suggested !== BOOK_LIMITS.rating;
   return { best: isOpen ? (chosen ?? suggested) : suggested, isOpen };
+}
+
+function settleCurrency(sheet: Sheet, chosen = 'EUR'): ColumnStyles['currency'] {
+  const [[column], [currencyColumn]] = [sheet.columns.price, sheet.columns.currency];
+  if (column === undefined) return { code: chosen, isOpen: false };
+  const named = currencyInName(sheet.table.header[column] ?? '', chosen);
+  if (named) return { code: named, isOpen: false };
+  const currencies = currencyColumn === undefined ? [] : sheet.textsOf(currencyColumn);
+  const isOpen = sheet.textsOf(column).some((text, row) => isBareAmount(text) && !currencies[row]);
+  return { code: chosen, isOpen };
 }
 
 function settleNameOrders(sheet: Sheet): ColumnStyles['splitPeople'] {
@@ -99,6 +124,7 @@ export function settleStyles(sheet: Sheet, choices: StyleChoices): ColumnStyles 
     ...settleDayOrders(sheet, choices.dayOrder),
     ratingScale: settleRatingScale(sheet, choices.ratingScale),
     lengthUnit: unitInName(sheet.table.header[sheet.columns.minutes[0] ?? -1] ?? ''),
+    currency: settleCurrency(sheet, choices.currency),
     splitPeople: settleNameOrders(sheet),
     crowded,
   };

@@ -35,6 +35,10 @@ function isBinary(start: Uint8Array): boolean {
   return start.filter((byte) => byte > 0 && byte < 9).length > start.length / 100;
 }
 
+export function isTooLarge(size: number): boolean {
+  return size > MAX_MEGABYTES * 1e6;
+}
+
 /** Throws for a file that is not worth reading. */
 export function checkListFile(start: Uint8Array, size: number): void {
   const text = new TextDecoder().decode(start);
@@ -44,7 +48,7 @@ export function checkListFile(start: Uint8Array, size: number): void {
   if (BACKUP.test(text)) throw new Problem('lists.isBackup');
   const isOther = opensWith(PDF_AND_PHOTO_STARTS) || JSON_OR_MARKUP.test(text) || isBinary(start);
   if (isOther && !opensWith(UTF_16_MARKS)) throw new Problem('lists.notAList');
-  if (size > MAX_MEGABYTES * 1e6) throw new Problem('lists.tooLarge', { limit: MAX_MEGABYTES });
+  if (isTooLarge(size)) throw new Problem('lists.tooLarge', { limit: MAX_MEGABYTES });
 }
 
 /** Nothing is guessed: it is UTF-8, unless the header is that of an app that writes another. */

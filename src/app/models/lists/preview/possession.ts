@@ -9,9 +9,11 @@ export function settlePossession(
   choices: ListChoices,
 ): Pick<ListPreview, 'areOwned' | 'isToReadWished'> {
   const said = rows.map(({ possession }) => possession);
+  // That a borrowed book is not owned says nothing about the others.
+  const others = said.filter(({ isBorrowed }) => !isBorrowed);
   const isOwnedOpen = sheet.app.leavesOwnedOpen
-    ? said.some(({ owned }) => owned === null)
-    : said.every(({ owned }) => owned === null);
+    ? others.some(({ owned }) => owned === null)
+    : others.every(({ owned }) => owned === null);
   // A file that marks its wishes means something else by "to read".
   const marksWishes = sheet.roles.includes('wishlist') || said.some(({ wishlist }) => wishlist);
   const isWishOpen =
@@ -20,9 +22,9 @@ export function settlePossession(
   const areOwned = isOwnedOpen ? (choices.areOwned ?? !said.some(({ owned }) => owned)) : null;
   const isToReadWished = isWishOpen ? (choices.isToReadWished ?? true) : null;
   for (const { book, possession } of rows) {
-    const { owned, wishlist, isToRead } = possession;
+    const { owned, wishlist, isToRead, isBorrowed } = possession;
     book.fields.wishlist = wishlist ?? (isToRead && !owned && isToReadWished === true);
-    book.fields.owned = owned ?? (areOwned === true && !book.fields.wishlist);
+    book.fields.owned = !isBorrowed && (owned ?? (areOwned === true && !book.fields.wishlist));
   }
   return { areOwned, isToReadWished };
 }

@@ -18,15 +18,19 @@ function unlessToCome(row: RowCells, cell: Cell, time: string): string | null {
   return isToCome ? row.lose('lists.futureDate', cell) : time;
 }
 
-export function readDayAdded(row: RowCells): string | null {
-  const [cell] = row.all('addedAt');
-  if (!cell) return null;
-  const day = dayIn(row, cell);
-  return day ? unlessToCome(row, cell, day) : row.lose('lists.badDate', cell);
+/** A whole day, which may be still to come. */
+export function readAnyDay(row: RowCells, cell: Cell | undefined): string | null {
+  if (!cell?.text) return null;
+  return dayIn(row, cell) ?? row.lose('lists.badDate', cell);
+}
+
+export function readPastDay(row: RowCells, cell: Cell | undefined): string | null {
+  const day = readAnyDay(row, cell);
+  return cell && day ? unlessToCome(row, cell, day) : null;
 }
 
 /** A day, a month or a year. "Yes" and "no" are no dates, and no faults either. */
-function readDate(row: RowCells, cell: Cell | undefined): string | null {
+export function readDate(row: RowCells, cell: Cell | undefined): string | null {
   if (!cell?.text) return null;
   const time = dayIn(row, cell) ?? readMonthOrYear(cell.text);
   if (time) return unlessToCome(row, cell, time);

@@ -5,13 +5,15 @@ import {
   type ReadingStatus,
 } from '#models/book/book';
 import { instantOf } from '#models/book/reading-dates';
+import { readCount } from '../cells/numbers';
 import { splitReadings } from '../cells/periods';
 import { readYesOrNo } from '../cells/words';
 import { readPeriod } from './dates';
 import type { SaidStatus } from './groups';
+import { readProgress } from './progress';
 import type { RowCells } from './row-cells';
 
-type Readings = ReadingDates & Pick<BookFields, 'readingStatus' | 'earlierReadings'>;
+type Readings = ReadingDates & Pick<BookFields, 'readingStatus' | 'earlierReadings' | 'progress'>;
 
 const NO_DATES: ReadingDates = { startedAt: null, finishedAt: null };
 
@@ -62,6 +64,19 @@ function takePresent(all: ReadingDates[], status: ReadingStatus): ReadingDates {
   return stoppedAt ? { startedAt, finishedAt: null, stoppedAt } : { startedAt, finishedAt: null };
 }
 
+/** A count includes a reading in progress. Those that it has beyond the dated ones come first. */
+function withUndated(
+  row: RowCells,
+  earlier: ReadingDates[],
+  status: ReadingStatus,
+): ReadingDates[] {
+  const count = row.value('readCount', readCount) ?? 0;
+  const missing = count - earlier.length - Number(status !== 'unread');
+  if (missing <= 0) return earlier;
+  const undated = Array.from({ length: missing }, () => ({ ...NO_DATES }));
+  return [...undated, ...earlier];
+}
+
 export function readReadings(row: RowCells, said: SaidStatus): Readings {
   const listed = listedReadings(row);
   const [finish] = row.all('finishedAt');
@@ -69,14 +84,22 @@ export function readReadings(row: RowCells, said: SaidStatus): Readings {
   // A "yes", or a date that cannot be kept, still says that the book was read.
   const isFinished = !said && finish && (readYesOrNo(finish.text) ?? /\d/.test(finish.text));
   const word = isFinished ? 'read' : said;
+  const progress = readProgress(row);
   if (row.sheet.isOwnExport) {
     return {
       readingStatus: statusOf(word, lastDateOf(latest) ? latest : undefined),
       ...latest,
+      ...(progress && { progress }),
       earlierReadings: listed,
     };
   }
   const all = inOrder(listed, latest);
-  const readingStatus = statusOf(word, all.at(-1));
-  return Object.assign({ readingStatus, earlierReadings: all }, takePresent(all, readingStatus));
+  // A page says that a book is begun, where neither a status nor a date says more.
+  const isBegun = progress && all.length === 0 && (!word || word === 'notRead');
+  const readingStatus = isBegun ? 'reading' : statusOf(word, all.at(-1));
+  const present = takePresent(all, readingStatus);
+  const earlierReadings = withUndated(row, all, readingStatus);
+  const readings: Readings = Object.assign({ readingStatus, earlierReadings }, present);
+  if (progress && ['reading', 'stopped'].includes(readingStatus)) readings.progress = progress;
+  return readings;
 }

@@ -66,7 +66,8 @@ export class RowCells {
     return this.lose(isRounded ? 'lists.roundedIsbn' : 'lists.badCell', bad);
   }
 
-  private clipped(cell: Cell, text: string, limit: number): string {
+  /** Says so if the text was too long. */
+  clipped(cell: Cell, text: string, limit: number): string {
     const clipped = clip(text, limit);
     if (clipped !== text) this.lose('lists.shortened', cell, limit);
     return clipped;

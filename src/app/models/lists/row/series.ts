@@ -4,7 +4,7 @@ import { seriesKey } from '#models/series/series-name';
 import { splitAtVolume } from '#models/series/volumes';
 import { plainVolume, splitSeries, VOLUME_AS_DATE } from '../cells/series';
 import type { Cell } from '../columns/sheet';
-import { readSeriesPlace, splitItems } from '../list-writer';
+import { readSeriesPlace, splitItems } from '../cells/own-notation';
 import type { RowCells } from './row-cells';
 
 /** What is longer is clipped anyway, and not worth taking apart. */

@@ -5,6 +5,7 @@ import { RATING_SCALES } from '#models/lists/cells/ratings';
 import type { ListPreview } from '#models/lists/list-preview';
 import { ListDraft } from '#services/lists/list-draft';
 import { Language } from '#services/settings/language';
+import { CurrencySelect } from '#shared/loans/currency-select';
 import { MessagePipe } from '#shared/tasks/message-pipe';
 import { Outcome } from '#shared/tasks/outcome';
 import { type Answer, Question } from './question';
@@ -12,7 +13,7 @@ import { type Answer, Question } from './question';
 /** What the file cannot say. */
 @Component({
   selector: 'app-list-questions',
-  imports: [MessagePipe, Outcome, Question, TranslatePipe],
+  imports: [CurrencySelect, MessagePipe, Outcome, Question, TranslatePipe],
   template: `
     @let choices = draft.choices();
     @if (preview().ambiguousDate; as date) {
@@ -33,6 +34,16 @@ import { type Answer, Question } from './question';
         [chosen]="choices.ratingScale ?? preview().ratingScale.best"
         (answered)="draft.choose({ ratingScale: $event })"
       />
+    }
+    @if (preview().currency.isOpen) {
+      <label class="currency">
+        {{ 'lists.askCurrency' | translate }}
+        <select
+          class="control"
+          [appCurrency]="choices.currency ?? preview().currency.code"
+          (chosen)="draft.choose({ currency: $event })"
+        ></select>
+      </label>
     }
     @for (crowded of preview().crowded; track crowded.column) {
       @let column = preview().columns[crowded.column]!.name | message;
@@ -64,6 +75,15 @@ import { type Answer, Question } from './question';
   styles: `
     :host {
       display: contents;
+    }
+    .currency {
+      display: grid;
+      gap: 8px;
+      font: 600 1.0625rem / 1.35 var(--serif);
+    }
+    select {
+      font-family: var(--ion-font-family);
+      font-weight: 400;
     }
   `,
 })

@@ -3,6 +3,8 @@ import { TranslatePipe } from '@ngx-translate/core';
 import { CONTRIBUTOR_ROLES } from '#models/book/book';
 import { lengthText } from '#models/book/words/length';
 import type { ListedBook } from '#models/lists/row-reader';
+import { openLoan } from '#models/loans/open-loan';
+import { priceText } from '#models/loans/price';
 import { placeLine } from '#models/series/series-number';
 import { languageName } from '#models/settings/language';
 import { clip } from '#models/text/text';
@@ -56,8 +58,8 @@ export class SampleBook {
   readonly book = input.required<ListedBook>();
 
   protected readonly facts = computed(() =>
-    [...this.editionFacts(), ...this.readerFacts()].flatMap(([label, value]) =>
-      value ? { label, value: clip(String(value), LONGEST_VALUE) } : [],
+    [...this.editionFacts(), ...this.readerFacts(), ...this.copyFacts()].flatMap(
+      ([label, value]) => (value ? { label, value: clip(String(value), LONGEST_VALUE) } : []),
     ),
   );
 
@@ -88,6 +90,7 @@ export class SampleBook {
   private readerFacts(): Fact[] {
     const { fields: book, addedAt, collections } = this.book();
     const { language } = this;
+    const { progress, quotes = [] } = book;
     const day = (time?: string | null): string | null => (time ? language.day(time) : null);
     const stars = { key: 'book.stars', params: { count: book.rating ?? 0 } };
     const periods = book.earlierReadings.map((reading) => this.readingTexts.period(reading));
@@ -97,13 +100,30 @@ export class SampleBook {
       [ROLE_LABELS.startedAt, day(book.startedAt)],
       [ROLE_LABELS.finishedAt, day(book.finishedAt)],
       [ROLE_LABELS.stoppedAt, day(book.stoppedAt)],
+      [ROLE_LABELS.currentPage, progress && 'page' in progress && progress.page],
+      [ROLE_LABELS.percentRead, progress && 'percent' in progress && progress.percent],
       ['lists.earlierReadings', periods.join(' · ')],
       [ROLE_LABELS.addedAt, day(addedAt)],
       [ROLE_LABELS.owned, language.text(book.owned ? 'lists.yes' : 'lists.no')],
       [ROLE_LABELS.wishlist, book.wishlist && language.text('lists.yes')],
       [ROLE_LABELS.shelf, book.shelfLocation],
       [ROLE_LABELS.collections, collections.join(' · ')],
+      [ROLE_LABELS.quotes, quotes.map(({ text }) => text).join(' · ')],
       [ROLE_LABELS.notes, book.notes],
+    ];
+  }
+
+  private copyFacts(): Fact[] {
+    const { acquiredAt, price, loans } = this.book().fields;
+    const { language } = this;
+    const loan = openLoan({ loans });
+    const isLent = loan?.direction === 'lent';
+    return [
+      [ROLE_LABELS.acquiredAt, acquiredAt && language.day(acquiredAt)],
+      [ROLE_LABELS.price, price && priceText(price, language.locale())],
+      [isLent ? ROLE_LABELS.lentTo : ROLE_LABELS.borrowedFrom, loan?.person],
+      [isLent ? ROLE_LABELS.lentAt : ROLE_LABELS.borrowedAt, loan && language.day(loan.since)],
+      [ROLE_LABELS.dueAt, loan?.due && language.day(loan.due)],
     ];
   }
 }

@@ -6,11 +6,12 @@ import { book } from '#testing/records';
 import { bookSchema } from '#models/book/book-schema';
 import { checked } from '#models/book/field-rules';
 import { toCatalogEntry } from '#models/catalog/catalog-entry';
-import { prepareAddition } from './list-addition';
+import { prepareAddition } from '../list-addition';
 import { ListWriter } from './list-writer';
+import { PRIVATE_PARTS } from './writer';
 
-function write(books, locale = 'en', withNotes = true) {
-  const writer = new ListWriter(locale, withNotes);
+function write(books, locale = 'en', parts = PRIVATE_PARTS) {
+  const writer = new ListWriter(locale, parts);
   return writer.header() + writer.rows(books);
 }
 const locales = fc.constantFrom('en', 'de', 'fr', 'es-MX');
@@ -101,5 +102,5 @@ it('writes for the spreadsheets of the locale, and notes only when asked', () =>
   expect(write(books, 'de')).toMatch(
     /^\ufeffTitle;.*\r\nÉté;;;;;978-0306406157;.*;"4,5";.*Secret\r\n$/,
   );
-  expect(write(books, 'en', false)).toMatch(/^\ufeffTitle,.*,Description\r\n.*,4\.5,[^S]*$/);
+  expect(write(books, 'en', [])).toMatch(/^\ufeffTitle,.*,Description\r\n.*,4\.5,[^S]*$/);
 });
