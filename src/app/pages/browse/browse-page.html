@@ -34,6 +34,9 @@
 <ion-content>
   <div class="sheet names">
     <app-series-offer />
+    @if (!searched()) {
+      <app-price-totals />
+    }
     @if (kind(); as kind) {
       <app-name-list
         [items]="items()"

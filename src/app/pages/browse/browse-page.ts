@@ -12,6 +12,7 @@ import { SeriesOffer } from '#shared/series/series-offer';
 import { EmptyState } from '#shared/shell/empty-state';
 import { TitleBar } from '#shared/shell/title-bar';
 import { BrowseLists } from './browse-lists';
+import { PriceTotals } from './price-totals';
 import { Renamings } from './renamings';
 
 const TEXTS: Record<BrowseKind, { title: string; count: string }> = {
@@ -31,6 +32,7 @@ const TEXTS: Record<BrowseKind, { title: string; count: string }> = {
     IonHeader,
     NameList,
     NameSearch,
+    PriceTotals,
     SeriesOffer,
     TitleBar,
     TranslatePipe,
