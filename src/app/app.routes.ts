@@ -29,7 +29,7 @@ export const routes: Routes = [
   {
     path: 'books/:id',
     resolve: { record: bookExists },
-    loadComponent: () => import('./pages/book-detail/book-detail-page'),
+    loadChildren: () => import('./pages/book-detail/book-detail.routes'),
   },
   { path: 'collections', loadComponent: () => import('./pages/collections/collections-page') },
   { path: 'shelves', loadComponent: () => import('./pages/shelves/shelves-page') },

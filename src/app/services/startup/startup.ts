@@ -52,6 +52,9 @@ export class Startup implements PreloadingStrategy {
       import('#services/achievements/achievements')
         .then(({ Achievements }) => this.injector.get(Achievements).announceNewBadges())
         .catch(console.warn);
+      import('#services/deleted/recently-deleted')
+        .then(({ RecentlyDeleted }) => this.injector.get(RecentlyDeleted).expire())
+        .catch(console.warn);
       import('#services/lookup/resume-debts')
         .then(({ resumeDebts }) => resumeDebts(this.injector))
         .catch(console.warn);
