@@ -29,7 +29,7 @@ const COVERS_PER_PIECE = 16;
 
 /** Turns a library into the text of a backup that the import accepts, whatever is damaged. */
 export class BackupWriter {
-  /** Records that were left out, in whole or in part. Covers count apart. */
+  /** Records that were left out, in whole or in part. Images count apart. */
   damagedRecords = 0;
   /** Whether a book was written with a main cover whose image then could not be read. */
   hasDanglingCover = false;

@@ -99,6 +99,13 @@ it.each([
   expect(app.leftOut).toEqual({ records: 0, images: 1 });
 });
 
+it('exports without a cover whose row is garbled, and counts it', async () => {
+  const app = await appWith({ books: [book(1)], covers: [cover(5, 1, red)] });
+  await damageRow(page, 'covers', uuid(5), { bookId: uuid(1) });
+  expect(await app.export()).toMatchObject({ books: [{ mainCoverId: null }], covers: [] });
+  expect(app.leftOut).toEqual({ records: 1, images: 0 });
+});
+
 it('leaves an exported file alone while it may be read, and no longer', async () => {
   const app = await appWith(OLD);
   await app.export();

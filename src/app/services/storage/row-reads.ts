@@ -89,7 +89,10 @@ export async function readBooks(db: LibraryDb, ids: readonly string[]): Promise<
   return records;
 }
 
-/** Every book that can be read. `upgraded` gives a row of an older version today's shape. */
+/**
+ * Every book that can be read, and the number of rows of books and covers that cannot. `upgraded`
+ * gives a row of an older version today's shape.
+ */
 export async function* allBooks(
   read: Reader,
   upgraded = (row: unknown): unknown => row,
@@ -101,10 +104,9 @@ export async function* allBooks(
       db.covers.where('bookId').between(first, last, true, true).toArray(),
     );
     const coversByBook = new Map<string, Cover[]>();
-    for (const cover of soundRecords('covers', coverRows)) {
-      addToGroup(coversByBook, cover.bookId, cover);
-    }
+    const covers = soundRecords('covers', coverRows);
+    for (const cover of covers) addToGroup(coversByBook, cover.bookId, cover);
     for (const record of records) withCovers(record, coversByBook.get(record.book.id) ?? []);
-    yield { records, unreadable: rows.length - records.length };
+    yield { records, unreadable: rows.length - records.length + coverRows.length - covers.length };
   }
 }
