@@ -20,7 +20,21 @@
     @if (outcome.message.key === 'backup.isList') {
       <ion-button fill="outline" routerLink="/import">{{ 'lists.import' | translate }}</ion-button>
     }
+    @if (outcome.message.key === 'merge.done') {
+      <p class="hint">{{ 'merge.sendBackHint' | translate }}</p>
+      <ion-button (click)="export()">{{ 'merge.sendBack' | translate }}</ion-button>
+    }
   </app-outcome>
+}
+@if (hasMerged()) {
+  <app-duplicates-offer />
+}
+@if (question(); as asked) {
+  <app-merge-dialog
+    [preview]="asked.preview"
+    [isRenewed]="asked.isRenewed"
+    (closed)="asked.answer($event)"
+  />
 }
 @if (task.progress(); as progress) {
   <app-progress-dialog [progress]="progress" />

@@ -1,32 +1,33 @@
-import { Component, inject } from '@angular/core';
+import { Component, DestroyRef, inject, signal } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { IonButton } from '@ionic/angular/ion-button';
 import { TranslatePipe } from '@ngx-translate/core';
-import type { Counts } from '#models/backup/backup-checker';
 import { Problem } from '#models/failures/problem';
+import type { Choices } from '#models/merge/library-merge';
+import type { MergePreview } from '#models/merge/merge-preview';
 import type { Message } from '#models/text/message';
 import { BackupExport, type LeftOut } from '#services/backup/backup-export';
-import { BackupImport, type Replacement } from '#services/backup/backup-import';
+import { BackupImport, ForeignFile, type Replacement } from '#services/backup/backup-import';
+import type { LibraryBuilder } from '#services/backup/library-builder';
 import { Catalog } from '#services/catalog/catalog';
 import { isList } from '#services/lists/list-files';
 import { MissingCovers } from '#services/lookup/missing-covers';
+import { BackupMerge } from '#services/merge/backup-merge';
 import { Language } from '#services/settings/language';
 import { LibrarySummary } from '#services/storage/library-summary';
 import { Dialogs } from '#shared/dialogs/dialogs';
+import { DuplicatesOffer } from '#shared/duplicates/duplicates-offer';
 import { FileButton } from '#shared/controls/file-button';
 import { Outcome } from '#shared/tasks/outcome';
 import { ProgressDialog } from '#shared/dialogs/progress-dialog';
 import { Task } from '#shared/tasks/task';
+import { importQuestion } from './merge/import-question';
+import { MergeDialog } from './merge/merge-dialog';
 
-function summary({ books, collections, covers }: Counts): Message {
-  return {
-    key: 'backup.summary',
-    params: {
-      books: { key: 'library.count', params: { count: books } },
-      collections: { key: 'collections.count', params: { count: collections } },
-      covers: { key: 'covers.count', params: { count: covers } },
-    },
-  };
+interface MergeQuestion {
+  preview: MergePreview;
+  isRenewed: boolean;
+  answer: (choices: Choices | null) => void;
 }
 
 function exported({ records, images }: LeftOut): Message {
@@ -36,12 +37,22 @@ function exported({ records, images }: LeftOut): Message {
 
 @Component({
   selector: 'app-backup-section',
-  imports: [FileButton, IonButton, Outcome, ProgressDialog, RouterLink, TranslatePipe],
+  imports: [
+    DuplicatesOffer,
+    FileButton,
+    IonButton,
+    MergeDialog,
+    Outcome,
+    ProgressDialog,
+    RouterLink,
+    TranslatePipe,
+  ],
   templateUrl: './backup-section.html',
 })
 export class BackupSection {
   private readonly backupExport = inject(BackupExport);
   private readonly backupImport = inject(BackupImport);
+  private readonly backupMerge = inject(BackupMerge);
   private readonly catalog = inject(Catalog);
   private readonly dialogs = inject(Dialogs);
   private readonly missingCovers = inject(MissingCovers);
@@ -49,9 +60,17 @@ export class BackupSection {
   protected readonly language = inject(Language);
 
   protected readonly task = new Task();
+  protected readonly question = signal<MergeQuestion | null>(null);
+  protected readonly hasMerged = signal(false);
+
+  constructor() {
+    inject(DestroyRef).onDestroy(() => this.question()?.answer(null));
+  }
 
   protected export(): Promise<void> {
-    return this.run(async () => {
+    return this.task.run(async () => {
+      // A backup needs a library that holds still.
+      await this.missingCovers.stop();
       const leftOut = await this.backupExport.run({
         onProgress: this.task.showProgress('backup.exporting'),
         confirmSaved: () => this.confirmSaved(),
@@ -61,17 +80,18 @@ export class BackupSection {
   }
 
   protected import(file: File): Promise<void> {
-    return this.run(async () => {
-      const isReplaced = await this.backupImport
-        .run(file, {
-          onChecking: this.task.showProgress('backup.checking'),
-          confirm: (replacement) => this.confirmReplacing(replacement),
-          onWriting: (fraction) => this.task.progress.set({ label: 'backup.importing', fraction }),
-        })
-        .catch(async (error: unknown) => {
-          const isForeign = error instanceof Problem && error.key === 'backup.notRecognized';
-          throw isForeign && (await isList(file)) ? new Problem('backup.isList') : error;
-        });
+    return this.task.run(async () => {
+      this.hasMerged.set(false);
+      // Nothing may come before the reading: a cloud drive's file does not wait.
+      const importing = this.backupImport.run(file, {
+        onChecking: this.task.showProgress('backup.checking'),
+        confirm: (replacement) => this.mergeOrConfirm(replacement),
+        onWriting: (fraction) => this.task.progress.set({ label: 'backup.importing', fraction }),
+      });
+      const isReplaced = await importing.catch(async (error: unknown) => {
+        const isOne = error instanceof ForeignFile && (await isList(error.start));
+        throw isOne ? new Problem('backup.isList') : error;
+      });
       if (!isReplaced) return;
       await this.catalog.settle();
       this.task.succeed({ key: 'backup.imported' });
@@ -88,30 +108,37 @@ export class BackupSection {
     });
   }
 
-  private confirmReplacing({ current, incoming, exportedAt }: Replacement): Promise<boolean> {
+  /** Answers whether the library is to be replaced. */
+  private async mergeOrConfirm(replacement: Replacement): Promise<boolean> {
+    await this.missingCovers.stop();
     this.task.progress.set(null);
-    return this.dialogs.confirm({
-      title: 'backup.replaceTitle',
-      message: {
-        key: 'backup.replaceMessage',
-        params: {
-          current: current ? summary(current) : { key: 'errors.cannotRead' },
-          incoming: summary(incoming),
-          backup: exportedAt
-            ? { key: 'backup.dated', params: { day: this.language.day(exportedAt) } }
-            : { key: 'backup.undated' },
-        },
-      },
-      yes: 'backup.replace',
-      isDestructive: true,
-    });
+    const canMerge = replacement.current !== null;
+    const answer = await this.dialogs.choose(
+      canMerge ? 'backup.mergeOrReplaceTitle' : 'backup.replaceTitle',
+      importQuestion(replacement, this.language),
+      canMerge ? ['merge.merge', 'backup.replace'] : ['backup.replace'],
+      'backup.replace',
+    );
+    if (answer === 'merge.merge') await this.merge(replacement.backup);
+    return answer === 'backup.replace';
   }
 
-  private run(work: () => Promise<void>): Promise<void> {
-    return this.task.run(async () => {
-      // A backup needs a library that holds still.
-      await this.missingCovers.stop();
-      await work();
+  private async merge(backup: LibraryBuilder): Promise<void> {
+    const applied = await this.backupMerge.run(backup, {
+      comparing: () => this.task.showProgress('merge.comparing'),
+      decide: (preview, isRenewed) => this.decide(preview, isRenewed),
+      writing: () => this.task.showProgress('merge.writing'),
     });
+    if (!applied) return;
+    await this.catalog.settle();
+    this.task.succeed({ key: 'merge.done' });
+    this.hasMerged.set(true);
+  }
+
+  private decide(preview: MergePreview, isRenewed: boolean): Promise<Choices | null> {
+    this.task.progress.set(null);
+    return new Promise<Choices | null>((answer) =>
+      this.question.set({ preview, isRenewed, answer }),
+    ).finally(() => this.question.set(null));
   }
 }

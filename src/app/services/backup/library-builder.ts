@@ -1,26 +1,18 @@
-import { toUint8Array } from 'js-base64';
 import { BackupChecker } from '#models/backup/backup-checker';
 import type { BackupItem } from '#models/backup/backup-schema';
-import type { Book, StoredBook } from '#models/book/book';
+import type { Book, BookRecord, StoredBook } from '#models/book/book';
 import { EMPTY_TALLY, tallyAfter } from '#models/achievements/tally';
-import type { Cover } from '#models/covers/cover';
 import { batches } from '#models/storage/batches';
 import type { LibraryInfo } from '#models/storage/library-info';
 import { LIST_KINDS, type ListKind } from '#models/storage/record-kinds';
 import { Problem } from '#models/failures/problem';
-import type { Message, OnProgress } from '#models/text/message';
+import type { OnProgress } from '#models/text/message';
 import type { ImageResizer } from '#services/covers/image-resizer';
 import { awardBadges } from '#services/storage/award-badges';
 import { recordDeletions } from '#services/storage/deletions';
-import { withCovers } from '#services/storage/row-reads';
+import { type Reader, withCovers } from '#services/storage/row-reads';
 import { type LibraryDb, ONLY_ROW } from '#services/storage/tables';
-
-interface EncodedCover {
-  cover: Cover;
-  base64: string;
-}
-
-const IMAGES_AT_ONCE = 16;
+import { type EncodedCover, IMAGES_AT_ONCE, IncomingImages } from './incoming-images';
 
 /** Builds a library from the records of a backup or safety copy, in a database not yet in use. */
 export class LibraryBuilder {
@@ -29,12 +21,16 @@ export class LibraryBuilder {
   readonly problems: Problem[] = [];
   /** The last images are stored while the next records are read. */
   imagesStored = Promise.resolve();
-  private readonly damagedCoverIds = new Set<string>();
+  readonly images: IncomingImages;
 
+  /** `present` reads the reader's library, which may have many of the images already. */
   constructor(
-    private readonly db: LibraryDb,
-    private readonly images: ImageResizer,
-  ) {}
+    readonly db: LibraryDb,
+    resizer: ImageResizer,
+    present?: Reader,
+  ) {
+    this.images = new IncomingImages(db, resizer, present);
+  }
 
   async add(items: BackupItem[]): Promise<void> {
     const { checker } = this;
@@ -57,10 +53,26 @@ export class LibraryBuilder {
     if (books.length > 0) await this.db.incoming.add(JSON.stringify(books));
     for (const batch of batches(covers, IMAGES_AT_ONCE)) {
       await this.imagesStored;
-      this.imagesStored = this.storeImages(batch);
+      this.imagesStored = this.images.store(batch, (cover, reason) =>
+        this.problems.push(checker.badRecord('covers', cover, 'jpeg', reason)),
+      );
       // Whoever awaits it next gets the error.
       this.imagesStored.catch(() => undefined);
     }
+  }
+
+  /** The books wait in pieces, which these numbers name. */
+  pieces(): Promise<number[]> {
+    return this.db.incoming.toCollection().primaryKeys();
+  }
+
+  async recordsOf(piece: number): Promise<BookRecord[]> {
+    const books = JSON.parse((await this.db.incoming.get(piece)) as string) as Book[];
+    return books.map((book) => {
+      const all = this.checker.coversByBook.get(book.id) ?? [];
+      const whole = all.filter(({ id }) => !this.images.damagedIds.has(id));
+      return withCovers({ book, collectionIds: this.collectionIdsOf(book), covers: whole }, whole);
+    });
   }
 
   /** Writes all that was added, with its stamps as they are. */
@@ -68,10 +80,13 @@ export class LibraryBuilder {
     const { db, checker } = this;
     await this.imagesStored;
     let tally = EMPTY_TALLY;
-    const pieces = await db.incoming.toCollection().primaryKeys();
+    const pieces = await this.pieces();
+    const imagesShare =
+      this.images.knownIds.size / (checker.counts.books + checker.counts.covers || 1);
+    await this.images.copyKnown((fraction) => onProgress?.(fraction * imagesShare));
     for (const [index, piece] of pieces.entries()) {
       tally = tallyAfter(tally, await this.storeBooks(piece, info));
-      onProgress?.(index / pieces.length);
+      onProgress?.(imagesShare + (index / pieces.length) * (1 - imagesShare));
     }
     for (const [kind, records] of checker.lists) {
       await db.table(kind).bulkAdd([...records.values()]);
@@ -89,12 +104,7 @@ export class LibraryBuilder {
 
   private async storeBooks(piece: number, { revision }: LibraryInfo): Promise<StoredBook[]> {
     const { db } = this;
-    const books = JSON.parse((await db.incoming.get(piece)) as string) as Book[];
-    const records = books.map((book) => {
-      const all = this.checker.coversByBook.get(book.id) ?? [];
-      const whole = all.filter(({ id }) => !this.damagedCoverIds.has(id));
-      return withCovers({ book, collectionIds: this.collectionIdsOf(book), covers: whole }, whole);
-    });
+    const records = await this.recordsOf(piece);
     const rows = records.map(({ book, collectionIds }) =>
       Object.assign(book, { collectionIds, revision }),
     );
@@ -106,31 +116,5 @@ export class LibraryBuilder {
       ]),
     );
     return rows;
-  }
-
-  private async storeImages(covers: EncodedCover[]): Promise<void> {
-    const { db } = this;
-    const decoded = await Promise.all(
-      covers.map(async ({ cover, base64 }) => {
-        try {
-          const jpeg = toUint8Array(base64).buffer;
-          return [{ id: cover.id, jpeg, thumbnail: await this.images.makeThumbnail(jpeg) }];
-        } catch (error) {
-          const reason: Message = error instanceof Problem ? error : { key: 'covers.unreadable' };
-          // A worker that did not start says nothing about the image.
-          if (reason.key === 'errors.notLoaded') throw error;
-          this.damagedCoverIds.add(cover.id);
-          this.problems.push(this.checker.badRecord('covers', cover, 'jpeg', reason));
-          return [];
-        }
-      }),
-    );
-    const whole = decoded.flat();
-    await db.transaction('rw', db.images, db.thumbnails, () =>
-      Promise.all([
-        db.images.bulkAdd(whole.map(({ id, jpeg }) => ({ id, jpeg }))),
-        db.thumbnails.bulkAdd(whole.map(({ id, thumbnail }) => ({ id, jpeg: thumbnail }))),
-      ]),
-    );
   }
 }

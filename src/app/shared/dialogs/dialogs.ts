@@ -33,10 +33,16 @@ export class Dialogs {
   }
 
   /** Gives the key of the choice that the reader made, or null for none. */
-  async choose<Key extends string>(title: Text, message: Text, keys: Key[]): Promise<Key | null> {
-    const answers = keys.map((key): Answer => [key, key]);
+  async choose<Key extends string>(
+    title: Text,
+    message: Text,
+    keys: Key[],
+    destructiveKey?: Key,
+  ): Promise<Key | null> {
+    const roleOf = (key: Key): string => (key === destructiveKey ? 'destructive' : key);
+    const answers = keys.map((key): Answer => [key, roleOf(key)]);
     const role = await this.ask(title, message, [...answers, ['actions.cancel', 'cancel']]);
-    return keys.find((key) => key === role) ?? null;
+    return keys.find((key) => roleOf(key) === role) ?? null;
   }
 
   /** Waits for a write and tells the reader if it fails. Answers whether it worked. */

@@ -68,7 +68,7 @@ export class FieldTexts {
     collectionIds: ['collections.title'],
     covers: ['compare.covers'],
     name: ['compare.name'],
-    sortIndex: ['compare.order'],
+    sortIndex: ['compare.order', (index: number) => this.number(index + 1)],
     books: ['compare.books', this.number],
     pages: ['book.pages', this.number],
     kept: ['compare.deletion', (isKept) => this.text(isKept ? 'compare.kept' : 'compare.deleted')],
