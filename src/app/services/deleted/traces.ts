@@ -1,7 +1,7 @@
 import { inject, Injectable } from '@angular/core';
 import { CacheCleaner } from '#services/backup/cache-cleaner';
 import { CatalogLoader } from '#services/catalog/catalog-loader';
-import { Debts } from '#services/lookup/debts';
+import { storedDebts } from '#services/lookup/debts';
 import { Database } from '#services/storage/database';
 
 /** What a deleted book may have left outside the library. The safety copy follows by itself. */
@@ -10,17 +10,14 @@ export class Traces {
   private readonly database = inject(Database);
   private readonly caches = inject(CacheCleaner);
   private readonly loader = inject(CatalogLoader);
-  private readonly debts = inject(Debts);
 
   async wipe(bookIds: readonly string[]): Promise<void> {
     if (bookIds.length === 0) return;
     await this.database.withCatalogCache('rw', (cache) => cache.clear());
     if (this.loader.current) this.loader.current.staleEntries = Infinity;
     await this.caches.clear();
-    await this.debts.loaded;
     const ids = new Set(bookIds);
-    for (const debt of this.debts.all().filter(({ bookId }) => ids.has(bookId))) {
-      await this.debts.remove(debt);
-    }
+    const debts = await storedDebts.readAll();
+    await storedDebts.delete(debts.filter(({ bookId }) => ids.has(bookId)));
   }
 }

@@ -8,8 +8,9 @@ const red = await picture();
 const byId = (all) => all.toSorted((a, b) => JSON.stringify(a).localeCompare(JSON.stringify(b)));
 
 async function storedLibrary() {
-  const { books, collections, bookCollections, covers, images } = await rows();
-  return [books, collections, bookCollections, covers, images].map(byId);
+  const { books, collections, bookCollections, covers, images, kept } = await rows();
+  const waits = ({ id }) => kept.some((one) => one.covers.some((cover) => cover.id === id));
+  return [books, collections, bookCollections, covers, images.filter((one) => !waits(one))].map(byId);
 }
 
 async function restored() {
