@@ -39,7 +39,9 @@ test('on a real quota, an old library is exported, migrates once there is room, 
   await app.button('Select').click();
   await app.button('Select all').click();
   await app.button('Delete').click();
-  await app.answer('Delete');
+  await app.dialog.getByRole('button', { name: 'Delete', exact: true }).click();
+  await expect(app.dialog.filter({ hasText: 'can only be deleted for good' })).toBeVisible();
+  await app.answer('Delete for good');
   await expect(app.books).toHaveCount(0);
 
   app = await startWith();

@@ -36,18 +36,24 @@ test('with the storage full, a book, a photo and a collection are deleted all th
       };
     }
   });
+  async function deleteForGood() {
+    await app.dialog.getByRole('button', { name: 'Delete', exact: true }).click();
+    await expect(app.dialog.filter({ hasText: 'can only be deleted for good' })).toBeVisible();
+    await app.answer('Delete for good');
+  }
   await context.addCookies([{ name: 'full', value: '1', url: baseURL }]);
   await page.goto('/');
   await app.books.first().click();
   await app.button('Delete').click();
-  await app.answer('Delete');
+  await deleteForGood();
   await expect(app.titles).toHaveText(['Book 2']);
   await page.goto(`/books/${uuid(2)}/media`);
   await app.button('Delete photo').click();
   await app.answer('Delete');
   await expect(page).toHaveURL(`/books/${uuid(2)}`);
   await page.goto('/collections');
-  await app.deleteCollection('A');
+  await app.collectionMenu('A', 'Delete');
+  await deleteForGood();
   await expect(app.heading('No collections yet')).toBeVisible();
   expect(await storedRows(page)).toMatchObject({ images: [], thumbnails: [] });
   await page.goto('/');

@@ -31,6 +31,11 @@ async function countIn(
   }
 }
 
+/** It never goes back, even under a wrong clock, or an older backup would look newer. */
+function updateTime(before: StoredBook | undefined, now: Date): string {
+  return before && Date.parse(before.updatedAt) > now.getTime() ? before.updatedAt : now.toJSON();
+}
+
 /** A goal is named by its year, so even a new one may have been deleted, here or elsewhere. */
 function asNew(kind: Kind, record: object, now: Date): object {
   return kind === 'goals' ? revived(record, now.getTime()) : record;
@@ -48,12 +53,12 @@ export async function saveRecords<K extends Exclude<Kind, 'deletions'>>(
 ): Promise<void> {
   const now = new Date();
   const { revision } = info;
-  const written = { revision, ...(kind === 'books' && { updatedAt: now.toJSON() }) };
   const sound = changes.map(({ before, after, isStamped }) => {
     const record = checked(RECORD_KINDS[kind].schema as Rule<object>, after);
     if (isStamped) return { before, after: Object.assign(record, { revision }) };
     const row = before ? stamped<object>(before, record, now.getTime()) : asNew(kind, record, now);
-    return { before, after: Object.assign(row, written) };
+    if (kind === 'books') Object.assign(row, { updatedAt: updateTime(before as StoredBook, now) });
+    return { before, after: Object.assign(row, { revision }) };
   });
   await db.table(kind).bulkPut(sound.map(({ after }) => after));
   const back = changes.filter(
