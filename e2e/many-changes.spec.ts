@@ -37,7 +37,10 @@ test('another window follows a bulk change, also after a deletion in a full stor
   await app.button('Select').click();
   await app.button('Select all').click();
   await app.button('Delete').click();
-  await app.answer('Delete');
+  await app.dialog.getByRole('button', { name: 'Delete' }).click();
+  await expect(page.getByRole('alertdialog', { name: 'The storage is full' })).toBeVisible();
+  await expect(page.locator('ion-alert')).toHaveCount(1);
+  await app.answer('Delete for good');
   await expect(other.text('648 books')).toBeVisible();
   await freeStorage(page);
 

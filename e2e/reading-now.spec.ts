@@ -80,6 +80,26 @@ test('giving up many books empties an old import’s collection, and counts as n
   for (const name of ['Unread 1', 'Read 0']) await expect(app.button(name)).toBeVisible();
   await app.button('Gave up 2').click();
   await expect(app.titles).toHaveText(['Book 1', 'Book 2']);
+
+  await app.button('Show 2 books').click();
+  const undo = app.page.getByRole('button', { name: 'Undo' });
+  await undo.click();
+  await expect(app.page.locator('.banner')).toContainText('2 books changed');
+  await undo.click();
+  await app.button('All').click();
+  await app.button('Nicht beendet').click();
+  await expect(app.titles).toHaveText(['Book 1', 'Book 2']);
+});
+
+test('the Finished sort stands a book that was read again under both years', async ({ app }) => {
+  const earlierReadings = [{ startedAt: null, finishedAt: '2019-05' }];
+  const read = (number, fields) => book(number, { readingStatus: 'read', ...fields });
+  await app.seed({
+    books: [read(1, { finishedAt: TIME, earlierReadings }), read(2, { finishedAt: '2019' })],
+  });
+  await app.field('Sort').selectOption('finished.desc');
+  await expect(app.titles).toHaveText(['Book 1', 'Book 1', 'Book 2']);
+  await expect(app.screen.locator('app-bookcase h2')).toHaveText(['2026 1 book', '2019 2 books']);
 });
 
 test('Surprise me draws among the books in view, and opens one', async ({ app, page }) => {
@@ -120,7 +140,7 @@ test('many books are lent at once, found by the name, and deleted only with a wo
   await expect(app.text('With Anna')).toHaveCount(2);
 });
 
-test('a tablet keeps its smaller covers', async ({ app, page }) => {
+test('a tablet keeps its smaller covers @long', async ({ app, page }) => {
   await page.setViewportSize({ width: 820, height: 1100 });
   await app.seed(LIBRARY);
   const firstRow = app.screen.locator('.row').first().locator('.cell');

@@ -118,10 +118,13 @@ export class LibraryPage {
 
   protected async openMenu(): Promise<void> {
     this.catalogQuery.settle();
+    const entries = this.catalogQuery.results();
+    // The tap may have ended a search that finds nothing.
+    if (entries.length === 0) return;
     try {
       const { ViewActions } = await import('./in-view/view-actions');
       this.viewActions ??= this.actionsPlace().createComponent(ViewActions).instance;
-      await this.viewActions.offer();
+      await this.viewActions.offer(entries);
     } catch {
       this.notices.current.set({ key: 'errors.notLoaded' });
     }

@@ -1,4 +1,5 @@
 import '@angular/compiler';
+import 'fake-indexeddb/auto';
 import '#testing/node-globals';
 import { ɵChangeDetectionScheduler, ɵEffectScheduler, Injector, signal } from '@angular/core';
 import fc from 'fast-check';

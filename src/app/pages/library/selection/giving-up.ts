@@ -3,6 +3,7 @@ import { type Collection, collectionNameKey } from '#models/book/collection';
 import { BulkChanges } from '#services/book/bulk-changes';
 import { Collections } from '#services/book/collections';
 import { Catalog } from '#services/catalog/catalog';
+import { Deleting } from '#shared/deleted/deleting';
 import { Dialogs } from '#shared/dialogs/dialogs';
 
 /** What imports up to 0.3.0 called the collection of the books given up, in each language. */
@@ -14,6 +15,7 @@ export class GivingUp {
   private readonly bulk = inject(BulkChanges);
   private readonly catalog = inject(Catalog);
   private readonly collections = inject(Collections);
+  private readonly deleting = inject(Deleting);
   private readonly dialogs = inject(Dialogs);
 
   /** Gives the collections that this has emptied. */
@@ -35,7 +37,7 @@ export class GivingUp {
       no: 'bulk.keepCollection',
       isDestructive: true,
     });
-    if (isSure) await this.dialogs.attempt(this.collections.delete(id), 'errors.notDeleted');
+    if (isSure) await this.deleting.run('collections', [id]);
   }
 
   /** False while that is not known. */
