@@ -47,7 +47,8 @@ function isNewReadingSettled({ tap, typed }: ReadingChoices): boolean {
 /** What a tap on a status has to ask about. It leaves a typed finish alone. */
 export function readingAtStake(stored: Reading, choices: ReadingChoices): Reading | null {
   if (isNewReadingSettled(choices)) return null;
-  return 'finishedAt' in choices.typed ? { ...stored, finishedAt: null } : stored;
+  if (!('finishedAt' in choices.typed)) return stored;
+  return stored.stoppedAt ? { ...stored, finishedAt: null } : null;
 }
 
 /** What saving as Unread would erase. The reader has cleared the rest, or kept it as earlier. */

@@ -52,6 +52,7 @@ function isOfAnotherDay(time: string | null | undefined, now: string): boolean {
 export function mayBeNewReading(current: Reading, status: ReadingStatus, now: string): boolean {
   if (current.readingStatus === 'stopped' && status === 'reading')
     return hasDates(current) || current.progress !== undefined;
+  if (current.readingStatus === 'read' && !hasDates(current)) return status === 'reading';
   const isChange = status !== current.readingStatus && status !== 'unread';
   return isChange && [current.finishedAt, current.stoppedAt].some((at) => isOfAnotherDay(at, now));
 }

@@ -8,7 +8,7 @@
 
 <ion-content>
   @if (book(); as book) {
-    <article class="sheet">
+    <article class="sheet" [class.crowded]="book.title.length > 100 || book.authors.length > 3">
       <div class="display">
         <a
           class="cover"

@@ -96,9 +96,39 @@ h1 {
   margin-top: 10px;
 }
 
+// Many names, or large type, need the whole width.
+@mixin names-beneath {
+  grid-template: 'cover' 'board' 'label' 'names' 'body' / minmax(0, 1fr);
+
+  .cover {
+    justify-self: center;
+    margin: 0;
+  }
+
+  .names {
+    margin-top: 12px;
+  }
+}
+
+@media not all and (min-aspect-ratio: 5/4) {
+  .crowded {
+    @include names-beneath;
+  }
+}
+
+@container (max-width: 16rem) {
+  article {
+    @include names-beneath;
+
+    h1 {
+      font-size: min(1.75rem, 10cqw);
+    }
+  }
+}
+
 // Only a screen on its side has no room for the cover above the text.
 @media (min-aspect-ratio: 5/4) {
-  @container (min-width: 520px) {
+  @container (min-width: 32.5rem) {
     article {
       grid-template:
         'display names' auto

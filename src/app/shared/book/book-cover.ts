@@ -58,7 +58,7 @@ export class BookCover {
     const pick = hash(title);
     const longestWord = Math.max(...title.split(/[\s-]/).map((word) => word.length));
     const type =
-      title.length > 48 || longestWord > 12
+      title.length > 48 || longestWord > 11
         ? 'small'
         : title.length > 22 || longestWord > 8
           ? 'medium'

@@ -16,12 +16,12 @@ export class ReadingQuestions {
     if (current.readingStatus === 'stopped' && status === 'reading')
       return this.startsAnew(current);
     const isEndKept = status === 'read' && !current.stoppedAt;
+    const end = this.texts.end(current).join('. ');
     const answer = await this.dialogs.choose(
       'readings.newTitle',
-      {
-        key: isEndKept ? 'readings.newOrKept' : 'readings.newOrCleared',
-        params: { end: this.texts.end(current).join('. ') },
-      },
+      end
+        ? { key: isEndKept ? 'readings.newOrKept' : 'readings.newOrCleared', params: { end } }
+        : 'readings.newOrUndated',
       ['readings.new', 'readings.same'],
     );
     return answer === null ? null : answer === 'readings.new';

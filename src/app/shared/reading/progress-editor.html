@@ -50,12 +50,12 @@
                 inputmode="numeric"
                 autocomplete="off"
                 enterkeyhint="done"
-                [value]="pageBeyond()"
+                [value]="book.pageCount"
                 (input)="task.clear()"
               />
             </div>
           </app-field>
-          <div class="actions wide">
+          <div class="actions wide following">
             <ion-button fill="outline" (click)="task.clear(); step.set('number')">{{
               'progress.changePage' | translate
             }}</ion-button>
@@ -71,7 +71,7 @@
         @if (task.failure(); as failure) {
           <app-outcome [message]="failure" [isFailure]="true" />
         }
-        <div class="actions wide">
+        <div class="actions wide following">
           <ion-button fill="outline" (click)="close()">{{
             'progress.notYet' | translate
           }}</ion-button>

@@ -23,3 +23,13 @@ h2 {
     text-align: center;
   }
 }
+
+::selection {
+  background: var(--wash);
+  color: var(--ink);
+}
+
+// They appear under the finger that has just tapped Save.
+.following {
+  animation: untouchable 0.5s;
+}

@@ -2,6 +2,7 @@ import {
   afterRenderEffect,
   Component,
   computed,
+  effect,
   type ElementRef,
   inject,
   input,
@@ -53,21 +54,25 @@ export class ProgressEditor {
   protected readonly task = new Task();
   protected readonly step = signal<Step>('number');
   protected readonly unit = linkedSignal(() => unitOf(this.book() ?? {}));
-  protected readonly typed = linkedSignal(() => {
+  private readonly storedNumber = computed(() => {
     const progress = this.book()?.progress;
-    return progress ? String(numberOf(progress)) : '';
+    return progress && this.unit() in progress ? String(numberOf(progress)) : '';
   });
+  protected readonly typed = linkedSignal(this.storedNumber);
   protected readonly pageBeyond = signal(0);
   protected readonly rating = linkedSignal(() => this.book()?.rating ?? null);
 
   constructor() {
+    effect(() => {
+      if (this.record() === null) this.closed.emit();
+    });
     // The dialog opens in the phase before, and gives the focus to its first control.
     afterRenderEffect({ read: () => this.focusStep() });
   }
 
   protected switchUnit(): void {
     this.unit.update((unit) => (unit === 'page' ? 'percent' : 'page'));
-    this.typed.set('');
+    this.typed.set(this.storedNumber());
     this.task.clear();
     this.focusStep();
   }
@@ -75,6 +80,8 @@ export class ProgressEditor {
   protected saveNumber({ pageCount }: Book): Promise<void> {
     return this.task.run(async () => {
       const progress = parseProgress(this.typed(), this.unit());
+      // Only a number that the reader has cleared takes the progress away.
+      if (!progress && !this.storedNumber()) return this.close();
       const isBeyond = (shareRead(progress, pageCount) ?? 0) > 1;
       if (!progress || !isBeyond) return this.save({ progress }, pageCount);
       this.pageBeyond.set(numberOf(progress));

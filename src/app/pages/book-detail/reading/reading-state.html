@@ -1,6 +1,6 @@
 <app-status-picker [status]="book().readingStatus" [pick]="setStatus" />
 @if (isUnfinished()) {
-  <div class="bookmark" [class.stopped]="!isReading()">
+  <div #bookmark class="bookmark" tabindex="-1" [class.stopped]="!isReading()">
     @if (texts.standing(book()); as standing) {
       <p role="status">{{ standing }}</p>
     }
@@ -14,7 +14,7 @@
         >{{ (isReading() ? 'progress.update' : 'readings.takeUp') | translate }}</ion-button
       >
       @if (isReading()) {
-        <button type="button" class="quiet" (click)="giveUp()">
+        <button type="button" class="quiet" (click)="giveUp(); bookmark.focus()">
           {{ 'readings.giveUp' | translate }}
         </button>
       }

@@ -21,9 +21,12 @@
         />
       </app-field>
       @if (stored) {
-        <ion-button fill="clear" color="danger" (click)="remove(stored)">{{
-          'quotes.delete' | translate
-        }}</ion-button>
+        <button
+          class="delete"
+          [appIcon]="icons.delete"
+          [label]="'quotes.delete' | translate"
+          (click)="remove(stored)"
+        ></button>
       }
     </app-writing-form>
   }

@@ -23,3 +23,7 @@ figcaption {
 .page {
   width: 7em;
 }
+
+.delete {
+  margin-left: auto;
+}

@@ -1,8 +1,7 @@
 import { NgTemplateOutlet } from '@angular/common';
 import { Component, computed, inject, input, output, signal } from '@angular/core';
-import { IonButton } from '@ionic/angular/ion-button';
 import { TranslatePipe } from '@ngx-translate/core';
-import { copyOutline, pencilOutline } from 'ionicons/icons';
+import { copyOutline, pencilOutline, trashOutline } from 'ionicons/icons';
 import type { Book, Quote } from '#models/book/book';
 import { authorLine } from '#models/catalog/entry-values';
 import {
@@ -31,7 +30,7 @@ const SHOWN_AT_FIRST = 5;
 /** The passages that the reader keeps from a book, in the book's order. */
 @Component({
   selector: 'app-book-quotes',
-  imports: [Field, IconButton, IonButton, NgTemplateOutlet, TranslatePipe, WritingForm],
+  imports: [Field, IconButton, NgTemplateOutlet, TranslatePipe, WritingForm],
   templateUrl: './book-quotes.html',
   styleUrls: ['./writing.scss', './book-quotes.scss'],
 })
@@ -46,7 +45,7 @@ export class BookQuotes {
   readonly ended = output();
 
   readonly draft = new Draft<TypedQuote>(() => this.ended.emit());
-  protected readonly icons = { copy: copyOutline, edit: pencilOutline };
+  protected readonly icons = { copy: copyOutline, edit: pencilOutline, delete: trashOutline };
   /** Holds what is wrong with the typed page, which shows beside that field. */
   protected readonly pageCheck = new Task();
   protected readonly showsAll = signal(false);

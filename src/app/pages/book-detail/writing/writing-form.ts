@@ -34,7 +34,7 @@ import { Field } from '#shared/controls/field';
         <ion-button fill="outline" (click)="cancelled.emit()">{{
           'actions.cancel' | translate
         }}</ion-button>
-        <ng-content select="ion-button" />
+        <ng-content select="button" />
       </div>
     </form>
   `,

@@ -29,7 +29,11 @@ afterEach(() => vi.useRealTimers());
 function openForm(stored) {
   const reader = { answer: null, agreed: [] };
   const dialogs = {
-    choose: async (_, { key, params }) => {
+    choose: async (_, { key, params }, [first, second]) => {
+      if (key === 'readings.takeUpMessage') {
+        if (reader.answer === 'readings.same') reader.agreed.push(params.facts);
+        return { 'readings.same': first, 'readings.new': second }[reader.answer] ?? null;
+      }
       if (reader.answer === 'readings.same' && key === 'readings.newOrCleared')
         reader.agreed.push(params.end);
       return reader.answer;
