@@ -10,7 +10,7 @@ const stored = (page) => expect.poll(async () => (await storedRows(page)).books[
 const loan = (direction) => [{ id: uuid(9), direction, person: 'Anna', since: TIME }];
 
 async function typeAndEnter(page, text) {
-  await expect(page.getByRole('dialog').getByRole('textbox').first()).toBeFocused();
+  await expect(page.getByRole('dialog').locator('input')).toBeFocused();
   await page.keyboard.type(text);
   await page.keyboard.press('Enter');
 }
