@@ -32,7 +32,7 @@ test('a deletion is undone at once, put back later, or made for good', async ({ 
   await expect(card(app, 'Book 1')).toContainText('30 days left');
   await expect.poll(() => colourAt(card(app, 'Book 1').locator('img'))).toBe('red');
   await press(app, 'Book 1', 'Put back');
-  await expect(card(app, 'Crime')).toContainText('It returns with its 1 book');
+  await expect(card(app, 'Crime')).toContainText('It returns with 1 book');
   await press(app, 'Book 2', 'Delete for good');
   await app.answer('Delete for good');
   await expect(card(app, 'Book 2')).toHaveCount(0);

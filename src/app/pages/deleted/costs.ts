@@ -22,6 +22,7 @@ function counted(key: string, count: number): Message[] {
 export function stepCost({ books, collections }: PlannedStep): Message[] {
   const staying = counted('deleted.costStaying', books.staying.length);
   return [
+    { key: 'deleted.costIf' },
     ...counted('deleted.costLeaving', books.leaving.length),
     ...counted('deleted.costReverting', books.reverting.length),
     ...counted('deleted.costReturning', books.returning.length),

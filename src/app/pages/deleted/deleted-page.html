@@ -41,7 +41,6 @@
             (letGo)="actions.deleteForGood('books', kept.id, book.title)"
           >
             <app-book-cover
-              picture
               [bookTitle]="book.title"
               [authors]="authors"
               [image]="book.mainCoverId"

@@ -1,6 +1,5 @@
 .sheet {
   --gap: 28px;
-  padding-top: 8px;
 }
 
 .intro {
@@ -29,7 +28,8 @@ header {
 
 // Off the shelf, a book is pale.
 app-book-cover {
-  width: 56px;
+  flex: none;
+  width: 48px;
   filter: saturate(0.55);
   opacity: 0.85;
 }

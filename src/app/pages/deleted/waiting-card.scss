@@ -1,7 +1,8 @@
 :host {
   display: flex;
-  align-items: start;
-  gap: 14px;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: 12px 16px;
   padding: 14px 0;
   border-bottom: 1px solid var(--rule);
 }
@@ -17,15 +18,13 @@
 
 .body {
   display: flex;
-  flex: 1;
-  flex-wrap: wrap;
-  align-items: center;
-  gap: 10px 16px;
+  flex: 1 1 20rem;
+  align-items: start;
+  gap: 14px;
   min-width: 0;
 }
 
 .about {
-  flex: 1 1 17rem;
   min-width: 0;
   overflow-wrap: anywhere;
 }

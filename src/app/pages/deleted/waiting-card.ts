@@ -11,8 +11,8 @@ let cards = 0;
   selector: 'app-waiting-card',
   imports: [MessagePipe, TranslatePipe],
   template: `
-    <ng-content select="[picture]" />
     <div class="body">
+      <ng-content />
       <div class="about">
         <h3 [id]="id">{{ heading() }}</h3>
         @if (line()) {
@@ -27,14 +27,14 @@ let cards = 0;
         }
         <p class="due">{{ due() | message }}</p>
       </div>
-      <div class="buttons">
-        <button type="button" class="back" [attr.aria-describedby]="id" (click)="back.emit()">
-          {{ backLabel() | translate }}
-        </button>
-        <button type="button" [attr.aria-describedby]="id" (click)="letGo.emit()">
-          {{ letGoLabel() | translate }}
-        </button>
-      </div>
+    </div>
+    <div class="buttons">
+      <button type="button" class="back" [attr.aria-describedby]="id" (click)="back.emit()">
+        {{ backLabel() | translate }}
+      </button>
+      <button type="button" [attr.aria-describedby]="id" (click)="letGo.emit()">
+        {{ letGoLabel() | translate }}
+      </button>
     </div>
   `,
   styleUrl: './waiting-card.scss',
