@@ -143,7 +143,7 @@ test('the books in view are filled in, and no others @long', async ({ app, page 
   await expect(app.text('2 books in view have an ISBN')).toBeVisible();
   await expectAccessible(page);
   expect(requests).toEqual([]);
-  await app.button('Fill in').click();
+  await app.button('Fill in').dblclick();
   await expect(app.text('Filled in: 1. Nothing to add: 1. Failed, to try again: 0.')).toBeVisible();
   expect(await savedBooks(page)).toMatchObject([
     { publisher: null },

@@ -10,6 +10,9 @@ import { Modal } from '#shared/dialogs/modal';
 import { RunOutcome, tallyOf } from './run-outcome';
 import { RunProgress } from './run-progress';
 
+/** The button changes its meaning, so a double tap would stop what it has just started. */
+const SECOND_TAP_MS = 500;
+
 /** Fills in the books in view. It sends nothing until its button is tapped, and may then be closed. */
 @Component({
   selector: 'app-fill-details',
@@ -19,6 +22,7 @@ import { RunProgress } from './run-progress';
       <h2>{{ 'fill.title' | translate }}</h2>
       @let ended = isWatching() && run.ended();
       @if (run.isRunning()) {
+        <p>{{ (isWatching() ? 'fill.onlyBlanks' : 'fill.coversFirst') | translate }}</p>
         <app-run-progress />
         <p class="hint">{{ 'fill.goesOn' | translate }}</p>
       } @else if (ended) {
@@ -44,13 +48,16 @@ export class FillDetails {
   private readonly notices = inject(Notices);
   private readonly toasts = inject(Toasts);
   private readonly destroyRef = inject(DestroyRef);
+  private tappedAt = -Infinity;
   protected readonly run = inject(IsbnRun);
 
   readonly entries = input.required<readonly CatalogEntry[]>();
   readonly closed = output();
 
-  /** A run that ended before this dialog opened is old news. */
-  protected readonly isWatching = signal(this.run.isRunning());
+  /** A run that ended before this dialog opened is old news, and one for covers is another's. */
+  protected readonly isWatching = signal(
+    this.run.isRunning() && this.run.state()?.kind === 'details',
+  );
   protected readonly count = computed(() => this.entries().filter(({ isbn13 }) => isbn13).length);
   protected readonly action = computed(() => {
     if (this.run.isRunning()) return 'missingCovers.stop';
@@ -58,6 +65,8 @@ export class FillDetails {
   });
 
   protected act(dialog: HTMLDialogElement): void {
+    if (performance.now() - this.tappedAt < SECOND_TAP_MS) return;
+    this.tappedAt = performance.now();
     if (this.run.isRunning()) void this.run.stop();
     else if (this.action() === 'fill.start') void this.start();
     else dialog.close();

@@ -75,7 +75,8 @@ export class IsbnRun {
       const isWanted = await job.isWanted(isbn);
       if (this.isStopped) return;
       if (!isWanted) {
-        this.count('total', -1);
+        if (job.kind === 'details') this.count('notFound');
+        else this.count('total', -1);
         continue;
       }
       if (!navigator.onLine)
