@@ -1,4 +1,5 @@
 import type { BookFields, ReadingDates, ReadingStatus } from '#models/book/book';
+import { isSame } from '#models/book/book-change';
 import { hasDates, instantOf, isDayBefore, localDay } from '#models/book/reading-dates';
 
 /** One reading of a book, with what became of it. */
@@ -71,7 +72,7 @@ function isSurelyOne(a: OneReading, b: OneReading): boolean {
 export function pooledReadings(left: BookFields, right: BookFields): Pool {
   const [ofLeft, ofRight] = [readingsOf(left), readingsOf(right)];
   const joined = new Map<OneReading, OneReading>();
-  for (const isOne of [isSurelyOne, mayBeOne]) {
+  for (const isOne of [isSame, isSurelyOne, mayBeOne]) {
     for (const reading of ofRight.filter((one) => !joined.has(one))) {
       const twin = ofLeft.find((other) => !joined.has(other) && isOne(other, reading));
       if (!twin) continue;

@@ -25,6 +25,7 @@ async function copiesOfCovers(
   const copies: NewCover[] = [];
   other.covers.forEach((cover, at) => {
     const jpeg = images[at];
+    // IndexedDB compares bytes as it does keys.
     if (!jpeg || own.some((image) => image && indexedDB.cmp(image, jpeg) === 0)) return;
     const copy = { ...cover, id: crypto.randomUUID(), jpeg, thumbnail: thumbnails[at] ?? jpeg };
     if (cover.id === other.book.mainCoverId) copies.unshift(copy);
