@@ -18,6 +18,12 @@ import { Outcome } from '#shared/tasks/outcome';
 import { Task } from '#shared/tasks/task';
 import { PairActions } from './pair-actions';
 
+/** The questions come first, and a description, which may be long, comes last. */
+function placeOf({ name, choice }: ComparedField): number {
+  if (choice) return 0;
+  return name === 'description' ? 2 : 1;
+}
+
 @Component({
   selector: 'app-compare-dialog',
   imports: [BookComparison, BookCover, IonButton, Modal, Outcome, TranslatePipe],
@@ -46,7 +52,6 @@ export class CompareDialog {
   protected readonly headings = computed(() =>
     ['duplicates.older', 'duplicates.newer'].map((key) => this.language.text(key)),
   );
-  /** The questions come first. */
   protected readonly rows = computed(() => {
     const [left, right] = this.records() ?? [];
     if (!left || !right) return [];
@@ -54,7 +59,7 @@ export class CompareDialog {
       ...comparedFields(left.book, right.book, this.choices()),
       ...this.rowsBesideFields(left, right),
     ];
-    return rows.sort((a, b) => Number(!a.choice) - Number(!b.choice));
+    return rows.sort((a, b) => placeOf(a) - placeOf(b));
   });
   protected readonly hasQuestions = computed(() => this.rows().some(({ choice }) => choice));
 

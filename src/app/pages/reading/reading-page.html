@@ -23,7 +23,11 @@
             <app-gaps />
             <app-longest-book />
           </div>
-          <app-rankings class="stack" />
+          @defer (on idle) {
+            <app-rankings class="stack" />
+          } @placeholder {
+            <div class="room"></div>
+          }
         </div>
         @defer (on idle) {
           <app-year-shelf />

@@ -14,7 +14,8 @@
   }
 }
 
-// Stands in for the shelf, so that a return can scroll as far as the reader had.
+// Stands in for what is drawn later, so that a return can scroll as far as the reader had.
 .room {
   height: 100vh;
+  overflow-anchor: none;
 }

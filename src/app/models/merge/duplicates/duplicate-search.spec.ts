@@ -3,7 +3,7 @@ import { expect, it, vi } from 'vitest';
 import { BookIndex } from '#models/authors/same-book/book-index';
 import { isOtherFormat, sameBook } from '#models/authors/same-book/same-book';
 import { toCatalogEntry } from '#models/catalog/catalog-entry';
-import { book } from '../../../../../e2e/support/records';
+import { book } from '#testing/records';
 import { DuplicateSearch, pairKey } from './duplicate-search';
 
 const ISBN = '9780306406157';

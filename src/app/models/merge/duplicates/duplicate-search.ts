@@ -63,9 +63,12 @@ export class DuplicateSearch {
     for (const [, all] of suspects) all.sort(byAge);
 
     const pairsWith = (newer: CatalogEntry, { item, sameness }: Match<Description>): Pair[] => {
-      const older = books.get(item)?.find(({ id }) => !keptKeys.has(pairKey([id, newer.id])));
-      if (!older || byAge(older, newer) >= 0) return [];
-      return [{ older, newer, reason: reasonFor(older, newer, sameness) }];
+      for (const older of books.get(item) ?? []) {
+        if (byAge(older, newer) >= 0) break;
+        if (keptKeys.has(pairKey([older.id, newer.id]))) continue;
+        return [{ older, newer, reason: reasonFor(older, newer, sameness) }];
+      }
+      return [];
     };
     const pairs = suspects.flatMap(([item, all]) => {
       const matches = [{ item, sameness: 'same' } as const, ...item.matches];

@@ -4,8 +4,8 @@ import { isBlank, isSame } from '#models/book/book-change';
 import { bookFieldsSchema } from '#models/book/book-schema';
 import { checked } from '#models/book/field-rules';
 import { localDay } from '#models/book/reading-dates';
-import { anyBook, anyOptionalFields } from '../../../../../e2e/support/arbitraries';
-import { book } from '../../../../../e2e/support/records';
+import { anyBook, anyOptionalFields } from '#testing/arbitraries';
+import { book } from '#testing/records';
 import { comparedFields, joinedFields } from './joined-book';
 
 const join = (left, right, choices = {}) => joinedFields(book(1, left), book(2, right), choices);

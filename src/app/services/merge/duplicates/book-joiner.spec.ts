@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
-import { appWith, picture } from '../../../../../e2e/support/node-app';
-import { book, collection, cover, link, uuid } from '../../../../../e2e/support/records';
+import { appWith, picture } from '#testing/node-app';
+import { book, collection, cover, link, uuid } from '#testing/records';
 import { Steps } from '#services/deleted/steps';
 import { BookJoiner } from './book-joiner';
 

@@ -17,7 +17,7 @@ import { Catalog } from '#services/catalog/catalog';
 import { KeptPairs } from './kept-pairs';
 
 /** Few enough that a tap or a frame is not kept waiting. */
-const BOOKS_PER_STEP = 250;
+const BOOKS_PER_STEP = 100;
 
 /** The books that may be the same. A screen provides it, so that its index goes with the screen. */
 @Injectable()
