@@ -29,6 +29,10 @@
           }}</app-file-button>
         </div>
       </div>
+      <!-- Its search must not hold up the outcome. -->
+      @defer (on idle) {
+        <app-duplicates-offer />
+      }
       <app-fetch-covers class="stack ruled" />
       @if (added.remarks.length > 0) {
         <section class="stack ruled">

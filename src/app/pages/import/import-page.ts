@@ -17,6 +17,7 @@ import { ListDraft } from '#services/lists/list-draft';
 import { type Added, ListImport } from '#services/lists/list-import';
 import { MissingCovers } from '#services/lookup/missing-covers';
 import { Trail } from '#services/platform/trail';
+import { DuplicatesOffer } from '#shared/duplicates/duplicates-offer';
 import { EmptyState } from '#shared/shell/empty-state';
 import { FetchCovers } from '#shared/lookup/fetch-covers';
 import { FileButton } from '#shared/controls/file-button';
@@ -31,6 +32,7 @@ import { RemarkList } from './remark-list';
 @Component({
   selector: 'app-import-page',
   imports: [
+    DuplicatesOffer,
     EmptyState,
     FetchCovers,
     FileButton,

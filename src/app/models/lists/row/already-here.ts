@@ -1,4 +1,5 @@
 import type { BookIndex, Match } from '#models/authors/same-book/book-index';
+import { isOtherFormat } from '#models/authors/same-book/same-book';
 import { BOOK_LIMITS, type BookFields } from '#models/book/book';
 import type { CatalogEntry } from '#models/catalog/catalog-entry';
 import { clip, tidyLine } from '#models/text/text';
@@ -19,11 +20,6 @@ function matchesAsWritten(
   const title = clip(tidyLine(row.all('title')[0]?.text ?? ''), BOOK_LIMITS.title);
   if (title === book.title) return [];
   return index.matches({ ...book, title, series: [] }).filter(({ item }) => item.title === title);
-}
-
-/** The paperback is not the audiobook, unless an ISBN says so. */
-function isOtherFormat(a: KnownBook, b: Listed): boolean {
-  return Boolean(a.format && b.format && a.format !== b.format && !(a.isbn13 && b.isbn13));
 }
 
 /** The library's best match for the book of a row. */
