@@ -158,3 +158,13 @@ export function booksOf({ books, collections, bookCollections }) {
       .sort();
   return books.map((book) => ({ ...book, collections: namesOf(book) }));
 }
+
+export async function openHandOver(
+  app,
+  menu = 'More for these books',
+  item = 'Export these books',
+) {
+  await app.button(menu).click();
+  await app.page.locator('ion-action-sheet').getByRole('button', { name: item }).click();
+  await app.screen.getByRole('radio').first().waitFor();
+}

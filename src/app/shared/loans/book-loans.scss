@@ -9,10 +9,12 @@
 .slip {
   @include slip.card;
   display: grid;
+  grid-template-columns: minmax(0, 1fr);
   gap: 4px;
   padding: 12px 14px 14px;
 
-  p {
+  p,
+  ion-button {
     overflow-wrap: anywhere;
   }
 
