@@ -57,7 +57,7 @@ test('an author opens exactly their books, as a chip that combines', async ({ ap
 test('every other list counts and opens its books', async ({ app, page }) => {
   await app.seed(LIBRARY, '/browse');
   for (const [kind, texts, titles] of [
-    ['Series', ['The Saga Émile Zola 1 book', 'The Saga Bo Marsh 1 book'], ['Book 2']],
+    ['Series', ['The Saga Bo Marsh 1 book', 'The Saga Émile Zola 1 book'], ['Book 4']],
     ['Publishers', ['Orbit 1 book', 'Tor TOR 3 books'], ['Book 4']],
     ['Languages', ['French 1 book', 'German 1 book'], ['Book 1']],
     ['Decades', ['1880s 1 book'], ['Book 1']],

@@ -35,6 +35,7 @@ test('without the unlock, the menu shows locks that lead to it', async ({ app, p
   const links = page.locator('ion-menu').getByRole('link');
   await expect(links).toHaveText([
     /Library/,
+    /Browse/,
     /Collections/,
     /Shelves/,
     /Discover/,

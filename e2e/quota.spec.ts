@@ -35,7 +35,7 @@ test('on a real quota, an old library is exported, migrates once there is room, 
   app = await startWith(1000);
   await app.page.goto('/');
   await app.field('Search').fill('book 49');
-  await expect(app.text('10 books')).toBeVisible();
+  await expect(app.screen.locator('.count')).toHaveText('10 books');
   await app.button('Select').click();
   await app.button('Select all').click();
   await app.button('Delete').click();
