@@ -86,7 +86,6 @@ export async function putBack(
   info: LibraryInfo,
   kind: WaitingKind,
   ids: readonly string[],
-  manner: Manner = 'asEdit',
 ): Promise<number> {
   let count = 0;
   for (const batch of batches(ids.toSorted(), ROWS_AT_ONCE)) {
@@ -98,7 +97,7 @@ export async function putBack(
         db,
         absent.map(({ record }) => record as StoredBook),
       );
-    await restoreWholes(db, info, kind, absent, manner);
+    await restoreWholes(db, info, kind, absent, 'asEdit');
     await dropKept(
       db,
       [...present].map((id): KeptKey => [WAITING, kind, id]),
