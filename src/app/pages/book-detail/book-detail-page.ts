@@ -56,7 +56,7 @@ import { OwnWords } from './writing/own-words';
   templateUrl: './book-detail-page.html',
   styleUrl: './book-detail-page.scss',
 })
-export default class BookDetailPage implements HasUnsavedChanges {
+export class BookDetailPage implements HasUnsavedChanges {
   private readonly deletion = inject(BookDeletion);
   private readonly dialogs = inject(Dialogs);
   private readonly visits = inject(LibraryVisits);
