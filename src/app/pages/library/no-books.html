@@ -2,7 +2,7 @@
   <app-empty-state [heading]="'library.empty' | translate" [hint]="'library.emptyHint' | translate">
     <ion-button routerLink="/add">{{ 'add.byIsbn' | translate }}</ion-button>
     <ion-button routerLink="/books/new" fill="outline">{{ 'add.manually' | translate }}</ion-button>
-    <ion-button routerLink="/import" fill="outline">{{ 'lists.import' | translate }}</ion-button>
+    <ion-button routerLink="/import" fill="clear">{{ 'lists.import' | translate }}</ion-button>
   </app-empty-state>
 } @else {
   <app-empty-state
