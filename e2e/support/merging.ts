@@ -52,8 +52,8 @@ export class Copy {
   async merge(content, { choose = ignore, onPreview = ignore } = {}) {
     const { injector } = this.app;
     let applied;
-    const decide = async (preview, isRenewed) => {
-      if ((await onPreview(preview, isRenewed)) === false) return null;
+    const decide = async (preview, earlier) => {
+      if ((await onPreview(preview, earlier)) === false) return null;
       const answers = preview.conflicts.flatMap((entry) =>
         entry.fields.map((field) => [conflictKey(entry, field.name), choose(field)]),
       );

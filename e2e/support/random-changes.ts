@@ -93,6 +93,9 @@ export const OTHER_CHANGES = {
   ),
   move: withCollection((all, id) => all.move(id, 0)),
   deleteCollection: withCollection((all, id) => all.delete(id)),
+  joinCollections: ({ app, file: { collections } }) =>
+    collections[1] &&
+    app.collections.merge([collections[0].id, collections[1].id], collections[1].name),
   goal: ({ app, pick }) =>
     save(app, 'goals', () => true, { year: 2026, books: pick([undefined, 12, 24]) }),
   dismissal: ({ app, typed }) =>

@@ -1,6 +1,7 @@
 import type { BookRecord, StoredBook } from '#models/book/book';
 import { type Deletion, LIST_KINDS, type ListKind } from '#models/storage/record-kinds';
 import type { Choice } from './compared-field';
+import type { Conflict } from './conflicts';
 import { DeletionRecords, type Side } from './deletion-records';
 import { type BookCopies, type BookOutcome, MEMBERSHIP, mergeBook } from './merge-book';
 import {
@@ -19,6 +20,11 @@ export type Choices = ReadonlyMap<string, Choice>;
 
 export function conflictKey({ kind, id }: Pick<Outcome, 'kind' | 'id'>, name: string): string {
   return `${kind}/${id}/${name}`;
+}
+
+/** An answer to an earlier preview may no longer be on offer. */
+export function choiceIn(conflict: Conflict, answer: Choice | undefined): Choice {
+  return answer && (answer !== 'both' || conflict.mayKeepBoth) ? answer : conflict.choice;
 }
 
 /** The merge of two libraries. It starts with the short lists, and then takes book after book. */
@@ -43,7 +49,8 @@ export class LibraryMerge {
         now,
         ask: (conflict) => {
           outcome.conflicts.push(conflict);
-          return choices.get(conflictKey(outcome, conflict.name)) ?? conflict.choice;
+          const choice = choices.get(conflictKey(outcome, conflict.name));
+          return choiceIn(conflict, choice);
         },
       }),
     };

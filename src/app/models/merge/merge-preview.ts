@@ -2,23 +2,24 @@ import type { StoredBook } from '#models/book/book';
 import { isSame } from '#models/book/book-change';
 import type { Collection } from '#models/book/collection';
 import type { ComparedField } from './compared-field';
+import type { Conflict } from './conflicts';
 import type { BookOutcome } from './merge-book';
 import type { Effect, Outcome } from './outcome';
 
 /** A book, a collection or a goal, with the fields that change or are in conflict. */
-export interface PreviewEntry {
+export interface PreviewEntry<Field = ComparedField> {
   kind: Outcome['kind'];
   id: string;
   name: string;
   author?: string;
-  fields: ComparedField[];
+  fields: Field[];
 }
 
 const LISTED_KINDS: readonly Outcome['kind'][] = ['books', 'collections', 'goals'];
 
 /** What a merge would do. It holds a line for each record, and never the record. */
 export class MergePreview {
-  readonly conflicts: PreviewEntry[] = [];
+  readonly conflicts: PreviewEntry<Conflict>[] = [];
   readonly entries: Record<Effect, PreviewEntry[]> = {
     added: [],
     changed: [],

@@ -13,7 +13,11 @@
   <app-file-button (chosen)="import($event)">{{ 'backup.import' | translate }}</app-file-button>
 </div>
 @if (task.outcome(); as outcome) {
-  <app-outcome [message]="outcome.message" [isFailure]="outcome.isFailure">
+  <app-outcome
+    [message]="outcome.message"
+    [isFailure]="outcome.isFailure"
+    [class.before-offer]="hasMerged()"
+  >
     @if (outcome.isFailure) {
       <p class="hint">{{ 'backup.unchanged' | translate }}</p>
     }
@@ -32,7 +36,7 @@
 @if (question(); as asked) {
   <app-merge-dialog
     [preview]="asked.preview"
-    [isRenewed]="asked.isRenewed"
+    [earlier]="asked.earlier"
     (closed)="asked.answer($event)"
   />
 }

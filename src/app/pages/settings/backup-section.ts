@@ -26,7 +26,7 @@ import { MergeDialog } from './merge/merge-dialog';
 
 interface MergeQuestion {
   preview: MergePreview;
-  isRenewed: boolean;
+  earlier: Choices | null;
   answer: (choices: Choices | null) => void;
 }
 
@@ -48,6 +48,11 @@ function exported({ records, images }: LeftOut): Message {
     TranslatePipe,
   ],
   templateUrl: './backup-section.html',
+  styles: `
+    app-outcome.before-offer {
+      scroll-margin-bottom: 10rem;
+    }
+  `,
 })
 export class BackupSection {
   private readonly backupExport = inject(BackupExport);
@@ -126,7 +131,7 @@ export class BackupSection {
   private async merge(backup: LibraryBuilder): Promise<void> {
     const applied = await this.backupMerge.run(backup, {
       comparing: () => this.task.showProgress('merge.comparing'),
-      decide: (preview, isRenewed) => this.decide(preview, isRenewed),
+      decide: (preview, earlier) => this.decide(preview, earlier),
       writing: () => this.task.showProgress('merge.writing'),
     });
     if (!applied) return;
@@ -135,10 +140,10 @@ export class BackupSection {
     this.hasMerged.set(true);
   }
 
-  private decide(preview: MergePreview, isRenewed: boolean): Promise<Choices | null> {
+  private decide(preview: MergePreview, earlier: Choices | null): Promise<Choices | null> {
     this.task.progress.set(null);
     return new Promise<Choices | null>((answer) =>
-      this.question.set({ preview, isRenewed, answer }),
+      this.question.set({ preview, earlier, answer }),
     ).finally(() => this.question.set(null));
   }
 }

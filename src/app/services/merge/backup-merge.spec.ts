@@ -69,7 +69,7 @@ it('changes nothing unless the preview is applied', async () => {
 
 it('shows a new preview if the library changes under the first', async () => {
   const [file, phone] = [await busyFile(), await Copy.of(COMMON)];
-  const onPreview = vi.fn((_, isRenewed) => isRenewed || phone.edit(uuid(2), { rating: 5 }));
+  const onPreview = vi.fn((_, earlier) => earlier || phone.edit(uuid(2), { rating: 5 }));
   const { entries } = await phone.merge(file, { onPreview });
   expect(onPreview).toHaveBeenCalledTimes(2);
   expect(entries).toMatchObject({ deleted: [], stays: [{ name: 'Book 2' }] });

@@ -20,8 +20,8 @@ import { MergeWriter } from './merge-writer';
 export interface MergeSteps {
   /** Each starts its stage, and gives what follows that stage's progress. */
   comparing: () => OnProgress;
-  /** Null if the reader declines. It is asked again if the library has changed meanwhile. */
-  decide: (preview: MergePreview, isRenewed: boolean) => Promise<Choices | null>;
+  /** Null if the reader declines. If the library changes meanwhile, it is asked again with its answer. */
+  decide: (preview: MergePreview, earlier: Choices | null) => Promise<Choices | null>;
   writing: () => OnProgress;
 }
 
@@ -58,12 +58,11 @@ export class BackupMerge {
 
   /** Gives the preview that was applied, or null. If it throws, the library is unchanged. */
   async run(backup: LibraryBuilder, steps: MergeSteps): Promise<MergePreview | null> {
-    let wasShown = false;
+    let choices: Choices | null = null;
     for (;;) {
       try {
         const plan = await this.plan(backup, steps.comparing());
-        const choices = await steps.decide(plan.preview, wasShown);
-        wasShown = true;
+        choices = await steps.decide(plan.preview, choices);
         if (!choices) return null;
         await this.apply(backup, plan, choices, steps.writing());
         return plan.preview;

@@ -46,6 +46,13 @@
   &:active {
     background: var(--wash);
   }
+
+  @media (max-width: 22em) {
+    &:not(.whole) {
+      flex-direction: column;
+      gap: 4px;
+    }
+  }
 }
 
 input {

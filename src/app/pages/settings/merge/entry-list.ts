@@ -29,7 +29,7 @@ const VALUE_LENGTH = 200;
                 <p [appEntryName]="entry"></p>
                 @for (field of entry.fields; track field.name) {
                   <p class="hint">
-                    <b>{{ texts.label(field.name) }}</b> {{ change(field) }}
+                    <b>{{ texts.label(field.name) }}</b>&ensp;{{ change(field) }}
                   </p>
                 }
               </li>
@@ -88,10 +88,10 @@ export class EntryList {
   });
 
   protected change({ name, values }: ComparedField): string {
-    const [before, after] = values.map((value) => this.texts.lines(name, value).join(', '));
+    const [before, after] = values.map((value) => this.texts.lines(name, value).join(' · '));
     // As when one cover takes the place of another.
     if (before === after) return '';
-    const text = clip(after || this.language.text('compare.blank'), VALUE_LENGTH);
+    const text = clip(after || this.language.text('merge.removed'), VALUE_LENGTH);
     return before ? `${clip(before, VALUE_LENGTH)} → ${text}` : text;
   }
 

@@ -5,7 +5,7 @@
   (close)="closed.emit(modal.dialog.returnValue ? choices() : null)"
 >
   <h2 tabindex="-1" autofocus>{{ 'merge.title' | translate }}</h2>
-  @if (isRenewed()) {
+  @if (earlier()) {
     <p class="callout" role="alert">{{ 'merge.renewed' | translate }}</p>
   }
   @if (preview().changesNothing) {
@@ -66,8 +66,8 @@
     }
   }
 
-  <footer class="actions wide">
-    <ion-button fill="outline" (click)="modal.dialog.close()">{{
+  <footer class="actions">
+    <ion-button fill="clear" (click)="modal.dialog.close()">{{
       'actions.cancel' | translate
     }}</ion-button>
     <ion-button (click)="modal.dialog.close('apply')">{{ 'merge.apply' | translate }}</ion-button>

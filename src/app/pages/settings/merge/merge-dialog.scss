@@ -54,3 +54,7 @@ dd {
 section + section {
   margin-top: 8px;
 }
+
+footer :last-child {
+  flex: 1 1 9rem;
+}

@@ -1,8 +1,8 @@
-import { Component, computed, inject, input, output, signal } from '@angular/core';
+import { Component, computed, inject, input, linkedSignal, output, signal } from '@angular/core';
 import { IonButton } from '@ionic/angular/ion-button';
 import { TranslatePipe } from '@ngx-translate/core';
 import type { Choice } from '#models/merge/compared-field';
-import { type Choices, conflictKey } from '#models/merge/library-merge';
+import { choiceIn, type Choices, conflictKey } from '#models/merge/library-merge';
 import type { MergePreview, PreviewEntry } from '#models/merge/merge-preview';
 import { Language } from '#services/settings/language';
 import { Modal } from '#shared/dialogs/modal';
@@ -23,11 +23,12 @@ export class MergeDialog {
   private readonly language = inject(Language);
 
   readonly preview = input.required<MergePreview>();
-  readonly isRenewed = input(false);
+  /** The answers to a preview that a change of the library has outdated. */
+  readonly earlier = input<Choices | null>(null);
   /** Null if the reader declines. */
   readonly closed = output<Choices | null>();
 
-  protected readonly choices = signal<Choices>(new Map());
+  protected readonly choices = linkedSignal<Choices>(() => this.earlier() ?? new Map());
   protected readonly figures = [
     ['added', 'merge.added'],
     ['changed', 'merge.changed'],
@@ -48,7 +49,7 @@ export class MergeDialog {
         ...entry,
         fields: entry.fields.map((field) => ({
           ...field,
-          choice: this.choices().get(conflictKey(entry, field.name)) ?? field.choice,
+          choice: choiceIn(field, this.choices().get(conflictKey(entry, field.name))),
         })),
       })),
   );
