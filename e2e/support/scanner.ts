@@ -20,7 +20,7 @@ export async function openScanner(app, options) {
   await app.page.context().addInitScript(installCamera, options);
   await unlock(app.page);
   await app.page.goto('/add');
-  await app.screen.locator('ion-button:has(app-lock-badge)').click();
+  await app.screen.locator('ion-button.scan').click();
   await expect(app.screen.locator('app-viewfinder')).toBeVisible();
 }
 

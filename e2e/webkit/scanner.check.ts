@@ -31,7 +31,7 @@ it('decodes a straight and a slanted barcode from a camera stream', async () => 
         document.querySelector('app-add-book-page input').value = '';
         button.click();
       },
-      await onScreen('ion-button:has(app-lock-badge)'),
+      await onScreen('ion-button.scan'),
     );
     expect(await waitFor(() => document.querySelector('app-add-book-page input').value)).toBe(isbn);
     await waitFor(() => !document.querySelector('app-viewfinder'));

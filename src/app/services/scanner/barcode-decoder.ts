@@ -1,4 +1,5 @@
 import { readBarcodes, type ReaderOptions } from 'zxing-wasm/reader';
+import { fitIsbn } from '#models/scanner/decoding/fitting';
 import { isBookCode } from '#models/scanner/sightings';
 import {
   angleAcrossBars,
@@ -6,7 +7,7 @@ import {
   scanLines,
   toBars,
   toGreys,
-} from '#models/scanner/scan-lines';
+} from '#models/scanner/decoding/scan-lines';
 
 /** A few lines through the middle, which is enough for a clear barcode in the frame. */
 const GLANCE: ReaderOptions = {
@@ -22,22 +23,16 @@ const WHOLE_PICTURE: ReaderOptions = {
   tryInvert: false,
 };
 const LINES: ReaderOptions = { ...GLANCE, tryHarder: true };
-const SHARPENINGS: [radius: number, amount: number][] = [
-  [3, 4],
-  [3, 20],
-  [5, 12],
-  [8, 4],
-];
 
 async function read(picture: Picture, options: ReaderOptions): Promise<string[]> {
   return (await readBarcodes(picture as ImageData, options)).map(({ text }) => text);
 }
 
-export function glance(picture: Picture): Promise<string[]> {
+function glance(picture: Picture): Promise<string[]> {
   return read(picture, GLANCE);
 }
 
-/** The codes in a picture. Without an ISBN among them, it is straightened and sharpened. */
+/** The codes in a picture. Without an ISBN among them, it is straightened, sharpened and fitted. */
 export async function decode(picture: Picture): Promise<string[]> {
   const glimpsed = await glance(picture);
   if (glimpsed.some(isBookCode)) return glimpsed;
@@ -45,9 +40,21 @@ export async function decode(picture: Picture): Promise<string[]> {
   if (codes.some(isBookCode)) return codes;
   const greys = toGreys(picture);
   const lines = scanLines(greys, angleAcrossBars(greys));
-  for (const [radius, amount] of SHARPENINGS) {
-    const isbns = (await read(toBars(lines, radius, amount), LINES)).filter(isBookCode);
-    if (isbns.length > 0) return isbns;
+  const isbns = (await read(toBars(lines), LINES)).filter(isBookCode);
+  if (isbns.length > 0) return isbns;
+  const isbn = fitIsbn(lines);
+  return isbn ? [isbn] : codes;
+}
+
+/** Reads the frames of one video. */
+export class FrameDecoder {
+  private isSearchDue = false;
+
+  async read(frame: Picture): Promise<string[]> {
+    // The full search takes many times as long, and would keep a clear barcode waiting.
+    const codes = await (this.isSearchDue ? decode(frame) : glance(frame));
+    // A book counts at its second frame, and a glance may not see what the search saw.
+    this.isSearchDue = !this.isSearchDue || codes.some(isBookCode);
+    return codes;
   }
-  return codes;
 }

@@ -1,11 +1,11 @@
 import { prepareZXingModule } from 'zxing-wasm/reader';
 import { expose } from '#services/platform/workers';
-import { decode, glance } from './barcode-decoder';
+import { FrameDecoder } from './barcode-decoder';
 
 /** More pixels than this cost time, and read no better. */
 const LONGEST_SIDE = 1280;
 
-let frameCount = 0;
+const frames = new FrameDecoder();
 
 const decoder = {
   async load(): Promise<void> {
@@ -21,8 +21,7 @@ const decoder = {
     if (!pen) throw new Error('No canvas for the frame.');
     pen.drawImage(frame, 0, 0, width, height);
     frame.close();
-    // The full search takes five times as long, and would keep a clear barcode waiting.
-    return (frameCount++ % 2 ? decode : glance)(pen.getImageData(0, 0, width, height));
+    return frames.read(pen.getImageData(0, 0, width, height));
   },
 };
 

@@ -28,7 +28,7 @@ it('finds the angle of any bars to within two degrees', () => {
 });
 
 it('keeps every bar, from light into shadow', () => {
-  const { data, width } = toBars(scanLines(stripes(0, 10), 0), 3, 4);
+  const { data, width } = toBars(scanLines(stripes(0, 10), 0));
   const line = Array.from({ length: width }, (_, x) => (data[4 * (10 * width + x)] ? ' ' : '|'));
   expect(line.join('').match(/\|{15,}/g)).toHaveLength(SIDE / 10);
 });

@@ -6,13 +6,15 @@ export interface Picture {
 }
 
 /** One brightness a pixel. */
-interface Greys {
+export interface Greys {
   values: Float32Array;
   width: number;
   height: number;
 }
 
 const WHITE = 0xffffffff;
+/** In a larger picture, a blurred edge changes less from pixel to pixel than the noise does. */
+const SIDE_FOR_ANGLE = 480;
 const TILE = 24;
 const CLEAR_EDGE = 100;
 const LINE_COUNT = 64;
@@ -23,6 +25,7 @@ const OFFSETS = [-2.5, 0, 2.5];
 /** A sample is dark below this share of the brightness within this many samples of it. */
 const DARK_BELOW = 0.92;
 const SURROUNDINGS = 60;
+const [SHARPENING, SHARPENING_RADIUS] = [12, 5];
 
 export function toGreys({ data, width, height }: Picture): Greys {
   const values = new Float32Array(width * height);
@@ -33,8 +36,26 @@ export function toGreys({ data, width, height }: Picture): Greys {
   return { values, width, height };
 }
 
+/** Each pixel is the mean of a square of `factor` by `factor`. */
+function shrunk(greys: Greys, factor: number): Greys {
+  const [width, height] = [Math.floor(greys.width / factor), Math.floor(greys.height / factor)];
+  const values = new Float32Array(width * height);
+  for (let y = 0; y < height * factor; y++) {
+    const row = Math.floor(y / factor) * width;
+    for (let x = 0; x < width; x++) {
+      const first = y * greys.width + x * factor;
+      let sum = 0;
+      for (let i = first; i < first + factor; i++) sum += greys.values[i] ?? 0;
+      values[row + x] = (values[row + x] ?? 0) + sum / (factor * factor);
+    }
+  }
+  return { values, width, height };
+}
+
 /** The direction across the bars, in radians. Tiles full of parallel edges count the most. */
-export function angleAcrossBars({ values, width, height }: Greys): number {
+export function angleAcrossBars(greys: Greys): number {
+  const factor = Math.ceil(Math.max(greys.width, greys.height) / SIDE_FOR_ANGLE);
+  const { values, width, height } = shrunk(greys, factor);
   const at = (index: number): number => values[index] ?? 0;
   let [cosines, sines] = [0, 0];
   for (let top = 1; top + TILE < height; top += TILE) {
@@ -110,12 +131,12 @@ function blurred(values: Float32Array, radius: number): Float32Array {
  * Black bars on white. An unsharp mask parts the bars that a blur has run together, and each
  * sample is judged against its surroundings, so that shadow and glare do not matter.
  */
-export function toBars({ values, width, height }: Greys, radius: number, amount: number): Picture {
-  const [near, wide] = [blurred(values, radius), blurred(values, SURROUNDINGS)];
+export function toBars({ values, width, height }: Greys): Picture {
+  const [near, wide] = [blurred(values, SHARPENING_RADIUS), blurred(values, SURROUNDINGS)];
   const pixels = new Uint32Array(values.length);
   for (let i = 0; i < values.length; i++) {
     const value = values[i] ?? 0;
-    const isLight = value + amount * (value - (near[i] ?? 0)) > DARK_BELOW * (wide[i] ?? 0);
+    const isLight = value + SHARPENING * (value - (near[i] ?? 0)) > DARK_BELOW * (wide[i] ?? 0);
     pixels[i] = isLight ? WHITE : 0;
   }
   return { data: new Uint8ClampedArray(pixels.buffer), width, height };
