@@ -29,7 +29,7 @@ const source = globSync('src/app/**/*.{ts,html}')
   .join('\n');
 const sections = [...new Set(Object.keys(english).map((key) => key.split('.')[0]))].join('|');
 const literalKey = new RegExp(
-  `(?:'|\\s(?:label|clearLabel|action|noMatch)=")((?:${sections})(?:\\.\\w+)+)['"]`,
+  `(?:'|\\s(?:\\w*[lL]abel|action|noMatch|heading|hint)=")((?:${sections})(?:\\.\\w+)+)['"]`,
   'g',
 );
 const computedKeys = Object.entries({

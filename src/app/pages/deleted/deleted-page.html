@@ -49,7 +49,7 @@
         }
         @if (list.total > list.shown.length) {
           <ion-button class="more" fill="clear" expand="block" (click)="showMore()">
-            {{ 'deleted.more' | translate }}
+            {{ 'actions.showMore' | translate }}
           </ion-button>
         }
       </section>

@@ -20,6 +20,6 @@
     <ion-button fill="outline" (click)="keepBoth()">{{
       'duplicates.keepBoth' | translate
     }}</ion-button>
-    <ion-button (click)="merge()">{{ 'duplicates.merge' | translate }}</ion-button>
+    <ion-button (click)="merge()">{{ 'merge.merge' | translate }}</ion-button>
   </footer>
 </dialog>

@@ -35,7 +35,7 @@
       </ul>
       @if (pairs.length > shown().length) {
         <ion-button fill="outline" (click)="showMore()">{{
-          'duplicates.more' | translate
+          'actions.showMore' | translate
         }}</ion-button>
       }
     }

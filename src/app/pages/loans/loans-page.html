@@ -8,7 +8,7 @@
       <section>
         <header>
           <h2>{{ loanNote(group) | message }}</h2>
-          <p class="hint">{{ 'loans.bookCount' | translate: { count: group.count } }}</p>
+          <p class="hint">{{ 'library.count' | translate: { count: group.count } }}</p>
         </header>
         <ul>
           @for (book of group.books; track book.id) {
@@ -44,7 +44,9 @@
       }
     }
     @if (loaned.open().length > limit()) {
-      <ion-button fill="outline" (click)="showMore()">{{ 'loans.more' | translate }}</ion-button>
+      <ion-button fill="outline" (click)="showMore()">{{
+        'actions.showMore' | translate
+      }}</ion-button>
     }
   </div>
 </ion-content>

@@ -25,7 +25,7 @@ const MEASURES: Measure[] = [
     isFedBy: pagesOf,
     unit: 'year.pages',
     column: 'book.pages',
-    counted: 'year.pageCount',
+    counted: 'library.pages',
   },
   {
     amountOf: ({ minutes }) => hoursIn(minutes),

@@ -33,7 +33,7 @@ const FORM_TEXTS: Record<ListForm, { name: string; hint: string }> = {
 };
 const PART_TEXTS: Record<PrivatePart, string> = {
   notes: 'book.notes',
-  quotes: 'handOver.quotes',
+  quotes: 'quotes.title',
   prices: 'prices.title',
   shelves: 'shelves.title',
   loans: 'loans.title',

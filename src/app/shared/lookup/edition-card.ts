@@ -120,7 +120,7 @@ export class EditionCard {
   );
   protected readonly binding = computed(() => {
     const { format, pageCount: count } = this.edition().fields;
-    const pages = count ? this.language.text({ key: 'lookup.pages', params: { count } }) : null;
+    const pages = count ? this.language.text({ key: 'library.pages', params: { count } }) : null;
     return joined(this.formatName(format), pages);
   });
   protected readonly translators = computed(() => authorLine(translatorsOf(this.edition().fields)));

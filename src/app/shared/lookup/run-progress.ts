@@ -9,7 +9,7 @@ import { IsbnRun } from '#services/lookup/filling/isbn-run';
   template: `
     @if (steps(); as steps) {
       <label class="hint">
-        {{ steps.label | translate: steps }}
+        {{ 'missingCovers.progress' | translate: steps }}
         <progress [value]="steps.done" [max]="steps.total"></progress>
       </label>
     }
@@ -28,7 +28,6 @@ export class RunProgress {
   protected readonly steps = computed(() => {
     const run = this.state();
     if (!run) return null;
-    const label = run.kind === 'covers' ? 'missingCovers.progress' : 'fill.progress';
-    return { label, done: run.fetched + run.notFound + run.failed, total: run.total };
+    return { done: run.fetched + run.notFound + run.failed, total: run.total };
   });
 }

@@ -11,6 +11,8 @@ import { isBlank } from '#models/book/book-change';
 import { fieldOf } from '#models/book/edit-stamps';
 import type { Reading } from '#models/book/reading-dates';
 import { languageName } from '#models/settings/language';
+import { loanNote } from '#models/loans/open-loan';
+import { type Price, priceText } from '#models/loans/price';
 import type { Message } from '#models/text/message';
 import { Language } from '#services/settings/language';
 import { ReadingTexts } from '#shared/book/reading-texts';
@@ -26,8 +28,7 @@ export class FieldTexts {
 
   private readonly day = (time: string): string => this.language.day(time);
   private readonly number = (count: number): string => count.toLocaleString(this.language.locale());
-  private readonly yesOrNo = (isSo: boolean): string =>
-    this.text(isSo ? 'compare.yes' : 'compare.no');
+  private readonly yesOrNo = (isSo: boolean): string => this.text(isSo ? 'lists.yes' : 'lists.no');
 
   private readonly fields: Record<string, FieldText | undefined> = {
     title: ['book.title'],
@@ -60,16 +61,16 @@ export class FieldTexts {
       (progress) => this.readings.progress({ ...BLANK_BOOK, progress }),
     ],
     earlierReadings: ['readings.earlier', (dates: ReadingDates) => this.readings.period(dates)],
-    quotes: ['compare.quotes', (quote: Quote) => this.quote(quote)],
-    loans: ['compare.loans', (loan: Loan) => this.loan(loan)],
-    price: ['compare.price', ({ amount, currency }) => this.money(amount, currency)],
-    acquiredAt: ['compare.acquired', this.day],
+    quotes: ['quotes.title', (quote: Quote) => this.quote(quote)],
+    loans: ['loans.title', (loan: Loan) => this.loan(loan)],
+    price: ['book.price', (price: Price) => priceText(price, this.language.locale())],
+    acquiredAt: ['book.acquiredAt', this.day],
     createdAt: ['detail.added', this.day],
     collectionIds: ['collections.title'],
-    covers: ['compare.covers'],
-    name: ['compare.name'],
+    covers: ['covers.title'],
+    name: ['collections.name'],
     sortIndex: ['compare.order', (index: number) => this.number(index + 1)],
-    books: ['compare.books', this.number],
+    books: ['year.booksColumn', this.number],
     pages: ['book.pages', this.number],
     kept: ['compare.deletion', (isKept) => this.text(isKept ? 'compare.kept' : 'compare.deleted')],
   };
@@ -97,10 +98,6 @@ export class FieldTexts {
     return minutes.toLocaleString(this.language.locale(), { style: 'unit', unit: 'minute' });
   }
 
-  private money(amount: number, currency: string): string {
-    return amount.toLocaleString(this.language.locale(), { style: 'currency', currency });
-  }
-
   private contributor({ name, role }: Contributor): string {
     return `${name} (${this.text(`roles.${role}`)})`;
   }
@@ -114,12 +111,15 @@ export class FieldTexts {
     return page === undefined ? [text] : [text, this.text('readings.atPage', { page })];
   }
 
-  private loan({ direction, person, since, due, returnedAt }: Loan): string[] {
-    const key = direction === 'lent' ? 'compare.lent' : 'compare.borrowed';
-    return [
-      this.text(key, { person, day: this.day(since) }),
-      ...(due ? [this.text('compare.due', { day: this.day(due) })] : []),
-      ...(returnedAt ? [this.text('compare.returned', { day: this.day(returnedAt) })] : []),
-    ];
+  private loan(loan: Loan): string[] {
+    const days = {
+      'loans.since': loan.since,
+      'loans.due': loan.due,
+      'compare.returned': loan.returnedAt,
+    };
+    const dated = Object.entries(days).flatMap(([key, time]) =>
+      time ? this.text(key, { day: this.day(time) }) : [],
+    );
+    return [this.language.text(loanNote(loan)), ...dated];
   }
 }

@@ -22,7 +22,9 @@
   </div>
   <div class="actions wide">
     @if (count > shown().length) {
-      <ion-button fill="outline" (click)="showMore()">{{ 'scan.more' | translate }}</ion-button>
+      <ion-button fill="outline" (click)="showMore()">{{
+        'actions.showMore' | translate
+      }}</ion-button>
     }
     <ion-button fill="clear" (click)="clear()">{{ 'scan.clear' | translate }}</ion-button>
   </div>

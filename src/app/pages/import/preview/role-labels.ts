@@ -45,7 +45,7 @@ export const ROLE_LABELS: Record<Role, string> = {
   wishlist: 'book.wishlist',
   shelf: 'book.shelfLocation',
   notes: 'book.notes',
-  quotes: 'handOver.quotes',
+  quotes: 'quotes.title',
   collections: 'collections.title',
   kind: 'lists.kind',
 };

@@ -37,7 +37,7 @@ const VALUE_LENGTH = 200;
           </ul>
           @if (count > shown()) {
             <ion-button fill="outline" (click)="showMore()">{{
-              'merge.showMore' | translate
+              'actions.showMore' | translate
             }}</ion-button>
           }
         }

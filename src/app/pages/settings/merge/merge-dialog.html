@@ -61,7 +61,7 @@
     }
     @if (preview().conflicts.length > shownConflicts()) {
       <ion-button fill="outline" (click)="showMore()">{{
-        'merge.showMore' | translate
+        'actions.showMore' | translate
       }}</ion-button>
     }
   }
