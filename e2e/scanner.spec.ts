@@ -71,10 +71,26 @@ test('another code gets a hint, and a book outside the picture is not read @long
   expect(requests).toEqual([]);
 });
 
+test('on Android the main lens runs, and a switch is remembered', async ({ app, page }) => {
+  const [wide, main] = ['camera2 2, facing back', 'camera2 0, facing back'];
+  const running = () =>
+    page.evaluate(() =>
+      camera.tracks.filter((one) => one.readyState === 'live').map((one) => one.label),
+    );
+  await openScanner(app, { lenses: [wide, 'camera2 1, facing front', main] });
+  await expect.poll(running).toEqual([main]);
+  await app.button('Switch lens').click();
+  await expect.poll(running).toEqual([wide]);
+  await page.reload();
+  await expect(captionOf(app)).toContainText('Hold');
+  expect(await running()).toEqual([wide]);
+  await expect(app.screen.locator('video[poster]')).toBeVisible();
+});
+
 test('the torch is offered only where there is one', async ({ app, page }) => {
   await openScanner(app);
   await expect(captionOf(app)).toContainText('Hold');
-  await expect(app.button('Torch')).toHaveCount(0);
+  for (const name of ['Torch', 'Switch lens']) await expect(app.button(name)).toHaveCount(0);
   await page.evaluate(() => (camera.hasTorch = true));
   await setHidden(page, true);
   await setHidden(page, false);

@@ -1,4 +1,6 @@
 import type { Picture } from '#models/scanner/decoding/scan-lines';
+import type { Sightings } from '#models/scanner/sightings';
+import type { FrameDecoder } from '#services/scanner/barcode-decoder';
 import { Dice } from '../../bench/dice.ts';
 
 /** Something held before the camera. */
@@ -39,7 +41,7 @@ function codeFrom(dice: Dice, prefix: string): string {
   return `${digits.join('')}${(10 - (sum % 10)) % 10}`;
 }
 
-export function modulesOf(code: string): string {
+function modulesOf(code: string): string {
   const [first = 0, ...digits] = [...code].map(Number);
   const patterns = digits.map((digit, index) => {
     const bits = [...(RIGHT[digit] ?? 0).toString(2)];
@@ -62,7 +64,10 @@ const SUBJECTS = {
     const [whole, lost] = [book(dice), 1 + dice.below(30)];
     if (dice.chance(50)) return { ...whole, outside: lost };
     // As under a white sticker.
-    return { ...whole, modules: dice.chance(50) ? whole.modules.slice(lost) : whole.modules.slice(0, -lost) };
+    return {
+      ...whole,
+      modules: dice.chance(50) ? whole.modules.slice(lost) : whole.modules.slice(0, -lost),
+    };
   },
   'Other products': (dice) => {
     const prefix = dice.chance(50) ? dice.pick(NEAR_PREFIXES) : String(dice.below(9));
@@ -70,7 +75,8 @@ const SUBJECTS = {
   },
   Stripes: (dice) => {
     const [widest, isEven] = [1 + dice.below(4), dice.chance(25)];
-    const stripe = (bit: string): string => bit.repeat(isEven ? widest : 1 + dice.below(widest + 1));
+    const stripe = (bit: string): string =>
+      bit.repeat(isEven ? widest : 1 + dice.below(widest + 1));
     const modules = dice.times(60, () => stripe('1') + stripe('0')).join('');
     return { modules: modules.slice(0, 80 + dice.below(25)) };
   },
@@ -101,11 +107,13 @@ function inkProfile(dice: Dice, modules: string, blur: number): Float32Array {
   });
   const weights = blurWeights(dice, blur * FINENESS);
   const reach = (weights.length - 1) / 2;
-  return sharp.map((_, i) => weights.reduce((sum, weight, k) => sum + weight * (sharp[i + k - reach] ?? 0), 0));
+  return sharp.map((_, i) =>
+    weights.reduce((sum, weight, k) => sum + weight * (sharp[i + k - reach] ?? 0), 0),
+  );
 }
 
 /** The same seed always gives the same drawing. The kinds take turns. */
-export function drawingOf(seed: number): Drawing {
+function drawingOf(seed: number): Drawing {
   // Neighbouring seeds would otherwise start with nearly the same throws.
   const dice = new Dice(Math.floor(Math.abs(Math.sin(seed + 1)) * 2 ** 52) % 2 ** 32);
   const kind = KINDS[seed % KINDS.length] as Kind;
@@ -119,7 +127,9 @@ export function drawingOf(seed: number): Drawing {
   const [paper, contrast] = [between(dice, 110, 240), between(dice, 0.45, 0.95)];
   const [shade, gamma] = [between(dice, -0.3, 0.3) / WIDTH, between(dice, 0.5, 1)];
   const greys = ink.map((share) => paper * (1 - contrast * share) ** gamma);
-  const aside = outside ? dice.pick([-1, 1]) * (WIDTH / 2 - (modules.length / 2 - outside) * pixelsPerModule) : 0;
+  const aside = outside
+    ? dice.pick([-1, 1]) * (WIDTH / 2 - (modules.length / 2 - outside) * pixelsPerModule)
+    : 0;
 
   function nextFrame(): Picture {
     const data = new Uint8ClampedArray(4 * WIDTH * HEIGHT).fill(255);
@@ -138,4 +148,28 @@ export function drawingOf(seed: number): Drawing {
     return { data, width: WIDTH, height: HEIGHT };
   }
   return { kind, isbn: subject.isbn ?? null, nextFrame };
+}
+
+/** The app's own classes, which the benchmark has to load through Vite. */
+export interface LiveScanner {
+  FrameDecoder: typeof FrameDecoder;
+  Sightings: typeof Sightings;
+}
+
+/** Three of them get the full search, so a misread has three chances to come twice. */
+const FRAMES = 6;
+
+/** Holds one drawing before the scanner. */
+export async function readDrawing(
+  seed: number,
+  scanner: LiveScanner,
+): Promise<{ seed: number; kind: Kind; isRight: boolean; isWrong: boolean }> {
+  const { kind, isbn, nextFrame } = drawingOf(seed);
+  const [decoder, sightings] = [new scanner.FrameDecoder(), new scanner.Sightings()];
+  const read: string[] = [];
+  for (let frame = 0; frame < FRAMES && read.length === 0; frame++) {
+    read.push(...sightings.see(await decoder.read(nextFrame()), 100 * frame));
+  }
+  const isWrong = read.some((code) => code !== isbn);
+  return { seed, kind, isRight: read.length > 0 && !isWrong, isWrong };
 }

@@ -12,6 +12,8 @@ interface FakeCamera {
   error: string | null;
   hasTorch: boolean;
   isTorchOn: boolean;
+  /** The labels of the lenses. The first is the one that the system chooses. */
+  lenses: string[];
   /** The permission prompt stays open until this resolves. */
   prompt?: Promise<void>;
   requests: MediaStreamConstraints[];
@@ -71,6 +73,7 @@ export function installCamera(options: Partial<FakeCamera> = {}): void {
     error: null,
     hasTorch: false,
     isTorchOn: false,
+    lenses: ['Back Camera'],
     requests: [],
     tracks: [],
     show,
@@ -91,10 +94,17 @@ export function installCamera(options: Partial<FakeCamera> = {}): void {
       applyConstraints: async ({ advanced }: { advanced: [{ torch: boolean }] }) =>
         void (camera.isTorchOn = advanced[0].torch),
     };
-    camera.tracks.push(...stream.getTracks().map((track) => Object.assign(track, torch)));
+    const { deviceId } = constraints.video as { deviceId?: { exact: string } };
+    const label = { value: deviceId?.exact ?? camera.lenses[0] };
+    for (const track of stream.getTracks()) {
+      camera.tracks.push(Object.defineProperty(Object.assign(track, torch), 'label', label));
+    }
     return stream;
   };
-  Object.defineProperty(navigator, 'mediaDevices', { value: { getUserMedia } });
+  // Labels show only once the camera has been allowed.
+  const enumerateDevices = async (): Promise<object[]> =>
+    camera.lenses.map((name) => ({ deviceId: name, label: camera.tracks.length > 0 ? name : '' }));
+  Object.defineProperty(navigator, 'mediaDevices', { value: { getUserMedia, enumerateDevices } });
 }
 
 /** A valid ISBN for each number. */

@@ -3,12 +3,21 @@
     <video
       #video
       autoplay
+      [poster]="poster"
       playsinline
       disablepictureinpicture
       aria-hidden="true"
       [muted]="true"
     ></video>
     <div #frame class="frame"></div>
+    @if (scanner.hasOtherLens()) {
+      <button
+        class="lens"
+        [appIcon]="lensIcon"
+        [label]="'camera.switchLens' | translate"
+        (click)="scanner.switchLens()"
+      ></button>
+    }
     @if (scanner.hasTorch()) {
       <button
         class="torch"

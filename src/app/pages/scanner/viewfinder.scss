@@ -41,11 +41,18 @@ video {
   }
 }
 
-.picture .torch {
+.picture button {
   position: absolute;
-  right: 6px;
   bottom: 6px;
   background: var(--leaf);
+
+  &.lens {
+    left: 6px;
+  }
+
+  &.torch {
+    right: 6px;
+  }
 
   &[aria-pressed='true'] {
     background: var(--accent);

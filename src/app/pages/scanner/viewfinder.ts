@@ -18,7 +18,7 @@ import { Scanner } from '#services/scanner/scanner';
 import { IconButton } from '#shared/controls/icon-button';
 import { MessagePipe } from '#shared/tasks/message-pipe';
 import { Outcome } from '#shared/tasks/outcome';
-import { torchIcon } from '#shared/shell/unlock-icons';
+import { lineIcon, torchIcon } from '#shared/shell/unlock-icons';
 
 const FAULT_TEXTS = {
   starting: null,
@@ -29,6 +29,11 @@ const FAULT_TEXTS = {
   broken: 'errors.notLoaded',
 };
 const FLASH_MS = 500;
+const LENS_ICON = lineIcon(
+  'M4 10a8.2 8.2 0 0 1 15-2.5M19.5 3.5V8H15M20 14a8.2 8.2 0 0 1-15 2.5M4.5 20.5V16H9M12 9.5a2.5 2.5 0 1 0 0 5 2.5 2.5 0 0 0 0-5',
+);
+/** Without a poster, Android draws a grey play symbol until the first frame. */
+const BLANK_POSTER = 'data:image/svg+xml,<svg xmlns="http://www.w3.org/2000/svg"/>';
 
 /** The camera's picture with a line of text beneath it, or the reason why there is none. */
 @Component({
@@ -50,6 +55,8 @@ export class Viewfinder implements OnDestroy {
   private scanning?: Subscription;
   protected readonly scanner = inject(Scanner);
   protected readonly torchIcon = torchIcon;
+  protected readonly lensIcon = LENS_ICON;
+  protected readonly poster = BLANK_POSTER;
   protected readonly hasNoSettings = signal(false);
   protected readonly fault = computed(() => FAULT_TEXTS[this.scanner.state()]);
   protected readonly caption = computed((): Message => {

@@ -18,9 +18,11 @@ import {
   switchMap,
   tap,
 } from 'rxjs';
+import { type Lens, lensAfter } from '#models/scanner/lenses';
 import { Sightings } from '#models/scanner/sightings';
 import { appEvents } from '#services/platform/app-events';
-import { CameraFailure, cameraStream$ } from './camera-stream';
+import { remembered } from '#services/settings/remembered';
+import { CameraFailure, runCamera } from './camera-stream';
 import { readFrames } from './frame-reader';
 
 type ScannerState = 'starting' | 'live' | 'broken' | CameraFailure['fault'];
@@ -46,11 +48,14 @@ const permissionChanges$ = defer(() => navigator.permissions.query({ name: 'came
 @Injectable()
 export class Scanner {
   private readonly track = signal<MediaStreamTrack | undefined>(undefined);
+  private readonly lenses = signal<Lens[]>([]);
+  private readonly lensLabel = remembered<string>('lens', '');
   private readonly retries = new Subject<void>();
 
   readonly state = signal<ScannerState>('starting');
   readonly isOnOtherCode = signal(false);
   readonly isTorchOn = signal(false);
+  readonly hasOtherLens = computed(() => this.lenses().length > 1);
   readonly hasTorch = computed(() => {
     const capabilities: MediaTrackCapabilities & { torch?: boolean } =
       this.track()?.getCapabilities() ?? {};
@@ -83,6 +88,12 @@ export class Scanner {
     this.retries.next();
   }
 
+  switchLens(): void {
+    if (this.state() !== 'live') return;
+    this.lensLabel.update((label) => lensAfter(this.lenses(), label)?.label ?? label);
+    this.retry();
+  }
+
   async toggleTorch(): Promise<void> {
     const torch = !this.isTorchOn();
     await this.track()
@@ -93,8 +104,9 @@ export class Scanner {
   private run(video: HTMLVideoElement): Observable<string> {
     const sightings = new Sightings();
     this.state.set('starting');
-    return cameraStream$.pipe(
-      switchMap((stream) => {
+    return runCamera(this.lensLabel()).pipe(
+      switchMap(({ stream, lenses }) => {
+        this.lenses.set(lenses);
         video.srcObject = stream;
         this.track.set(stream.getVideoTracks()[0]);
         this.state.set('live');

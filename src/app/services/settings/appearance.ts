@@ -1,23 +1,9 @@
-import { computed, effect, Injectable, signal, type WritableSignal } from '@angular/core';
+import { computed, effect, Injectable } from '@angular/core';
 import { toSignal } from '@angular/core/rxjs-interop';
 import { fromEvent, map } from 'rxjs';
+import { remembered } from './remembered';
 
-const THEMES = ['system', 'light', 'dark'] as const;
-export type Theme = (typeof THEMES)[number];
-
-/** In `localStorage`, since the first screen cannot wait for a database to choose its colours. */
-function remembered<T extends string>(
-  key: string,
-  choices: readonly [T, ...T[]],
-): WritableSignal<T> {
-  const [usual] = choices;
-  const choice = signal(choices.find((one) => one === localStorage.getItem(key)) ?? usual);
-  effect(() => {
-    if (choice() === usual) localStorage.removeItem(key);
-    else localStorage.setItem(key, choice());
-  });
-  return choice;
-}
+export type Theme = 'system' | 'light' | 'dark';
 
 /** How the app looks on this device. No backup holds it. */
 @Injectable({ providedIn: 'root' })
@@ -28,8 +14,9 @@ export class Appearance {
     { initialValue: this.systemDark.matches },
   );
 
-  readonly theme = remembered<Theme>('theme', THEMES);
-  readonly portraitMenu = remembered('portrait-menu', ['open', 'folded']);
+  readonly theme = remembered<Theme>('theme', 'system');
+  readonly portraitMenu = remembered<'open' | 'folded'>('portrait-menu', 'open');
+  readonly coverSize = remembered<'large' | 'small'>('cover-size', 'large');
   readonly isDark = computed(() =>
     this.theme() === 'system' ? this.isSystemDark() : this.theme() === 'dark',
   );

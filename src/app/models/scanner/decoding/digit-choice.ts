@@ -45,7 +45,11 @@ function offer(path: Path, before: Path, addedError: number): void {
  * The digits whose blurred bars come closest to a line's darkness, by Viterbi's algorithm. A blur
  * reaches only into the neighbours, so from one digit's middle to the next just those two count.
  */
-export function chooseDigits(darkness: Float64Array, bars: BlurredBars, { slots }: CodeFamily): Choice {
+export function chooseDigits(
+  darkness: Float64Array,
+  bars: BlurredBars,
+  { slots }: CodeFamily,
+): Choice {
   let paths: Path[] = [{ glyph: PAPER, before: null, error: 0, rivalError: Infinity }];
   let from = 0;
   for (const { middle, glyphs } of [...slots, { middle: SAMPLES, glyphs: [PAPER] }]) {

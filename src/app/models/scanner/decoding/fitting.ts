@@ -45,7 +45,10 @@ function mayBeOtherProduct(line: RunningSums, fit: Fit): boolean {
 
 /** Tries the span from both ends, since the book may be upside down. */
 function fitSpan(line: RunningSums, { start, end }: Span): Fit | undefined {
-  return ARCHES.flatMap((arch) => [guessPose(line, start, end, arch), guessPose(line, end, start, arch)])
+  return ARCHES.flatMap((arch) => [
+    guessPose(line, start, end, arch),
+    guessPose(line, end, start, arch),
+  ])
     .map((pose) => fitLine(line, pose, BOOKS))
     .sort(byError)
     .slice(0, FINALISTS)

@@ -19,7 +19,7 @@ import type { CatalogEntry } from '#models/catalog/catalog-entry';
 import { indexLabel, SECTION_LABELS, sectionsOf } from '#models/catalog/sections';
 import type { Place } from '#models/catalog/place';
 import { onceForEachReading } from '#models/catalog/readings/each-reading';
-import { CoverSize } from '#services/catalog/cover-size';
+import { Appearance } from '#services/settings/appearance';
 import { LibraryPlace } from '#services/catalog/library-place';
 import { Selection } from '#services/catalog/selection';
 import { Language } from '#services/settings/language';
@@ -65,7 +65,7 @@ export class Bookcase {
   private readonly view = inject(ChangeDetectorRef);
   private readonly element = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
   private readonly language = inject(Language).current;
-  private readonly hasSmallCovers = inject(CoverSize).isSmall;
+  private readonly coverSize = inject(Appearance).coverSize;
   private readonly wantedPlace = inject(LibraryPlace).current;
   protected readonly selection = inject(Selection);
   private readonly scroller = viewChild(RowScroller);
@@ -89,7 +89,7 @@ export class Bookcase {
           this.width(),
           this.em(),
           this.labelOf() !== undefined,
-          this.hasSmallCovers(),
+          this.coverSize() === 'small',
         )
       : null,
   );

@@ -1,6 +1,6 @@
 import { Component, ElementRef, inject, signal } from '@angular/core';
 import type { CatalogEntry } from '#models/catalog/catalog-entry';
-import { CoverSize } from '#services/catalog/cover-size';
+import { Appearance } from '#services/settings/appearance';
 import { Preferences } from '#services/settings/preferences';
 import { ActionMenu, type MenuItem } from '#shared/dialogs/action-menu';
 import { HandOver } from '#shared/hand-over/hand-over';
@@ -45,7 +45,7 @@ import { SurpriseDialog } from './surprise-dialog';
 export class ViewActions {
   private readonly element = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
   private readonly menu = inject(ActionMenu);
-  private readonly coverSize = inject(CoverSize);
+  private readonly coverSize = inject(Appearance).coverSize;
   private readonly viewMode = inject(Preferences).viewMode;
 
   protected readonly entries = signal<readonly CatalogEntry[]>([]);
@@ -59,8 +59,9 @@ export class ViewActions {
     ];
     if (entries.length > 1) items.unshift(['library.surprise', () => this.opened.set('surprise')]);
     if (this.viewMode() === 'grid' && this.element.clientWidth >= LEAST_WIDTH_FOR_SMALL_COVERS) {
-      const key = this.coverSize.isSmall() ? 'library.largerCovers' : 'library.smallerCovers';
-      items.push([key, () => this.coverSize.toggle()]);
+      const isSmall = this.coverSize() === 'small';
+      const key = isSmall ? 'library.largerCovers' : 'library.smallerCovers';
+      items.push([key, () => this.coverSize.set(isSmall ? 'large' : 'small')]);
     }
     return this.menu.open({ key: 'library.count', params: { count: entries.length } }, items);
   }
