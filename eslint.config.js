@@ -81,6 +81,7 @@ export default defineConfig(
     rules: {
       'import-x/no-cycle': ['error', { ignoreExternal: true }],
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/only-throw-error': ['error', { allow: ['HttpErrorResponse'] }],
       '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
     },
   },
@@ -88,7 +89,10 @@ export default defineConfig(
     files: ['src/app/**/*.html'],
     extends: [angular.configs.templateRecommended, angular.configs.templateAccessibility],
     rules: {
-      '@angular-eslint/template/elements-content': ['error', { allowList: ['appIcon'] }],
+      '@angular-eslint/template/elements-content': [
+        'error',
+        { allowList: ['appIcon', 'appEntryName'] },
+      ],
     },
   },
   topicsOf(

@@ -182,15 +182,21 @@ test.describe('an import that breaks off', () => {
   });
 
   test('just after the switch leaves the new library @long', async ({ app, page, context }) => {
-    await page.evaluate(
-      () => (IDBFactory.prototype.deleteDatabase = () => (console.log('stalled'), {})),
-    );
+    await page.evaluate(() => {
+      const { put } = IDBObjectStore.prototype;
+      IDBObjectStore.prototype.put = function (row, ...rest) {
+        const isSwitch = this.name === 'libraries' && row.active;
+        if (isSwitch) this.transaction.addEventListener('complete', () => console.log('stalled'));
+        return put.call(this, row, ...rest);
+      };
+    });
     const stalled = page.waitForEvent('console', (message) => message.text() === 'stalled');
     await startImport(app);
     await stalled;
     const next = await restart(page, context);
     expect(contentOf(await next.exportBackup())).toEqual(contentOf(incoming));
-    await expect.poll(() => countLibraries(next.page)).toBe(1);
+    await next.page.goto('/deleted');
+    await expect(next.screen.getByRole('group', { name: 'Replaced library' })).toBeVisible();
     expect((await storedRows(next.page)).books).toHaveLength(50);
   });
 });

@@ -210,14 +210,13 @@ test("the library's own languages come first", async ({ app }) => {
   await expect(own).toHaveText(['English', 'Swedish']);
 });
 
-test('the key for an ISBN’s X keeps its label on one line', async ({ app, page }) => {
+test('the key for an ISBN’s X shows only where one can follow', async ({ app, page }) => {
   await page.goto('/books/new');
-  const lines = await app.button('Type the final X').evaluate((key) => {
-    const label = document.createRange();
-    label.selectNodeContents(key);
-    return label.getClientRects().length;
-  });
-  expect(lines).toBe(1);
+  await app.fill({ ISBN: '978080442' });
+  await expect(app.button('Type the final X')).toHaveCount(0);
+  await app.fill({ ISBN: '080442957' });
+  await app.button('Type the final X').click();
+  await expect(app.field('ISBN')).toHaveValue('080442957X');
 });
 
 test('in a new form, Wishlist switches Owned off until the reader sets it', async ({

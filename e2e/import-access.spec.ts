@@ -1,6 +1,6 @@
 import { checkEverywhere } from './support/access';
 import { expect, test } from './support/app';
-import { addButton, chooseList, GOODREADS } from './support/lists';
+import { addButton, chooseList, GOODREADS, openHandOver } from './support/lists';
 import { fakeSources, never } from './support/sources';
 
 const LONG = 'Donaudampfschifffahrtsgesellschaftskapitän';
@@ -29,9 +29,10 @@ async function visitScreens(app, check) {
   await at(app.button('Anhalten'));
   await app.screen.getByRole('link', { name: 'Zur Bibliothek' }).click();
   await app.button('Wunschliste').click();
-  await app.button('Diese Bücher exportieren').click();
-  await app.answer('Liste exportieren');
+  await openHandOver(app, 'Mehr zu diesen Büchern', 'Diese Bücher exportieren');
+  await app.button('Liste exportieren').click();
   await at(app.text('1 Buch exportiert'));
+  await app.page.keyboard.press('Escape');
   await chooseList(app, `Titel;Autor;Note\nReef;Jo Lind;9\nReef: ${LONG};Jo Lind;4\nHal`);
   await app.text('vielleicht schon da').click();
   await at(app.screen.getByRole('checkbox'));

@@ -1,6 +1,6 @@
 import { test as base, contentOf, expect } from './support/app';
 import { colourAt, paint, picture } from './support/images';
-import { FakePhone, pause, pressBack, share } from './support/phone';
+import { FakePhone, pause, pressBack, refuse, share } from './support/phone';
 import { backup, book, collection, cover, link, uuid } from './support/records';
 import { deleteDatabases, evict } from './support/storage';
 
@@ -40,6 +40,40 @@ test('a cancelled share does not count as an export', async ({ app, page, phone 
   await expect(page.getByRole('dialog')).toHaveCount(0);
   await expect(app.text('No export yet')).toBeVisible();
   await expect(app.screen.locator('.callout')).toHaveCount(0);
+});
+
+test('Android saves a backup and a list on the device, and never half of one', async ({
+  app,
+  phone,
+}) => {
+  const save = (section) =>
+    app.screen.locator(section).getByRole('button', { name: 'Save on this device' }).click();
+  await app.seed({ books: [book(1)] }, '/settings');
+  phone.overrides.mkdir = (options) =>
+    options.directory === 'DOCUMENTS'
+      ? refuse('OS-PLUG-FILE-0007')
+      : phone.plugins.Filesystem.mkdir(options);
+  await save('app-backup-section');
+  await expect(app.text('may not write to this device’s storage')).toBeVisible();
+
+  phone.overrides = {
+    copy: (options) => (phone.plugins.Filesystem.copy(options), refuse('OS-PLUG-FILE-0013')),
+  };
+  await save('app-backup-section');
+  await expect(app.text('could not be read or written')).toBeVisible();
+  expect(phone.paths(/^DOCUMENTS/)).toEqual([]);
+  await expect(app.text('No export yet')).toBeVisible();
+
+  phone.overrides = {};
+  await save('app-backup-section');
+  await expect(app.text('Saved as Documents/Book Library/book-library-')).toBeVisible();
+  await expect(app.text('Last export')).toBeVisible();
+  await save('app-lists-section');
+  await expect(app.text('Saved as Documents/Book Library/book-list-')).toBeVisible();
+  const [json, csv] = phone.paths(/^DOCUMENTS/).map((path) => String(phone.files.get(path)));
+  expect(JSON.parse(json).books).toHaveLength(1);
+  expect(csv).toContain('Book 1');
+  expect(phone.callsTo('share')).toEqual([]);
 });
 
 test('a share that Android only claims does not count either', async ({ app, page }) => {

@@ -80,5 +80,5 @@ test('a question cannot be answered as it appears, whatever opened it', async ({
   await app.dialog.getByRole('button', { name: 'Same reading' }).tap({ force: true });
   await page.locator('app-double-tap-guard').evaluate((guard) => guard.getAnimations()[0].finish());
   await app.answer('New reading');
-  await expect(app.text('Earlier reading: July 24, 2019')).toBeVisible();
+  await expect(app.screen.locator('app-earlier-readings').getByText('July 24, 2019')).toBeVisible();
 });

@@ -97,9 +97,11 @@ test('the open shelf stays open under its new name, and after Undo @long', async
 });
 
 test('Back from a shelf label finds the Library as it was left', async ({ app, page }) => {
-  await app.seed({ books: manyBooks(300).with(149, on('Attic', 150)) });
+  await app.seed({
+    books: [...manyBooks(300).with(149, on('Attic', 150)), book(301, { title: 'Zed' })],
+  });
   await app.field('Search').fill('boo');
-  await expect(app.button('More for these books')).toBeEnabled();
+  await expect(app.text('300 books')).toBeVisible();
   await app.button('Unread').click();
   await app.screen
     .locator('app-row-scroller')

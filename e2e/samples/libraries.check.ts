@@ -7,7 +7,7 @@ import { LIBRARY_SAMPLES, librarySample } from './replies';
 const translator = (name) => ({ name, role: 'translator' });
 const bnfRef = (id) =>
   expect.stringMatching(`^http://catalogue.bnf.fr/ark:/12148/${id} \\(BnF, [\\d-]{10}\\)$`);
-const dnbRef = (id) => `https://d-nb.info/${id}`;
+const dnbRef = (id) => `DNB ${id}`;
 
 const printing = (id, publishedYear, rest) => ({
   title: 'Buddenbrooks',

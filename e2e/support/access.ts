@@ -9,11 +9,24 @@ export const DEVICES = {
 };
 
 export async function expectAccessible(page) {
-  const { violations } = await new AxeBuilder({ page })
-    .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'])
-    .analyze();
+  const axe = new AxeBuilder({ page }).withTags([
+    'wcag2a',
+    'wcag2aa',
+    'wcag21a',
+    'wcag21aa',
+    'wcag22aa',
+  ]);
+  // What lies beneath a dialog would be judged against the dialog's colours.
+  if ((await page.locator('dialog[open]').count()) > 0) axe.include('dialog[open]');
+  const { violations } = await axe.analyze();
   expect
-    .soft(violations.map(({ id, nodes }) => [page.url(), id, nodes.map(({ html }) => html)]))
+    .soft(
+      violations.map(({ id, nodes }) => [
+        page.url(),
+        id,
+        nodes.map(({ html, failureSummary }) => `${html} ${failureSummary}`),
+      ]),
+    )
     .toEqual([]);
 }
 

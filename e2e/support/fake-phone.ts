@@ -55,6 +55,13 @@ export class FakePhone {
         this.files.set(`${toDirectory}/${to}`, this.files.get(`${directory}/${from}`));
         this.files.delete(`${directory}/${from}`);
       },
+      copy: ({ directory, from, toDirectory, to }) => {
+        const target = `${toDirectory}/${to}`;
+        if (!this.folders.has(posix.dirname(target)))
+          return refuse('OS-PLUG-FILE-0011', 'No parent.');
+        this.files.set(target, this.files.get(`${directory}/${from}`));
+        return { uri: `file:///${target}` };
+      },
       deleteFile: ({ at }) => (this.files.delete(at) ? undefined : MISSING),
       rmdir: ({ at }) => {
         for (const paths of [this.files, this.folders]) {

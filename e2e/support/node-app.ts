@@ -88,7 +88,7 @@ export class NodeApp {
   /** Gives the file. What it left out is then in `leftOut`. */
   async export() {
     const steps = { onProgress: ignore, confirmSaved: agree };
-    this.leftOut = await this.injector.get(BackupExport).run(steps);
+    this.leftOut = (await this.injector.get(BackupExport).run(steps))?.leftOut;
     const [uri] = device.phone.callsTo('share').at(-1).files;
     return JSON.parse(device.phone.files.get(uri.replace('file:///', '')));
   }

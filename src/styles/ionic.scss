@@ -27,6 +27,7 @@ ion-toolbar {
 ion-button {
   --border-radius: var(--radius);
   --box-shadow: none;
+  max-width: 100%;
   min-height: 44px;
   margin: 0;
   font-size: 1rem;
@@ -34,6 +35,7 @@ ion-button {
   letter-spacing: 0;
   text-transform: none;
   white-space: normal;
+  overflow-wrap: anywhere;
 
   &.button-outline {
     --border-width: 1px;

@@ -1,8 +1,13 @@
+/** `device` is a folder of the phone's. `usual` is its share sheet, or a browser's download. */
+export type Destination = 'usual' | 'device';
+
+/** Not every system tells whether the reader took the file. One on the device has a path. */
+export type Delivery = 'taken' | 'refused' | 'unknown' | { path: string };
+
 /** Where a file for the reader is written, piece by piece. */
 export interface ExportTarget {
   append(piece: string | Uint8Array<ArrayBuffer>): Promise<void>;
-  /** Hands the file to the reader. Not every system tells whether they took it. */
-  deliver(): Promise<'taken' | 'refused' | 'unknown'>;
+  deliver(destination?: Destination): Promise<Delivery>;
 }
 
 /** The browser, or another app, may go on reading an exported file for this long. */

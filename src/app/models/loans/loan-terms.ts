@@ -17,7 +17,10 @@ const termsSchema = v.object({
 export function termErrors(typed: LoanTerms, now: string): TermErrors {
   const { issues, output } = v.safeParse(termsSchema, typed);
   if (issues) {
-    return Object.fromEntries(issues.map((issue) => [v.getDotPath(issue), describeIssue(issue)]));
+    const errors = issues.map(
+      (issue) => [v.getDotPath(issue) ?? '', describeIssue(issue)] as const,
+    );
+    return Object.fromEntries(errors);
   }
   if (localDay(output.since) > localDay(now)) return { since: { key: 'invalid.future' } };
   return isDayBefore(output.due, output.since) ? { due: { key: 'invalid.dueBeforeLoan' } } : {};

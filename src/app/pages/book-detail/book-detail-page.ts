@@ -15,7 +15,7 @@ import { LibraryVisits } from '#services/catalog/library-visits';
 import { LibrarySummary } from '#services/storage/library-summary';
 import { BookCover } from '#shared/book/book-cover';
 import { OwnershipToggles } from '#shared/book/ownership-toggles';
-import { BookDeletion } from '#shared/deleted/book-deletion';
+import { Deleting } from '#shared/deleted/deleting';
 import { Dialogs } from '#shared/dialogs/dialogs';
 import { BookLoans } from '#shared/loans/book-loans';
 import { OwedCovers } from '#shared/lookup/owed-covers';
@@ -25,7 +25,7 @@ import { TitleBar } from '#shared/shell/title-bar';
 import { AddFormat } from './edition/add-format';
 import { EditionDetails } from './edition/edition-details';
 import type * as LaterParts from './later-parts';
-import { ReadingState } from './reading/reading-state';
+import { ReadingState } from './readings/reading-state';
 import { ShelfLabel } from './shelf-label';
 import { ShownBook } from './shown-book';
 import { OwnWords } from './writing/own-words';
@@ -57,7 +57,7 @@ import { OwnWords } from './writing/own-words';
   styleUrl: './book-detail-page.scss',
 })
 export class BookDetailPage implements HasUnsavedChanges {
-  private readonly deletion = inject(BookDeletion);
+  private readonly deleting = inject(Deleting);
   private readonly dialogs = inject(Dialogs);
   private readonly visits = inject(LibraryVisits);
   private readonly allCollections = inject(LibrarySummary).collections;
@@ -114,6 +114,6 @@ export class BookDetailPage implements HasUnsavedChanges {
       yes: 'actions.delete',
       isDestructive: true,
     });
-    if (isSure) await this.deletion.delete([this.id], { leavesScreen: true });
+    if (isSure) await this.deleting.run('books', [this.id], { leavesScreen: true });
   }
 }

@@ -10,6 +10,7 @@
 </p>
 <div class="actions wide">
   <ion-button (click)="export()">{{ 'backup.export' | translate }}</ion-button>
+  <app-save-on-device (chosen)="export('device')" />
   <app-file-button (chosen)="import($event)">{{ 'backup.import' | translate }}</app-file-button>
 </div>
 @if (task.outcome(); as outcome) {

@@ -2,11 +2,12 @@ import { Component, DestroyRef, inject, signal } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { IonButton } from '@ionic/angular/ion-button';
 import { TranslatePipe } from '@ngx-translate/core';
+import type { Destination } from '#models/backup/export-target';
 import { Problem } from '#models/failures/problem';
 import type { Choices } from '#models/merge/library-merge';
 import type { MergePreview } from '#models/merge/merge-preview';
 import type { Message } from '#models/text/message';
-import { BackupExport, type LeftOut } from '#services/backup/backup-export';
+import { BackupExport, type Exported } from '#services/backup/backup-export';
 import { BackupImport, ForeignFile, type Replacement } from '#services/backup/backup-import';
 import type { LibraryBuilder } from '#services/backup/library-builder';
 import { Catalog } from '#services/catalog/catalog';
@@ -15,6 +16,7 @@ import { MissingCovers } from '#services/lookup/missing-covers';
 import { BackupMerge } from '#services/merge/backup-merge';
 import { Language } from '#services/settings/language';
 import { LibrarySummary } from '#services/storage/library-summary';
+import { SaveOnDevice } from '#shared/controls/save-on-device';
 import { Dialogs } from '#shared/dialogs/dialogs';
 import { DuplicatesOffer } from '#shared/duplicates/duplicates-offer';
 import { FileButton } from '#shared/controls/file-button';
@@ -30,9 +32,12 @@ interface MergeQuestion {
   answer: (choices: Choices | null) => void;
 }
 
-function exported({ records, images }: LeftOut): Message {
-  if (records + images === 0) return { key: 'backup.exported' };
-  return { key: 'backup.exportedInPart', params: { records, images } };
+function exported({ delivery, leftOut }: Exported): Message {
+  // What is missing matters more than where the file is.
+  if (leftOut.records + leftOut.images > 0)
+    return { key: 'backup.exportedInPart', params: { ...leftOut } };
+  if (typeof delivery === 'object') return { key: 'backup.savedAt', params: delivery };
+  return { key: 'backup.exported' };
 }
 
 @Component({
@@ -45,6 +50,7 @@ function exported({ records, images }: LeftOut): Message {
     Outcome,
     ProgressDialog,
     RouterLink,
+    SaveOnDevice,
     TranslatePipe,
   ],
   templateUrl: './backup-section.html',
@@ -72,15 +78,16 @@ export class BackupSection {
     inject(DestroyRef).onDestroy(() => this.question()?.answer(null));
   }
 
-  protected export(): Promise<void> {
+  protected export(destination?: Destination): Promise<void> {
     return this.task.run(async () => {
       // A backup needs a library that holds still.
       await this.missingCovers.stop();
-      const leftOut = await this.backupExport.run({
+      const done = await this.backupExport.run({
+        destination,
         onProgress: this.task.showProgress('backup.exporting'),
         confirmSaved: () => this.confirmSaved(),
       });
-      if (leftOut) this.task.succeed(exported(leftOut));
+      if (done) this.task.succeed(exported(done));
     });
   }
 

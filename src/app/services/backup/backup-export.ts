@@ -1,5 +1,5 @@
 import { inject, Injectable } from '@angular/core';
-import type { ExportTarget } from '#models/backup/export-target';
+import type { Delivery, Destination, ExportTarget } from '#models/backup/export-target';
 import { localDay } from '#models/book/reading-dates';
 import { Problem } from '#models/failures/problem';
 import type { OnProgress } from '#models/text/message';
@@ -10,6 +10,7 @@ import { type BackupSource, BackupWriter } from './backup-writer';
 import { openExportTarget } from './export-target';
 
 interface ExportSteps {
+  destination?: Destination;
   onProgress: OnProgress;
   /** Asks the reader, where the system does not tell whether the file was saved. */
   confirmSaved: () => Promise<boolean>;
@@ -19,6 +20,11 @@ interface ExportSteps {
 export interface LeftOut {
   records: number;
   images: number;
+}
+
+export interface Exported {
+  delivery: Delivery;
+  leftOut: LeftOut;
 }
 
 async function writeBackup(
@@ -50,18 +56,18 @@ export class BackupExport {
   private readonly database = inject(Database);
 
   /** Null if the reader did not take the file. */
-  async run({ onProgress, confirmSaved }: ExportSteps): Promise<LeftOut | null> {
+  async run({ destination, onProgress, confirmSaved }: ExportSteps): Promise<Exported | null> {
     const exportedAt = new Date().toISOString();
     const [target, leftOut] = await this.withSource((source) =>
       writeBackup(source, exportedAt, onProgress),
     );
-    const delivery = await target.deliver();
+    const delivery = await target.deliver(destination);
     if (delivery === 'refused' || (delivery === 'unknown' && !(await confirmSaved()))) return null;
     // The reader has the file, even if the storage is too full to note the date.
     await this.database
       .write((_, info) => Object.assign(info, { lastExportAt: exportedAt, unexportedChanges: 0 }))
       .catch(console.warn);
-    return leftOut;
+    return { delivery, leftOut };
   }
 
   /** A library that could not be migrated is exported as it is. */

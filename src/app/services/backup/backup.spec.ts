@@ -81,7 +81,14 @@ it('carries edit stamps and deletions, and nothing of what was deleted', async (
   const stamp = [expect.any(String), expect.any(String)];
   expect(file.books[0].edits).toEqual({ rating: stamp, [`collectionIds.${uuid(2)}`]: stamp });
   expect(file.collections[0].edits).toEqual({ name: stamp });
-  expect(file.deletions).toEqual([{ kind: 'books', id: uuid(3), deletedAt: expect.any(String) }]);
+  expect(file.deletions).toEqual([
+    {
+      kind: 'books',
+      id: uuid(3),
+      deletedAt: expect.any(String),
+      seen: [expect.stringMatching(/^#\w{1,7}$/)],
+    },
+  ]);
   expect(JSON.stringify(file)).not.toContain('Secret');
   const again = await (await app.import(file)).export();
   expect({ ...again, exportedAt: null }).toEqual({ ...file, exportedAt: null });
@@ -121,7 +128,7 @@ it('stops an export if a collection is deleted from a full storage meanwhile', a
   const app = await appWith(OLD);
   device.isFull = () => true;
   device.phone.overrides.appendFile = async (options) => {
-    if (options.data.includes('"title"')) await app.collections.delete(uuid(2));
+    if (options.data.includes('"title"')) await app.deleted.deleteAtOnce('collections', [uuid(2)]);
     return device.phone.plugins.Filesystem.appendFile(options);
   };
   await expect(app.export()).rejects.toThrow('backup.changedMeanwhile');

@@ -4,6 +4,7 @@ import { Share } from '@capacitor/share';
 import { fromUint8Array } from 'js-base64';
 import { type ExportTarget, mayBeInUse, newExportName } from '#models/backup/export-target';
 import { Problem } from '#models/failures/problem';
+import { saveOnDevice } from './device-folder';
 import { deleteSpillFiles, downloadTarget } from './download-target';
 import { PrivateFiles } from '#services/platform/private-files';
 
@@ -11,7 +12,7 @@ import { PrivateFiles } from '#services/platform/private-files';
 const cache = new PrivateFiles(Directory.Cache);
 const FOLDER = 'exports';
 
-function shareSheet(fileName: string): ExportTarget {
+function phoneTarget(fileName: string): ExportTarget {
   const path = `${FOLDER}/${newExportName()}/${fileName}`;
   let isCreated = false;
   return {
@@ -21,7 +22,8 @@ function shareSheet(fileName: string): ExportTarget {
       await (isCreated ? cache.append(path, data, encoding) : cache.create(path, data, encoding));
       isCreated = true;
     },
-    async deliver() {
+    async deliver(destination) {
+      if (destination === 'device') return { path: await saveOnDevice(path, fileName) };
       try {
         await Share.share({ files: [await cache.uriOf(path)] });
         // Android also reports success when the reader opened another app and backed out.
@@ -36,7 +38,7 @@ function shareSheet(fileName: string): ExportTarget {
 
 export async function openExportTarget(fileName: string, type: string): Promise<ExportTarget> {
   await deleteExports(mayBeInUse);
-  return Capacitor.isNativePlatform() ? shareSheet(fileName) : downloadTarget(fileName, type);
+  return Capacitor.isNativePlatform() ? phoneTarget(fileName) : downloadTarget(fileName, type);
 }
 
 export function deleteExports(isKept: (name: string) => boolean): Promise<void> {

@@ -124,8 +124,4 @@ export class Collections {
   deleteAll(ids: string[]): Promise<void> {
     return this.database.write((db, info) => deleteRecords(db, info, 'collections', ids));
   }
-
-  delete(id: string): Promise<void> {
-    return this.deleteAll([id]);
-  }
 }

@@ -66,8 +66,8 @@ export async function encodeCover(file: Blob, kind: CoverKind): Promise<NewCover
 export function encodeMiniature(jpeg: ArrayBuffer, box: Size): Promise<ArrayBuffer> {
   return withPixels(new Blob([jpeg]), (image) => {
     const scale = Math.min(1, box.width / image.width, box.height / image.height);
-    const [width, height] = [Math.ceil(image.width * scale), Math.ceil(image.height * scale)];
-    return encode(image, { width, height });
+    const scaled = (pixels: number): number => Math.max(1, Math.round(pixels * scale));
+    return encode(image, { width: scaled(image.width), height: scaled(image.height) });
   });
 }
 

@@ -45,15 +45,19 @@ async function readAnswer(answer: CameraAnswer): Promise<Blob> {
 }
 
 /** The system's own picker, which needs no permission. iOS opens it only within a tap. */
-function pickFile(): Promise<Blob | null> {
+async function pickFile(): Promise<Blob | null> {
   const input = document.createElement('input');
   Object.assign(input, { type: 'file', accept: 'image/*', hidden: true });
   // WebKit may collect an input that is not in the page while its picker is open.
   document.body.append(input);
-  return new Promise<Blob | null>((resolve) => {
-    input.onchange = input.oncancel = () => resolve(input.files?.[0] ?? null);
+  await new Promise((resolve) => {
+    input.onchange = input.oncancel = resolve;
     input.click();
   }).finally(() => input.remove());
+  const file = input.files?.[0] ?? null;
+  // A desktop's picker lets any file through.
+  if (file?.type && !file.type.startsWith('image/')) throw new Problem('covers.notImage');
+  return file;
 }
 
 @Injectable({ providedIn: 'root' })

@@ -86,7 +86,7 @@ it('returns whatever was deleted, in any order, whole and to the safety copy too
 
 it('gives a collection whose name is taken by now a number', async () => {
   const app = await appWith(LIBRARY);
-  await app.collections.delete(uuid(11));
+  await app.collections.deleteAll([uuid(11)]);
   await app.collections.create('a');
   await app.deleted.putBack('collections');
   const names = (await app.export()).collections.map(({ name }) => name);

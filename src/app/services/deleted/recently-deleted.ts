@@ -1,6 +1,6 @@
 import { inject, Injectable } from '@angular/core';
 import { Problem } from '#models/failures/problem';
-import { soundSteps, type StepKind } from '#models/storage/kept';
+import { type KeptKey, soundSteps, type StepKind } from '#models/storage/kept';
 import { deleteBooks } from '#services/book/book-writes';
 import { Database, type Work } from '#services/storage/database';
 import { noteDayOfUse } from '#services/storage/kept/days-of-use';
@@ -86,7 +86,7 @@ export class RecentlyDeleted {
   async expire(): Promise<void> {
     const time = noteDayOfUse();
     await this.libraries.drop(({ keptAt }) => keptAt < time);
-    const findDue = async (db: LibraryDb) => {
+    const findDue = async (db: LibraryDb): Promise<{ keys: KeptKey[]; revisions: number[] }> => {
       const keys = await Promise.all(
         WAITING_KINDS.map((kind) => waitingRows(db, kind, time).primaryKeys()),
       );

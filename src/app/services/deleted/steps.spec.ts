@@ -13,7 +13,9 @@ const START = {
   covers: [cover(21, 1, red), cover(22, 2, red)],
 };
 const CHANGES = [
-  ...Object.values(BOOK_CHANGES).map((change) => (given) => given.app.books.update(given.book.id, change(given))),
+  ...Object.values(BOOK_CHANGES).map(
+    (change) => (given) => given.app.books.update(given.book.id, change(given)),
+  ),
   ...Object.values(OTHER_CHANGES),
   ...Array(6).fill(({ app, book: { id } }) => app.books.deleteAll([id])),
 ];
@@ -33,31 +35,34 @@ async function changeAtRandom(copy, pick, first) {
   }
 }
 
-it.each([...Array(Number(process.env['S'] ?? 10)).keys()])('takes a merge back as if it had never been, in history %i', async (seed) => {
-  const [dice] = fc.sample(fc.noBias(fc.infiniteStream(fc.nat())), { seed, numRuns: 1 });
-  const pick = (list) => list[dice.next().value % list.length];
-  const [here, there] = [await Copy.of(START), await Copy.of(START)];
-  await changeAtRandom(here, pick, 100);
-  await changeAtRandom(there, pick, 200);
-  await there.app.books.create({ fields: { title: 'Theirs' } });
-  const [before, theirs] = [await here.file(), await there.file()];
+it.each([...Array(Number(process.env['S'] ?? 10)).keys()])(
+  'takes a merge back as if it had never been, in history %i',
+  async (seed) => {
+    const [dice] = fc.sample(fc.noBias(fc.infiniteStream(fc.nat())), { seed, numRuns: 1 });
+    const pick = (list) => list[dice.next().value % list.length];
+    const [here, there] = [await Copy.of(START), await Copy.of(START)];
+    await changeAtRandom(here, pick, 100);
+    await changeAtRandom(there, pick, 200);
+    await there.app.books.create({ fields: { title: 'Theirs' } });
+    const [before, theirs] = [await here.file(), await there.file()];
 
-  await here.merge(theirs);
-  const merged = await here.file();
-  await here.takeBackLastStep();
-  const after = await here.file();
-  expect(held(after)).toEqual(held(before));
-  const idsOf = ({ deletions }) => deletions.map(({ id }) => id);
-  expect(idsOf(after)).toEqual(expect.arrayContaining(idsOf(before)));
-  expect([...idsOf(before), ...idsOf(theirs)]).toEqual(expect.arrayContaining(idsOf(after)));
-  expect(await here.app.catalog()).toHaveLength(before.books.length);
+    await here.merge(theirs);
+    const merged = await here.file();
+    await here.takeBackLastStep();
+    const after = await here.file();
+    expect(held(after)).toEqual(held(before));
+    const idsOf = ({ deletions }) => deletions.map(({ id }) => id);
+    expect(idsOf(after)).toEqual(expect.arrayContaining(idsOf(before)));
+    expect([...idsOf(before), ...idsOf(theirs)]).toEqual(expect.arrayContaining(idsOf(after)));
+    expect(await here.app.catalog()).toHaveLength(before.books.length);
 
-  await here.app.deleted.empty();
-  expect(await here.count('images')).toBe(before.covers.length);
-  await here.merge(theirs);
-  expect(idsOf(await here.file()).sort()).toEqual(idsOf(merged).sort());
-  expect((await here.file()).books).toHaveLength(merged.books.length);
-});
+    await here.app.deleted.empty();
+    expect(await here.count('images')).toBe(before.covers.length);
+    await here.merge(theirs);
+    expect(idsOf(await here.file()).sort()).toEqual(idsOf(merged).sort());
+    expect((await here.file()).books).toHaveLength(merged.books.length);
+  },
+);
 
 it('leaves a book that was changed since, with the collection that it came with', async () => {
   const here = await Copy.of({ books: [book(1)] });

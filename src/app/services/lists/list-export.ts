@@ -1,5 +1,6 @@
 import { inject, Injectable, Injector } from '@angular/core';
 import { fromUint8Array } from 'js-base64';
+import type { Destination } from '#models/backup/export-target';
 import { localDay } from '#models/book/reading-dates';
 import { COVER_BOX } from '#models/lists/hand-over/catalogue-writer';
 import type { ExportedBook, ListForm } from '#models/lists/hand-over/writer';
@@ -27,12 +28,17 @@ export class ListExport {
   private readonly injector = inject(Injector);
 
   /** Null if the reader refused the file. Nothing is delivered if `onProgress` throws. */
-  async toFile(order: ListOrder, onProgress: OnProgress): Promise<Message | null> {
+  async toFile(
+    order: ListOrder,
+    onProgress: OnProgress,
+    destination?: Destination,
+  ): Promise<Message | null> {
     const { name, ending, type } = FILES[order.form];
     const today = localDay(new Date().toISOString());
     const target = await openExportTarget(`${name}-${today}.${ending}`, type);
     for await (const piece of this.pieces(order, onProgress)) if (piece) await target.append(piece);
-    const delivery = await target.deliver();
+    const delivery = await target.deliver(destination);
+    if (typeof delivery === 'object') return { key: 'backup.savedAt', params: delivery };
     const key = delivery === 'taken' ? 'lists.exported' : 'lists.handedOver';
     return delivery === 'refused' ? null : { key, params: { count: order.entries.length } };
   }

@@ -5,7 +5,7 @@ import { CapacitorCookies, CapacitorHttp } from '@capacitor/core';
 export async function nativeText(url: string, timeoutMs: number): Promise<string> {
   // The call keeps the cookies that it is given, and has no switch for that. The app needs none.
   await CapacitorCookies.clearAllCookies();
-  const { status, data } = await CapacitorHttp.get({
+  const reply = await CapacitorHttp.get({
     url,
     responseType: 'text',
     headers: { 'User-Agent': navigator.userAgent },
@@ -14,6 +14,6 @@ export async function nativeText(url: string, timeoutMs: number): Promise<string
   }).catch((error: unknown) => {
     throw new HttpErrorResponse({ url, status: 0, error });
   });
-  if (status !== 200) throw new HttpErrorResponse({ url, status });
-  return String(data);
+  if (reply.status !== 200) throw new HttpErrorResponse({ url, status: reply.status });
+  return String(reply.data);
 }

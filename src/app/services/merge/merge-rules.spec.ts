@@ -105,7 +105,7 @@ it.each(['notes', 'photo'])(
 it('keeps a deleted collection only if the other side has put books into it', async () => {
   for (const isFilled of [false, true]) {
     const [phone, tablet] = await pair();
-    await phone.app.collections.delete(CRIME);
+    await phone.app.collections.deleteAll([CRIME]);
     if (isFilled) await tablet.app.books.update(ID, { joinCollectionIds: [CRIME] });
     await tablet.mergeFrom(phone);
     await phone.mergeFrom(tablet);

@@ -10,7 +10,9 @@ const byId = (all) => all.toSorted((a, b) => JSON.stringify(a).localeCompare(JSO
 async function storedLibrary() {
   const { books, collections, bookCollections, covers, images, kept } = await rows();
   const waits = ({ id }) => kept.some((one) => one.covers.some((cover) => cover.id === id));
-  return [books, collections, bookCollections, covers, images.filter((one) => !waits(one))].map(byId);
+  return [books, collections, bookCollections, covers, images.filter((one) => !waits(one))].map(
+    byId,
+  );
 }
 
 async function restored() {
@@ -200,7 +202,7 @@ it('follows a bulk change, and restores no deleted collection', async () => {
     bookCollections: [link(1, 11), link(1, 12), link(2, 11)],
   });
   await app.updateCopy();
-  await app.collections.delete(uuid(11));
+  await app.collections.deleteAll([uuid(11)]);
   await app.changeAll([uuid(1), uuid(2)], { shelfLocation: 'Attic' });
   await app.updateCopy();
   expect(await (await restored()).export()).toMatchObject({

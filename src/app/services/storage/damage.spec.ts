@@ -33,7 +33,7 @@ const CHANGES = {
   emptyWhenFull: (app) => onFullStorage(() => app.deleted.empty()),
   deleteCover: (app) => app.books.deleteCover(uuid(1), uuid(30)),
   deleteCoverWhenFull: (app) => onFullStorage(() => app.books.deleteCover(uuid(2), uuid(32))),
-  deleteCollection: (app) => app.collections.delete(uuid(20)),
+  deleteCollection: (app) => app.collections.deleteAll([uuid(20)]),
   copy: (app) => app.updateCopy(),
   load: (app) => app.catalog(),
 };

@@ -7,7 +7,7 @@ import { RecentlyDeleted } from '#services/deleted/recently-deleted';
 import type { WaitingKind } from '#services/storage/kept/discard';
 import { Dialogs } from '#shared/dialogs/dialogs';
 
-export type Manner = Pick<UndoStep, 'leavesScreen'>;
+type Manner = Pick<UndoStep, 'leavesScreen'>;
 
 const DONE = { books: 'deleted.booksWent', collections: 'deleted.collectionsWent' } as const;
 

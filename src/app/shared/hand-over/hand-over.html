@@ -45,6 +45,7 @@
       <ion-button [fill]="canCopy() ? 'outline' : 'solid'" (click)="export()">{{
         'lists.export' | translate
       }}</ion-button>
+      <app-save-on-device (chosen)="export('device')" />
     </div>
   </footer>
 </dialog>

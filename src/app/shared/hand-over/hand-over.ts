@@ -10,6 +10,7 @@ import {
 } from '@angular/core';
 import { IonButton } from '@ionic/angular/ion-button';
 import { TranslatePipe } from '@ngx-translate/core';
+import type { Destination } from '#models/backup/export-target';
 import type { CatalogEntry } from '#models/catalog/catalog-entry';
 import { Problem } from '#models/failures/problem';
 import { MOST_BOOKS_WITH_COVERS } from '#models/lists/hand-over/catalogue-writer';
@@ -22,6 +23,7 @@ import {
 import { ListExport } from '#services/lists/list-export';
 import { coversIn, type ListOrder } from '#services/lists/list-writers';
 import { copyText } from '#services/platform/clipboard';
+import { SaveOnDevice } from '#shared/controls/save-on-device';
 import { Modal } from '#shared/dialogs/modal';
 import { Outcome } from '#shared/tasks/outcome';
 import { Task } from '#shared/tasks/task';
@@ -44,7 +46,7 @@ const MOST_BOOKS_TO_COPY = 500;
 /** Asks in which form books are handed over, and what private parts go with them. */
 @Component({
   selector: 'app-hand-over',
-  imports: [IonButton, Modal, Outcome, TranslatePipe],
+  imports: [IonButton, Modal, Outcome, SaveOnDevice, TranslatePipe],
   templateUrl: './hand-over.html',
   styleUrl: './hand-over.scss',
 })
@@ -89,14 +91,15 @@ export class HandOver {
     this.task.clear();
   }
 
-  protected export(): Promise<void> {
+  protected export(destination?: Destination): Promise<void> {
     return this.task.run(async () => {
       const onProgress = this.task.showProgress('lists.exporting');
-      const done = await this.listExport.toFile(this.order(), (fraction) => {
+      const goOn = (fraction: number): void => {
         // Closing the dialog calls the export off.
         if (this.lifetime.destroyed) throw new Problem('lists.stopped');
         onProgress(fraction);
-      });
+      };
+      const done = await this.listExport.toFile(this.order(), goOn, destination);
       if (done) this.task.succeed(done);
     });
   }

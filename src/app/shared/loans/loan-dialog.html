@@ -17,7 +17,6 @@
       }
     </div>
     <app-field [label]="chosen.person | translate" [error]="errors().person ?? null">
-      <!-- eslint-disable @angular-eslint/template/no-autofocus -- It is what a dialog opens on. -->
       <input
         #control
         #personInput

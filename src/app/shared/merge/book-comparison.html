@@ -10,13 +10,23 @@
       @if (row.choice) {
         @for (side of sides; track side) {
           <label class="value option">
-            <ng-container *ngTemplateOutlet="radio; context: { choice: side }" />
+            <input
+              type="radio"
+              [name]="radioPrefix + row.name"
+              [checked]="row.choice === side"
+              (change)="chosen.emit({ name: row.name, choice: side })"
+            />
             <ng-container *ngTemplateOutlet="value; context: { at: $index, isNamed: true }" />
           </label>
         }
         @if (row.mayKeepBoth) {
           <label class="value option whole">
-            <ng-container *ngTemplateOutlet="radio; context: { choice: 'both' }" />
+            <input
+              type="radio"
+              [name]="radioPrefix + row.name"
+              [checked]="row.choice === 'both'"
+              (change)="chosen.emit({ name: row.name, choice: 'both' })"
+            />
             {{ 'compare.both' | translate }}
           </label>
         }
@@ -33,15 +43,6 @@
       }
     </div>
   </fieldset>
-
-  <ng-template #radio let-choice="choice">
-    <input
-      type="radio"
-      [name]="radioPrefix + row.name"
-      [checked]="row.choice === choice"
-      (change)="chosen.emit({ name: row.name, choice })"
-    />
-  </ng-template>
 
   <ng-template #value let-at="at" let-isNamed="isNamed">
     <span class="lines">

@@ -21,6 +21,7 @@
   @if (edition(); as edition) {
     <p>{{ authors() }}</p>
     <p class="hint">{{ imprintOf(edition) }}</p>
+    <app-own-volumes [book]="edition.fields" />
   }
   @if (copies(); as message) {
     <p class="copies">{{ message | message }}</p>

@@ -22,13 +22,14 @@ import { ScanRows } from '#services/scanner/scan-rows';
 import { BookCover } from '#shared/book/book-cover';
 import { EditionCard } from '#shared/lookup/edition-card';
 import { IconButton } from '#shared/controls/icon-button';
+import { OwnVolumes } from '#shared/series/own-volumes';
 import { MessagePipe } from '#shared/tasks/message-pipe';
 import { collectionNamesOf } from './collection-names';
 
 /** One row of the list: what is known of a scanned book, and what can be done about it. */
 @Component({
   selector: 'app-scanned-book',
-  imports: [BookCover, EditionCard, IconButton, IonSpinner, MessagePipe, TranslatePipe],
+  imports: [BookCover, EditionCard, IconButton, IonSpinner, MessagePipe, OwnVolumes, TranslatePipe],
   templateUrl: './scanned-book.html',
   styleUrl: './scanned-book.scss',
   host: { role: 'listitem' },

@@ -61,7 +61,7 @@ export const dnb = sruLibrary({
   isbnQuery: (isbn13) => `num=${isbn13}`,
   clauses: { title: 'tit=', author: 'per=' },
   dialect: 'marc21',
-  sourceRef: (id) => `https://d-nb.info/${id}`,
+  sourceRef: (id) => `DNB ${id}`,
 });
 
 export const bnf = sruLibrary({

@@ -46,9 +46,9 @@ export class BookNotes {
   private known: string | null = null;
 
   readonly notes = input.required<string | null>();
-  readonly ended = output();
+  readonly left = output();
 
-  readonly draft = new Draft<{ text: string }>(() => this.ended.emit());
+  readonly draft = new Draft<{ text: string }>(() => this.left.emit());
   protected readonly editIcon = pencilOutline;
 
   edit(): void {

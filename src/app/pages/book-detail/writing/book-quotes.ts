@@ -42,9 +42,9 @@ export class BookQuotes {
   private readonly undo = inject(Undo);
 
   readonly book = input.required<Book>();
-  readonly ended = output();
+  readonly left = output();
 
-  readonly draft = new Draft<TypedQuote>(() => this.ended.emit());
+  readonly draft = new Draft<TypedQuote>(() => this.left.emit());
   protected readonly icons = { copy: copyOutline, edit: pencilOutline, delete: trashOutline };
   /** Holds what is wrong with the typed page, which shows beside that field. */
   protected readonly pageCheck = new Task();

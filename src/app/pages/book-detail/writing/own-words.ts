@@ -12,7 +12,7 @@ import { TranslatePipe } from '@ngx-translate/core';
 import { addOutline } from 'ionicons/icons';
 import type { Book } from '#models/book/book';
 import { Icon } from '#shared/controls/icon';
-import { EarlierReadings } from '../reading/earlier-readings';
+import { EarlierReadings } from '../readings/earlier-readings';
 import { BookNotes } from './book-notes';
 import { BookQuotes } from './book-quotes';
 
@@ -50,8 +50,8 @@ import { BookQuotes } from './book-quotes';
         <app-icon [icon]="addIcon" />{{ 'readings.earlierTitle' | translate }}
       </button>
     </div>
-    <app-book-notes #notes [notes]="book().notes" (ended)="keepFocus()" />
-    <app-book-quotes #quotes [book]="book()" (ended)="keepFocus()" />
+    <app-book-notes #notes [notes]="book().notes" (left)="keepFocus()" />
+    <app-book-quotes #quotes [book]="book()" (left)="keepFocus()" />
     <app-earlier-readings #readings [readings]="book().earlierReadings" />
   `,
   styles: `

@@ -7,7 +7,7 @@ import { BulkChanges } from '#services/book/bulk-changes';
 import { Catalog } from '#services/catalog/catalog';
 import { CatalogQuery } from '#services/catalog/catalog-query';
 import { Selection } from '#services/catalog/selection';
-import { BookDeletion } from '#shared/deleted/book-deletion';
+import { Deleting } from '#shared/deleted/deleting';
 import { ActionMenu, type MenuItem } from '#shared/dialogs/action-menu';
 import { Dialogs } from '#shared/dialogs/dialogs';
 import { LoanDialog } from '#shared/loans/loan-dialog';
@@ -67,7 +67,7 @@ const FORMAT_MARKS: Mark[] = [
   `,
 })
 export class SelectionBar {
-  private readonly deletion = inject(BookDeletion);
+  private readonly deleting = inject(Deleting);
   private readonly bulk = inject(BulkChanges);
   private readonly dialogs = inject(Dialogs);
   private readonly givingUp = inject(GivingUp);
@@ -132,7 +132,7 @@ export class SelectionBar {
     });
     if (!isSure) return;
     this.isBusy.set(true);
-    if (await this.deletion.delete(this.ids())) this.selection.end();
+    if (await this.deleting.run('books', this.ids())) this.selection.end();
     this.isBusy.set(false);
   }
 
