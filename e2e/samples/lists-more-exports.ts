@@ -167,6 +167,7 @@ export const MORE_EXPORTS = {
         pageCount: 336,
         readingStatus: 'reading',
         startedAt: '2020-01-17',
+        progress: { page: 212 },
       },
       {
         ...UNREAD,

@@ -103,6 +103,8 @@ const EXPECTED = {
       format: 'hardcover',
       authors: ['Mélanie Dupuis', 'Anne Cazor'],
       isbn13: '9780062445315',
+      // Its Read Count is 2.
+      earlierReadings: [{ startedAt: null, finishedAt: null }],
       publisher: 'Harper Design',
       publishedYear: 2016,
       pageCount: 288,

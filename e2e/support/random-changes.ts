@@ -92,7 +92,7 @@ export const OTHER_CHANGES = {
     all.rename(id, pick(COLLECTION_NAMES)).catch(unlessTaken),
   ),
   move: withCollection((all, id) => all.move(id, 0)),
-  deleteCollection: withCollection((all, id) => all.delete(id)),
+  deleteCollection: withCollection((all, id) => all.deleteAll([id])),
   joinCollections: ({ app, file: { collections } }) =>
     collections[1] &&
     app.collections.merge([collections[0].id, collections[1].id], collections[1].name),

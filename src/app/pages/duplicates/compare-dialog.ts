@@ -4,7 +4,7 @@ import { IonButton } from '@ionic/angular/ion-button';
 import { TranslatePipe } from '@ngx-translate/core';
 import { combineLatest, switchMap } from 'rxjs';
 import type { BookRecord } from '#models/book/book';
-import { isBlank } from '#models/book/book-change';
+import { isBlank, isSame } from '#models/book/book-change';
 import type { Choice, ComparedField } from '#models/merge/compared-field';
 import type { Pair } from '#models/merge/duplicates/duplicate-search';
 import { type Choices, comparedFields } from '#models/merge/duplicates/joined-book';
@@ -18,10 +18,11 @@ import { Outcome } from '#shared/tasks/outcome';
 import { Task } from '#shared/tasks/task';
 import { PairActions } from './pair-actions';
 
-/** The questions come first, and a description, which may be long, comes last. */
-function placeOf({ name, choice }: ComparedField): number {
+/** The questions come first, and then what else differs. A description may be long, and is last. */
+function placeOf({ name, values, choice }: ComparedField): number {
   if (choice) return 0;
-  return name === 'description' ? 2 : 1;
+  if (name === 'description') return 3;
+  return isSame(...values) ? 2 : 1;
 }
 
 @Component({

@@ -35,7 +35,7 @@ async function changeAtRandom(copy, pick, first) {
   }
 }
 
-it.each([...Array(Number(process.env['S'] ?? 10)).keys()])(
+it.each([...Array(10).keys()])(
   'takes a merge back as if it had never been, in history %i',
   async (seed) => {
     const [dice] = fc.sample(fc.noBias(fc.infiniteStream(fc.nat())), { seed, numRuns: 1 });

@@ -121,6 +121,8 @@ class History {
       for (const value of typedIn(isWhole ? copies : fields)) this.excused.add(value);
       this.noteChange(device, id);
     }
+    // It brings back edits that no file has held, since they waited in Recently deleted.
+    for (const { id } of preview.entries.returns) this.noteChange(device, id);
     await this.exportFrom(device);
     return preview;
   }

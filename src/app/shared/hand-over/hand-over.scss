@@ -44,9 +44,9 @@ input {
 }
 
 .parts {
-  display: grid;
-  grid-template-columns: repeat(auto-fill, minmax(min(7.5rem, 100%), 1fr));
-  column-gap: 8px;
+  display: flex;
+  flex-wrap: wrap;
+  column-gap: 24px;
 
   label {
     display: flex;

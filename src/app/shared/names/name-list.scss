@@ -69,7 +69,11 @@ app-name-form {
   }
 
   .names {
-    flex: 1 1 8rem;
+    flex: 1 1 6.5rem;
+  }
+
+  .names + .hint {
+    margin-left: auto;
   }
 }
 

@@ -74,6 +74,7 @@
   overflow: hidden;
   font: 500 0.875rem / 1.3 var(--serif);
   overflow-wrap: anywhere;
+  hyphens: auto;
   -webkit-box-orient: vertical;
   -webkit-line-clamp: 3;
 }
