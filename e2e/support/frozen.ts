@@ -43,15 +43,20 @@ export const wholeContentOf = ({
   badges,
   dismissedWorks = [],
   goals = [],
+  keptPairs = [],
   deletions = [],
   ...file
 }) => ({
   ...contentOf(file),
   dismissedWorks,
   goals,
+  keptPairs,
   deletions: deletions.toSorted((a, b) => a.id.localeCompare(b.id)),
   ...(badges && { badges }),
 });
+
+const withoutRevision = (row) =>
+  Object.fromEntries(Object.entries(row).filter(([key]) => key !== 'revision'));
 
 /** What a frozen database and its safety copy hold, as an export must show it. */
 export function contentOfVersion(version) {
@@ -68,7 +73,8 @@ export function contentOfVersion(version) {
     badges: tables.badges,
     dismissedWorks: rows('dismissedWorks'),
     goals: rows('goals'),
-    deletions: rows('deletions').map(({ kind, id, deletedAt }) => ({ kind, id, deletedAt })),
+    keptPairs: rows('keptPairs').map(withoutRevision),
+    deletions: rows('deletions').map(withoutRevision),
     settings: rows('head')[0].settings,
     books: rows('books').map(withTimes),
     collections: rows('collections'),

@@ -53,6 +53,13 @@ describe.each(VERSIONS)('what version %i stored', (version) => {
   });
 });
 
+it('puts back a book that version 6 kept in Recently deleted', async () => {
+  await thawDatabases(page, frozen('database', 6));
+  const app = new NodeApp();
+  expect(await app.deleted.putBack('books')).toBe(1);
+  expect((await app.export()).books.map(({ title }) => title)).toContain('Waiting');
+});
+
 it.each(VERSIONS.slice(0, -1))(
   'exports version %i when there is no room to migrate',
   async (version) => {
