@@ -18,9 +18,13 @@ function joinedDeletions(one: Deletion | undefined, other: Deletion): Deletion {
   if (!one || isSame(one, other)) return other;
   const marks = [...new Set([...(one.seen ?? []), ...(other.seen ?? [])])].sort();
   // One that has seen all that the other has, and more, is the later whatever the clocks say.
-  const [oneSawAll, otherSawAll] = [one, other].map(({ seen = [] }) => seen.length === marks.length);
+  const [oneSawAll, otherSawAll] = [one, other].map(
+    ({ seen = [] }) => seen.length === marks.length,
+  );
   const isLater =
-    oneSawAll === otherSawAll ? Date.parse(other.deletedAt) > Date.parse(one.deletedAt) : otherSawAll;
+    oneSawAll === otherSawAll
+      ? Date.parse(other.deletedAt) > Date.parse(one.deletedAt)
+      : otherSawAll;
   return {
     ...one,
     deletedAt: isLater ? other.deletedAt : one.deletedAt,
