@@ -76,6 +76,8 @@ export class Almanac {
   openAs(name: string, finishes: readonly Finish[]): void {
     const ids = new Set(finishes.map(({ book }) => book.id));
     this.place.leave(this.span());
-    this.visits.open({ figure: { name, key: crypto.randomUUID(), has: ({ id }) => ids.has(id) } });
+    // Looking up an id is the slow part, and most books were never finished.
+    const has = (book: CatalogEntry): boolean => book.finishes.length > 0 && ids.has(book.id);
+    this.visits.open({ figure: { name, key: crypto.randomUUID(), has } });
   }
 }
