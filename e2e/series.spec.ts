@@ -29,6 +29,7 @@ test('three taps show the missing volume, and one more wishes for it', async ({ 
   await app.button('Under way first').click();
   await expect(rows(app).first()).toContainText('3 of 4');
   await app.button('With gaps').click();
+  await expect(rows(app)).toHaveCount(1);
   await rows(app).click();
   await expect(cards(app)).toHaveText([
     '1 Book 1 Owned Read',

@@ -51,8 +51,14 @@ export async function share(app, phone) {
   return JSON.parse(phone.files.get(uri.replace('file:///', '')));
 }
 
+/** Ionic starts to listen only once the page is idle, so the press waits until it is heard. */
 export const pressBack = (page) =>
-  page.evaluate(() => document.dispatchEvent(new Event('backbutton')));
+  page.waitForFunction(() => {
+    let isHeard = false;
+    document.addEventListener('ionBackButton', () => (isHeard = true), { once: true });
+    document.dispatchEvent(new Event('backbutton'));
+    return isHeard;
+  });
 /** Like a native event, it is lost if nobody listens yet. */
 export const notify = (page, event, data) =>
   page.evaluate(({ event, data }) => window.nativeListeners[event]?.(data), { event, data });
