@@ -80,14 +80,19 @@ export function priceText({ amount, currency }: Price, locale: string): string {
   return priceFormat(`${locale} ${currency}`).format(amount);
 }
 
-/** Without a sign or groups, so that it can be edited and read back. */
-export function amountText({ amount, currency }: Price, locale: string): string {
-  return amount.toLocaleString(locale, {
+const amountFormat = memoized((key) => {
+  const [locale, currency = ''] = key.split(' ');
+  return new Intl.NumberFormat(locale, {
     useGrouping: false,
     numberingSystem: 'latn',
     minimumFractionDigits: decimalsOf(currency),
     maximumFractionDigits: 4,
   });
+});
+
+/** Without a sign or groups, so that it can be edited and read back. */
+export function amountText({ amount, currency }: Price, locale: string): string {
+  return amountFormat(`${locale} ${currency}`).format(amount);
 }
 
 const REGION_CURRENCIES: Record<string, string> = {

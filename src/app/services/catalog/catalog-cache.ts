@@ -37,6 +37,8 @@ type Label = Omit<Snapshot, 'entries'> & { rows: number; snapshotId: string };
 const FIRST_SCREEN_ROW = -1;
 /** Few enough that the screen keeps answering while 100,000 books load. */
 const ENTRIES_PER_ROW = 2000;
+/** In the background, a renewal rests this many times as long as it works. */
+const REST_PER_WORK = 3;
 
 async function digestOf(json: SealedRow['json']): Promise<string> {
   const digest = new Uint32Array(await crypto.subtle.digest('SHA-256', json));
@@ -67,6 +69,7 @@ async function opened<T>(row: unknown): Promise<[T, CatalogEntry[]]> {
 @Injectable({ providedIn: 'root' })
 export class CatalogCache {
   private readonly database = inject(Database);
+  private newestId = '';
 
   readFirstScreen(): Promise<SavedScreen | null> {
     return this.read<Omit<SavedScreen, 'entries'>>(FIRST_SCREEN_ROW).then(
@@ -93,13 +96,20 @@ export class CatalogCache {
     }
   }
 
-  async writeSnapshot({ entries, ...about }: Snapshot): Promise<void> {
+  /** It gives way to a newer one that begins meanwhile. */
+  async writeSnapshot({ entries, ...about }: Snapshot, isAwaited: boolean): Promise<void> {
     const parts = entries.length > 0 ? [...batches(entries, ENTRIES_PER_ROW)] : [[]];
     const label: Label = { ...about, rows: parts.length, snapshotId: crypto.randomUUID() };
+    this.newestId = label.snapshotId;
     const rows: SealedRow[] = [];
+    let workedMs = 0;
     for (const part of parts) {
-      rows.push(await sealed(label, part));
-      await firstValueFrom(timer(0));
+      await firstValueFrom(timer(isAwaited ? 0 : REST_PER_WORK * workedMs));
+      const start = performance.now();
+      const sealing = sealed(label, part);
+      workedMs = performance.now() - start;
+      rows.push(await sealing);
+      if (this.newestId !== label.snapshotId) return;
     }
     await this.database.withCatalogCache('rw', async (cache) => {
       await cache.where(':id').above(FIRST_SCREEN_ROW).delete();

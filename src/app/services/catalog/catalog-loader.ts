@@ -85,13 +85,13 @@ export class CatalogLoader {
   }
 
   /** In title order, which every other order starts from. */
-  async renewSnapshot(): Promise<void> {
+  async renewSnapshot(isAwaited = true): Promise<void> {
     const catalog = this.current;
     if (!catalog || catalog.staleEntries * BOOKS_PER_STALE_ENTRY <= catalog.index.size) return;
     const { libraryId, revision, unreadable, index } = catalog;
     const entries = index.list({ sortKey: 'title', sortDir: 'asc' });
     catalog.staleEntries = 0;
-    await this.cache.writeSnapshot({ libraryId, revision, unreadable, entries });
+    await this.cache.writeSnapshot({ libraryId, revision, unreadable, entries }, isAwaited);
   }
 
   private async fromSnapshot(info: LibraryInfo): Promise<LoadedCatalog | null> {

@@ -56,7 +56,7 @@ export class Catalog {
     concat(wait.pipe(ignoreElements()), this.database.changes$).subscribe(() => {
       this.lastRound = this.lastRound.then(() => this.catchUp());
     });
-    this.caughtUp.pipe(debounceTime(IDLE_MS)).subscribe(() => void this.settle());
+    this.caughtUp.pipe(debounceTime(IDLE_MS)).subscribe(() => void this.settle(false));
     effect(() => {
       const [info, entries, reading] = [this.loadedInfo(), this.entries(), this.readingNow()];
       if (info && entries && reading) firstScreen.save(info, entries, reading);
@@ -81,9 +81,9 @@ export class Catalog {
   }
 
   /** Resolves once the next start will be a quick one too, as far as there is room for that. */
-  async settle(): Promise<void> {
+  async settle(isAwaited = true): Promise<void> {
     await this.upToDate();
-    await this.loader.renewSnapshot().catch(console.warn);
+    await this.loader.renewSnapshot(isAwaited).catch(console.warn);
   }
 
   private async catchUp(doubtedId?: string): Promise<void> {
