@@ -51,7 +51,7 @@ function hasTouchKeyboard(): boolean {
   templateUrl: './add-book-page.html',
   styleUrl: './add-book-page.scss',
 })
-export default class AddBookPage {
+export class AddBookPage {
   private readonly lookup = inject(Lookup);
   private readonly prefill = inject(Prefill);
   private readonly scannedIsbn = inject(ScannedIsbn);

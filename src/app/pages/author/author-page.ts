@@ -21,7 +21,7 @@ import { AuthorProfile } from './author-profile';
     </ion-content>
   `,
 })
-export default class AuthorPage {
+export class AuthorPage {
   private readonly number = Number(inject(ActivatedRoute).snapshot.paramMap.get('number'));
   protected readonly opened = new OpenedBook();
 

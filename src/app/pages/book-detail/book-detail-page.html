@@ -72,16 +72,18 @@
         }
         <app-owed-covers [bookId]="book.id" />
         <app-edition-details class="stack ruled" [book]="book" (opened)="openLibrary($event)" />
-        <ng-container *ngComponentOutlet="later()?.BookSources ?? null; inputs: { book }" />
-        <ng-container *ngComponentOutlet="later()?.OtherCopies ?? null; inputs: { book }" />
+        @if (hasEntered()) {
+          <app-book-sources [book]="book" />
+          <app-other-copies [book]="book" />
+        }
         <div class="actions ruled">
           <app-add-format [book]="book" />
           <ion-button fill="outline" color="danger" (click)="delete(book)">{{
             'actions.delete' | translate
           }}</ion-button>
         </div>
-        @if (book.authors.length > 0) {
-          <ng-container *ngComponentOutlet="later()?.MoreByAuthor ?? null; inputs: { book }" />
+        @if (hasEntered() && book.authors.length > 0) {
+          <app-more-by-author [book]="book" />
         }
       </div>
     </article>

@@ -1,4 +1,3 @@
-import { NgComponentOutlet } from '@angular/common';
 import { Component, computed, inject, signal, viewChild } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { IonButton } from '@ionic/angular/ion-button';
@@ -22,9 +21,11 @@ import { OwedCovers } from '#shared/lookup/owed-covers';
 import { RatingInput } from '#shared/rating/rating-input';
 import { BookSeries } from '#shared/series/book-series';
 import { TitleBar } from '#shared/shell/title-bar';
+import { BookSources } from '#shared/lookup/book-sources';
 import { AddFormat } from './edition/add-format';
 import { EditionDetails } from './edition/edition-details';
-import type * as LaterParts from './later-parts';
+import { OtherCopies } from './edition/other-copies';
+import { MoreByAuthor } from './more-by-author';
 import { ReadingState } from './readings/reading-state';
 import { ShelfLabel } from './shelf-label';
 import { ShownBook } from './shown-book';
@@ -34,6 +35,7 @@ import { OwnWords } from './writing/own-words';
   selector: 'app-book-detail-page',
   imports: [
     AddFormat,
+    BookSources,
     BookCover,
     BookLoans,
     BookSeries,
@@ -41,7 +43,8 @@ import { OwnWords } from './writing/own-words';
     IonButton,
     IonContent,
     IonHeader,
-    NgComponentOutlet,
+    MoreByAuthor,
+    OtherCopies,
     OwedCovers,
     OwnershipToggles,
     OwnWords,
@@ -78,15 +81,15 @@ export class BookDetailPage implements HasUnsavedChanges {
     return cover ? Math.min(1.4, Math.max(0.5, cover.width / cover.height)) : 2 / 3;
   });
 
-  protected readonly later = signal<typeof LaterParts | null>(null);
+  /** The parts that look through the library wait for this, so that the book shows at once. */
+  protected readonly hasEntered = signal(false);
 
   constructor() {
     this.opened.leaveWhen(() => this.record() === null);
   }
 
-  /** Their code comes only now, so that the book does not wait for it. */
   ionViewDidEnter(): void {
-    import('./later-parts').then((parts) => this.later.set(parts), console.warn);
+    this.hasEntered.set(true);
   }
 
   /** Ionic keeps the page alive, and with it a text that the reader has agreed to discard. */

@@ -41,7 +41,7 @@ const TEXTS: Record<BrowseKind, { title: string; count: string }> = {
   templateUrl: './browse-page.html',
   styleUrl: './browse-page.scss',
 })
-export default class BrowsePage {
+export class BrowsePage {
   private readonly renamings = inject(Renamings);
   private readonly visits = inject(LibraryVisits);
   protected readonly lists = inject(BrowseLists);

@@ -42,7 +42,7 @@ const FEW = 20;
     }
   `,
 })
-export default class CollectionsPage {
+export class CollectionsPage {
   private readonly collections = inject(Collections);
   private readonly visits = inject(LibraryVisits);
   private readonly entries = inject(Catalog).entries;

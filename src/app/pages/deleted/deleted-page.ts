@@ -42,7 +42,7 @@ const MORE_BOOKS = 100;
   templateUrl: './deleted-page.html',
   styleUrl: './deleted-page.scss',
 })
-export default class DeletedPage {
+export class DeletedPage {
   private readonly waiting = inject(WaitingRecords);
   private readonly entries = inject(Catalog).unsorted;
   private readonly liveCollections = inject(LibrarySummary).collections;

@@ -35,7 +35,7 @@ const REASONS: Record<Reason, string> = {
   templateUrl: './duplicates-page.html',
   styleUrl: './duplicates-page.scss',
 })
-export default class DuplicatesPage {
+export class DuplicatesPage {
   private readonly limit = signal(PAIRS_AT_ONCE);
   protected readonly duplicates = inject(Duplicates);
   protected readonly trail = inject(Trail);

@@ -59,7 +59,7 @@ import { Task } from '#shared/tasks/task';
     }
   `,
 })
-export default class LicencesPage {
+export class LicencesPage {
   protected readonly trail = inject(Trail);
   protected readonly task = new Task();
   protected readonly licences = signal<Licence[]>([]);

@@ -37,7 +37,7 @@ const BOOKS_PER_STEP = 100;
   templateUrl: './loans-page.html',
   styleUrl: './loans-page.scss',
 })
-export default class LoansPage {
+export class LoansPage {
   private readonly loans = inject(Loans);
   private readonly dialogs = inject(Dialogs);
   private readonly now = inject(Today).now;

@@ -37,7 +37,7 @@ import { Slides } from './slides';
   // One rule reaches out to the tablet's side menu.
   encapsulation: ViewEncapsulation.None,
 })
-export default class MediaPage {
+export class MediaPage {
   private readonly books = inject(Books);
   private readonly dialogs = inject(Dialogs);
   protected readonly opened = new OpenedBook();

@@ -35,7 +35,7 @@ import { POLICIES } from './policy';
     }
   `,
 })
-export default class PrivacyPage {
+export class PrivacyPage {
   private readonly language = inject(Language);
 
   protected readonly trail = inject(Trail);

@@ -46,8 +46,6 @@
   </div>
 </ion-content>
 
-@defer (when isSharing()) {
-  @if (isSharing()) {
-    <app-share-dialog (closed)="isSharing.set(false)" />
-  }
+@if (isSharing()) {
+  <app-share-dialog (closed)="isSharing.set(false)" />
 }

@@ -40,7 +40,7 @@ import { ShareDialog } from './share/share-dialog';
   templateUrl: './reading-page.html',
   styleUrl: './reading-page.scss',
 })
-export default class ReadingPage {
+export class ReadingPage {
   private readonly content = viewChild.required(IonContent);
   protected readonly place = inject(YearPlace);
   protected readonly almanac = inject(Almanac);

@@ -33,7 +33,7 @@ function readingRank({ standing }: ListedSeries): number {
   templateUrl: './series-list-page.html',
   styleUrl: './series-list-page.scss',
 })
-export default class SeriesListPage {
+export class SeriesListPage {
   private readonly router = inject(Router);
   protected readonly library = inject(LibrarySeries);
   protected readonly rename = inject(SeriesRenaming).rename;

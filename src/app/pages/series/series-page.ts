@@ -42,7 +42,7 @@ import { SeriesShelf } from './series-shelf';
   templateUrl: './series-page.html',
   styleUrl: './series-page.scss',
 })
-export default class SeriesPage {
+export class SeriesPage {
   private readonly library = inject(LibrarySeries);
   private readonly renaming = inject(SeriesRenaming);
   private readonly injector = inject(Injector);

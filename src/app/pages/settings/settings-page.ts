@@ -45,7 +45,7 @@ import { ListsSection } from './lists-section';
     }
   `,
 })
-export default class SettingsPage {
+export class SettingsPage {
   private readonly cache = inject(CacheCleaner);
   private readonly dialogs = inject(Dialogs);
   protected readonly preferences = inject(Preferences);

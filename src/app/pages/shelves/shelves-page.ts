@@ -19,7 +19,7 @@ import { TitleBar } from '#shared/shell/title-bar';
   imports: [EmptyState, IonContent, IonHeader, NameList, NameSearch, TitleBar, TranslatePipe],
   templateUrl: './shelves-page.html',
 })
-export default class ShelvesPage {
+export class ShelvesPage {
   private readonly bulk = inject(BulkChanges);
   private readonly query = inject(CatalogQuery);
   private readonly dialogs = inject(Dialogs);

@@ -1,21 +1,10 @@
 import { inject, Injectable, Injector, isDevMode } from '@angular/core';
-import { type PreloadingStrategy, Router } from '@angular/router';
+import type { PreloadingStrategy } from '@angular/router';
 import { Capacitor } from '@capacitor/core';
-import {
-  catchError,
-  EMPTY,
-  filter,
-  merge,
-  type Observable,
-  startWith,
-  switchMap,
-  take,
-  timer,
-} from 'rxjs';
+import { catchError, EMPTY, type Observable, switchMap, timer } from 'rxjs';
 import { FirstScreen } from '#services/catalog/first-screen';
 import { Language } from '#services/settings/language';
 import { Database } from '#services/storage/database';
-import { deleteUnusedLibraries } from '#services/storage/registry';
 import { LibrarySummary } from '#services/storage/library-summary';
 import { Notices } from '#services/text/notices';
 
@@ -46,18 +35,7 @@ export class Startup implements PreloadingStrategy {
       navigator.serviceWorker?.register('offline-worker.js').catch(console.warn);
     }
     setTimeout(() => {
-      document.querySelector('link[rel=manifest]')?.setAttribute('href', 'manifest.webmanifest');
-      navigator.storage?.persist().catch(console.warn);
-      deleteUnusedLibraries().catch(console.warn);
-      import('#services/achievements/achievements')
-        .then(({ Achievements }) => this.injector.get(Achievements).announceNewBadges())
-        .catch(console.warn);
-      import('#services/deleted/recently-deleted')
-        .then(({ RecentlyDeleted }) => this.injector.get(RecentlyDeleted).expire())
-        .catch(console.warn);
-      import('#services/lookup/resume-debts')
-        .then(({ resumeDebts }) => resumeDebts(this.injector))
-        .catch(console.warn);
+      import('./chores').then(({ doChores }) => doChores(this.injector)).catch(console.warn);
     }, SETTLE_MS);
   }
 
@@ -66,15 +44,9 @@ export class Startup implements PreloadingStrategy {
     this.summary.failure.set({ key: 'errors.busy' });
   }
 
-  /** Loads the other screens once the Library has settled or is left, so that they open at once. */
+  /** Loads the other screens once the Library has settled, so that they open at once. */
   preload(_: unknown, load: () => Observable<unknown>): Observable<unknown> {
-    const router = this.injector.get(Router);
-    const leftLibrary = router.events.pipe(
-      startWith(null),
-      filter(() => router.url !== '/library'),
-    );
-    return merge(timer(SETTLE_MS), leftLibrary).pipe(
-      take(1),
+    return timer(SETTLE_MS).pipe(
       switchMap(load),
       catchError(() => EMPTY),
     );

@@ -5,32 +5,23 @@ import { Preferences } from '#services/settings/preferences';
 import { ActionMenu, type MenuItem } from '#shared/dialogs/action-menu';
 import { HandOver } from '#shared/hand-over/hand-over';
 import { FillDetails } from '#shared/lookup/fill-details';
-import { NotLoaded } from '#shared/shell/not-loaded';
 import { LEAST_WIDTH_FOR_SMALL_COVERS } from '../bookcase/bookcase-layout';
 import { SurpriseDialog } from './surprise-dialog';
 
 /** What can be done with the books in view. It is loaded by the first tap that needs it. */
 @Component({
   selector: 'app-view-actions',
-  imports: [FillDetails, HandOver, NotLoaded, SurpriseDialog],
+  imports: [FillDetails, HandOver, SurpriseDialog],
   template: `
     @switch (opened()) {
       @case ('surprise') {
         <app-surprise-dialog [entries]="entries()" (closed)="opened.set(null)" />
       }
       @case ('handOver') {
-        @defer (on immediate) {
-          <app-hand-over [entries]="entries()" (closed)="opened.set(null)" />
-        } @error {
-          <ng-container appNotLoaded />
-        }
+        <app-hand-over [entries]="entries()" (closed)="opened.set(null)" />
       }
       @case ('fill') {
-        @defer (on immediate) {
-          <app-fill-details [entries]="entries()" (closed)="opened.set(null)" />
-        } @error {
-          <ng-container appNotLoaded />
-        }
+        <app-fill-details [entries]="entries()" (closed)="opened.set(null)" />
       }
     }
   `,

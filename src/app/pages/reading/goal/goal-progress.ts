@@ -42,10 +42,8 @@ function remarksOn(goal: Goal, unit: GoalUnit, done: number): Message[] {
         {{ (almanac.goal() ? 'goal.change' : 'goal.set') | translate }}
       </button>
     }
-    @defer (when edited()) {
-      @if (edited(); as goal) {
-        <app-goal-dialog [goal]="goal" (closed)="edited.set(null)" />
-      }
+    @if (edited(); as goal) {
+      <app-goal-dialog [goal]="goal" (closed)="edited.set(null)" />
     }
   `,
   styles: `

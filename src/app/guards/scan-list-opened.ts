@@ -1,13 +1,11 @@
 import { inject } from '@angular/core';
-import { RedirectCommand, type ResolveFn, Router, type Routes } from '@angular/router';
-import { unlocked } from '#guards/unlocked';
+import { RedirectCommand, type ResolveFn, Router } from '@angular/router';
 import { describeFailure } from '#models/failures/problem';
 import { ScanList } from '#services/scanner/scan-list';
 import { Notices } from '#services/text/notices';
-import { ScannerPage } from './scanner-page';
 
 /** Scanning on without the stored list would overwrite it. */
-const list: ResolveFn<void> = () => {
+export const scanListOpened: ResolveFn<void> = () => {
   const [notices, toAddBook] = [inject(Notices), inject(Router).parseUrl('/add')];
   return inject(ScanList)
     .open()
@@ -16,7 +14,3 @@ const list: ResolveFn<void> = () => {
       return new RedirectCommand(toAddBook);
     });
 };
-
-export default [
-  { path: '', component: ScannerPage, canActivate: [unlocked], resolve: { list } },
-] satisfies Routes;
