@@ -35,7 +35,7 @@ const layer = (name, patterns, globals) => ({
 /** A topic may import only those before it, so that none imports one that imports it. */
 const TOPICS = {
   models:
-    `text failures settings covers book achievements storage series reading loans catalog backup
+    `numbers text failures settings covers book achievements storage series reading loans catalog backup
     lookup authors merge discover lists scanner unlock`.split(/\s+/),
   services: `storage settings text platform unlock achievements book catalog series reading loans
     covers backup safety-copy lookup authors merge deleted discover scanner lists startup`.split(

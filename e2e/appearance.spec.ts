@@ -40,3 +40,11 @@ test('an upright tablet folds its menu away, and remembers that', async ({ app, 
   await link.click();
   await expect(app.heading('Settings')).toBeVisible();
 });
+
+test('a stored theme that does not exist counts as the system’s', async ({ app, page }) => {
+  await page.addInitScript(() => localStorage.setItem('theme', 'sepia'));
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await page.goto('/settings');
+  await expect(app.field('Colours')).toHaveValue('system');
+  await expect(page.locator('body')).toHaveCSS('background-color', PAPER.dark);
+});

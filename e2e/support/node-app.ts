@@ -10,6 +10,7 @@ import { BackupImport } from '#services/backup/backup-import';
 import { changeBooks } from '#services/book/book-writes';
 import { Books } from '#services/book/books';
 import { Collections } from '#services/book/collections';
+import { CatalogCache } from '#services/catalog/catalog-cache';
 import { CatalogLoader } from '#services/catalog/catalog-loader';
 import { ImageResizer } from '#services/covers/image-resizer';
 import { RecentlyDeleted } from '#services/deleted/recently-deleted';
@@ -97,7 +98,8 @@ export class NodeApp {
   async catalog() {
     await this.loader.catchUp(await this.info());
     await this.loader.repair(await this.info());
-    await this.loader.renewSnapshot().catch(ignore);
+    const snapshot = this.loader.takeSnapshot();
+    if (snapshot) await this.injector.get(CatalogCache).writeSnapshot(snapshot).catch(ignore);
     return this.loader.current.index.list({ sortKey: 'title', sortDir: 'asc' });
   }
 }

@@ -9,7 +9,8 @@ import {
 } from '#models/book/reading-dates';
 import { Problem } from '#models/failures/problem';
 
-function whenOf({ startedAt, finishedAt, stoppedAt }: ReadingDates): number {
+/** An undated one counts as the oldest. */
+export function whenOf({ startedAt, finishedAt, stoppedAt }: ReadingDates): number {
   const time = finishedAt ?? stoppedAt ?? startedAt;
   return time ? instantOf(time) : Number.MIN_SAFE_INTEGER;
 }

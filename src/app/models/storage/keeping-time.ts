@@ -1,3 +1,5 @@
+import { clamp } from '#models/numbers/clamp';
+
 // Offline, a clock that has jumped ahead looks like a month away. So the time is believed only once
 // it has held on several days of use: a clock that is put right before then has cost nothing.
 
@@ -26,5 +28,5 @@ export function timeToKeepFrom(days: DaysOfUse, now: number): number {
 
 export function daysLeft(keptAt: number, now: number): number {
   const days = DAYS_KEPT - Math.floor((now - keptAt) / DAY_MS);
-  return Math.min(DAYS_KEPT, Math.max(0, days));
+  return clamp(days, 0, DAYS_KEPT);
 }

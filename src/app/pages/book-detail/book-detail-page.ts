@@ -9,6 +9,7 @@ import type { Book, BookFields } from '#models/book/book';
 import { authorLine } from '#models/catalog/entry-values';
 import type { Filter } from '#models/catalog/filter';
 import { deletionWarning } from '#models/loans/open-loan';
+import { clamp } from '#models/numbers/clamp';
 import { clip } from '#models/text/text';
 import { LibraryVisits } from '#services/catalog/library-visits';
 import { LibrarySummary } from '#services/storage/library-summary';
@@ -78,7 +79,7 @@ export class BookDetailPage implements HasUnsavedChanges {
   /** The whole image is shown here, unless it is very far from the shape of a book. */
   protected readonly coverShape = computed(() => {
     const cover = this.record()?.covers.find(({ id }) => id === this.book()?.mainCoverId);
-    return cover ? Math.min(1.4, Math.max(0.5, cover.width / cover.height)) : 2 / 3;
+    return cover ? clamp(cover.width / cover.height, 0.5, 1.4) : 2 / 3;
   });
 
   /** The parts that look through the library wait for this, so that the book shows at once. */

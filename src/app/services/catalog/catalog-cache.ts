@@ -37,8 +37,6 @@ type Label = Omit<Snapshot, 'entries'> & { rows: number; snapshotId: string };
 const FIRST_SCREEN_ROW = -1;
 /** Few enough that the screen keeps answering while 100,000 books load. */
 const ENTRIES_PER_ROW = 2000;
-/** In the background, a renewal rests this many times as long as it works. */
-const REST_PER_WORK = 3;
 
 async function digestOf(json: SealedRow['json']): Promise<string> {
   const digest = new Uint32Array(await crypto.subtle.digest('SHA-256', json));
@@ -96,15 +94,15 @@ export class CatalogCache {
     }
   }
 
-  /** It gives way to a newer one that begins meanwhile. */
-  async writeSnapshot({ entries, ...about }: Snapshot, isAwaited: boolean): Promise<void> {
+  /** It rests `restPerWork` times as long as it works, and gives way to a newer one that begins meanwhile. */
+  async writeSnapshot({ entries, ...about }: Snapshot, restPerWork = 0): Promise<void> {
     const parts = entries.length > 0 ? [...batches(entries, ENTRIES_PER_ROW)] : [[]];
     const label: Label = { ...about, rows: parts.length, snapshotId: crypto.randomUUID() };
     this.newestId = label.snapshotId;
     const rows: SealedRow[] = [];
     let workedMs = 0;
     for (const part of parts) {
-      await firstValueFrom(timer(isAwaited ? 0 : REST_PER_WORK * workedMs));
+      await firstValueFrom(timer(restPerWork * workedMs));
       const start = performance.now();
       const sealing = sealed(label, part);
       workedMs = performance.now() - start;

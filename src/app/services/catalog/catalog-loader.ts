@@ -9,7 +9,7 @@ import { Database, type Work } from '#services/storage/database';
 import { changesSince } from '#services/storage/deletions';
 import { ONLY_ROW } from '#services/storage/tables';
 import { readTally } from '#services/storage/tally';
-import { CatalogCache } from './catalog-cache';
+import { CatalogCache, type Snapshot } from './catalog-cache';
 import type { EntryChanges } from './entries-from-rows';
 
 export interface LoadedCatalog {
@@ -84,14 +84,14 @@ export class CatalogLoader {
     return isAtOdds;
   }
 
-  /** In title order, which every other order starts from. */
-  async renewSnapshot(isAwaited = true): Promise<void> {
+  /** A new snapshot, if the stored one is stale. It is in title order, which every other starts from. */
+  takeSnapshot(): Snapshot | null {
     const catalog = this.current;
-    if (!catalog || catalog.staleEntries * BOOKS_PER_STALE_ENTRY <= catalog.index.size) return;
+    if (!catalog || catalog.staleEntries * BOOKS_PER_STALE_ENTRY <= catalog.index.size) return null;
     const { libraryId, revision, unreadable, index } = catalog;
     const entries = index.list({ sortKey: 'title', sortDir: 'asc' });
     catalog.staleEntries = 0;
-    await this.cache.writeSnapshot({ libraryId, revision, unreadable, entries }, isAwaited);
+    return { libraryId, revision, unreadable, entries };
   }
 
   private async fromSnapshot(info: LibraryInfo): Promise<LoadedCatalog | null> {

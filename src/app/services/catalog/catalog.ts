@@ -9,6 +9,7 @@ import { Language } from '#services/settings/language';
 import { Preferences } from '#services/settings/preferences';
 import { Database } from '#services/storage/database';
 import { LibrarySummary } from '#services/storage/library-summary';
+import { CatalogCache } from './catalog-cache';
 import { CatalogLoader } from './catalog-loader';
 import { FirstScreen } from './first-screen';
 
@@ -16,11 +17,14 @@ import { FirstScreen } from './first-screen';
 const FIRST_FRAMES = 3;
 const PAUSE_BETWEEN_SORTS_MS = 300;
 const IDLE_MS = 2000;
+/** In the background, a renewal of the snapshot leaves most of the time to the reader. */
+const REST_PER_WORK = 3;
 
 /** Every book's catalog entry, in memory. */
 @Injectable({ providedIn: 'root' })
 export class Catalog {
   private readonly database = inject(Database);
+  private readonly cache = inject(CatalogCache);
   private readonly loader = inject(CatalogLoader);
   private readonly firstScreen = inject(FirstScreen);
   private readonly summary = inject(LibrarySummary);
@@ -56,7 +60,7 @@ export class Catalog {
     concat(wait.pipe(ignoreElements()), this.database.changes$).subscribe(() => {
       this.lastRound = this.lastRound.then(() => this.catchUp());
     });
-    this.caughtUp.pipe(debounceTime(IDLE_MS)).subscribe(() => void this.settle(false));
+    this.caughtUp.pipe(debounceTime(IDLE_MS)).subscribe(() => void this.settle(REST_PER_WORK));
     effect(() => {
       const [info, entries, reading] = [this.loadedInfo(), this.entries(), this.readingNow()];
       if (info && entries && reading) firstScreen.save(info, entries, reading);
@@ -81,9 +85,10 @@ export class Catalog {
   }
 
   /** Resolves once the next start will be a quick one too, as far as there is room for that. */
-  async settle(isAwaited = true): Promise<void> {
+  async settle(restPerWork = 0): Promise<void> {
     await this.upToDate();
-    await this.loader.renewSnapshot(isAwaited).catch(console.warn);
+    const snapshot = this.loader.takeSnapshot();
+    if (snapshot) await this.cache.writeSnapshot(snapshot, restPerWork).catch(console.warn);
   }
 
   private async catchUp(doubtedId?: string): Promise<void> {

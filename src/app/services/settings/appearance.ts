@@ -14,9 +14,9 @@ export class Appearance {
     { initialValue: this.systemDark.matches },
   );
 
-  readonly theme = remembered<Theme>('theme', 'system');
-  readonly portraitMenu = remembered<'open' | 'folded'>('portrait-menu', 'open');
-  readonly coverSize = remembered<'large' | 'small'>('cover-size', 'large');
+  readonly theme = remembered<Theme>('theme', 'system', ['light', 'dark']);
+  readonly portraitMenu = remembered('portrait-menu', 'open', ['folded']);
+  readonly coverSize = remembered('cover-size', 'large', ['small']);
   readonly isDark = computed(() =>
     this.theme() === 'system' ? this.isSystemDark() : this.theme() === 'dark',
   );

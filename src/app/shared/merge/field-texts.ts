@@ -15,6 +15,7 @@ import { loanNote } from '#models/loans/open-loan';
 import { type Price, priceText } from '#models/loans/price';
 import type { Message } from '#models/text/message';
 import { Language } from '#services/settings/language';
+import { EditionTexts } from '#shared/book/edition-texts';
 import { ReadingTexts } from '#shared/book/reading-texts';
 
 /** A label's key, and how a value that is not blank is written. */
@@ -24,6 +25,7 @@ type FieldText = [label: string, write?: (value: never) => string | string[]];
 @Injectable({ providedIn: 'root' })
 export class FieldTexts {
   private readonly language = inject(Language);
+  private readonly edition = inject(EditionTexts);
   private readonly readings = inject(ReadingTexts);
 
   private readonly day = (time: string): string => this.language.day(time);
@@ -37,7 +39,7 @@ export class FieldTexts {
     isbn13: ['book.isbn'],
     publisher: ['book.publisher'],
     publishedYear: ['book.year'],
-    originalYear: ['book.originalYear', (year: number) => this.year(year)],
+    originalYear: ['book.originalYear', (year: number) => this.edition.year(year)],
     language: ['book.language', (code: string) => languageName(code, this.language.locale())],
     pageCount: ['book.pages', this.number],
     description: ['book.description'],
@@ -49,7 +51,7 @@ export class FieldTexts {
     sourceRef: ['compare.source'],
     series: ['book.series', ({ name, number = '' }: SeriesPlace) => `${name} ${number}`.trim()],
     format: ['book.format', (format: string) => this.text(`formats.${format}`)],
-    minutes: ['book.minutes', (minutes: number) => this.length(minutes)],
+    minutes: ['book.minutes', (minutes: number) => this.edition.length(minutes)],
     contributors: ['book.contributors', (person: Contributor) => this.contributor(person)],
     reading: ['book.status', (reading: Reading) => this.reading(reading)],
     readingStatus: ['book.status', (status: string) => this.text(`status.${status}`)],
@@ -88,14 +90,6 @@ export class FieldTexts {
 
   private text(key: string, params?: Message['params']): string {
     return this.language.text({ key, params });
-  }
-
-  private year(year: number): string {
-    return year < 0 ? this.text('detail.beforeCommonEra', { year: String(-year) }) : String(year);
-  }
-
-  private length(minutes: number): string {
-    return minutes.toLocaleString(this.language.locale(), { style: 'unit', unit: 'minute' });
   }
 
   private contributor({ name, role }: Contributor): string {

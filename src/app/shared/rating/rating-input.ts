@@ -2,6 +2,7 @@ import { Component, input, output, signal } from '@angular/core';
 import { TranslatePipe } from '@ngx-translate/core';
 import { closeOutline } from 'ionicons/icons';
 import { BOOK_LIMITS } from '#models/book/book';
+import { clamp } from '#models/numbers/clamp';
 import { IconButton } from '#shared/controls/icon-button';
 import { Stars } from './stars';
 
@@ -84,7 +85,7 @@ export class RatingInput {
   protected follow({ offsetX, target }: PointerEvent): void {
     const position = (offsetX / (target as HTMLElement).offsetWidth) * this.max;
     const stars = Math.floor(position) + (position % 1 < HALF_ZONE ? 0.5 : 1);
-    this.dragged.set(Math.min(this.max, Math.max(0.5, stars)));
+    this.dragged.set(clamp(stars, 0.5, this.max));
   }
 
   protected release(): void {

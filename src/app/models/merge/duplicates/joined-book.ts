@@ -3,8 +3,9 @@ import { isBlank, isSame } from '#models/book/book-change';
 import { bookFieldRules } from '#models/book/book-schema';
 import { localDay } from '#models/book/reading-dates';
 import { Problem } from '#models/failures/problem';
+import { whenOf } from '#models/reading/earlier-readings';
 import type { Choice, ComparedField } from '../compared-field';
-import { earlierThan, type Pool, pooledReadings, timeOf } from './pooled-readings';
+import { earlierThan, type Pool, pooledReadings } from './pooled-readings';
 
 type Field = keyof BookFields;
 export type Choices = Partial<Record<string, Choice>>;
@@ -38,7 +39,7 @@ function presentChoice({ present: [left, right] }: Pool): Choice | undefined {
   if (!left || !right || left === right) return undefined;
   const inHand =
     Number(right.readingStatus === 'reading') - Number(left.readingStatus === 'reading');
-  return (inHand || timeOf(right) - timeOf(left)) > 0 ? 'right' : 'left';
+  return (inHand || whenOf(right) - whenOf(left)) > 0 ? 'right' : 'left';
 }
 
 function readingRows(left: BookFields, right: BookFields): ComparedField[] {

@@ -1,6 +1,7 @@
 import type { BookFields, ReadingDates, ReadingStatus } from '#models/book/book';
 import { isSame } from '#models/book/book-change';
-import { hasDates, instantOf, isDayBefore, localDay } from '#models/book/reading-dates';
+import { hasDates, isDayBefore, localDay } from '#models/book/reading-dates';
+import { whenOf } from '#models/reading/earlier-readings';
 
 /** One reading of a book, with what became of it. */
 export interface OneReading extends ReadingDates {
@@ -89,16 +90,10 @@ export function pooledReadings(left: BookFields, right: BookFields): Pool {
   };
 }
 
-/** An undated one counts as the oldest. */
-export function timeOf({ startedAt, finishedAt, stoppedAt }: ReadingDates): number {
-  const time = finishedAt ?? stoppedAt ?? startedAt;
-  return time ? instantOf(time) : Number.MIN_SAFE_INTEGER;
-}
-
 /** All but the present one, oldest first. With no date at all, one would count as finished. */
 export function earlierThan(present: OneReading | undefined, { all }: Pool): ReadingDates[] {
   return all
     .filter((one) => one !== present && (hasDates(one) || one.readingStatus === 'read'))
-    .sort((a, b) => timeOf(a) - timeOf(b))
+    .sort((a, b) => whenOf(a) - whenOf(b))
     .map(({ startedAt, finishedAt, stoppedAt }) => ({ startedAt, finishedAt, stoppedAt }));
 }

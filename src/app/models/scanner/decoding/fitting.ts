@@ -38,7 +38,8 @@ function settle(line: RunningSums, pose: Pose, family = BOOKS): Fit {
 
 /** A book's digits may be the best of all books', and the code still be a magazine's. */
 function mayBeOtherProduct(line: RunningSums, fit: Fit): boolean {
-  return PRODUCTS.map((family) => settle(line, fit.nextPose(), family)).some(
+  const pose = fit.nextPose();
+  return PRODUCTS.map((family) => settle(line, pose, family)).some(
     ({ code, error }) => code !== fit.code && error < CLEARLY_WORSE * fit.error,
   );
 }
@@ -58,8 +59,9 @@ function fitSpan(line: RunningSums, { start, end }: Span): Fit | undefined {
 
 /** Each neighbour chooses its own digits. One that is sure of others is a veto. */
 function isConfirmed(fit: Fit, neighbours: RunningSums[]): boolean {
+  const pose = fit.nextPose();
   const codes = neighbours
-    .map((line) => settle(line, fit.nextPose()))
+    .map((line) => settle(line, pose))
     .filter(isSure)
     .map(({ code }) => code);
   return codes.length + 1 >= WITNESSES && codes.every((code) => code === fit.code);

@@ -1,3 +1,4 @@
+import { clamp } from '#models/numbers/clamp';
 import { BlurredBars } from './blurred-bars';
 import { type CodeFamily, MODULES, sampleAt, SAMPLES, SAMPLES_PER_MODULE } from './book-code';
 import { chooseDigits } from './digit-choice';
@@ -34,9 +35,6 @@ function minus(a: Float64Array, b: Float64Array): Float64Array {
 
 const moved = (curve: Curve, steps: Float64Array, scale: number): Curve =>
   curve.map((weight, index) => weight + scale * (steps[index] ?? 0)) as Curve;
-
-const clamp = (value: number, least: number, most: number): number =>
-  Math.min(Math.max(value, least), most);
 
 /** From 0 for paper to 1 for ink, if the pose is right. */
 function darknessOn(line: RunningSums, { place, paper, contrast }: Pose): Float64Array {

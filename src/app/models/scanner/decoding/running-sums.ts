@@ -1,3 +1,5 @@
+import { clamp } from '#models/numbers/clamp';
+
 /** Gives the mean of any stretch of a line at once, however long it is. */
 export class RunningSums {
   private readonly sums: Float64Array;
@@ -17,7 +19,7 @@ export class RunningSums {
   }
 
   private sumUpTo(place: number): number {
-    const index = Math.min(Math.max(Math.floor(place), 0), this.length - 1);
+    const index = clamp(Math.floor(place), 0, this.length - 1);
     return (this.sums[index] ?? 0) + (place - index) * (this.values[index] ?? 0);
   }
 }

@@ -1,3 +1,5 @@
+import { clamp } from '#models/numbers/clamp';
+
 /** Four bytes a pixel, as in a canvas. */
 export interface Picture {
   data: Uint8ClampedArray;
@@ -83,8 +85,8 @@ export function angleAcrossBars(greys: Greys): number {
 }
 
 function brightnessAt({ values, width, height }: Greys, x: number, y: number): number {
-  const inX = Math.min(Math.max(x, 0), width - 1.001);
-  const inY = Math.min(Math.max(y, 0), height - 1.001);
+  const inX = clamp(x, 0, width - 1.001);
+  const inY = clamp(y, 0, height - 1.001);
   const [right, down] = [inX - Math.floor(inX), inY - Math.floor(inY)];
   const i = Math.floor(inY) * width + Math.floor(inX);
   const upper = (values[i] ?? 0) * (1 - right) + (values[i + 1] ?? 0) * right;

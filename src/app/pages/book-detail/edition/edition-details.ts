@@ -7,6 +7,7 @@ import { booksByPublisher } from '#models/catalog/named-books';
 import { priceText } from '#models/loans/price';
 import { languageName } from '#models/settings/language';
 import { Language } from '#services/settings/language';
+import { EditionTexts } from '#shared/book/edition-texts';
 
 interface Fact {
   label: string;
@@ -75,6 +76,7 @@ interface Fact {
 })
 export class EditionDetails {
   private readonly language = inject(Language);
+  private readonly edition = inject(EditionTexts);
 
   readonly book = input.required<Book>();
   readonly opened = output<Filter>();
@@ -84,7 +86,7 @@ export class EditionDetails {
     const locale = this.language.locale();
     const facts: Fact[] = [
       { label: 'book.format', value: book.format && this.language.text(`formats.${book.format}`) },
-      { label: 'book.minutes', value: book.minutes && this.length(book.minutes) },
+      { label: 'book.minutes', value: book.minutes && this.edition.length(book.minutes) },
       ...CONTRIBUTOR_ROLES.map((role) => ({ label: `roles.${role}`, value: this.people(role) })),
       {
         label: 'book.publisher',
@@ -96,7 +98,10 @@ export class EditionDetails {
         value: publishedYear,
         filter: { decade: decadeOf(publishedYear) ?? undefined },
       },
-      { label: 'book.originalYear', value: originalYear !== undefined && this.year(originalYear) },
+      {
+        label: 'book.originalYear',
+        value: originalYear !== undefined && this.edition.year(originalYear),
+      },
       { label: 'book.language', value: language && languageName(language, locale) },
       { label: 'book.pages', value: book.pageCount?.toLocaleString(locale) },
       { label: 'book.isbn', value: book.isbn13 },
@@ -110,18 +115,5 @@ export class EditionDetails {
   private people(role: ContributorRole): string {
     const people = this.book().contributors?.filter((person) => person.role === role) ?? [];
     return authorLine(people.map(({ name }) => name));
-  }
-
-  private length(minutes: number): string {
-    const parts = Object.entries({ hour: Math.floor(minutes / 60), minute: minutes % 60 });
-    return parts
-      .filter(([, count]) => count > 0)
-      .map(([unit, count]) => count.toLocaleString(this.language.locale(), { style: 'unit', unit }))
-      .join(' ');
-  }
-
-  private year(year: number): string {
-    if (year >= 0) return String(year);
-    return this.language.text({ key: 'detail.beforeCommonEra', params: { year: String(-year) } });
   }
 }

@@ -9,9 +9,10 @@ import {
   signal,
 } from '@angular/core';
 import { Subject } from 'rxjs';
+import { clamp } from '#models/numbers/clamp';
 import { LEAST_BUFFER } from '../bookcase-layout';
 import type { RowRange } from './recycled-rows';
-import { clamp, ScrollMap } from './scroll-map';
+import { ScrollMap } from './scroll-map';
 
 /** Chromium ends an element at twice this, and places things coarsely on the way there. */
 const MOST_DEVICE_PIXELS = 16_000_000;

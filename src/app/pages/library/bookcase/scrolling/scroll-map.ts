@@ -1,11 +1,9 @@
+import { clamp } from '#models/numbers/clamp';
+
 /** So far from each end, the scroller and its content always move as one. */
 const MARGIN = 20_000;
 /** No finger or wheel gets further in one frame. A scroll bar, Home and End do. */
 const LONGEST_STEP = 4000;
-
-export function clamp(value: number, least: number, most: number): number {
-  return Math.max(least, Math.min(value, most));
-}
 
 /**
  * Lets a scroller travel through content that is taller than a browser's elements can be. A step
