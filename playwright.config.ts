@@ -6,7 +6,8 @@ const PORT = Number(process.env['TEST_PORT'] ?? 4210);
 export default defineConfig({
   fullyParallel: true,
   forbidOnly: Boolean(process.env['CI']),
-  workers: '100%',
+  // A test also waits, for a debounce or a source's pace, so one more than the cores keeps them busy.
+  workers: '125%',
   timeout: 90_000,
   expect: { timeout: 10_000 },
   reporter: 'list',

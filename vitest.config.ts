@@ -12,6 +12,7 @@ export default defineConfig({
           name: 'unit',
           include: ['src/**/*.spec.ts'],
           setupFiles: 'vitest.setup.ts',
+          tags: [{ name: 'long' }],
           testTimeout: 120_000,
         },
       },

@@ -8,7 +8,7 @@ import { FrameDecoder } from './barcode-decoder';
 const wasmBinary = readFileSync('node_modules/zxing-wasm/dist/reader/zxing_reader.wasm');
 prepareZXingModule({ overrides: { wasmBinary } });
 
-it('reads most blurred drawings, and gives no drawing a wrong ISBN', async () => {
+it('reads most blurred drawings, and gives no drawing a wrong ISBN', { tags: 'long' }, async () => {
   const results = [];
   for (let seed = 0; seed < 100; seed++) {
     results.push(await readDrawing(seed, { FrameDecoder, Sightings }));
