@@ -18,6 +18,8 @@ export interface FavouriteAuthor {
 interface Group {
   books: CatalogEntry[];
   score: number;
+  /** By how much their ratings are above a bad one, in sum. Null if none is rated. */
+  surplus: number | null;
 }
 
 const NEUTRAL_RATING = 3;
@@ -30,31 +32,41 @@ function liking({ owned, status, rating }: CatalogEntry): number {
   return (owned ? 1 : 0.5) + Number(status === 'read') + 2 * stars;
 }
 
-function isRatedBadly(books: CatalogEntry[]): boolean {
-  const ratings = books.flatMap(({ rating }) => rating ?? []);
-  return ratings.length > 0 && ratings.reduce((a, b) => a + b) <= BAD_RATING * ratings.length;
+const isRatedBadly = ({ surplus }: Group): boolean => surplus !== null && surplus <= 0;
+
+/** Discover asks several times about the same books. */
+const knownGroups = new WeakMap<readonly CatalogEntry[], Group[]>();
+
+function groupsIn(entries: readonly CatalogEntry[]): Group[] {
+  const known = knownGroups.get(entries);
+  if (known) return known;
+  const byKey = new Map<string, Group>();
+  for (const entry of entries) {
+    if (entry.authorKey === null) continue;
+    const group = byKey.get(entry.authorKey) ?? { books: [], score: 0, surplus: null };
+    if (group.books.push(entry) === 1) byKey.set(entry.authorKey, group);
+    group.score += liking(entry);
+    if (entry.rating !== null) group.surplus = (group.surplus ?? 0) + entry.rating - BAD_RATING;
+  }
+  const groups = [...byKey.values()];
+  knownGroups.set(entries, groups);
+  return groups;
 }
 
 /** Authors are many and their scores few, so only the scores are sorted. */
-function* bestFirst(groups: Iterable<Group>): Generator<CatalogEntry[]> {
-  const byScore = new Map<number, CatalogEntry[][]>();
-  for (const { books, score } of groups) addToGroup(byScore, score, books);
+function* bestFirst(groups: Group[]): Generator<Group> {
+  const byScore = new Map<number, Group[]>();
+  for (const group of groups) addToGroup(byScore, group.score, group);
   for (const [, equals] of [...byScore].sort(([a], [b]) => b - a)) yield* equals;
 }
 
 /** The first authors of the library's books, best liked first. Lazy, since few are ever needed. */
 export function* favouriteAuthors(entries: readonly CatalogEntry[]): Generator<FavouriteAuthor> {
-  const groups = new Map<string, Group>();
-  for (const entry of entries) {
-    if (entry.authorKey === null) continue;
-    const group = groups.get(entry.authorKey) ?? { books: [], score: 0 };
-    if (group.books.push(entry) === 1) groups.set(entry.authorKey, group);
-    group.score += liking(entry);
-  }
-  for (const books of bestFirst(groups.values())) {
+  for (const group of bestFirst(groupsIn(entries))) {
+    const { books } = group;
     const book = books.reduce((best, other) => (liking(other) > liking(best) ? other : best));
     const [name = ''] = book.authors;
-    if (NOBODY.test(name) || isRatedBadly(books)) continue;
+    if (NOBODY.test(name) || isRatedBadly(group)) continue;
     const count = books.filter((entry) => !isOnlyWished(entry)).length;
     const language = byFrequency(books, (entry) => entry.language)[0]?.[0] ?? null;
     yield { key: book.authorKey ?? '', name, language, count, book };
@@ -71,16 +83,8 @@ export function booksByAny(
 
 /** The names that `favouriteAuthors` leaves out for their ratings. */
 export function badlyRatedAuthors(entries: readonly CatalogEntry[]): string[] {
-  const rated = entries.filter(({ rating, authorKey }) => rating !== null && authorKey !== null);
-  const disliked = rated.filter(({ rating }) => (rating ?? Infinity) <= BAD_RATING);
-  const groups = new Map<string | null, CatalogEntry[]>();
-  for (const entry of booksByAny(
-    rated,
-    disliked.map(({ authorKey }) => authorKey),
-  ))
-    addToGroup(groups, entry.authorKey, entry);
-  return [...groups.values()]
+  return groupsIn(entries)
     .filter(isRatedBadly)
-    .flatMap(([book]) => book?.authors[0] ?? [])
+    .flatMap(({ books }) => books[0]?.authors[0] ?? [])
     .filter((name) => !NOBODY.test(name));
 }
