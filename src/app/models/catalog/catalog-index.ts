@@ -1,10 +1,9 @@
 import type { UiLanguage } from '#models/settings/language';
-import type { EntryTest } from './search/search';
 import { type Sort, SORT_KEYS, type SortKey } from '#models/settings/settings';
 import type { CatalogEntry } from './catalog-entry';
 import { sortValue } from './entry-values';
 import { compareSlots, compareValues, descending, endOfRun, type Order, type Value } from './order';
-import { Scan } from './search/scan';
+import { Scan, type SlotTest } from './search/scan';
 
 /** Up to this many changed books are moved one by one; past it, sorting anew is quicker. */
 const MOVE_LIMIT = 32;
@@ -73,7 +72,7 @@ export class CatalogIndex {
   }
 
   /** It holds until the next change. */
-  scan(test: EntryTest): Scan {
+  scan(test: SlotTest): Scan {
     return new Scan(this.entries, test);
   }
 

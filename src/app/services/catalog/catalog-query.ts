@@ -14,9 +14,10 @@ import {
 import { isSame } from '#models/book/book-change';
 import type { CatalogEntry } from '#models/catalog/catalog-entry';
 import { type Filter, filterTest, keepingCollections } from '#models/catalog/filter';
+import type * as Near from '#models/catalog/search/near-search';
 import type { Scan } from '#models/catalog/search/scan';
 import { allOf, searchTest } from '#models/catalog/search/search';
-import { type NearRules, SearchRun } from '#models/catalog/search/search-run';
+import { SearchRun } from '#models/catalog/search/search-run';
 import { presentName, shelfKey } from '#models/catalog/shelves';
 import { LibrarySummary } from '#services/storage/library-summary';
 import { Preferences } from '#services/settings/preferences';
@@ -36,7 +37,11 @@ export class CatalogQuery {
   private readonly sort = inject(Preferences).sort;
   private readonly typing = new Subject<string>();
   private readonly settling = new Subject<void>();
-  private readonly nearRules = signal<NearRules>(null);
+  private readonly nearCode = signal<typeof Near | null>(null);
+  private readonly nearFinder = computed(() => {
+    const [code, index] = [this.nearCode(), this.catalog.index()];
+    return code && index && new code.NearFinder(index);
+  });
   private readonly chosenFilter = signal<Filter>({});
   /** Without the collections that have been deleted since. */
   private readonly liveFilter = computed(() => {
@@ -114,7 +119,7 @@ export class CatalogQuery {
 
   constructor() {
     const advance = (text: string): boolean =>
-      this.runner()(text)?.advance(BOOKS_PER_STEP, this.nearRules()) ?? false;
+      this.runner()(text)?.advance(BOOKS_PER_STEP, this.nearFinder()) ?? false;
     const scanAhead = (text: string): Observable<unknown> =>
       interval(0).pipe(takeWhile(() => advance(text)));
     this.typing.pipe(switchMap(scanAhead)).subscribe();
@@ -130,9 +135,9 @@ export class CatalogQuery {
   search(text: string): void {
     this.typing.next(text);
     // It loads during the pause after the first key, and so costs the start nothing.
-    if (!text || this.nearRules()) return;
+    if (!text || this.nearCode()) return;
     import('#models/catalog/search/near-search')
-      .then((module) => this.nearRules.set(module.nearSearch))
+      .then((code) => this.nearCode.set(code))
       .catch(console.warn);
   }
 
@@ -159,6 +164,6 @@ export class CatalogQuery {
   }
 
   private nearWithin(filter: Scan | null): CatalogEntry[] {
-    return this.run()?.nearHits(this.nearRules(), this.sort(), filter) ?? [];
+    return this.run()?.nearHits(this.nearFinder(), this.sort(), filter) ?? [];
   }
 }

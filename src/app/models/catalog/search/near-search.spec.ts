@@ -2,7 +2,8 @@ import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { book } from '#testing/records';
 import { toCatalogEntry } from '../catalog-entry';
-import { nearSearch } from './near-search';
+import { CatalogIndex } from '../catalog-index';
+import { NearFinder } from './near-search';
 
 const entriesOf = (books) => books.map((fields, at) => toCatalogEntry(book(at, fields), []));
 const LIBRARY = entriesOf([
@@ -18,8 +19,10 @@ const LIBRARY = entriesOf([
   { title: 'Anthem', authors: ['Ayn Rand'] },
 ]);
 const titlesFor = (query, entries = LIBRARY) => {
-  const { test, closestFirst } = nearSearch(query, []);
-  return closestFirst(entries.filter(test)).map(({ title }) => title);
+  const index = new CatalogIndex('en', entries);
+  const { scan, closestFirst } = new NearFinder(index).search(query, []);
+  const found = index.list({ sortKey: 'title', sortDir: 'asc' }, scan);
+  return closestFirst(found).map(({ title }) => title);
 };
 
 it.each([
@@ -38,6 +41,7 @@ it.each([
   ['Neitzshce', ['Ecce homo']],
   ['Neitsche', ['Ecce homo']],
   ['Rolad matilda', ['Matilda', 'Boy']],
+  ['margarete-spiel', ['Der Spieler']],
   ['Akfak', []],
   ['bay', []],
   ['1948', []],

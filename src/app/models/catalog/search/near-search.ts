@@ -3,16 +3,15 @@ import type { Collection } from '#models/book/collection';
 import { memoized } from '#models/text/memoized';
 import { fold } from '#models/text/text';
 import type { CatalogEntry } from '../catalog-entry';
+import type { CatalogIndex } from '../catalog-index';
+import type { Scan, SlotTest } from './scan';
 import { type EntryTest, namesTest, searchTest, wordsOf } from './search';
-
-/** How far a book is from a word: 0 for a hit in its title or authors, Infinity for none. */
-type Distance = (entry: CatalogEntry) => number;
+import { forEachName, mayBeNear, NameShapes, shapeOf, type Typed } from './word-shapes';
 
 /** A word that is spelt right, but only in the notes or the like, is nearer than a slip. */
 const [ELSEWHERE, SLIP] = [1, 2];
 /** A word this short is too near too many others, so its letters may only be swapped. */
 const SHORT_WORD = 3;
-const SPACE = 32;
 
 /** A wrong number is another number. */
 function slipsAllowedIn(word: string): number {
@@ -43,69 +42,89 @@ function slipsBetween(typed: string, known: string, allowed: number): number {
   return editsBetween(typed, known, typed[0] === known[0] ? allowed : 1);
 }
 
-/** A bit for each letter. Letters share bits, which only lets more words be compared. */
-function letterBit(text: string, at: number): number {
-  return 1 << (text.charCodeAt(at) & 31);
-}
-
-function hasFewBits(bits: number, most: number): boolean {
-  for (let cleared = 0; cleared < most; cleared++) bits &= bits - 1;
-  return bits === 0;
-}
-
 /** The fewest slips between the word and one of a book's title or authors. */
-function slipsFrom(word: string): Distance {
-  const allowed = slipsAllowedIn(word);
-  if (allowed === 0) return () => Infinity;
-  const slipsTo = memoized((known) => slipsBetween(word, known, allowed));
-  const typedLetters = word.split('').reduce((bits, _, at) => bits | letterBit(word, at), 0);
-  return ({ searchText, namesLength }) => {
+function slipsFrom(word: string, typed: Typed): (entry: CatalogEntry) => number {
+  if (typed.allowed === 0) return () => Infinity;
+  const slipsTo = memoized((known) => slipsBetween(word, known, typed.allowed));
+  return (entry) => {
     let fewest = Infinity;
-    // Nearly all words are passed over by their length or their letters, without being cut out.
-    for (let start = 0, end; start < namesLength; start = end + 1) {
-      let letters = 0;
-      for (end = start; end < namesLength && searchText.charCodeAt(end) !== SPACE; end++) {
-        letters |= letterBit(searchText, end);
-      }
-      if (Math.abs(end - start - word.length) > allowed) continue;
-      if (!hasFewBits(typedLetters & ~letters, allowed)) continue;
-      if (!hasFewBits(letters & ~typedLetters, allowed)) continue;
-      fewest = Math.min(fewest, slipsTo(searchText.slice(start, end)));
-    }
+    forEachName(entry, (shape, start, end) => {
+      if (!mayBeNear(shape, typed)) return;
+      fewest = Math.min(fewest, slipsTo(entry.searchText.slice(start, end)));
+    });
     return fewest;
   };
 }
 
-function distanceTo(word: string, isExact: EntryTest | null): Distance {
-  const [isInNames, slipsIn] = [namesTest(word), slipsFrom(word)];
-  return (entry) => {
+interface Word {
+  /** By slot: 1 where it may be a slip. */
+  candidates: Uint8Array;
+  /** 0 for a hit in the book's title or authors, Infinity for none. */
+  distanceTo: (entry: CatalogEntry, slot: number) => number;
+}
+
+function wordOf(text: string, isExact: EntryTest | null, shapes: NameShapes): Word {
+  const typed = { shape: shapeOf(text), allowed: slipsAllowedIn(text) };
+  const [isInNames, slipsIn] = [namesTest(text), slipsFrom(text, typed)];
+  const candidates = shapes.candidates(typed);
+  const distanceTo: Word['distanceTo'] = (entry, slot) => {
     if (isExact?.(entry)) return isInNames?.(entry) ? 0 : ELSEWHERE;
-    return slipsIn(entry) * SLIP;
+    return candidates[slot] ? slipsIn(entry) * SLIP : Infinity;
   };
+  return { candidates, distanceTo };
 }
 
 export interface NearSearch {
   /** Each word is found, or nearly found in the title or the authors. */
-  test: EntryTest;
-  /** For entries that pass. Equals keep their order. */
+  scan: Scan;
+  /** For entries that it finds. Equals keep their order. */
   closestFirst: (entries: readonly CatalogEntry[]) => CatalogEntry[];
 }
 
-/** For a query that has no exact hit. */
-export function nearSearch(query: string, collections: readonly Collection[]): NearSearch {
-  const words = [...new Set(fold(wordsOf(query).join(' ')).split(' '))];
-  // A word on its own has been looked for already.
-  const measures = words.map((word) =>
-    distanceTo(word, words.length > 1 ? searchTest(word, collections) : null),
-  );
-  return {
-    test: (entry) => measures.every((measure) => measure(entry) < Infinity),
-    closestFirst: (entries) => {
-      const byDistance: CatalogEntry[][] = [];
-      for (const entry of entries) {
-        (byDistance[measures.reduce((sum, measure) => sum + measure(entry), 0)] ??= []).push(entry);
+/** Searches one state of the library for what is spelt nearly as a query. */
+export class NearFinder {
+  private readonly shapes = new NameShapes();
+  /** Notes the shapes ahead of need, as while a word's first letters still have exact hits. */
+  readonly preparation: Scan;
+
+  constructor(private readonly index: CatalogIndex) {
+    this.preparation = index.scan((entry, slot) => {
+      this.shapes.add(entry, slot);
+      return true;
+    });
+  }
+
+  /** For a query that has words, and no exact hit. */
+  search(query: string, collections: readonly Collection[]): NearSearch {
+    this.preparation.advance(Infinity);
+    const typedWords = wordsOf(query).map(fold);
+    const texts = [...new Set(typedWords.join(' ').split(' '))];
+    // A word on its own has been looked for already.
+    const words = texts.map((text) =>
+      wordOf(text, texts.length > 1 ? searchTest(text, collections) : null, this.shapes),
+    );
+    // With no exact hit, some word must be a slip, unless a typed word fell into parts.
+    const needsSlip = !typedWords.some((word) => word.includes(' '));
+    const mayHaveSlip = (slot: number): boolean => words.some(({ candidates }) => candidates[slot]);
+    const distances = new Map<CatalogEntry, number>();
+    const hasEveryWord: SlotTest = (entry, slot) => {
+      let sum = 0;
+      for (const { distanceTo } of words) {
+        sum += distanceTo(entry, slot);
+        if (sum === Infinity) return false;
       }
-      return byDistance.flat();
-    },
-  };
+      distances.set(entry, sum);
+      return true;
+    };
+    return {
+      scan: this.index.scan(
+        (entry, slot) => (!needsSlip || mayHaveSlip(slot)) && hasEveryWord(entry, slot),
+      ),
+      closestFirst: (entries) => {
+        const byDistance: CatalogEntry[][] = [];
+        for (const entry of entries) (byDistance[distances.get(entry) ?? 0] ??= []).push(entry);
+        return byDistance.flat();
+      },
+    };
+  }
 }

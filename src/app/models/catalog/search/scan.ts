@@ -1,6 +1,8 @@
 import type { CatalogEntry } from '../catalog-entry';
 import type { EntryTest } from './search';
 
+export type SlotTest = (entry: CatalogEntry, slot: number) => boolean;
+
 const [FAVOURED, OTHER] = [1, 2];
 
 /** Finds the entries that pass a test. The work can be begun ahead of need, a part at a time. */
@@ -14,7 +16,7 @@ export class Scan {
 
   constructor(
     private readonly entries: readonly (CatalogEntry | null)[],
-    private readonly test: EntryTest,
+    private readonly test: SlotTest,
   ) {
     this.ranks = new Uint8Array(entries.length);
   }
@@ -30,8 +32,9 @@ export class Scan {
     const { entries, ranks, test, isFavoured } = this;
     const end = Math.min(ranks.length, this.next + count);
     for (let slot = this.next; slot < end; slot++) {
-      const entry = entries[slot];
-      if (!entry || !test(entry)) continue;
+      const entry = entries[slot] as CatalogEntry | null;
+      // Unlike `!entry`, this does not fetch the entry from memory.
+      if (entry === null || !test(entry, slot)) continue;
       ranks[slot] = isFavoured?.(entry) ? FAVOURED : OTHER;
       this.found++;
       if (ranks[slot] === FAVOURED) this.favoured++;

@@ -2,18 +2,15 @@ import type { Collection } from '#models/book/collection';
 import type { Sort } from '#models/settings/settings';
 import type { CatalogEntry } from '../catalog-entry';
 import type { CatalogIndex } from '../catalog-index';
-import type { NearSearch, nearSearch } from './near-search';
+import type { NearFinder, NearSearch } from './near-search';
 import type { Scan } from './scan';
 import { namesTest, searchTest } from './search';
-
-/** The rules of the near search, which are null until they have loaded. */
-export type NearRules = typeof nearSearch | null;
 
 /** One search of the whole library: for exact hits, and then for near ones if there is none. */
 export class SearchRun {
   /** Null if the text holds no word. */
   readonly exact: Scan | null;
-  private near?: NearSearch & { scan: Scan };
+  private near?: NearSearch;
 
   constructor(
     readonly text: string,
@@ -24,20 +21,20 @@ export class SearchRun {
     this.exact = test && index.scan(test).favouring(namesTest(text));
   }
 
-  /** Does a part of the work ahead of need. False once none is left. */
-  advance(count: number, rules: NearRules): boolean {
-    return this.exact?.advance(count) || (this.nearBy(rules)?.scan.advance(count) ?? false);
+  /** Does a part of the work ahead of need. False once none is left. The finder loads late. */
+  advance(count: number, finder: NearFinder | null): boolean {
+    if (this.exact?.advance(count) || finder?.preparation.advance(count)) return true;
+    return this.nearBy(finder)?.scan.advance(count) ?? false;
   }
 
   /** The closest first. An exact hit, also outside the filter, means that the spelling is right. */
-  nearHits(rules: NearRules, sort: Sort, filter: Scan | null): CatalogEntry[] {
-    const near = this.nearBy(rules);
+  nearHits(finder: NearFinder | null, sort: Sort, filter: Scan | null): CatalogEntry[] {
+    const near = this.nearBy(finder);
     return near ? near.closestFirst(this.index.list(sort, near.scan, filter)) : [];
   }
 
-  private nearBy(rules: NearRules): SearchRun['near'] {
-    if (this.near || !rules || this.exact?.count() !== 0) return this.near;
-    const search = rules(this.text, this.collections);
-    return (this.near = { ...search, scan: this.index.scan(search.test) });
+  private nearBy(finder: NearFinder | null): NearSearch | undefined {
+    if (this.exact?.count() === 0) this.near ??= finder?.search(this.text, this.collections);
+    return this.near;
   }
 }
