@@ -104,9 +104,13 @@ export class RowScroller {
   private follow(): void {
     const [map, top] = [this.map, this.element.scrollTop];
     if (!map || top === map.top) return;
+    const isSmallStep = Math.abs(top - map.top) < LEAST_BUFFER;
     map.follow(top);
     if (map.top !== top) this.place(map);
-    this.draw(map);
+    // The drawn rows cover a small step, so the next ones need not make this frame late.
+    if (isSmallStep && map.skipped === this.skipped())
+      setTimeout(() => this.map && this.draw(this.map));
+    else this.draw(map);
     this.moves.next(map.offset);
   }
 
