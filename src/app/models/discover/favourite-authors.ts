@@ -34,23 +34,40 @@ function liking({ owned, status, rating }: CatalogEntry): number {
 
 const isRatedBadly = ({ surplus }: Group): boolean => surplus !== null && surplus <= 0;
 
-/** Discover asks several times about the same books. */
-const knownGroups = new WeakMap<readonly CatalogEntry[], Group[]>();
+/** Sorts books under their first authors. The work can be begun ahead of need, a part at a time. */
+class Grouping {
+  private readonly byKey = new Map<string, Group>();
+  private next = 0;
 
-function groupsIn(entries: readonly CatalogEntry[]): Group[] {
-  const known = knownGroups.get(entries);
-  if (known) return known;
-  const byKey = new Map<string, Group>();
-  for (const entry of entries) {
-    if (entry.authorKey === null) continue;
-    const group = byKey.get(entry.authorKey) ?? { books: [], score: 0, surplus: null };
-    if (group.books.push(entry) === 1) byKey.set(entry.authorKey, group);
+  constructor(private readonly entries: readonly CatalogEntry[]) {}
+
+  /** False once no book is left. */
+  advance(count: number): boolean {
+    for (const entry of this.entries.slice(this.next, (this.next += count))) this.add(entry);
+    return this.next < this.entries.length;
+  }
+
+  groups(): Group[] {
+    this.advance(Infinity);
+    return [...this.byKey.values()];
+  }
+
+  private add(entry: CatalogEntry): void {
+    if (entry.authorKey === null) return;
+    const group = this.byKey.get(entry.authorKey) ?? { books: [], score: 0, surplus: null };
+    if (group.books.push(entry) === 1) this.byKey.set(entry.authorKey, group);
     group.score += liking(entry);
     if (entry.rating !== null) group.surplus = (group.surplus ?? 0) + entry.rating - BAD_RATING;
   }
-  const groups = [...byKey.values()];
-  knownGroups.set(entries, groups);
-  return groups;
+}
+
+/** Discover asks several times about the same books. */
+const groupings = new WeakMap<readonly CatalogEntry[], Grouping>();
+
+export function groupingOf(entries: readonly CatalogEntry[]): Grouping {
+  const grouping = groupings.get(entries) ?? new Grouping(entries);
+  groupings.set(entries, grouping);
+  return grouping;
 }
 
 /** Authors are many and their scores few, so only the scores are sorted. */
@@ -62,7 +79,7 @@ function* bestFirst(groups: Group[]): Generator<Group> {
 
 /** The first authors of the library's books, best liked first. Lazy, since few are ever needed. */
 export function* favouriteAuthors(entries: readonly CatalogEntry[]): Generator<FavouriteAuthor> {
-  for (const group of bestFirst(groupsIn(entries))) {
+  for (const group of bestFirst(groupingOf(entries).groups())) {
     const { books } = group;
     const book = books.reduce((best, other) => (liking(other) > liking(best) ? other : best));
     const [name = ''] = book.authors;
@@ -83,7 +100,8 @@ export function booksByAny(
 
 /** The names that `favouriteAuthors` leaves out for their ratings. */
 export function badlyRatedAuthors(entries: readonly CatalogEntry[]): string[] {
-  return groupsIn(entries)
+  return groupingOf(entries)
+    .groups()
     .filter(isRatedBadly)
     .flatMap(({ books }) => books[0]?.authors[0] ?? [])
     .filter((name) => !NOBODY.test(name));

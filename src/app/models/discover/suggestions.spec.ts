@@ -3,7 +3,7 @@ import { expect, it } from 'vitest';
 import { book } from '#testing/records';
 import { toWork } from '#models/authors/work';
 import { toCatalogEntry } from '#models/catalog/catalog-entry';
-import { badlyRatedAuthors, favouriteAuthors } from './favourite-authors';
+import { badlyRatedAuthors, favouriteAuthors, groupingOf } from './favourite-authors';
 import { mixed, unknownWorks, withCardsInPlace } from './suggestions';
 
 const entry = (author, fields = {}) =>
@@ -80,4 +80,14 @@ it('moves no card when others arrive', () => {
       expect(after).toEqual([...shown, ...offered.filter((id) => !shown.includes(id))]);
     }),
   );
+});
+
+it('ranks the same when the books were grouped a part at a time', () => {
+  const books = ['Kel', 'Ruiz', 'Kel', 'Dahl', 'Ruiz', 'Kel', 'Dahl'].map((name, at) =>
+    entry(name, { rating: name === 'Dahl' ? 1 : at % 2 ? 3 : null }),
+  );
+  const inParts = [...books];
+  expect([groupingOf(inParts).advance(2), groupingOf(inParts).advance(3)]).toEqual([true, true]);
+  expect([...favouriteAuthors(inParts)]).toEqual([...favouriteAuthors(books)]);
+  expect(badlyRatedAuthors(inParts)).toEqual(['Dahl']);
 });

@@ -15,7 +15,6 @@ import { IonContent } from '@ionic/angular/ion-content';
 import { IonHeader } from '@ionic/angular/ion-header';
 import { TranslatePipe } from '@ngx-translate/core';
 import { authorLine } from '#models/catalog/catalog-entry';
-import { badlyRatedAuthors } from '#models/discover/favourite-authors';
 import type { Suggestion } from '#models/discover/suggestions';
 import { Catalog } from '#services/catalog/catalog';
 import { AuthorRound, AUTHORS_PER_TAP } from '#services/discover/author-round';
@@ -67,7 +66,7 @@ export class DiscoverPage {
     this.entries()?.some(({ authorKey }) => authorKey !== null),
   );
   protected readonly leftOut = computed(() => {
-    const all = badlyRatedAuthors(this.entries() ?? []);
+    const all = this.round.leftOut();
     const names = all.length > NAMES_SHOWN ? [...all.slice(0, NAMES_SHOWN), '…'] : all;
     return all.length > 0 ? { count: all.length, names: authorLine(names) } : null;
   });

@@ -1,8 +1,13 @@
 import { computed, inject, Injectable, type OnDestroy, signal } from '@angular/core';
+import { toObservable, toSignal } from '@angular/core/rxjs-interop';
+import { first, firstValueFrom, interval, map, type Observable, startWith, switchMap } from 'rxjs';
+import type { CatalogEntry } from '#models/catalog/catalog-entry';
 import {
+  badlyRatedAuthors,
   booksByAny,
   type FavouriteAuthor,
   favouriteAuthors,
+  groupingOf,
 } from '#models/discover/favourite-authors';
 import { cachedAuthorTest } from '#services/authors/author-cache';
 import { AuthorInquiry, toAuthorQuery } from '#services/authors/author-inquiry';
@@ -14,6 +19,16 @@ import { SourceLane } from './source-lane';
 export const AUTHORS_PER_TAP = 12;
 /** So far down the ranking are cached authors looked for, and so many of them are shown. */
 const RECALL = { depth: 200, authors: 24 };
+const BOOKS_PER_STEP = 2000;
+
+/** Gives the books back once they are grouped: a small library at once, a large one between frames. */
+function onceGrouped(entries: CatalogEntry[]): Observable<CatalogEntry[]> {
+  return interval(0).pipe(
+    startWith(0),
+    first(() => !groupingOf(entries).advance(BOOKS_PER_STEP)),
+    map(() => entries),
+  );
+}
 
 /** Goes round the reader's authors, a few with each tap. Only a valid answer counts as asked. */
 @Injectable()
@@ -26,6 +41,14 @@ export class AuthorRound implements OnDestroy {
   private readonly lanes = signal<SourceLane[]>([]);
   private batch: AuthorInquiry[] = [];
 
+  /** The names of the authors who are never asked about, for their ratings. */
+  readonly leftOut = toSignal(
+    toObservable(this.entries).pipe(
+      switchMap((entries) => onceGrouped(entries ?? [])),
+      map(badlyRatedAuthors),
+    ),
+    { initialValue: [] },
+  );
   /** The authors whose works are known or on their way, as the library now has them. */
   readonly consulted = computed(() => {
     const inquiries = this.inquiryByKey();
@@ -59,8 +82,8 @@ export class AuthorRound implements OnDestroy {
   /** Brings back what earlier visits found, and sends nothing. */
   async recall(): Promise<void> {
     const isCached = await cachedAuthorTest();
-    // Ranking goes through the whole library.
     if (!isCached) return;
+    await firstValueFrom(onceGrouped(this.entries() ?? []));
     const cached = this.ranked(RECALL.depth).filter((author) => isCached(this.queryAbout(author)));
     for (const author of cached.slice(0, RECALL.authors)) this.consult(author);
   }
