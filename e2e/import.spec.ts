@@ -39,6 +39,7 @@ test('a Goodreads library moves in from the empty Library, and nothing is sent',
   await answer(app, 'wishlist', 'No');
   await expect(tide).toContainText('Owned');
   await answer(app, 'wishlist', 'Yes');
+  await expect(tide).toContainText('Wishlist');
   await app.button('Add 4 books').dblclick();
 
   await expect(app.text('4 books were added')).toBeInViewport();

@@ -82,3 +82,38 @@ test('a question cannot be answered as it appears, whatever opened it', async ({
   await app.answer('New reading');
   await expect(app.screen.locator('app-earlier-readings').getByText('July 24, 2019')).toBeVisible();
 });
+
+/** As a busy phone hands over what has piled up: one event after the other, with no frame between. */
+async function inOneFrame(page, steps) {
+  const handles = await Promise.all(steps.map(([target]) => target.elementHandle()));
+  await page.evaluate(
+    async ([elements, texts]) => {
+      for (const [at, element] of elements.entries()) {
+        if (texts[at]) Object.assign(element, { value: texts[at] });
+        if (texts[at]) element.dispatchEvent(new Event('input', { bubbles: true }));
+        else element.click();
+        await Promise.resolve();
+      }
+    },
+    [handles, steps.map(([, text]) => text)],
+  );
+}
+
+test('two filters that are tapped within one frame both count', async ({ app, page }) => {
+  const wish = { owned: false, wishlist: true };
+  const read = { readingStatus: 'read' };
+  await app.seed({ books: [book(1, wish), book(2, { ...wish, ...read }), book(3, read)] });
+  await expect(app.titles).toHaveCount(3);
+  await inOneFrame(page, [[app.button('Wishlist')], [app.button('Read')]]);
+  await expect(app.titles).toHaveText(['Book 2']);
+});
+
+test('two fields that are typed in within one frame both count', async ({ app, page }) => {
+  await app.seed({ books: [book(1, { series: [{ name: 'Tid' }] })] }, `/books/${uuid(1)}/edit`);
+  await inOneFrame(page, [
+    [app.field('Series'), 'Tides'],
+    [app.field('Number'), '2'],
+  ]);
+  await app.save();
+  expect((await storedRows(page)).books[0].series).toEqual([{ name: 'Tides', number: '2' }]);
+});

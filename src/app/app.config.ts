@@ -13,6 +13,7 @@ import { provideTranslateHttpLoader } from '@ngx-translate/http-loader';
 import { routes } from './app.routes';
 import { provideSafetyCopy } from '#services/safety-copy/provide-safety-copy';
 import { Notices } from '#services/text/notices';
+import { drawAfterInput } from '#services/platform/draw-after-input';
 import { provideIonic } from '#services/platform/provide-ionic';
 import { Startup } from '#services/startup/startup';
 import { Trail } from '#services/platform/trail';
@@ -35,6 +36,7 @@ export const appConfig: ApplicationConfig = {
       compiler: provideTranslateCompiler(TranslationCompiler),
     }),
     provideSafetyCopy(),
+    provideAppInitializer(drawAfterInput),
     provideAppInitializer(() => void inject(Trail)),
     provideAppInitializer(() => inject(Startup).run()),
   ],

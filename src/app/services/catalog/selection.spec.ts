@@ -1,21 +1,15 @@
 import '@angular/compiler';
 import 'fake-indexeddb/auto';
 import '#testing/node-globals';
-import { ɵChangeDetectionScheduler, ɵEffectScheduler, Injector, signal } from '@angular/core';
+import { Injector, signal } from '@angular/core';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { LibrarySummary } from '#services/storage/library-summary';
 import { Selection } from './selection';
 
-const ignore = () => undefined;
-const newSelection = () =>
+const newSelection = (filledLibraryId = signal('a')) =>
   Injector.create({
-    providers: [
-      Selection,
-      { provide: LibrarySummary, useValue: { filledLibraryId: signal('a') } },
-      { provide: ɵChangeDetectionScheduler, useValue: { notify: ignore } },
-      { provide: ɵEffectScheduler, useValue: { add: ignore } },
-    ],
+    providers: [Selection, { provide: LibrarySummary, useValue: { filledLibraryId } }],
   }).get(Selection);
 
 const ALL = Array.from({ length: 30 }, (_, at) => ({ id: String(at) }));
@@ -35,4 +29,14 @@ it('holds what a plain set would, whether books are ticked singly or as whole li
       }
     }),
   );
+});
+
+it('ends with the library that it was made in', () => {
+  const libraryId = signal('a');
+  const selection = newSelection(libraryId);
+  selection.set(ALL, true);
+  libraryId.set('b');
+  expect(selection.isActive()).toBe(false);
+  selection.set(ALL.slice(0, 1), true);
+  expect(selection.idList()).toEqual(['0']);
 });

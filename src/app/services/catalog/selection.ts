@@ -1,4 +1,4 @@
-import { computed, effect, inject, Injectable, type Signal, signal } from '@angular/core';
+import { computed, inject, Injectable, linkedSignal, type Signal } from '@angular/core';
 import { LibrarySummary } from '#services/storage/library-summary';
 
 type Items = readonly { id: string }[];
@@ -16,7 +16,11 @@ export class Selection {
    * Null while the reader is not selecting. A list that was selected whole stays that list, since
    * a set of 100,000 ids is slow to make. A set changes in place.
    */
-  private readonly ticked = signal<Set<string> | Items | null>(null, ALWAYS_NEW);
+  private readonly ticked = linkedSignal({
+    source: inject(LibrarySummary).filledLibraryId,
+    computation: (): Set<string> | Items | null => null,
+    ...ALWAYS_NEW,
+  });
   private readonly idSet = computed(() => {
     const ticked = this.ticked();
     return ticked instanceof Set ? ticked : ticked && new Set(this.idList());
@@ -32,14 +36,6 @@ export class Selection {
     return ticked instanceof Set ? ticked.size : ticked.length;
   });
   readonly isActive = computed(() => this.ticked() !== null);
-
-  constructor() {
-    const { filledLibraryId } = inject(LibrarySummary);
-    effect(() => {
-      filledLibraryId();
-      this.end();
-    });
-  }
 
   /** Starts selecting, if the reader was not. */
   set(items: Items, isSelected: boolean): void {

@@ -43,10 +43,11 @@
           }
           @if (selection.isActive()) {
             <input
+              #box
               type="checkbox"
               [attr.aria-label]="entry.title"
               [checked]="selection.has(entry, entries())"
-              (change)="tick(entry)"
+              (change)="selection.set([entry], box.checked)"
             />
           }
         </div>

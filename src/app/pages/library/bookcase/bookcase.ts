@@ -1,7 +1,6 @@
 import {
   afterNextRender,
   afterRenderEffect,
-  ChangeDetectorRef,
   Component,
   computed,
   DestroyRef,
@@ -62,7 +61,6 @@ export class Bookcase {
   /** Whether the row of the books being read is projected, to scroll away above the others. */
   readonly hasReadingRow = input.required<boolean>();
 
-  private readonly view = inject(ChangeDetectorRef);
   private readonly element = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
   private readonly language = inject(Language).current;
   private readonly coverSize = inject(Appearance).coverSize;
@@ -144,12 +142,6 @@ export class Bookcase {
     });
     // A listener in the template would have the whole screen checked at each frame.
     effect(() => this.scroller()?.moves.subscribe((offset) => this.noteMove(offset)));
-  }
-
-  protected tick(entry: CatalogEntry): void {
-    this.selection.set([entry], !this.selection.has(entry, this.entries()));
-    // A scroll may give the box to another book before the next frame, with its tick unnoticed.
-    this.view.detectChanges();
   }
 
   protected noteOpened(book: number): void {
