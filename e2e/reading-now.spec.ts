@@ -146,6 +146,7 @@ test('a tablet keeps its smaller covers @long', async ({ app, page }) => {
   const firstRow = app.screen.locator('.row').first().locator('.cell');
   await expect(firstRow).toHaveCount(4);
   await choose(app, 'More for these books', 'Smaller covers');
+  await expect(firstRow).toHaveCount(5);
   await page.reload();
   await expect(firstRow).toHaveCount(5);
 });

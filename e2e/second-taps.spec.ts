@@ -117,3 +117,19 @@ test('two fields that are typed in within one frame both count', async ({ app, p
   await app.save();
   expect((await storedRows(page)).books[0].series).toEqual([{ name: 'Tides', number: '2' }]);
 });
+
+test('a dialog opens again in the frame in which it closed', async ({ app, page }) => {
+  await app.seed({ books: manyBooks(2) });
+  await app.button('Filters').click();
+  await page.locator('dialog[open]').evaluate(
+    (dialog, opener) =>
+      new Promise((done) => {
+        // The listener of a later phase stands for a tap that was waiting its turn.
+        const tapAfterwards = () => dialog.addEventListener('close', () => done(opener.click()));
+        document.addEventListener('close', tapAfterwards, { capture: true, once: true });
+        dialog.close();
+      }),
+    await app.button('Filters').and(page.locator('[aria-haspopup]')).elementHandle(),
+  );
+  await expect(app.button('Show 2 books')).toBeVisible();
+});

@@ -19,4 +19,6 @@ export function drawAfterInput(): void {
     if (!isUnheardChoice(event)) queueMicrotask(() => app.tick());
   };
   for (const name of INPUT_EVENTS) addEventListener(name, draw);
+  // A dialog's `close` does not bubble, so this joins the end of the dialog's own listeners.
+  addEventListener('close', ({ target }) => target?.addEventListener('close', draw), true);
 }
