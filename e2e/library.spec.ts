@@ -283,3 +283,20 @@ test('a search without an exact hit shows the near ones, and says so', async ({ 
     await expect(app.titles).toHaveText(titles);
   }
 });
+
+test('if the other screens cannot be loaded, the Library says so and still works', async ({
+  app,
+  page,
+}) => {
+  await app.failCodeOf('app-settings-page');
+  await app.seed({ books: manyBooks(3) });
+  await app.books.first().click();
+  await expect(page.locator('.banner')).toContainText('could not be loaded');
+  await app.field('Search').fill('2');
+  await expect(app.titles).toHaveText(['Book 2']);
+  await page.goto('/settings');
+  await expect(page.locator('.banner')).toContainText('could not be loaded');
+  await page.unrouteAll();
+  await page.reload();
+  await expect(app.heading('Settings')).toBeVisible();
+});

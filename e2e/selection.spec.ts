@@ -1,4 +1,3 @@
-import { readFileSync } from 'node:fs';
 import { App, expect, test } from './support/app';
 import { picture } from './support/images';
 import { book, collection, cover, link, manyBooks, TIME, uuid } from './support/records';
@@ -162,10 +161,7 @@ test('on a small screen the dialog shows its buttons and its message', async ({ 
 test('a selection bar that cannot be loaded says so', async ({ app, page }) => {
   await app.seed({ books: manyBooks(1) });
   await expect(app.text('1 book')).toBeVisible();
-  await page.route('**/chunk-*.js', (route) => {
-    const code = readFileSync(`www${new URL(route.request().url()).pathname}`, 'utf8');
-    return code.includes('app-place-dialog') ? route.abort() : route.continue();
-  });
+  await app.failCodeOf('app-place-dialog');
   await app.button('Select').click();
   await expect(banner(page)).toContainText('could not be loaded');
 });

@@ -46,6 +46,14 @@ export class App {
     }, !isOffline);
   }
 
+  /** Fails the request for the file that holds this component. */
+  failCodeOf(selector) {
+    return this.page.route('**/chunk-*.js', (route) => {
+      const code = readFileSync(`www${new URL(route.request().url()).pathname}`, 'utf8');
+      return code.includes(selector) ? route.abort() : route.continue();
+    });
+  }
+
   async answer(name) {
     await expect(this.dialog).toBeVisible();
     // A question ignores taps at first, and no test has to sit that out.

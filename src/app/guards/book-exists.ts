@@ -7,6 +7,7 @@ import { Catalog } from '#services/catalog/catalog';
 /** Sends an unknown id to the Library. It hands the book on, so a screen never opens blank. */
 export const bookExists: ResolveFn<BookRecord> = async (route) => {
   const toLibrary = new RedirectCommand(inject(Router).parseUrl('/library'));
+  // Asking for the catalog starts it loading, which a book that is there need not wait for.
   const injector = inject(Injector);
   const id = route.paramMap.get('id') ?? '';
   const record = await inject(Books)
