@@ -71,6 +71,11 @@ export class CatalogIndex {
     return this.entries.filter((entry) => entry !== null);
   }
 
+  /** Null stands where a book was removed. It holds until the next change. */
+  get bySlot(): readonly (CatalogEntry | null)[] {
+    return this.entries;
+  }
+
   /** It holds until the next change. */
   scan(test: SlotTest): Scan {
     return new Scan(this.entries, test);

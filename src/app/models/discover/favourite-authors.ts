@@ -34,8 +34,15 @@ function liking({ owned, status, rating }: CatalogEntry): number {
 
 const isRatedBadly = ({ surplus }: Group): boolean => surplus !== null && surplus <= 0;
 
-/** Sorts books under their first authors. The work can be begun ahead of need, a part at a time. */
-class Grouping {
+/** Authors are many and their scores few, so only the scores are sorted. */
+function* bestFirst(groups: Group[]): Generator<Group> {
+  const byScore = new Map<number, Group[]>();
+  for (const group of groups) addToGroup(byScore, group.score, group);
+  for (const [, equals] of [...byScore].sort(([a], [b]) => b - a)) yield* equals;
+}
+
+/** Ranks the first authors of some books. The work can be begun ahead of need, a part at a time. */
+export class AuthorRanking {
   private readonly byKey = new Map<string, Group>();
   private next = 0;
 
@@ -47,7 +54,28 @@ class Grouping {
     return this.next < this.entries.length;
   }
 
-  groups(): Group[] {
+  /** Best liked first. Lazy, since few are ever needed. */
+  *favourites(): Generator<FavouriteAuthor> {
+    for (const group of bestFirst(this.groups())) {
+      const { books } = group;
+      const book = books.reduce((best, other) => (liking(other) > liking(best) ? other : best));
+      const [name = ''] = book.authors;
+      if (NOBODY.test(name) || isRatedBadly(group)) continue;
+      const count = books.filter((entry) => !isOnlyWished(entry)).length;
+      const language = byFrequency(books, (entry) => entry.language)[0]?.[0] ?? null;
+      yield { key: book.authorKey ?? '', name, language, count, book };
+    }
+  }
+
+  /** The names that `favourites` leaves out for their ratings. */
+  badlyRated(): string[] {
+    return this.groups()
+      .filter(isRatedBadly)
+      .flatMap(({ books }) => books[0]?.authors[0] ?? [])
+      .filter((name) => !NOBODY.test(name));
+  }
+
+  private groups(): Group[] {
     this.advance(Infinity);
     return [...this.byKey.values()];
   }
@@ -61,48 +89,10 @@ class Grouping {
   }
 }
 
-/** Discover asks several times about the same books. */
-const groupings = new WeakMap<readonly CatalogEntry[], Grouping>();
-
-export function groupingOf(entries: readonly CatalogEntry[]): Grouping {
-  const grouping = groupings.get(entries) ?? new Grouping(entries);
-  groupings.set(entries, grouping);
-  return grouping;
-}
-
-/** Authors are many and their scores few, so only the scores are sorted. */
-function* bestFirst(groups: Group[]): Generator<Group> {
-  const byScore = new Map<number, Group[]>();
-  for (const group of groups) addToGroup(byScore, group.score, group);
-  for (const [, equals] of [...byScore].sort(([a], [b]) => b - a)) yield* equals;
-}
-
-/** The first authors of the library's books, best liked first. Lazy, since few are ever needed. */
-export function* favouriteAuthors(entries: readonly CatalogEntry[]): Generator<FavouriteAuthor> {
-  for (const group of bestFirst(groupingOf(entries).groups())) {
-    const { books } = group;
-    const book = books.reduce((best, other) => (liking(other) > liking(best) ? other : best));
-    const [name = ''] = book.authors;
-    if (NOBODY.test(name) || isRatedBadly(group)) continue;
-    const count = books.filter((entry) => !isOnlyWished(entry)).length;
-    const language = byFrequency(books, (entry) => entry.language)[0]?.[0] ?? null;
-    yield { key: book.authorKey ?? '', name, language, count, book };
-  }
-}
-
 export function booksByAny(
   entries: readonly CatalogEntry[],
   keys: Iterable<string | null>,
 ): CatalogEntry[] {
   const wanted = new Set(keys);
   return wanted.size === 0 ? [] : entries.filter(({ authorKey }) => wanted.has(authorKey));
-}
-
-/** The names that `favouriteAuthors` leaves out for their ratings. */
-export function badlyRatedAuthors(entries: readonly CatalogEntry[]): string[] {
-  return groupingOf(entries)
-    .groups()
-    .filter(isRatedBadly)
-    .flatMap(({ books }) => books[0]?.authors[0] ?? [])
-    .filter((name) => !NOBODY.test(name));
 }

@@ -3,11 +3,12 @@ import { expect, it } from 'vitest';
 import { book } from '#testing/records';
 import { toWork } from '#models/authors/work';
 import { toCatalogEntry } from '#models/catalog/catalog-entry';
-import { badlyRatedAuthors, favouriteAuthors, groupingOf } from './favourite-authors';
+import { AuthorRanking } from './favourite-authors';
 import { mixed, unknownWorks, withCardsInPlace } from './suggestions';
 
 const entry = (author, fields = {}) =>
   toCatalogEntry(book(1, { authors: [author], ...fields }), []);
+const favouriteAuthors = (entries) => new AuthorRanking(entries).favourites();
 const work = (title, ...titles) =>
   toWork({ id: title, title, titles, authors: ['Émile Zola'], cover: null, arrivedAt: 0 });
 
@@ -57,7 +58,7 @@ it('names just the authors who are left out for their ratings', () => {
     fc.property(books, (pairs) => {
       const entries = pairs.map(([name, rating]) => entry(name, { rating }));
       const favoured = [...favouriteAuthors(entries)].map(({ name }) => name);
-      expect([...favoured, ...badlyRatedAuthors(entries)].sort()).toEqual(
+      expect([...favoured, ...new AuthorRanking(entries).badlyRated()].sort()).toEqual(
         [...new Set(pairs.map(([name]) => name))].sort(),
       );
     }),
@@ -86,8 +87,8 @@ it('ranks the same when the books were grouped a part at a time', () => {
   const books = ['Kel', 'Ruiz', 'Kel', 'Dahl', 'Ruiz', 'Kel', 'Dahl'].map((name, at) =>
     entry(name, { rating: name === 'Dahl' ? 1 : at % 2 ? 3 : null }),
   );
-  const inParts = [...books];
-  expect([groupingOf(inParts).advance(2), groupingOf(inParts).advance(3)]).toEqual([true, true]);
-  expect([...favouriteAuthors(inParts)]).toEqual([...favouriteAuthors(books)]);
-  expect(badlyRatedAuthors(inParts)).toEqual(['Dahl']);
+  const inParts = new AuthorRanking(books);
+  expect([inParts.advance(2), inParts.advance(3)]).toEqual([true, true]);
+  expect([...inParts.favourites()]).toEqual([...favouriteAuthors(books)]);
+  expect(inParts.badlyRated()).toEqual(['Dahl']);
 });

@@ -1,16 +1,6 @@
 import { computed, effect, inject, Injectable, signal, untracked } from '@angular/core';
 import { toSignal } from '@angular/core/rxjs-interop';
-import {
-  debounce,
-  interval,
-  merge,
-  type Observable,
-  of,
-  Subject,
-  switchMap,
-  takeWhile,
-  timer,
-} from 'rxjs';
+import { debounce, merge, of, Subject, switchMap, timer } from 'rxjs';
 import { isSame } from '#models/book/book-change';
 import type { CatalogEntry } from '#models/catalog/catalog-entry';
 import { type Filter, filterTest, keepingCollections } from '#models/catalog/filter';
@@ -19,14 +9,14 @@ import type { Scan } from '#models/catalog/search/scan';
 import { allOf, searchTest } from '#models/catalog/search/search';
 import { SearchRun } from '#models/catalog/search/search-run';
 import { presentName, shelfKey } from '#models/catalog/shelves';
+import { inSlices } from '#services/platform/time-slices';
 import { LibrarySummary } from '#services/storage/library-summary';
 import { Preferences } from '#services/settings/preferences';
 import { Catalog } from './catalog';
 import { FirstScreen } from './first-screen';
 
 const SEARCH_DEBOUNCE_MS = 200;
-/** Few enough that the next key is not kept waiting. */
-const BOOKS_PER_STEP = 10_000;
+const BOOKS_PER_STEP = 1000;
 
 /** What the reader is looking at in the Library. It lives in memory only. */
 @Injectable({ providedIn: 'root' })
@@ -120,9 +110,7 @@ export class CatalogQuery {
   constructor() {
     const advance = (text: string): boolean =>
       this.runner()(text)?.advance(BOOKS_PER_STEP, this.nearFinder()) ?? false;
-    const scanAhead = (text: string): Observable<unknown> =>
-      interval(0).pipe(takeWhile(() => advance(text)));
-    this.typing.pipe(switchMap(scanAhead)).subscribe();
+    this.typing.pipe(switchMap((text) => inSlices(() => advance(text)))).subscribe();
 
     const libraryId = inject(LibrarySummary).filledLibraryId;
     let known = libraryId();

@@ -1,19 +1,17 @@
 import { computed, inject, Injectable, type OnDestroy, signal } from '@angular/core';
 import { toObservable, toSignal } from '@angular/core/rxjs-interop';
-import { first, firstValueFrom, interval, map, type Observable, startWith, switchMap } from 'rxjs';
-import type { CatalogEntry } from '#models/catalog/catalog-entry';
+import { firstValueFrom, map, type Observable, of, switchMap } from 'rxjs';
 import {
-  badlyRatedAuthors,
+  AuthorRanking,
   booksByAny,
   type FavouriteAuthor,
-  favouriteAuthors,
-  groupingOf,
 } from '#models/discover/favourite-authors';
 import { cachedAuthorTest } from '#services/authors/author-cache';
 import { AuthorInquiry, toAuthorQuery } from '#services/authors/author-inquiry';
 import { AUTHOR_SOURCES } from '#services/authors/author-sources';
 import { Catalog } from '#services/catalog/catalog';
 import { Remote } from '#services/lookup/remote';
+import { inSlices } from '#services/platform/time-slices';
 import { SourceLane } from './source-lane';
 
 export const AUTHORS_PER_TAP = 12;
@@ -21,13 +19,10 @@ export const AUTHORS_PER_TAP = 12;
 const RECALL = { depth: 200, authors: 24 };
 const BOOKS_PER_STEP = 2000;
 
-/** Gives the books back once they are grouped: a small library at once, a large one between frames. */
-function onceGrouped(entries: CatalogEntry[]): Observable<CatalogEntry[]> {
-  return interval(0).pipe(
-    startWith(0),
-    first(() => !groupingOf(entries).advance(BOOKS_PER_STEP)),
-    map(() => entries),
-  );
+/** A small library is ranked at once, so that what it leaves out never moves the screen. */
+function onceRanked(ranking: AuthorRanking): Observable<AuthorRanking> {
+  const step = (): boolean => ranking.advance(BOOKS_PER_STEP);
+  return step() ? inSlices(step).pipe(map(() => ranking)) : of(ranking);
 }
 
 /** Goes round the reader's authors, a few with each tap. Only a valid answer counts as asked. */
@@ -35,6 +30,7 @@ function onceGrouped(entries: CatalogEntry[]): Observable<CatalogEntry[]> {
 export class AuthorRound implements OnDestroy {
   private readonly remote = inject(Remote);
   private readonly entries = inject(Catalog).unsorted;
+  private readonly ranking = computed(() => new AuthorRanking(this.entries() ?? []));
   private readonly inquiryByKey = signal(new Map<string, AuthorInquiry>());
   /** In this visit. Those asked longest ago come first, so that a source that is down starves nobody. */
   private readonly askedInOrder = new Set<AuthorInquiry>();
@@ -43,9 +39,9 @@ export class AuthorRound implements OnDestroy {
 
   /** The names of the authors who are never asked about, for their ratings. */
   readonly leftOut = toSignal(
-    toObservable(this.entries).pipe(
-      switchMap((entries) => onceGrouped(entries ?? [])),
-      map(badlyRatedAuthors),
+    toObservable(this.ranking).pipe(
+      switchMap(onceRanked),
+      map((ranking) => ranking.badlyRated()),
     ),
     { initialValue: [] },
   );
@@ -53,7 +49,8 @@ export class AuthorRound implements OnDestroy {
   readonly consulted = computed(() => {
     const inquiries = this.inquiryByKey();
     const books = booksByAny(this.entries() ?? [], inquiries.keys());
-    const authors = new Map([...favouriteAuthors(books)].map((author) => [author.key, author]));
+    const favourites = [...new AuthorRanking(books).favourites()];
+    const authors = new Map(favourites.map((author) => [author.key, author]));
     return [...inquiries].flatMap(([key, inquiry]) => {
       const author = authors.get(key);
       return author ? { author, inquiry } : [];
@@ -83,7 +80,7 @@ export class AuthorRound implements OnDestroy {
   async recall(): Promise<void> {
     const isCached = await cachedAuthorTest();
     if (!isCached) return;
-    await firstValueFrom(onceGrouped(this.entries() ?? []));
+    await firstValueFrom(onceRanked(this.ranking()));
     const cached = this.ranked(RECALL.depth).filter((author) => isCached(this.queryAbout(author)));
     for (const author of cached.slice(0, RECALL.authors)) this.consult(author);
   }
@@ -168,7 +165,7 @@ export class AuthorRound implements OnDestroy {
     isWanted?: (author: FavouriteAuthor) => boolean,
   ): FavouriteAuthor[] {
     const authors: FavouriteAuthor[] = [];
-    for (const author of favouriteAuthors(this.entries() ?? [])) {
+    for (const author of this.ranking().favourites()) {
       if ((isWanted?.(author) ?? true) && authors.push(author) === limit) break;
     }
     return authors;

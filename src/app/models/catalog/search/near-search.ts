@@ -4,7 +4,7 @@ import { memoized } from '#models/text/memoized';
 import { fold } from '#models/text/text';
 import type { CatalogEntry } from '../catalog-entry';
 import type { CatalogIndex } from '../catalog-index';
-import type { Scan, SlotTest } from './scan';
+import type { Scan } from './scan';
 import { type EntryTest, namesTest, searchTest, wordsOf } from './search';
 import { forEachName, mayBeNear, NameShapes, shapeOf, type Typed } from './word-shapes';
 
@@ -74,6 +74,25 @@ function wordOf(text: string, isExact: EntryTest | null, shapes: NameShapes): Wo
   return { candidates, distanceTo };
 }
 
+/** Infinity if some word is not found at all. */
+function distanceOf(words: readonly Word[], entry: CatalogEntry, slot: number): number {
+  let sum = 0;
+  for (const { distanceTo } of words) {
+    sum += distanceTo(entry, slot);
+    if (sum === Infinity) break;
+  }
+  return sum;
+}
+
+function byDistance(
+  entries: readonly CatalogEntry[],
+  distances: ReadonlyMap<CatalogEntry, number>,
+): CatalogEntry[] {
+  const groups: CatalogEntry[][] = [];
+  for (const entry of entries) (groups[distances.get(entry) ?? 0] ??= []).push(entry);
+  return groups.flat();
+}
+
 export interface NearSearch {
   /** Each word is found, or nearly found in the title or the authors. */
   scan: Scan;
@@ -83,48 +102,38 @@ export interface NearSearch {
 
 /** Searches one state of the library for what is spelt nearly as a query. */
 export class NearFinder {
-  private readonly shapes = new NameShapes();
-  /** Notes the shapes ahead of need, as while a word's first letters still have exact hits. */
-  readonly preparation: Scan;
+  private readonly shapes: NameShapes;
 
   constructor(private readonly index: CatalogIndex) {
-    this.preparation = index.scan((entry, slot) => {
-      this.shapes.add(entry, slot);
-      return true;
-    });
+    this.shapes = new NameShapes(index.bySlot);
+  }
+
+  /** Works ahead of need, as while a word's first letters still have exact hits. False once done. */
+  prepare(count: number): boolean {
+    return this.shapes.advance(count);
   }
 
   /** For a query that has words, and no exact hit. */
   search(query: string, collections: readonly Collection[]): NearSearch {
-    this.preparation.advance(Infinity);
     const typedWords = wordsOf(query).map(fold);
-    const texts = [...new Set(typedWords.join(' ').split(' '))];
-    // A word on its own has been looked for already.
-    const words = texts.map((text) =>
-      wordOf(text, texts.length > 1 ? searchTest(text, collections) : null, this.shapes),
-    );
+    const words = this.wordsIn(typedWords, collections);
     // With no exact hit, some word must be a slip, unless a typed word fell into parts.
     const needsSlip = !typedWords.some((word) => word.includes(' '));
-    const mayHaveSlip = (slot: number): boolean => words.some(({ candidates }) => candidates[slot]);
     const distances = new Map<CatalogEntry, number>();
-    const hasEveryWord: SlotTest = (entry, slot) => {
-      let sum = 0;
-      for (const { distanceTo } of words) {
-        sum += distanceTo(entry, slot);
-        if (sum === Infinity) return false;
-      }
-      distances.set(entry, sum);
-      return true;
-    };
-    return {
-      scan: this.index.scan(
-        (entry, slot) => (!needsSlip || mayHaveSlip(slot)) && hasEveryWord(entry, slot),
-      ),
-      closestFirst: (entries) => {
-        const byDistance: CatalogEntry[][] = [];
-        for (const entry of entries) (byDistance[distances.get(entry) ?? 0] ??= []).push(entry);
-        return byDistance.flat();
-      },
-    };
+    const scan = this.index.scan((entry, slot) => {
+      if (needsSlip && !words.some(({ candidates }) => candidates[slot])) return false;
+      const sum = distanceOf(words, entry, slot);
+      if (sum < Infinity) distances.set(entry, sum);
+      return sum < Infinity;
+    });
+    return { scan, closestFirst: (entries) => byDistance(entries, distances) };
+  }
+
+  private wordsIn(typedWords: string[], collections: readonly Collection[]): Word[] {
+    const texts = [...new Set(typedWords.join(' ').split(' '))];
+    // A word on its own has been looked for already.
+    return texts.map((text) =>
+      wordOf(text, texts.length > 1 ? searchTest(text, collections) : null, this.shapes),
+    );
   }
 }

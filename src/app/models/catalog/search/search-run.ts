@@ -23,7 +23,8 @@ export class SearchRun {
 
   /** Does a part of the work ahead of need. False once none is left. The finder loads late. */
   advance(count: number, finder: NearFinder | null): boolean {
-    if (this.exact?.advance(count) || finder?.preparation.advance(count)) return true;
+    if (!this.exact) return false;
+    if (this.exact.advance(count) || finder?.prepare(count)) return true;
     return this.nearBy(finder)?.scan.advance(count) ?? false;
   }
 

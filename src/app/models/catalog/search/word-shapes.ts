@@ -49,17 +49,25 @@ export function forEachName(
 /** A library's books, by the shapes of the words in their titles and authors. */
 export class NameShapes {
   private readonly slotsByShape = new Map<number, number[]>();
-  private slotCount = 0;
+  private next = 0;
 
-  /** In the order of the slots. */
-  add(entry: CatalogEntry, slot: number): void {
-    forEachName(entry, (shape) => addToGroup(this.slotsByShape, shape, slot));
-    this.slotCount = slot + 1;
+  constructor(private readonly entries: readonly (CatalogEntry | null)[]) {}
+
+  /** Notes the shapes of some more books. False once none is left. */
+  advance(count: number): boolean {
+    const end = Math.min(this.entries.length, this.next + count);
+    for (let slot = this.next; slot < end; slot++) {
+      const entry = this.entries[slot];
+      if (entry) forEachName(entry, (shape) => addToGroup(this.slotsByShape, shape, slot));
+    }
+    this.next = end;
+    return end < this.entries.length;
   }
 
   /** By slot: 1 for a book that may have a word near this one. */
   candidates(typed: Typed): Uint8Array {
-    const marks = new Uint8Array(this.slotCount);
+    this.advance(Infinity);
+    const marks = new Uint8Array(this.entries.length);
     this.slotsByShape.forEach((slots, shape) => {
       if (mayBeNear(shape, typed)) for (const slot of slots) marks[slot] = 1;
     });
