@@ -1,3 +1,4 @@
+import { memoized } from './memoized';
 import { fold, tidyLine } from './text';
 
 const BRACKETS = /\s*\([^()]*\)/g;
@@ -5,12 +6,13 @@ const HONOURS = /^(?:sir|dr|prof)\.?\s+|[,\s]+(?:jr|père|ph\.?\s?d|et al)\.?$/g
 /** Unlike "Jr." and "père", these are not left out, since they tell two relatives apart. */
 const GENERATION = /[,\s]+(sr|fils|ii|iii|iv)\.?$/iu;
 const PARTICLE = /^(?:de|del|della|di|du|da|la|le|van|von|der|st)$/;
+const NAMES_KEPT = 5000;
 
 interface Name {
   /** Folded, given names first. */
-  words: string[];
+  words: readonly string[];
   /** For "Cervantes Saavedra, Miguel de", who is mostly called by his first surname alone. */
-  shortWords: string[];
+  shortWords: readonly string[];
   generation: string;
 }
 
@@ -34,7 +36,7 @@ function wordsOf(text: string): string[] {
   return fold(spaced).split(' ').filter(Boolean);
 }
 
-function parse(name: string): Name {
+function takeApart(name: string): Name {
   const { given, family, generation } = split(name);
   const words = wordsOf(naturalName(name));
   const [first = '', ...others] = wordsOf(family);
@@ -45,6 +47,9 @@ function parse(name: string): Name {
     generation: fold(generation),
   };
 }
+
+/** A search for duplicates asks about each name a dozen times for every book that it compares. */
+const parse = memoized(takeApart, NAMES_KEPT);
 
 /** Equal for spellings that differ only in order, case, accents and punctuation. */
 export function personKey(name: string): string {
@@ -58,7 +63,7 @@ export function surnameOf(name: string): string {
   return shortWords.at(-1) ?? words.at(-1) ?? '';
 }
 
-export function nameWords(name: string): string[] {
+export function nameWords(name: string): readonly string[] {
   return parse(name).words;
 }
 
@@ -72,7 +77,7 @@ function wordsAgree(a = '', b = ''): boolean {
   return a === b || a === b[0] || b === a[0];
 }
 
-function namesAgree(a: string[], b: string[]): boolean {
+function namesAgree(a: readonly string[], b: readonly string[]): boolean {
   const [shorter, longer] = a.length <= b.length ? [a, b] : [b, a];
   if (shorter.length === 0 || shorter.at(-1) !== longer.at(-1)) return false;
   if (shorter.length === 1) return longer.length === 1;

@@ -1,23 +1,11 @@
 import { computed, inject, Injectable, signal } from '@angular/core';
 import { toObservable, toSignal } from '@angular/core/rxjs-interop';
-import {
-  concat,
-  filter,
-  ignoreElements,
-  interval,
-  type Observable,
-  of,
-  switchMap,
-  take,
-  tap,
-} from 'rxjs';
+import { filter, map, type Observable, of, switchMap } from 'rxjs';
 import type { CatalogEntry } from '#models/catalog/catalog-entry';
 import { DuplicateSearch } from '#models/merge/duplicates/duplicate-search';
 import { Catalog } from '#services/catalog/catalog';
+import { inSlices } from '#services/platform/time-slices';
 import { KeptPairs } from './kept-pairs';
-
-/** Few enough that a tap or a frame is not kept waiting. */
-const BOOKS_PER_STEP = 100;
 
 /** The books that may be the same. A screen provides it, so that its index goes with the screen. */
 @Injectable()
@@ -27,7 +15,7 @@ export class Duplicates {
   private readonly learnt = toSignal(
     toObservable(inject(Catalog).unsorted).pipe(
       filter(Boolean),
-      switchMap((entries) => concat(this.learn(entries), of(entries))),
+      switchMap((entries) => this.learn(entries)),
     ),
   );
 
@@ -39,13 +27,16 @@ export class Duplicates {
     return entries && keptKeys ? this.search.pairs(entries, keptKeys) : null;
   });
 
-  private learn(entries: readonly CatalogEntry[]): Observable<never> {
+  /** Gives the books back once the search knows them all. */
+  private learn(entries: CatalogEntry[]): Observable<CatalogEntry[]> {
     const unknown = entries.filter((entry) => !this.search.knows(entry));
-    const step = (): void => {
-      for (const entry of unknown.splice(-BOOKS_PER_STEP)) this.search.learn(entry);
-      this.progress.set(1 - unknown.length / entries.length);
+    const step = (): boolean => {
+      const entry = unknown.pop();
+      if (entry) this.search.learn(entry);
+      // Each new value draws the screen, so it moves in hundredths.
+      this.progress.set(Math.round(100 - (100 * unknown.length) / entries.length) / 100);
+      return unknown.length > 0;
     };
-    const steps = Math.ceil(unknown.length / BOOKS_PER_STEP);
-    return interval(0).pipe(take(steps), tap(step), ignoreElements());
+    return unknown.length > 0 ? inSlices(step).pipe(map(() => entries)) : of(entries);
   }
 }
