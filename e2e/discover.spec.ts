@@ -11,8 +11,6 @@ const footer = (app) => app.screen.locator('footer');
 
 async function find(app) {
   await app.button('Find suggestions').click();
-  // The progress bar is drawn with the next frame.
-  await app.page.evaluate(() => new Promise(requestAnimationFrame));
   await expect(app.screen.getByRole('progressbar')).toHaveCount(0, { timeout: 45_000 });
 }
 
