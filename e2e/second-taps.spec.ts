@@ -6,7 +6,8 @@ test.use({ hasTouch: true });
 
 /** Taps one spot twice, whatever is there the second time. */
 async function tapTwice(page, target, pause = 400) {
-  await target.click({ trial: true });
+  // A trial click could reach the guard, which would then cover the first tap.
+  await target.hover();
   const { x, y, width, height } = await target.boundingBox();
   const spot = [x + width / 2, y + height / 2];
   // The pause runs in the page, so that a busy machine cannot stretch it past the guard.
