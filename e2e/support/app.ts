@@ -155,7 +155,10 @@ export class App {
     if (!this.page.url().endsWith('/settings')) await this.page.goto('/settings');
     const download = this.page.waitForEvent('download');
     await this.button('Export backup').click();
-    return JSON.parse(readFileSync(await (await download).path(), 'utf8'));
+    const path = await (await download).path();
+    // The export is noted after the download. Until then a reader could start nothing else.
+    await expect(this.page.locator('app-progress-dialog')).toHaveCount(0);
+    return JSON.parse(readFileSync(path, 'utf8'));
   }
 }
 
